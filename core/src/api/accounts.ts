@@ -1,0 +1,98 @@
+import { z } from 'zod';
+import {
+  idSchema,
+  instantSchema,
+  sportSchema,
+  textSchema,
+  unitsSchema,
+} from './common';
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .check(z.email('must be an email address'));
+
+export const newPasswordSchema = z
+  .string()
+  .min(8, 'must have at least 8 characters')
+  .max(200, 'must have at most 200 characters');
+
+const passwordSchema = z.string().min(1, 'must not be empty').max(200);
+
+/** `PATCH /profile` takes any of these. Setting the name completes onboarding. */
+export const profileFieldsSchema = z.object({
+  displayName: textSchema(2, 30),
+  units: unitsSchema,
+  sports: z.array(sportSchema).min(1, 'needs at least one sport').max(3),
+});
+export type ProfileFields = z.infer<typeof profileFieldsSchema>;
+
+export const profileSchema = z.object({
+  id: idSchema,
+  authUserId: z.string(),
+  displayName: z.string(),
+  /** Tells athletes of the same name apart. */
+  tag: z.string(),
+  /** Null for an Apple account. */
+  email: z.string().nullable(),
+  units: unitsSchema,
+  sports: z.array(sportSchema),
+  onboarded: z.boolean(),
+  createdAt: instantSchema,
+});
+export type Profile = z.infer<typeof profileSchema>;
+
+export const sessionSchema = z.object({
+  token: z.string(),
+  profile: profileSchema,
+});
+export type Session = z.infer<typeof sessionSchema>;
+
+export const emailAuthSchema = z.discriminatedUnion('mode', [
+  z.object({
+    mode: z.literal('signUp'),
+    email: emailSchema,
+    password: newPasswordSchema,
+  }),
+  z.object({
+    mode: z.literal('signIn'),
+    email: emailSchema,
+    password: passwordSchema,
+  }),
+]);
+export type EmailAuth = z.infer<typeof emailAuthSchema>;
+
+export const appleNonceSchema = z.object({ nonce: z.string() });
+
+export const appleAuthSchema = z.object({
+  identityToken: z.string().max(10_000),
+  authorizationCode: z.string().max(1000).nullish(),
+  nonce: z.string().max(200),
+});
+
+export const resetRequestSchema = z.object({ email: emailSchema });
+
+export const resetSchema = z.object({
+  email: emailSchema,
+  code: textSchema(1, 40),
+  password: newPasswordSchema,
+});
+
+export const passwordChangeSchema = z.object({
+  currentPassword: passwordSchema,
+  password: newPasswordSchema,
+});
+
+/** `GET /health`: the server's clock, and which optional parts it was set up with. */
+export const healthSchema = z.object({
+  now: instantSchema,
+  version: z.string(),
+  features: z.object({
+    strava: z.boolean(),
+    apple: z.boolean(),
+    mail: z.boolean(),
+  }),
+});
+export type Health = z.infer<typeof healthSchema>;

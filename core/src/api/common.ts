@@ -1,0 +1,52 @@
+import { z } from 'zod';
+
+export const idSchema = z.guid('must be a UUID').toLowerCase();
+
+/** An ISO time with any offset, normalised to UTC so that times sort as text. */
+export const instantSchema = z.iso
+  .datetime({ offset: true, error: 'must be an ISO time with a zone' })
+  .refine(
+    text => Date.parse(text) >= 0 && Date.parse(text) < Date.UTC(9999, 0),
+    'must lie between the years 1970 and 9998',
+  )
+  .overwrite(text =>
+    Number.isNaN(Date.parse(text)) ? text : new Date(text).toISOString(),
+  );
+
+/** One line of an athlete's own text. PostgreSQL can't store NUL or half a surrogate pair. */
+export const textSchema = (min: number, max: number): z.ZodString =>
+  z
+    .string()
+    .trim()
+    .min(
+      min,
+      min === 1 ? 'must not be empty' : `must have at least ${min} characters`,
+    )
+    .max(max, `must have at most ${max} characters`)
+    .refine(
+      text => !/[\0\p{Surrogate}]/u.test(text),
+      'holds an invalid character',
+    );
+
+export const pointSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lon: z.number().min(-180).max(180),
+});
+export type Point = z.infer<typeof pointSchema>;
+
+export const distanceSportSchema = z.enum(['run', 'ride']);
+export type DistanceSport = z.infer<typeof distanceSportSchema>;
+
+export const sportSchema = z.enum([...distanceSportSchema.options, 'strength']);
+export type Sport = z.infer<typeof sportSchema>;
+
+export const unitsSchema = z.enum(['km', 'mi']);
+export type Units = z.infer<typeof unitsSchema>;
+
+export const byIdSchema = z.object({ id: idSchema });
+
+export const emptySchema = z.object({});
+
+export const errorBodySchema = z.object({
+  error: z.object({ code: z.string(), message: z.string() }),
+});

@@ -1,0 +1,75 @@
+import { z } from 'zod';
+import { challengeTemplateSchema } from './challenges';
+import { idSchema, instantSchema, pointSchema, sportSchema } from './common';
+
+export const checkpointSchema = pointSchema.extend({
+  name: z.string(),
+  km: z.number().min(0),
+});
+export type Checkpoint = z.infer<typeof checkpointSchema>;
+
+/** What must be done. An enrolment keeps the terms that it began with. */
+const termsSchema = z.object({
+  title: z.string(),
+  kind: z.enum(['distance', 'reps', 'volume']),
+  sport: sportSchema,
+  /** Metres, repetitions or kilograms. */
+  target: z.number().positive(),
+  exercise: z.string().nullable(),
+});
+
+export const questSchema = termsSchema.extend({
+  id: idSchema,
+  /** Null for the catalogue. */
+  ownerId: idSchema.nullable(),
+  description: z.string(),
+  timeLimitDays: z.int().positive().nullable(),
+  inspiredBy: z.string().nullable(),
+  routeGeoJson: z
+    .object({
+      type: z.literal('LineString'),
+      /** Longitude first. */
+      coordinates: z.array(z.tuple([z.number(), z.number()])),
+    })
+    .nullable(),
+  /** From the start to the finish; empty for an expedition or a quest with no route. */
+  checkpoints: z.array(checkpointSchema),
+});
+export type Quest = z.infer<typeof questSchema>;
+
+export const questListSchema = z.object({
+  quests: z.array(questSchema),
+  challengeTemplates: z.array(challengeTemplateSchema),
+});
+
+/** `PUT /enrollments/:id` joins; `POST /enrollments/:id/abandon` gives up. */
+export const enrollmentInputSchema = z.object({
+  questId: idSchema,
+  startedAt: instantSchema,
+});
+export type EnrollmentInput = z.infer<typeof enrollmentInputSchema>;
+
+export const enrollmentSchema = termsSchema.extend({
+  ...enrollmentInputSchema.shape,
+  id: idSchema,
+  userId: idSchema,
+  deadline: instantSchema.nullable(),
+  progress: z.number(),
+  state: z.enum(['active', 'completed', 'failed', 'abandoned']),
+  completedAt: instantSchema.nullable(),
+});
+export type Enrollment = z.infer<typeof enrollmentSchema>;
+
+export const badgeSchema = z.object({
+  /** Equal to `sourceId`, so that nothing can earn two. */
+  id: idSchema,
+  userId: idSchema,
+  sourceType: z.enum(['quest', 'challenge']),
+  /** The enrolment or the attempt. */
+  sourceId: idSchema,
+  /** The quest or the challenge template, which decides the artwork. */
+  designId: idSchema,
+  title: z.string(),
+  earnedAt: instantSchema,
+});
+export type Badge = z.infer<typeof badgeSchema>;

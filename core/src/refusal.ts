@@ -1,0 +1,10 @@
+/** A rule said no. The server answers with its status, and the phone shows its message. */
+export class Refusal extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+  ) {
+    super(message);
+  }
+}
