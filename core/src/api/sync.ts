@@ -23,6 +23,8 @@ export const changesSchema = z.object({
   notificationPrefs: notificationPrefsSchema,
   stravaLink: stravaLinkSchema.nullable(),
   friendships: z.array(friendshipSchema),
+  /** Differs after the server was restored from a backup: the phone then sends what it holds again. */
+  epoch: z.string(),
   cursor: z.string(),
   more: z.boolean(),
   now: instantSchema,
