@@ -17,12 +17,25 @@ export const attemptInputSchema = z.object({
   templateId: idSchema,
   startAt: instantSchema,
 });
+export type AttemptInput = z.infer<typeof attemptInputSchema>;
 
-export const windowResultSchema = z.object({
+/** `POST /attempts/:id/cancel`. A phone that was offline says when the athlete stopped. */
+export const cancellationSchema = z.object({
+  endedAt: instantSchema.optional(),
+});
+
+/** `PUT /attempts/:id/windows/:index`: what was done inside one window. */
+export const windowProofSchema = z.object({
   /** Counted from 1. */
-  index: z.int().min(1),
-  doneM: z.number().min(0),
-  loopMarkedAt: instantSchema.nullable(),
+  index: z.int().min(1).max(1000),
+  doneM: z.number().min(0).max(1_000_000).default(0),
+  /** The time up to which `doneM` was measured. */
+  measuredAt: instantSchema.nullable().default(null),
+  loopMarkedAt: instantSchema.nullable().default(null),
+});
+export type WindowProof = z.infer<typeof windowProofSchema>;
+
+export const windowResultSchema = windowProofSchema.extend({
   passed: z.boolean(),
 });
 export type WindowResult = z.infer<typeof windowResultSchema>;

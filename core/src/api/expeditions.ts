@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import {
+  distanceSportSchema,
+  idSchema,
+  instantSchema,
+  pointSchema,
+  textSchema,
+} from './common';
+import { enrollmentSchema, questSchema } from './quests';
+
+export const EXPEDITION_LIMITS = {
+  minWaypoints: 2,
+  maxWaypoints: 200,
+  minM: 1000,
+  maxM: 20_000_000,
+} as const;
+
+/** `PUT /expeditions/:id`, where the id is the new quest's. */
+export const expeditionInputSchema = z.object({
+  title: textSchema(1, 80),
+  sport: distanceSportSchema,
+  waypoints: z.array(pointSchema),
+  /** Defaults to the quest's id. */
+  enrollmentId: idSchema.optional(),
+  /** Defaults to now. */
+  startedAt: instantSchema.optional(),
+});
+export type ExpeditionInput = z.infer<typeof expeditionInputSchema>;
+
+export const expeditionSchema = z.object({
+  quest: questSchema,
+  enrollment: enrollmentSchema,
+});
+export type Expedition = z.infer<typeof expeditionSchema>;
