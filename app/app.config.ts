@@ -1,0 +1,140 @@
+import type { ExpoConfig } from 'expo/config';
+import { type ConfigPlugin, withDangerousMod } from 'expo/config-plugins';
+import { version } from './package.json';
+
+const ORANGE = '#e86a1e';
+const DARK_ORANGE = '#8f4010';
+const NOTIFICATION_ICON = './assets/images/notification-icon.png';
+const ALWAYS_LOCATION =
+  'Your precise location keeps a run or ride recording while the phone is locked in your pocket. It is used only while you record.';
+
+const {
+  APP_ID = 'app.endurancequest.tracker',
+  APP_BUILD_NUMBER = '1',
+  APP_VARIANT = 'release',
+  EXPO_PUBLIC_SERVER_URL = '',
+  GOOGLE_MAPS_API_KEY,
+} = process.env;
+
+if (!['development', 'release'].includes(APP_VARIANT)) {
+  throw new Error(
+    `APP_VARIANT must be development or release, not "${APP_VARIANT}".`,
+  );
+}
+if (!/^[1-9]\d{0,8}$/.test(APP_BUILD_NUMBER)) {
+  throw new Error(
+    `APP_BUILD_NUMBER must be a whole number from 1, not "${APP_BUILD_NUMBER}".`,
+  );
+}
+const development = APP_VARIANT === 'development';
+
+if (
+  !development &&
+  EXPO_PUBLIC_SERVER_URL &&
+  !/^https:\/\/[^\s/]/i.test(EXPO_PUBLIC_SERVER_URL)
+) {
+  throw new Error(
+    'A release build needs EXPO_PUBLIC_SERVER_URL to start with https://. For a server on your own network, set APP_VARIANT=development.',
+  );
+}
+
+function requireServer<T>(project: T): T {
+  if (!development && !EXPO_PUBLIC_SERVER_URL) {
+    throw new Error(
+      'A release build needs the address of its server in EXPO_PUBLIC_SERVER_URL.',
+    );
+  }
+  return project;
+}
+
+/** Runs only as a native project is written, since the web build talks to its own origin. */
+const withServerRequired: ConfigPlugin = base =>
+  withDangerousMod(withDangerousMod(base, ['ios', requireServer]), [
+    'android',
+    requireServer,
+  ]);
+
+const config: ExpoConfig = {
+  name: 'Endurance Quest Tracker',
+  slug: 'endurance-quest-tracker',
+  version,
+  scheme: 'endurancequest',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/images/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    buildNumber: APP_BUILD_NUMBER,
+    usesAppleSignIn: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsLocalNetworking: development,
+      },
+    },
+  },
+  android: {
+    package: APP_ID,
+    versionCode: Number(APP_BUILD_NUMBER),
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-icon.png',
+      monochromeImage: './assets/images/adaptive-icon.png',
+      backgroundColor: ORANGE,
+    },
+    // Without exact alarms, a challenge window's warning can come after the window.
+    permissions: ['SCHEDULE_EXACT_ALARM', 'RECEIVE_BOOT_COMPLETED'],
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      ...(development ? [] : ['android.permission.SYSTEM_ALERT_WINDOW']),
+    ],
+  },
+  web: {
+    output: 'single',
+    favicon: './assets/images/favicon.png',
+    themeColor: ORANGE,
+  },
+  // Android's map view crashes without a key, so the app then draws its own.
+  extra: { hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY) },
+  plugins: [
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Your precise location measures the route, distance and climb of a run or ride.',
+        locationAlwaysAndWhenInUsePermission: ALWAYS_LOCATION,
+        locationAlwaysPermission: ALWAYS_LOCATION,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: NOTIFICATION_ICON,
+      },
+    ],
+    ['expo-notifications', { icon: NOTIFICATION_ICON, color: ORANGE }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/images/splash.png',
+        imageWidth: 200,
+        backgroundColor: ORANGE,
+        dark: { backgroundColor: DARK_ORANGE },
+      },
+    ],
+    [
+      'expo-build-properties',
+      { android: { usesCleartextTraffic: development } },
+    ],
+    ['expo-dev-client', { addGeneratedScheme: development }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
+    'expo-apple-authentication',
+    'expo-background-task',
+    'expo-font',
+    'expo-sqlite',
+    'expo-web-browser',
+  ],
+};
+
+export default withServerRequired(config);
