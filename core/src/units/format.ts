@@ -3,13 +3,13 @@ import { METRES_PER, METRES_PER_FOOT } from './measures';
 
 const DASH = '–';
 
-const numberFormats = [0, 1, 2].map(
-  digits =>
-    new Intl.NumberFormat('en', {
-      minimumFractionDigits: digits,
-      maximumFractionDigits: digits,
-    }),
-);
+const withDigits = (digits: number): Intl.NumberFormat =>
+  new Intl.NumberFormat('en', {
+    minimumFractionDigits: digits,
+    maximumFractionDigits: digits,
+  });
+
+const numberFormats = [withDigits(0), withDigits(1), withDigits(2)] as const;
 
 export type Digits = 0 | 1 | 2;
 

@@ -1,0 +1,83 @@
+export type SqlValue = string | number | null | Uint8Array;
+
+/** The part of expo-sqlite's connection that the app uses. */
+export interface Sql {
+  execAsync(source: string): Promise<void>;
+  runAsync(
+    source: string,
+    ...params: SqlValue[]
+  ): Promise<{ lastInsertRowId: number; changes: number }>;
+  getAllAsync<Row>(source: string, ...params: SqlValue[]): Promise<Row[]>;
+  getFirstAsync<Row>(
+    source: string,
+    ...params: SqlValue[]
+  ): Promise<Row | null>;
+}
+
+type Work<Result> = (sql: Sql) => Promise<Result>;
+
+/** Work takes turns on one connection, so never call these from inside each other. */
+export interface Database {
+  read<Result>(work: Work<Result>): Promise<Result>;
+  transact<Result>(work: Work<Result>): Promise<Result>;
+}
+
+async function inTransaction<Result>(
+  sql: Sql,
+  work: Work<Result>,
+): Promise<Result> {
+  await sql.execAsync('BEGIN IMMEDIATE');
+  try {
+    const result = await work(sql);
+    await sql.execAsync('COMMIT');
+    return result;
+  } catch (error) {
+    // A full disk has rolled back already, and the first error is the one to tell.
+    await sql.execAsync('ROLLBACK').catch(() => {});
+    throw error;
+  }
+}
+
+async function prepare(sql: Sql, migrations: readonly string[]): Promise<void> {
+  await sql.execAsync(
+    'PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;',
+  );
+  const stored = await sql.getFirstAsync<{ user_version: number }>(
+    'PRAGMA user_version',
+  );
+  const version = stored?.user_version ?? 0;
+  if (version > migrations.length) {
+    throw new Error(
+      'A newer version of the app stored this data. Update the app to open it.',
+    );
+  }
+  if (version === migrations.length) return;
+  await inTransaction(sql, () =>
+    sql.execAsync(
+      `${migrations.slice(version).join(';')}; PRAGMA user_version = ${migrations.length}`,
+    ),
+  );
+}
+
+/** Opens on first use, and again on the next use if that failed. */
+export function createDatabase(
+  open: () => Promise<Sql>,
+  migrations: readonly string[],
+): Database {
+  let connection: Sql | undefined;
+  let prepared = false;
+  let lastTurn: Promise<unknown> = Promise.resolve();
+
+  function read<Result>(work: Work<Result>): Promise<Result> {
+    const turn = lastTurn.then(async () => {
+      connection ??= await open();
+      if (!prepared) await prepare(connection, migrations);
+      prepared = true;
+      return work(connection);
+    });
+    lastTurn = turn.catch(() => {});
+    return turn;
+  }
+
+  return { read, transact: work => read(sql => inTransaction(sql, work)) };
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { Icon } from '../icon';
+import { ListRow } from './row';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+/** The whole row is the switch, which makes a large target. */
+export function ToggleRow({
+  title,
+  value,
+  onChange,
+  ...rest
+}: Props): ReactElement {
+  return (
+    <ListRow
+      title={title}
+      role="switch"
+      aria-label={title}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      right={
+        <Icon
+          name={value ? 'checkbox' : 'square-outline'}
+          size={28}
+          color={value ? 'brand' : 'muted'}
+        />
+      }
+      {...rest}
+    />
+  );
+}

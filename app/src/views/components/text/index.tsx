@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { useTheme } from '~/hooks/useTheme';
+import { scaled, type ColorName } from '~/util/theme';
+
+interface Props extends TextProps {
+  variant?: keyof typeof variants;
+  color?: ColorName;
+  bold?: boolean;
+  italic?: boolean;
+  center?: boolean;
+  /** Takes the free space of its row. */
+  grow?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  bold,
+  italic,
+  center,
+  grow,
+  style,
+  ...rest
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Text
+      role={
+        variant === 'title' || variant === 'heading' ? 'heading' : undefined
+      }
+      maxFontSizeMultiplier={
+        variant === 'hero' || variant === 'figure' ? 1.2 : 2
+      }
+      style={[
+        styles.base,
+        variants[variant],
+        { color: colors[color] },
+        bold && styles.bold,
+        italic && styles.italic,
+        center && styles.center,
+        grow && styles.grow,
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const variants = StyleSheet.create({
+  hero: {
+    fontSize: scaled(64),
+    fontWeight: '700',
+    fontVariant: ['tabular-nums'],
+  },
+  figure: {
+    fontSize: scaled(30),
+    fontWeight: '700',
+    fontVariant: ['tabular-nums'],
+  },
+  title: { fontSize: scaled(22), fontWeight: '700' },
+  heading: { fontSize: scaled(17), fontWeight: '700' },
+  /** The smallest size at which white may stand on the main orange. */
+  large: { fontSize: 19, fontWeight: '700' },
+  body: { fontSize: 16, lineHeight: 22 },
+  small: { fontSize: 14, lineHeight: 19 },
+  caption: { fontSize: 12, lineHeight: 16 },
+});
+
+const styles = StyleSheet.create({
+  base: { flexShrink: 1 },
+  bold: { fontWeight: '700' },
+  italic: { fontStyle: 'italic' },
+  center: { textAlign: 'center' },
+  grow: { flex: 1 },
+});
