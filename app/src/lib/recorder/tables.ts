@@ -1,0 +1,43 @@
+/**
+ * Times are epoch milliseconds. `recordings` and `recording_fixes` are the truth. The other
+ * two tables are worked out from them, and can be worked out again.
+ */
+export const recorderTables = `
+  CREATE TABLE recordings (
+    key INTEGER PRIMARY KEY AUTOINCREMENT,
+    id TEXT NOT NULL UNIQUE,
+    account_id TEXT NOT NULL,
+    sport TEXT NOT NULL,
+    started_at INTEGER NOT NULL,
+    ended_at INTEGER,
+    pauses TEXT NOT NULL DEFAULT '[]'
+  );
+  CREATE INDEX recordings_by_end ON recordings (account_id, ended_at);
+  CREATE UNIQUE INDEX one_open_recording ON recordings (account_id) WHERE ended_at IS NULL;
+
+  CREATE TABLE recording_fixes (
+    recording INTEGER NOT NULL REFERENCES recordings (key) ON DELETE CASCADE,
+    t INTEGER NOT NULL,
+    lat REAL NOT NULL,
+    lon REAL NOT NULL,
+    alt_m REAL,
+    accuracy_m REAL,
+    PRIMARY KEY (recording, t)
+  ) WITHOUT ROWID;
+
+  CREATE TABLE recording_odometer (
+    recording INTEGER NOT NULL REFERENCES recordings (key) ON DELETE CASCADE,
+    t INTEGER NOT NULL,
+    distance_m REAL NOT NULL,
+    PRIMARY KEY (recording, t)
+  ) WITHOUT ROWID;
+
+  CREATE TABLE recording_snapshots (
+    recording INTEGER NOT NULL REFERENCES recordings (key) ON DELETE CASCADE,
+    slot INTEGER NOT NULL,
+    t INTEGER NOT NULL,
+    app_version TEXT NOT NULL,
+    replay TEXT NOT NULL,
+    PRIMARY KEY (recording, slot)
+  );
+`;
