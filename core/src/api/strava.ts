@@ -1,9 +1,52 @@
 import { z } from 'zod';
 import { instantSchema } from './common';
 
+/** Strava withdrew the token, or the athlete unticked the box for activities. */
+const reconnectReasonSchema = z.enum(['revoked', 'scope']);
+export type ReconnectReason = z.infer<typeof reconnectReasonSchema>;
+
 export const stravaLinkSchema = z.object({
   athleteId: z.number(),
   scope: z.string(),
   lastImportAt: instantSchema.nullable(),
+  /** Set only when reconnecting would help. */
+  reconnect: reconnectReasonSchema.nullable().default(null),
+  /** The last import's setting, which later arrivals follow. */
+  includeWalks: z.boolean().default(false),
 });
 export type StravaLink = z.infer<typeof stravaLinkSchema>;
+
+/** `GET /strava`. `available` is false on a server with no Strava keys. */
+export const stravaStatusSchema = z.object({
+  available: z.boolean(),
+  link: stravaLinkSchema.nullable(),
+});
+export type StravaStatus = z.infer<typeof stravaStatusSchema>;
+
+/** `POST /strava/connect`. `returnTo` is where the callback sends the browser. */
+export const connectRequestSchema = z.object({
+  returnTo: z.enum(['browser', 'phone']).default('browser'),
+});
+
+export const connectReplySchema = z.object({ url: z.url() });
+
+export const STRAVA_RETURN = {
+  browser: '/app/strava-return',
+  phone: 'endurancequest://strava-return',
+} as const;
+
+/** `POST /strava/link`: the query that Strava sent to the callback. */
+export const linkRequestSchema = z.object({
+  code: z.string().min(1).max(200),
+  state: z.string().min(1).max(200),
+  scope: z
+    .string()
+    .max(500)
+    .regex(/^[\w:, ]*$/, 'must be a list of scopes'),
+});
+export type LinkRequest = z.infer<typeof linkRequestSchema>;
+
+/** `POST /strava/disconnect`. */
+export const disconnectRequestSchema = z.object({
+  removeImports: z.boolean().default(false),
+});

@@ -1,0 +1,88 @@
+import { z } from 'zod';
+import { errorBodySchema, idSchema, instantSchema } from './common';
+import { enrollmentSchema } from './quests';
+
+/** `POST /imports`. `to` is exclusive. */
+export const importRequestSchema = z
+  .object({
+    from: instantSchema,
+    to: instantSchema,
+    includeWalks: z.boolean().default(false),
+  })
+  .refine(range => range.from < range.to, {
+    path: ['to'],
+    error: 'must be after "from"',
+  });
+export type ImportRequest = z.infer<typeof importRequestSchema>;
+
+const outcomeSchema = z.enum([
+  'imported',
+  'duplicates',
+  'unsupported',
+  'unreadable',
+]);
+export type Outcome = z.infer<typeof outcomeSchema>;
+
+const questMoveSchema = enrollmentSchema
+  .pick({ id: true, title: true, kind: true, target: true })
+  .extend({ before: z.number(), after: z.number() });
+export type QuestMove = z.infer<typeof questMoveSchema>;
+
+/** `GET /imports/:id` and `POST /imports/:id/cancel`. */
+export const importSchema = z.object({
+  id: idSchema,
+  kind: z.enum(['strava', 'file']),
+  state: z.enum(['running', 'waiting', 'done', 'failed']),
+  imported: z.int(),
+  duplicates: z.int(),
+  unsupported: z.int(),
+  unreadable: z.int(),
+  /** Walks and hikes among `unsupported`. */
+  walks: z.int(),
+  /** Earlier imports that Strava no longer has. */
+  removed: z.int(),
+  /** A cancelled import is `done`, and keeps what it had fetched. */
+  cancelled: z.boolean(),
+  waiting: z
+    .object({ until: instantSchema, cause: z.enum(['limit', 'outage']) })
+    .optional(),
+  error: errorBodySchema.shape.error.optional(),
+  quests: z.array(questMoveSchema),
+  createdAt: instantSchema,
+});
+export type Import = z.infer<typeof importSchema>;
+
+/** `GET /imports`: the latest few, unfinished ones first. */
+export const importListSchema = z.object({ imports: z.array(importSchema) });
+
+export const importRowSchema = z.object({
+  position: z.int(),
+  outcome: outcomeSchema,
+  /** Set for `imported` and `duplicates`. */
+  activityId: idSchema.nullable(),
+  title: z.string(),
+  startedAt: instantSchema.nullable(),
+  distanceM: z.number().nullable(),
+  /** Why a duplicate is one: here already, deleted by the athlete, or covered by a twin. */
+  match: z.enum(['known', 'deleted', 'covered']).nullable(),
+  /** Why a row was left out, or what to know about one that came in. */
+  reason: z.string().nullable(),
+});
+export type ImportRow = z.infer<typeof importRowSchema>;
+
+/** `GET /imports/:id/rows`. `after` is the last reply's `next`. */
+export const importRowsQuerySchema = z.object({
+  id: idSchema,
+  outcome: outcomeSchema,
+  after: z.coerce
+    .number()
+    .int()
+    .min(0)
+    .max(2 ** 31 - 1)
+    .default(0),
+});
+
+export const importRowsSchema = z.object({
+  rows: z.array(importRowSchema),
+  next: z.int().nullable(),
+});

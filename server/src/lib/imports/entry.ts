@@ -1,0 +1,35 @@
+import type { Activity } from '@eqt/core/api/activities';
+
+/** A run or ride as a source states it. The batch checks it, so it needs no checking before. */
+export type ImportedActivity = Pick<
+  Activity,
+  | 'sport'
+  | 'title'
+  | 'startedAt'
+  | 'endedAt'
+  | 'movingSec'
+  | 'distanceM'
+  | 'elevGainM'
+  | 'polyline'
+> &
+  Partial<
+    Pick<Activity, 'detail' | 'pauses' | 'deviceName' | 'hiddenStart'>
+  > & {
+    origin: NonNullable<Activity['origin']>;
+    /** Strava's id in decimal, or a label for a file's content. */
+    externalId: string;
+  };
+
+export interface LeftOut {
+  outcome: 'unsupported' | 'unreadable';
+  title: string;
+  reason: string;
+  startedAt?: string;
+  /** The switch for walks and hikes would have let it in. */
+  walk?: boolean;
+}
+
+/** One line of a report. A `key` that the import has seen is ignored, so a job may start over. */
+export type ImportEntry = { key: string } & (
+  { activity: ImportedActivity; note?: string } | LeftOut
+);
