@@ -1,0 +1,74 @@
+import type { Split } from '../api/activities';
+import type { DistanceSport, Units } from '../api/common';
+import { SECOND_MS } from '../time';
+import { METRES_PER } from '../units/measures';
+import { startPaceWatch, watchPace, type PaceWatch } from './impossiblePace';
+import { extendProfile, startProfile, type Profile } from './profile';
+import type { Step } from './segment';
+import { extendSketch, startSketch, type Sketch } from './sketch';
+import { extendSplits } from './splits';
+
+export type Totals = Split & { bridgedM: number };
+
+/** Everything that the credited steps add up to. */
+export type Ledger = {
+  totals: Totals;
+  splits: Record<Units, Split[]>;
+  profile: Profile;
+  sketch: Sketch;
+  pace: PaceWatch;
+};
+
+export const startLedger = (): Ledger => ({
+  totals: { distanceM: 0, movingSec: 0, elevGainM: 0, bridgedM: 0 },
+  splits: { km: [], mi: [] },
+  profile: startProfile(),
+  sketch: startSketch(),
+  pace: startPaceWatch(),
+});
+
+const movingSec = (step: Step): number => (step.toT - step.fromT) / SECOND_MS;
+
+export const addToTotals = (totals: Totals, step: Step): Totals => ({
+  distanceM: totals.distanceM + step.metres,
+  movingSec: totals.movingSec + movingSec(step),
+  elevGainM: totals.elevGainM + step.gainM,
+  bridgedM: totals.bridgedM + (step.kind === 'bridge' ? step.metres : 0),
+});
+
+export function enterStep(
+  ledger: Ledger,
+  sport: DistanceSport,
+  step: Step,
+): void {
+  watchPace(ledger.pace, sport, step, ledger.totals);
+  ledger.totals = addToTotals(ledger.totals, step);
+  const part = {
+    distanceM: step.metres,
+    movingSec: movingSec(step),
+    elevGainM: step.gainM,
+  };
+  extendSplits(ledger.splits.km, METRES_PER.km, part);
+  extendSplits(ledger.splits.mi, METRES_PER.mi, part);
+  if (step.altM !== null)
+    extendProfile(ledger.profile, ledger.totals.distanceM, step.altM);
+  extendSketch(ledger.sketch, step);
+}
+
+/** A copy with `steps` entered. Entries of the lists are replaced and never changed, so they can be shared. */
+export function withSteps(
+  ledger: Ledger,
+  sport: DistanceSport,
+  steps: Step[],
+): Ledger {
+  const { totals, splits, profile, sketch, pace } = ledger;
+  const copy = {
+    totals,
+    splits: { km: [...splits.km], mi: [...splits.mi] },
+    profile: { ...profile, heights: [...profile.heights] },
+    sketch: { ...sketch, vertices: [...sketch.vertices] },
+    pace: { ...pace },
+  };
+  for (const step of steps) enterStep(copy, sport, step);
+  return copy;
+}

@@ -1,0 +1,39 @@
+import { ACTIVITY_LIMITS, type TrackDetail } from '../api/activities';
+import { toTenths } from './splits';
+
+type Heights = TrackDetail['heights'];
+
+/** Heights along the way. The spacing doubles whenever there are too many. */
+export type Profile = { heights: Heights; spacingM: number };
+
+export const startProfile = (): Profile => ({ heights: [], spacingM: 10 });
+
+/** Of every four samples keeps the lowest and the highest, so that summits and valleys survive. */
+function halve(heights: Heights): Heights {
+  const kept = heights.slice(0, 1);
+  for (let i = 1; i < heights.length - 1; i += 4) {
+    const group = heights.slice(i, Math.min(i + 4, heights.length - 1));
+    const byHeight = [...group].sort((a, b) => a[1] - b[1]);
+    kept.push(
+      ...group.filter(one => one === byHeight[0] || one === byHeight.at(-1)),
+    );
+  }
+  return [...kept, ...heights.slice(-1)];
+}
+
+export function extendProfile(
+  profile: Profile,
+  distanceM: number,
+  altM: number,
+): void {
+  const { heights } = profile;
+  // The newest sample moves along with the athlete until it is a full spacing from the one before.
+  const [before, newest] = heights.slice(-2);
+  if (before && newest && newest[0] - before[0] < profile.spacingM)
+    heights.pop();
+  heights.push([Math.round(distanceM), toTenths(altM)]);
+  if (heights.length > ACTIVITY_LIMITS.heights) {
+    profile.heights = halve(heights);
+    profile.spacingM *= 2;
+  }
+}
