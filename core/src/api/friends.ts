@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { idSchema } from './common';
+import { idSchema, instantSchema, sportSchema, textSchema } from './common';
+import { badgeSchema } from './quests';
 
 export const athleteSchema = z.object({
   id: idSchema,
@@ -8,11 +9,75 @@ export const athleteSchema = z.object({
 });
 export type Athlete = z.infer<typeof athleteSchema>;
 
+export const SEARCH_LIMITS = {
+  minChars: 2,
+  maxChars: 60,
+  results: 20,
+} as const;
+
+/** `GET /athletes`: a name or the start of one, perhaps followed by "#" and a tag. */
+export const athleteQuerySchema = z.object({
+  q: textSchema(SEARCH_LIMITS.minChars, SEARCH_LIMITS.maxChars),
+});
+
+export const athleteListSchema = z.object({ athletes: z.array(athleteSchema) });
+
+const answerSchema = z.enum(['accepted', 'declined']);
+export type Answer = z.infer<typeof answerSchema>;
+
+/** `PUT /friendships/:id`: `addresseeId` asks, and `state` answers. */
+export const friendshipInputSchema = z
+  .object({
+    id: idSchema,
+    addresseeId: idSchema.optional(),
+    state: answerSchema.optional(),
+  })
+  .refine(input => input.addresseeId ?? input.state, {
+    path: ['addresseeId'],
+    error: 'is needed to ask, or else a state to answer',
+  });
+
 export const friendshipSchema = z.object({
   id: idSchema,
   requesterId: idSchema,
   addresseeId: idSchema,
-  state: z.enum(['pending', 'accepted', 'declined']),
+  state: z.enum(['pending', ...answerSchema.options]),
   other: athleteSchema,
 });
 export type Friendship = z.infer<typeof friendshipSchema>;
+
+export const feedQuerySchema = z.object({
+  cursor: z.string().max(100).optional(),
+});
+
+const entryFields = {
+  id: idSchema,
+  athlete: athleteSchema,
+  title: z.string(),
+};
+
+/** All that a friend may know of an activity or a badge. */
+export const feedEntrySchema = z.discriminatedUnion('type', [
+  z.object({
+    type: z.literal('activity'),
+    ...entryFields,
+    sport: sportSchema,
+    startedAt: instantSchema,
+    movingSec: z.number(),
+    distanceM: z.number(),
+    elevGainM: z.number(),
+    reps: z.number(),
+    volumeKg: z.number(),
+  }),
+  badgeSchema
+    .pick({ sourceType: true, designId: true, earnedAt: true })
+    .extend({ type: z.literal('badge'), ...entryFields }),
+]);
+export type FeedEntry = z.infer<typeof feedEntrySchema>;
+
+/** `GET /feed`, newest first. `cursor` leads to the next page, and is null on the last. */
+export const feedSchema = z.object({
+  entries: z.array(feedEntrySchema),
+  cursor: z.string().nullable(),
+});
+export type Feed = z.infer<typeof feedSchema>;
