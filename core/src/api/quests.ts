@@ -18,6 +18,8 @@ const termsSchema = z.object({
   exercise: z.string().nullable(),
 });
 
+export type Terms = z.infer<typeof termsSchema>;
+
 export const questSchema = termsSchema.extend({
   id: idSchema,
   /** Null for the catalogue. */
@@ -54,6 +56,8 @@ export const enrollmentSchema = termsSchema.extend({
   id: idSchema,
   userId: idSchema,
   deadline: instantSchema.nullable(),
+  /** When the athlete's previous try at this quest ended. Its activities never count again. */
+  previousEndAt: instantSchema.nullable(),
   progress: z.number(),
   state: z.enum(['active', 'completed', 'failed', 'abandoned']),
   completedAt: instantSchema.nullable(),

@@ -1,0 +1,96 @@
+import type { Activity } from '../api/activities';
+import type { Enrollment, Terms } from '../api/quests';
+import { exerciseId } from '../strength/exercises';
+import { DAY_MS, SECOND_MS } from '../time';
+
+/** The fields of an activity that quests read. */
+export type Effort = Pick<
+  Activity,
+  | 'sport'
+  | 'startedAt'
+  | 'endedAt'
+  | 'distanceM'
+  | 'sets'
+  | 'hiddenStart'
+  | 'duplicateOf'
+  | 'deletedAt'
+>;
+
+export type Measure = Pick<Terms, 'kind' | 'sport' | 'exercise'>;
+
+export type Scope = Measure &
+  Pick<Enrollment, 'startedAt' | 'deadline' | 'previousEndAt'>;
+
+export type Exclusion =
+  | 'deleted'
+  | 'otherSport'
+  | 'duplicate'
+  | 'beforeStart'
+  | 'afterDeadline'
+  | 'otherExercise'
+  | 'nothingToAdd';
+
+const matchingSets = (measure: Measure, effort: Effort): Effort['sets'] => {
+  if (measure.exercise === null) return effort.sets;
+  const wanted = exerciseId(measure.exercise);
+  return effort.sets.filter(set => exerciseId(set.exercise) === wanted);
+};
+
+/** The activity's whole worth in the quest's unit, whenever it took place. */
+export function fullAmount(measure: Measure, effort: Effort): number {
+  if (effort.sport !== measure.sport) return 0;
+  if (measure.kind === 'distance') return effort.distanceM;
+  return matchingSets(measure, effort).reduce(
+    (sum, set) => sum + set.reps * (measure.kind === 'volume' ? set.loadKg : 1),
+    0,
+  );
+}
+
+function beganInTime(scope: Scope, effort: Effort): boolean {
+  const start = Date.parse(effort.startedAt);
+  const joined = Date.parse(scope.startedAt);
+  if (start >= joined) return true;
+  // A hidden start could be any time that day, unless an earlier try already had it.
+  return (
+    effort.hiddenStart &&
+    joined < start - SECOND_MS + DAY_MS &&
+    (scope.previousEndAt === null || start > Date.parse(scope.previousEndAt))
+  );
+}
+
+/** Why an activity adds nothing to a quest, or null when it counts. */
+export function exclusion(scope: Scope, effort: Effort): Exclusion | null {
+  if (effort.deletedAt) return 'deleted';
+  if (effort.sport !== scope.sport) return 'otherSport';
+  if (effort.duplicateOf) return 'duplicate';
+  if (!beganInTime(scope, effort)) return 'beforeStart';
+  if (
+    scope.deadline &&
+    Date.parse(effort.startedAt) >= Date.parse(scope.deadline)
+  )
+    return 'afterDeadline';
+  if (fullAmount(scope, effort) > 0) return null;
+  return scope.kind !== 'distance' && matchingSets(scope, effort).length === 0
+    ? 'otherExercise'
+    : 'nothingToAdd';
+}
+
+/** When an activity's share is credited: its end, kept within the quest's own time. */
+export function creditedAt(scope: Scope, effort: Effort): number {
+  return Math.min(
+    Math.max(Date.parse(effort.endedAt), Date.parse(scope.startedAt)),
+    scope.deadline ? Date.parse(scope.deadline) : Infinity,
+  );
+}
+
+/** What the activity adds. One that runs past the deadline counts for the share of its time before it. */
+export function contribution(scope: Scope, effort: Effort): number {
+  if (exclusion(scope, effort)) return 0;
+  const amount = fullAmount(scope, effort);
+  const end = Date.parse(effort.endedAt);
+  const cutOff = creditedAt(scope, effort);
+  if (cutOff >= end) return amount;
+  const start = Date.parse(effort.startedAt);
+  const share = (amount * (cutOff - start)) / (end - start);
+  return scope.kind === 'reps' ? Math.floor(share) : share;
+}

@@ -1,0 +1,67 @@
+import type { Units } from '../api/common';
+import type { Terms } from '../api/quests';
+import { formatNumber } from '../units/format';
+import { METRES_PER } from '../units/measures';
+
+type Kind = Terms['kind'];
+type Standing = Pick<Terms, 'kind' | 'target'> & { progress: number };
+
+export const unitOf = (kind: Kind, units: Units): string =>
+  ({ distance: units, reps: 'reps', volume: 'kg' })[kind];
+
+/** Amounts are shown in ticks: a tenth of a kilometre or mile, one rep, one kilogram. */
+const toTicks = (kind: Kind, amount: number, units: Units): number =>
+  Math.round(kind === 'distance' ? (amount * 10) / METRES_PER[units] : amount);
+
+const formatTicks = (kind: Kind, ticks: number): string =>
+  kind === 'distance'
+    ? formatNumber(ticks / 10, ticks % 10 ? 1 : 0)
+    : formatNumber(ticks);
+
+const withUnit = (kind: Kind, ticks: number, units: Units): string =>
+  kind === 'reps' && ticks === 1
+    ? '1 rep'
+    : `${formatTicks(kind, ticks)} ${unitOf(kind, units)}`;
+
+/** "161.3 km", "1,000 reps", "100,000 kg". Something never reads as nothing. */
+export const formatAmount = (
+  kind: Kind,
+  amount: number,
+  units: Units,
+): string =>
+  withUnit(
+    kind,
+    Math.max(toTicks(kind, amount, units), amount > 0 ? 1 : 0),
+    units,
+  );
+
+/** The figures of "10/100 km". The value reaches the target only when the quest does, and stops there. */
+export function progressParts(
+  { kind, target, progress }: Standing,
+  units: Units,
+): { value: string; target: string; unit: string } {
+  const goal = toTicks(kind, target, units);
+  const done =
+    progress >= target
+      ? goal
+      : Math.min(toTicks(kind, progress, units), goal - 1);
+  return {
+    value: formatTicks(kind, done),
+    target: formatTicks(kind, goal),
+    unit: unitOf(kind, units),
+  };
+}
+
+export function formatProgress(standing: Standing, units: Units): string {
+  const { value, target, unit } = progressParts(standing, units);
+  return `${value}/${target} ${unit}`;
+}
+
+/** To the nearest whole percent, but never 100 early. */
+export const percentDone = ({
+  progress,
+  target,
+}: Omit<Standing, 'kind'>): number =>
+  progress >= target
+    ? 100
+    : Math.min(99, Math.round((progress / target) * 100));

@@ -1,0 +1,97 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import {
+  catalogueQuests,
+  findCatalogueQuest,
+} from '../../src/catalogue/quests';
+import { haversineM } from '../../src/geo/distance';
+import { splitRouteAt } from '../../src/geo/route';
+import {
+  furthestMilestone,
+  milestonesOf,
+  milestonesPassed,
+} from '../../src/quests/milestones';
+import { drawnMetres, nextStop, routePoints } from '../../src/quests/stops';
+import { exercises } from '../../src/strength/exercises';
+import { quest } from './fixtures';
+
+const races = catalogueQuests.filter(q => q.inspiredBy);
+const westernStates = quest('Western States 100');
+const markerAt = (race, progress) =>
+  splitRouteAt(routePoints(race), drawnMetres(race, progress)).position;
+
+describe('the catalogue', () => {
+  test('has 20 races, and every id finds its own quest', () => {
+    expect(races).toHaveLength(20);
+    for (const q of catalogueQuests) expect(findCatalogueQuest(q.id)).toBe(q);
+  });
+
+  test('names only exercises that can be picked', () => {
+    expect(exercises.map(exercise => exercise.id)).toEqual(
+      expect.arrayContaining(catalogueQuests.flatMap(q => q.exercise ?? [])),
+    );
+  });
+
+  test.each(races)('$title has rising marks from 0 to its target', race => {
+    const marks = race.checkpoints.map(checkpoint => checkpoint.km);
+    expect(marks).toEqual([...new Set(marks)].sort((a, b) => a - b));
+    expect(marks[0]).toBe(0);
+    expect(marks.at(-1) * 1000).toBeCloseTo(race.target);
+  });
+});
+
+describe('milestones', () => {
+  test('only the furthest is announced', () => {
+    expect(furthestMilestone(westernStates, 70_000, 99_779).name).toBe(
+      'Foresthill',
+    );
+    expect(furthestMilestone(westernStates, 99_779, 110_000)).toBeNull();
+    expect(furthestMilestone(quest('1,000 Pull-ups'), 0, 600).name).toBe('50%');
+  });
+
+  test('each is passed exactly once, however the way is divided', () => {
+    const cuts = fc.array(fc.double({ min: 0, max: 1, noNaN: true }));
+    fc.assert(
+      fc.property(fc.constantFrom(...catalogueQuests), cuts, (q, shares) => {
+        const ends = [...shares, 1]
+          .sort((a, b) => a - b)
+          .map(s => s * q.target);
+        const passed = ends.flatMap((end, i) =>
+          milestonesPassed(q, ends[i - 1] ?? 0, end),
+        );
+        expect(passed).toEqual(milestonesOf(q));
+      }),
+    );
+  });
+
+  test('the next stop is a checkpoint, else the finish, else nothing', () => {
+    expect(nextStop(westernStates, 95_000)).toMatchObject({
+      name: 'Foresthill',
+      left: 4779,
+    });
+    expect(nextStop(quest('The First Hundred'), 10_000)).toMatchObject({
+      name: null,
+      left: 90_000,
+    });
+    expect(nextStop(westernStates, westernStates.target)).toBeNull();
+  });
+});
+
+describe('the marker', () => {
+  test.each(races)('on $title stands on each checkpoint at its km', race => {
+    for (const checkpoint of race.checkpoints)
+      expect(
+        haversineM(markerAt(race, checkpoint.km * 1000), checkpoint),
+      ).toBeLessThan(1);
+  });
+
+  test('is halfway along a leg at half its km', () => {
+    const [start, first] = westernStates.checkpoints;
+    const marker = markerAt(westernStates, first.km * 500);
+    expect(haversineM(start, marker)).toBeCloseTo(haversineM(marker, first), 1);
+  });
+
+  test('Check 6: on an expedition it sits at the distance covered', () => {
+    expect(drawnMetres({ target: 50_000, checkpoints: [] }, 5000)).toBe(5000);
+  });
+});
