@@ -10,6 +10,7 @@ export const recorderTables = `
     sport TEXT NOT NULL,
     started_at INTEGER NOT NULL,
     ended_at INTEGER,
+    too_fast_from INTEGER,
     pauses TEXT NOT NULL DEFAULT '[]'
   );
   CREATE INDEX recordings_by_end ON recordings (account_id, ended_at);
@@ -25,11 +26,13 @@ export const recorderTables = `
     PRIMARY KEY (recording, t)
   ) WITHOUT ROWID;
 
-  CREATE TABLE recording_odometer (
+  CREATE TABLE recording_legs (
     recording INTEGER NOT NULL REFERENCES recordings (key) ON DELETE CASCADE,
-    t INTEGER NOT NULL,
-    distance_m REAL NOT NULL,
-    PRIMARY KEY (recording, t)
+    from_t INTEGER NOT NULL,
+    to_t INTEGER NOT NULL,
+    metres REAL NOT NULL,
+    total_m REAL NOT NULL,
+    PRIMARY KEY (recording, to_t)
   ) WITHOUT ROWID;
 
   CREATE TABLE recording_snapshots (

@@ -1,0 +1,20 @@
+import type { Fix } from '@eqt/core/track/fix';
+import { watchFixes } from './watch';
+
+let receiver: (fixes: Fix[]) => Promise<void>;
+let stopWatching: (() => void) | undefined;
+
+export function onUpdates(receive: typeof receiver): void {
+  receiver = receive;
+}
+
+/** Watches anew each time, since a watch ends for good when its permission is withdrawn. */
+export async function startUpdates(): Promise<void> {
+  stopWatching?.();
+  stopWatching = watchFixes(fixes => void receiver(fixes));
+}
+
+export async function stopUpdates(): Promise<void> {
+  stopWatching?.();
+  stopWatching = undefined;
+}

@@ -1,0 +1,68 @@
+import type { DistanceSport } from '@eqt/core/api/common';
+import { randomUUID } from 'expo-crypto';
+import { deviceNow } from '../clock';
+import { transact } from '../db';
+import { startUpdates } from '../location/updates';
+import { current, inTurn, stopUnneededUpdates } from './current';
+import { insertRecording, openPause } from './recording';
+import { takeInHand } from './recovery';
+import {
+  beginPause,
+  saveSession,
+  setPauses,
+  startSession,
+  type Session,
+} from './session';
+
+/** Does nothing if the account has an open recording already. */
+export function startRecording(
+  accountId: string,
+  sport: DistanceSport,
+): Promise<void> {
+  const fields = { id: randomUUID(), accountId, sport, startedAt: deviceNow() };
+  return inTurn(async () => {
+    if (await takeInHand(accountId)) return;
+    try {
+      await startUpdates();
+      current.session = startSession(
+        await transact(sql => insertRecording(sql, fields)),
+      );
+    } finally {
+      await stopUnneededUpdates();
+    }
+  });
+}
+
+/** `now` is the time of the tap, however long its turn takes to come. */
+function change(
+  work: (session: Session, now: number) => Promise<void> | void,
+): Promise<void> {
+  const now = deviceNow();
+  return inTurn(async () => {
+    const { session } = current;
+    if (!session) return;
+    await work(session, now);
+    await saveSession(session);
+  });
+}
+
+export const pauseRecording = (): Promise<void> =>
+  change((session, now) => {
+    if (!openPause(session.recording)) beginPause(session, now);
+  });
+
+/** With `keptMoving`, the pause is taken back, and its time is treated as lost signal. */
+export const resumeRecording = ({ keptMoving = false } = {}): Promise<void> =>
+  change(async (session, now) => {
+    const pause = openPause(session.recording);
+    if (!pause) return;
+    await startUpdates();
+    const earlier = session.recording.pauses.slice(0, -1);
+    const to = Math.max(now, pause.from);
+    if (keptMoving) setPauses(session, earlier, pause.from);
+    else setPauses(session, [...earlier, { from: pause.from, to }], to);
+    session.recovered = false;
+    session.heardAt = Date.now();
+  });
+
+export const retrySaving = (): Promise<void> => change(() => {});

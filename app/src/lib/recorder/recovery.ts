@@ -1,0 +1,85 @@
+import { SECOND_MS } from '@eqt/core/time';
+import { LOST_SIGNAL_SEC } from '@eqt/core/track/fix';
+import { deviceNow } from '../clock';
+import { read } from '../db';
+import { startUpdates } from '../location/updates';
+import { current, inTurn, stopUnneededUpdates } from './current';
+import { loadFixesAfter } from './fixes';
+import { loadOpenRecordings, openPause } from './recording';
+import {
+  beginPause,
+  inheritSession,
+  saveSession,
+  type Session,
+} from './session';
+
+/**
+ * Opening the app wakes the registered task too, and its first fixes can beat the first screen.
+ * Only a task that has run for longer than that has outlived the app on its own.
+ */
+const LAUNCH_MS = 15 * SECOND_MS;
+
+/** Pauses a running recording where its fixes broke off, taking in any that the system still held. */
+export async function cutOff(session: Session): Promise<void> {
+  if (!openPause(session.recording)) {
+    let end = session.inherited?.lastFixAt ?? deviceNow();
+    const stored = await read(sql =>
+      loadFixesAfter(sql, session.recording.key, end),
+    );
+    const times = [...stored, ...session.unsavedFixes].map(({ t }) => t);
+    for (const t of times.sort((a, b) => a - b))
+      if (t > end && t - end <= LOST_SIGNAL_SEC * SECOND_MS) end = t;
+    beginPause(session, end, true);
+  }
+  session.recovered = true;
+}
+
+function keptRunning({ inherited }: Session): boolean {
+  const since = inherited?.firstDeliveryAt ?? Infinity;
+  return deviceNow() - since > LAUNCH_MS;
+}
+
+/** Another athlete's kilometres must not enter a recording that was left running. */
+async function setAside(session: Session): Promise<void> {
+  if (keptRunning(session)) session.inherited = null;
+  await cutOff(session);
+  await saveSession(session);
+  if (session.saveFailed)
+    throw new Error("Another account's recording could not be saved.");
+}
+
+/** Puts the account's own open recording in hand, if it has one. Call it within a turn. */
+export async function takeInHand(accountId: string): Promise<Session | null> {
+  if (current.session?.recording.accountId === accountId)
+    return current.session;
+  if (current.session) await setAside(current.session);
+  current.session = null;
+
+  let own: Session | null = null;
+  for (const recording of await read(loadOpenRecordings)) {
+    if (recording.accountId === accountId)
+      own = await inheritSession(recording);
+    else if (!openPause(recording))
+      await setAside(await inheritSession(recording));
+  }
+  return (current.session = own);
+}
+
+/**
+ * Brings the recording and the location task into agreement, each time the app comes to the front.
+ * Resolves to true when it finds a recording from an earlier process.
+ */
+export const reconcileRecording = (accountId: string): Promise<boolean> =>
+  inTurn(async () => {
+    const session = await takeInHand(accountId);
+    const found = !!session?.inherited;
+    if (session) {
+      if (found && !keptRunning(session)) await cutOff(session);
+      session.inherited = null;
+      await saveSession(session);
+      // If access was withdrawn this fails, and Record explains what is missing.
+      if (!openPause(session.recording)) await startUpdates().catch(() => {});
+    }
+    await stopUnneededUpdates();
+    return found;
+  });

@@ -1,0 +1,55 @@
+import type { DistanceSport } from '@eqt/core/api/common';
+import type { Fix } from '@eqt/core/track/fix';
+import { drainGate, passGate, startGate } from '@eqt/core/track/gate';
+import { toSample } from '@eqt/core/track/sample';
+import { read } from '../db';
+import type { Sql } from '../db/database';
+import { FIXES_PER_CALL, loadFixesAfter } from './fixes';
+import { loadFinishedRecording } from './recording';
+
+async function loadBetween(
+  sql: Sql,
+  key: number,
+  from: number,
+  to: number,
+): Promise<Fix[]> {
+  const pages: Fix[][] = [];
+  for (let after: number | undefined = from - 1; after !== undefined;) {
+    const page: Fix[] = await loadFixesAfter(sql, key, after, to);
+    pages.push(page);
+    after = page[FIXES_PER_CALL - 1]?.t;
+  }
+  return pages.flat();
+}
+
+function withoutOutliers(sport: DistanceSport, fixes: Fix[]): Fix[] {
+  const gate = startGate();
+  const passed = fixes.flatMap(fix => passGate(gate, sport, toSample(fix)));
+  const times = new Set(
+    [...passed, ...drainGate(gate, sport)].map(({ t }) => t),
+  );
+  return fixes.filter(({ t }) => times.has(t));
+}
+
+/** The accepted fixes between pauses, unsmoothed. Empty if the activity was not recorded on this phone. */
+export const recordedSegments = (
+  accountId: string,
+  activityId: string,
+): Promise<Fix[][]> =>
+  read(async sql => {
+    const recording = await loadFinishedRecording(sql, accountId, activityId);
+    if (!recording) return [];
+    const { key, sport, startedAt, endedAt, pauses } = recording;
+    const segments: Fix[][] = [];
+    for (const [index, from] of [
+      startedAt,
+      ...pauses.map(({ to }) => to),
+    ].entries()) {
+      const to = Math.min(pauses[index]?.from ?? Infinity, endedAt ?? Infinity);
+      if (from !== null)
+        segments.push(
+          withoutOutliers(sport, await loadBetween(sql, key, from, to)),
+        );
+    }
+    return segments.filter(fixes => fixes.length);
+  });

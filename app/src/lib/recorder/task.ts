@@ -1,0 +1,4 @@
+import { onUpdates } from '../location/updates';
+import { receiveFixes } from './receive';
+
+onUpdates(receiveFixes);
