@@ -1,0 +1,67 @@
+import { fitView, type Viewport } from '@eqt/core/geo/camera';
+import {
+  boxAround,
+  centreOf,
+  nearestCopy,
+  project,
+  projectLine,
+  type Box,
+  type Spot,
+} from '@eqt/core/geo/mercator';
+import type { MapLine, MapMarker, SurfaceProps } from './types';
+
+const MARGIN = 32;
+const INHABITED_WORLD: Box = {
+  left: 0.1,
+  top: 0.25,
+  right: 0.95,
+  bottom: 0.65,
+};
+
+export interface MapContent {
+  lines: (MapLine & { spots: Spot[] })[];
+  markers: (MapMarker & { spot: Spot })[];
+  /** Null when there is nothing to show. */
+  box: Box | null;
+}
+
+const cornersOf = (box: Box | null): Spot[] =>
+  box
+    ? [
+        { x: box.left, y: box.top },
+        { x: box.right, y: box.bottom },
+      ]
+    : [];
+
+/** Projects everything into one copy of the world, so that a route over the date line stays whole. */
+export function projectContent(
+  lines: readonly MapLine[],
+  markers: readonly MapMarker[],
+): MapContent {
+  const content: MapContent = { lines: [], markers: [], box: null };
+  const include = (spots: Spot[]): void => {
+    content.box = boxAround([...cornersOf(content.box), ...spots]);
+  };
+
+  for (const line of lines) {
+    if (line.points.length === 0) continue;
+    let spots = projectLine(line.points);
+    const own = boxAround(spots);
+    const turns = Math.round(centreOf(content.box ?? own).x - centreOf(own).x);
+    if (turns) spots = spots.map(({ x, y }) => ({ x: x + turns, y }));
+    include(spots);
+    content.lines.push({ ...line, spots });
+  }
+  for (const marker of markers) {
+    const own = project(marker.point);
+    const spot = content.box ? nearestCopy(own, centreOf(content.box).x) : own;
+    include([spot]);
+    content.markers.push({ ...marker, spot });
+  }
+  return content;
+}
+
+export const viewOfAll = (
+  { box }: MapContent,
+  { size, minSpanM }: Pick<SurfaceProps, 'size' | 'minSpanM'>,
+): Viewport => fitView(box ?? INHABITED_WORLD, size, MARGIN, minSpanM);

@@ -1,0 +1,46 @@
+import type { Size } from '@eqt/core/geo/camera';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useMapColors } from './look';
+import { MapSurface } from './surface';
+import type { SurfaceProps } from './types';
+
+interface Props extends Partial<Omit<SurfaceProps, 'size'>> {
+  label: string;
+  /** Without one, the map fills its parent. */
+  height?: number;
+}
+
+export function RouteMap({
+  lines = [],
+  markers = [],
+  minSpanM = 400,
+  height,
+  ...rest
+}: Props): ReactElement {
+  const [size, setSize] = useState<Size>();
+  const { land } = useMapColors();
+  return (
+    <View
+      testID="route-map"
+      style={[
+        styles.frame,
+        height === undefined ? styles.fill : { height },
+        { backgroundColor: land },
+      ]}
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A screen that is covered in the browser reports no size.
+        if (layout.width > 0 && layout.height > 0) {
+          setSize({ width: layout.width, height: layout.height });
+        }
+      }}
+    >
+      {size && <MapSurface {...{ lines, markers, minSpanM, size }} {...rest} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignSelf: 'stretch', overflow: 'hidden' },
+  fill: { flex: 1 },
+});
