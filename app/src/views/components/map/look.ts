@@ -33,8 +33,11 @@ export const DASHES = [2, 8];
 export const PINS: Record<MapMarker['kind'], { size: number; rank: number }> = {
   position: { size: 30, rank: 4 },
   finish: { size: 20, rank: 3 },
-  start: { size: 16, rank: 3.5 },
-  checkpoint: { size: 10, rank: 2 },
-  passed: { size: 10, rank: 1 },
+  start: { size: 16, rank: 3 },
+  checkpoint: { size: 10, rank: 1 },
+  passed: { size: 10, rank: 2 },
   waypoint: { size: 12, rank: 1 },
 };
+
+export const isMajor = (kind: MapMarker['kind']): boolean =>
+  PINS[kind].rank > PINS.passed.rank;

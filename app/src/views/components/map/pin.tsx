@@ -4,7 +4,7 @@ import { useTheme } from '~/hooks/useTheme';
 import { RADIUS } from '~/util/theme';
 import { Icon } from '../icon';
 import { AppText } from '../text';
-import { PINS, useMapColors } from './look';
+import { isMajor, PINS, useMapColors } from './look';
 import type { MapMarker } from './types';
 
 export const LABEL_HEIGHT = 18;
@@ -57,7 +57,7 @@ export function PinLabel({
     <AppText
       variant="caption"
       color={own ? 'onFill' : 'text'}
-      bold={PINS[kind].rank > PINS.checkpoint.rank}
+      bold={isMajor(kind)}
       numberOfLines={1}
       allowFontScaling={false}
       selectable={false}

@@ -1,6 +1,6 @@
 import type { Size } from '@eqt/core/geo/camera';
 import { boxesMeet, type Box, type Spot } from '@eqt/core/geo/mercator';
-import { PINS } from '../look';
+import { isMajor, PINS } from '../look';
 import { LABEL_HEIGHT } from '../pin';
 import type { MapMarker } from '../types';
 
@@ -38,7 +38,7 @@ function widthOf({ label = '', kind }: MapMarker): number {
           : 9.5),
     0,
   );
-  const weight = PINS[kind].rank > PINS.checkpoint.rank ? 1.12 : 1;
+  const weight = isMajor(kind) ? 1.12 : 1;
   return Math.min(MAX_WIDTH, letters * weight + 12);
 }
 
@@ -52,12 +52,17 @@ const boxAt = ({ x, y }: Spot, width: number, height: number): Box => ({
 const pinBox = ({ pixel, kind }: PlacedPin): Box =>
   boxAt(pixel, PINS[kind].size - 2, PINS[kind].size - 2);
 
+/** A loop or an out-and-back comes by twice, and one name is enough. */
+const isSamePlace = (named: PlacedPin, pin: PlacedPin): boolean =>
+  named.kind !== 'position' &&
+  Math.hypot(named.pixel.x - pin.pixel.x, named.pixel.y - pin.pixel.y) < 2;
+
 function placesFor(pin: PlacedPin, size: Size): PlacedLabel[] {
   const width = widthOf(pin);
   return DIRECTIONS.map(([side, level]) => {
-    const gap = (PINS[pin.kind].size / 2 + 2) * (side && level ? 0.8 : 1);
+    const gap = PINS[pin.kind].size / 2 + 2;
     const x = pin.pixel.x + side * (gap + width / 2);
-    const y = pin.pixel.y + level * (gap + LABEL_HEIGHT / 2);
+    const y = pin.pixel.y + level * ((side ? 0 : gap) + LABEL_HEIGHT / 2);
     const reach = width / 2 + EDGE;
     // Above or below its pin, a label may slide along to stay in view.
     const slid = side ? x : Math.max(reach, Math.min(size.width - reach, x));
@@ -96,6 +101,7 @@ export function placeLabels(
     .sort((a, b) => PINS[b.kind].rank - PINS[a.kind].rank);
 
   for (const pin of labelled) {
+    if (placed.some(other => isSamePlace(other.pin, pin))) continue;
     const [best] = placesFor(pin, size)
       .map(place => ({
         place,
@@ -104,8 +110,8 @@ export function placeLabels(
       }))
       .sort((a, b) => a.clashes - b.clashes || a.covered - b.covered);
     if (!best) continue;
-    const lesser = PINS[pin.kind].rank <= PINS.checkpoint.rank;
-    const blocked = best.clashes > 0 || (lesser && best.covered > 1);
+    const blocked =
+      best.clashes > 0 || (!isMajor(pin.kind) && best.covered > 1);
     if (blocked && pin.kind !== 'position') continue;
     placed.push(best.place);
     taken.push(best.place.box);
