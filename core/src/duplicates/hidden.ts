@@ -34,7 +34,7 @@ export function settleHidden(ranked: Candidate[], twins: Twins): void {
       .filter(other => sameSportAndDistance(own, other))
       .sort((a, b) => gapM(own, a) - gapM(own, b) || byRank(a, b));
     const twin = match && countingTwin(twins, match);
-    if (twin && (!isChosen(own) || twin.kind === 'hidden')) {
+    if (twin && (!isChosen(own) || isChosen(twin))) {
       twins.set(own, twin);
     } else {
       if (twin) twins.set(twin, own);
