@@ -34,10 +34,10 @@ export function settleHidden(ranked: Candidate[], twins: Twins): void {
       .filter(other => sameSportAndDistance(own, other))
       .sort((a, b) => gapM(own, a) - gapM(own, b) || byRank(a, b));
     const twin = match && countingTwin(twins, match);
-    if (twin && (!isChosen(own) || isChosen(twin))) {
+    if (twin && !isChosen(own)) {
       twins.set(own, twin);
     } else {
-      if (twin) twins.set(twin, own);
+      if (twin && !isChosen(twin)) twins.set(twin, own);
       known.add(own);
     }
   }
