@@ -1,0 +1,133 @@
+import { sportFromStrava } from '@eqt/core/strava/sports';
+import { readActivityFile } from '../activityFile';
+import type { Allowance } from '../bytes';
+import {
+  entryFor,
+  type Kind,
+  kindOf,
+  otherSport,
+  TOO_BIG_TO_READ,
+  unreadable,
+} from '../entries';
+import type { Outing } from '../outing';
+import { Unreadable } from '../problems';
+import { statesSport, stravaTypeOf } from '../sports';
+import type { Progress, Step } from '../upload';
+import { type CsvRow, readTable, type Table } from './csv';
+import { mergeRow, startOf, wholeFile } from './merge';
+import { type RowReader, rowReader, stravaIdOf } from './rows';
+import type { ArchiveFiles } from './zip';
+
+interface Options {
+  includeWalks: boolean;
+  allowance: Allowance;
+  progress: Progress;
+}
+
+type Archive = Options & ArchiveFiles & Table & { reader: RowReader };
+
+interface RowTrack {
+  outings: Outing[];
+  missing?: boolean;
+  damage?: string;
+}
+
+async function trackOf(
+  { open, allowance }: Archive,
+  { file }: CsvRow,
+  oversized: boolean,
+): Promise<RowTrack> {
+  if (file === '' || file === '#error#') return { outings: [] };
+  if (oversized) return { outings: [], damage: TOO_BIG_TO_READ };
+  const chunks = open(file);
+  if (!chunks) return { outings: [], missing: true };
+  try {
+    return await readActivityFile(chunks, allowance);
+  } catch (error) {
+    return { outings: [], damage: unreadable(file, error).reason };
+  }
+}
+
+function kindInRow({ language }: Archive, { type: name }: CsvRow): Kind | null {
+  if (name === '') return null;
+  const type = language === 'english' ? name : stravaTypeOf(name);
+  return type === null ? null : { type, name };
+}
+
+/** For a sport whose name we can't read. Speed decides only if the row itself could be anything. */
+function kindInTrack({ language }: Archive, row: CsvRow, track: Outing): Kind {
+  const rowIsMute = language === 'unknown' || row.type === '';
+  if (statesSport(track.sportName) || (rowIsMute && track.startMs !== null))
+    return kindOf(track);
+  if (!rowIsMute) return { type: 'Other', name: row.type };
+  throw new Unreadable(
+    "Its sport can't be read, and it has no track to tell it. An archive in English, German, French or Spanish can be read in full.",
+  );
+}
+
+async function readRow(
+  archive: Archive,
+  row: CsvRow,
+  oversized: boolean,
+): Promise<Step> {
+  const { includeWalks, reader } = archive;
+  const key = String(row.number);
+  const label = row.title || row.file || 'activities.csv';
+  const step: Step = [];
+  try {
+    if (row.overflows)
+      throw new Unreadable('It has more cells than the header.');
+    const externalId = stravaIdOf(row);
+    const starts = reader.starts(row.date);
+    const named = kindInRow(archive, row);
+    if (named && !sportFromStrava(named.type, includeWalks)) {
+      const startMs = starts.length === 1 ? (starts[0] ?? null) : null;
+      return [{ key, ...otherSport(named, label, startMs) }];
+    }
+    const totals = reader.totals(row);
+    const { outings, missing, damage } = await trackOf(archive, row, oversized);
+    if (damage)
+      step.push({
+        key: `${key}:file`,
+        outcome: 'unreadable',
+        title: row.file,
+        reason: `${damage} Its activity is taken from activities.csv alone, with no route.`,
+      });
+    const track = wholeFile(outings);
+    const outing = mergeRow(row, totals, startOf(row, starts, track), track);
+    step.push(
+      entryFor(outing, named ?? kindInTrack(archive, row, track), {
+        key,
+        label,
+        includeWalks,
+        origin: 'archive',
+        externalId,
+        note: missing
+          ? `No route: ${row.file} is not in the upload.`
+          : undefined,
+      }),
+    );
+  } catch (error) {
+    const leftOut = unreadable(label, error);
+    const reason = `Row ${row.number} of activities.csv: ${leftOut.reason}`;
+    step.push({ key, ...leftOut, reason });
+  }
+  return step;
+}
+
+/** Reads `activities.csv` and, one at a time, the files that its runs and rides name. */
+export async function* readArchive(
+  files: ArchiveFiles,
+  options: Options,
+): AsyncGenerator<Step> {
+  const table = await readTable(files.csv);
+  const archive = {
+    ...options,
+    ...files,
+    ...table,
+    reader: rowReader(table.rows),
+  };
+  const { from, oversized } = options.progress;
+  for (const [index, row] of table.rows.entries())
+    if (index >= from) yield await readRow(archive, row, index === oversized);
+}

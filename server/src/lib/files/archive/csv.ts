@@ -1,0 +1,79 @@
+import { isUtf8 } from 'node:buffer';
+import { buffer } from 'node:stream/consumers';
+import { parse } from 'csv-parse/sync';
+import { atMost, type Chunks } from '../bytes';
+import { FILE_LIMITS } from '../limits';
+import { asProblem, Unreadable, UploadRefused } from '../problems';
+import { type Cells, type Layout, layoutOf } from './columns';
+
+export interface CsvRow extends Cells {
+  /** As a spreadsheet numbers it. */
+  number: number;
+  /** It has more cells than the header, so its columns can't be trusted. */
+  overflows: boolean;
+}
+
+export interface Table {
+  language: Layout['language'];
+  rows: CsvRow[];
+}
+
+/** Fewer cells than this above the header make a title or a note. */
+const MIN_HEADINGS = 4;
+
+/** Spreadsheets save with the separator of their language. The header has no other use for any of them. */
+function separatorOf(bytes: Buffer): string {
+  for (const line of bytes.toString('utf8', 0, 20_000).split(/[\r\n]+/)) {
+    const found = [';', '\t', ',', '|'].find(
+      separator =>
+        line.split(separator).filter(cell => /\p{L}/u.test(cell)).length >=
+        MIN_HEADINGS,
+    );
+    if (found) return found;
+  }
+  return ',';
+}
+
+function tableOf(bytes: Buffer): Table {
+  if (!isUtf8(bytes) || bytes.includes(0))
+    throw new Unreadable('It is not UTF-8 text. Save it as "CSV UTF-8".');
+  const rows: CsvRow[] = [];
+  let layout: Layout | undefined;
+  let number = 0;
+  parse(bytes, {
+    bom: true,
+    delimiter: separatorOf(bytes),
+    record_delimiter: ['\r\n', '\n', '\r'],
+    relax_column_count: true,
+    relax_quotes: true,
+    ltrim: true,
+    max_record_size: FILE_LIMITS.csvRowBytes,
+    on_record(cells: string[]) {
+      if (++number > FILE_LIMITS.rows)
+        throw new Unreadable(
+          `It has more than ${FILE_LIMITS.rows.toLocaleString('en')} rows.`,
+        );
+      const record = cells.map(cell => cell.trim());
+      const filled = record.filter(Boolean).length;
+      if (!layout)
+        layout = filled < MIN_HEADINGS ? undefined : layoutOf(record);
+      else if (filled > 0) {
+        const overflows = record.slice(layout.width).some(Boolean);
+        rows.push({ ...layout.pick(record), number, overflows });
+      }
+      return null;
+    },
+  });
+  if (!layout) throw new Unreadable('It has no header row.');
+  return { language: layout.language, rows };
+}
+
+export async function readTable(chunks: Chunks): Promise<Table> {
+  try {
+    return tableOf(await buffer(atMost(chunks, FILE_LIMITS.csvBytes)));
+  } catch (error) {
+    if (error instanceof UploadRefused) throw error;
+    const { message } = asProblem(error, 'It is damaged');
+    throw new UploadRefused(`activities.csv can't be read. ${message}`);
+  }
+}
