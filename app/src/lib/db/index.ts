@@ -1,9 +1,9 @@
-import { openDatabaseAsync } from 'expo-sqlite';
 import { createDatabase } from './database';
 import { MIGRATIONS } from './migrations';
+import { openConnection } from './open';
 
 export const database = createDatabase(
-  () => openDatabaseAsync('endurance-quest.db'),
+  () => openConnection('endurance-quest.db'),
   MIGRATIONS,
 );
 

@@ -1,0 +1,32 @@
+// These packages ship only modern modules, which jest has to transform.
+const UNTRANSPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@reduxjs',
+  'react-redux',
+  'immer',
+  'd3-',
+  'internmap',
+].join('|');
+
+const project = platform => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  testMatch: [
+    process.env.BENCH
+      ? '<rootDir>/bench/*.bench.ts'
+      : '<rootDir>/test/**/*.test.{ts,tsx}',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
+  moduleNameMapper: { '^~/(.*)$': '<rootDir>/src/$1' },
+  transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED})`],
+});
+
+module.exports = {
+  projects: [project('ios'), project('android')],
+  testTimeout: 120_000,
+};

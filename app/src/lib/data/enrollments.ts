@@ -1,0 +1,40 @@
+import type { Enrollment, Quest } from '@eqt/core/api/quests';
+import { findCatalogueQuest } from '@eqt/core/catalogue/quests';
+import { isOverdue } from '@eqt/core/quests/progress';
+import { serverNow } from '../clock';
+import type { Sql } from '../db/database';
+import { getRecord, listRecords } from './records';
+
+/** A deadline passes without the server's word, too. */
+const asOfNow = (enrollment: Enrollment): Enrollment =>
+  enrollment.state === 'active' && isOverdue(enrollment, serverNow())
+    ? { ...enrollment, state: 'failed' }
+    : enrollment;
+
+/** Newest first. Progress is up to date with every local change, sent or not. */
+export async function listEnrollments(
+  sql: Sql,
+  accountId: string,
+): Promise<Enrollment[]> {
+  const enrollments = await listRecords(sql, accountId, 'enrollment');
+  return enrollments
+    .map(asOfNow)
+    .sort((a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt));
+}
+
+export async function getEnrollment(
+  sql: Sql,
+  accountId: string,
+  id: string,
+): Promise<Enrollment | null> {
+  const enrollment = await getRecord(sql, accountId, 'enrollment', id);
+  return enrollment && asOfNow(enrollment);
+}
+
+/** From the catalogue, or one of the athlete's expeditions. */
+export const getQuest = async (
+  sql: Sql,
+  accountId: string,
+  id: string,
+): Promise<Quest | null> =>
+  findCatalogueQuest(id) ?? getRecord(sql, accountId, 'quest', id);

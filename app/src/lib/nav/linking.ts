@@ -1,0 +1,36 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { Platform } from 'react-native';
+import type { StackParams } from './params';
+
+export const linking: LinkingOptions<StackParams> = {
+  prefixes: ['endurancequest://'],
+  config: {
+    // In the browser, the API has the paths at the top.
+    path: Platform.OS === 'web' ? 'app' : undefined,
+    initialRouteName: 'Tabs',
+    screens: {
+      SignIn: 'sign-in',
+      ResetPassword: 'reset-password',
+      Onboarding: 'welcome',
+      Tabs: { screens: { Home: 'home', Quests: 'quests', Profile: 'profile' } },
+      Record: 'record',
+      Activity: 'activities/:id',
+      History: 'history',
+      LogStrength: 'log-strength',
+      ManualActivity: 'add-activity',
+      Join: 'join/:questId',
+      Quest: 'quests/:enrollmentId',
+      Badge: 'badges/:badgeId',
+      ExpeditionBuilder: 'new-expedition',
+      Challenges: 'challenges',
+      LiveChallenge: 'challenges/:id',
+      Import: 'import',
+      StravaReturn: 'strava-return',
+      AddFriend: 'add-friend',
+      Feed: 'feed',
+      Settings: 'settings',
+      ChangePassword: 'password',
+      Sync: 'sync',
+    },
+  },
+};

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useProfile } from '~/hooks/useProfile';
+import { FinishMoment } from '~/views/components/finishMoment';
+import { NotificationBanner } from '~/views/components/notificationBanner';
+import { useChallengeReporter } from '../challenges/useChallengeReporter';
+import { useNotifications } from '../notifications/useNotifications';
+import { useRecordingRecovery } from '../recorder/useRecordingRecovery';
+import { useStravaLookBack } from '../strava/useStravaLookBack';
+import { useSync } from '../sync/useSync';
+
+/** What runs for a signed-in athlete, whichever screen is open. */
+export function Shell(): ReactElement {
+  useSync(useProfile().id);
+  useRecordingRecovery();
+  useChallengeReporter();
+  useNotifications();
+  useStravaLookBack();
+  return (
+    <>
+      <FinishMoment />
+      <NotificationBanner />
+    </>
+  );
+}

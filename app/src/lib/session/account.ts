@@ -1,0 +1,59 @@
+import type { Session } from '@eqt/core/api/accounts';
+import { emptySchema } from '@eqt/core/api/common';
+import { persistor, store } from '~/store';
+import { troubleChanged } from '~/store/connection';
+import { queueCleared } from '~/store/queue';
+import { signedIn, signedOut } from '~/store/session';
+import { request, requestAs } from '../api/client';
+import { acceptRows } from '../data/originals';
+import { getSingle } from '../data/records';
+import { eraseRows } from '../data/storage';
+import { transact } from '../db';
+import { pauseRecording } from '../recorder/controls';
+import { eraseRecordings } from '../recorder/erase';
+import {
+  clearCredentials,
+  readCredentials,
+  saveCredentials,
+} from './credentials';
+
+export async function beginSession({ token, profile }: Session): Promise<void> {
+  // An unsent edit of the profile, from before the session expired, still stands.
+  const stored = await transact(async sql => {
+    await acceptRows(sql, profile.id, 'profile', [profile]);
+    return getSingle(sql, profile.id, 'profile');
+  });
+  await saveCredentials({ accountId: profile.id, token });
+  store.dispatch(queueCleared());
+  store.dispatch(troubleChanged(null));
+  store.dispatch(signedIn(stored ?? profile));
+  await persistor.flush();
+}
+
+async function endSession(): Promise<void> {
+  await clearCredentials();
+  store.dispatch(signedOut());
+  store.dispatch(queueCleared());
+  await persistor.flush();
+}
+
+/** The athlete's data and unsent writes stay on the phone for their return. */
+export async function signOut(): Promise<void> {
+  const credentials = await readCredentials();
+  await pauseRecording();
+  await endSession();
+  // With no network the token can't be withdrawn, and is left to expire.
+  requestAs(credentials)(
+    { method: 'POST', path: '/auth/sign-out' },
+    emptySchema,
+  ).catch(() => {});
+}
+
+export async function deleteAccount(accountId: string): Promise<void> {
+  await request({ method: 'DELETE', path: '/account' }, emptySchema);
+  await transact(async sql => {
+    await eraseRows(sql, accountId);
+    await eraseRecordings(sql, accountId);
+  });
+  await endSession();
+}

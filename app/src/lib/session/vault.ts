@@ -1,0 +1,15 @@
+import * as SecureStore from 'expo-secure-store';
+
+// The default class can't be read on a locked iPhone, which is where a background task runs.
+const OPTIONS = {
+  keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+};
+
+export const vault = {
+  getItem: (key: string): Promise<string | null> =>
+    SecureStore.getItemAsync(key, OPTIONS),
+  setItem: (key: string, value: string): Promise<void> =>
+    SecureStore.setItemAsync(key, value, OPTIONS),
+  removeItem: (key: string): Promise<void> =>
+    SecureStore.deleteItemAsync(key, OPTIONS),
+};

@@ -1,0 +1,44 @@
+import { changesSchema } from '@eqt/core/api/sync';
+import { offsetMeasured } from '~/store/connection';
+import { deviceNow } from '../clock';
+import { dataChanged } from '../data/events';
+import { getSingle } from '../data/records';
+import { storeRows } from '../data/storage';
+import { acceptChanges } from './accept';
+import type { SyncContext } from './context';
+import { resendEverything } from './resend';
+
+/** Pulls to the end. Says "restored" if the server went back to a backup, and the queue was filled to mend that. */
+export async function pullChanges({
+  accountId,
+  database,
+  send,
+  store,
+}: SyncContext): Promise<'done' | 'restored'> {
+  for (;;) {
+    const position = await database.read(sql =>
+      getSingle(sql, accountId, 'position'),
+    );
+    const changes = await send(
+      { method: 'GET', path: '/sync', query: { cursor: position?.cursor } },
+      changesSchema,
+    );
+    store.dispatch(offsetMeasured(Date.parse(changes.now) - deviceNow()));
+
+    if (position && position.epoch !== changes.epoch) {
+      await database.transact(async sql => {
+        await resendEverything(sql, accountId);
+        await storeRows(sql, accountId, 'position', [{ epoch: changes.epoch }]);
+      });
+      return 'restored';
+    }
+
+    await database.transact(async sql => {
+      // The account may have been deleted from this phone while the reply was on its way.
+      if (await getSingle(sql, accountId, 'profile'))
+        await acceptChanges(sql, accountId, changes);
+    });
+    dataChanged.emit();
+    if (!changes.more) return 'done';
+  }
+}

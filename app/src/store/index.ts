@@ -1,0 +1,57 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configureStore } from '@reduxjs/toolkit';
+import { useSelector } from 'react-redux';
+import {
+  createMigrate,
+  createTransform,
+  persistReducer,
+  persistStore,
+  type MigrationManifest,
+} from 'redux-persist';
+import type { ConnectionState } from './connection';
+import type { QueueState } from './queue';
+import { rootReducer, type RootState } from './reducer';
+
+/** Keyed by the version that each one leads to. Add one whenever a stored slice changes shape. */
+const MIGRATIONS: MigrationManifest = {};
+const VERSION = 1;
+
+/** AsyncStorage fails on large values. Launch queues the rest again from SQLite. */
+const MAX_STORED_ENTRIES = 100;
+
+const transforms = [
+  createTransform(
+    (queue: QueueState) => ({
+      ...queue,
+      entries: queue.entries.slice(0, MAX_STORED_ENTRIES),
+    }),
+    null,
+    { whitelist: ['queue'] },
+  ),
+  createTransform(
+    (connection: ConnectionState) => ({ ...connection, trouble: null }),
+    null,
+    { whitelist: ['connection'] },
+  ),
+];
+
+export const store = configureStore({
+  reducer: persistReducer<RootState>(
+    {
+      key: 'root',
+      version: VERSION,
+      storage: AsyncStorage,
+      migrate: createMigrate(MIGRATIONS),
+      transforms,
+      timeout: 0,
+    },
+    rootReducer,
+  ),
+  // redux-persist's own actions carry functions, and walking a long queue on each action is slow.
+  middleware: defaults =>
+    defaults({ serializableCheck: false, immutableCheck: false }),
+});
+
+export const persistor = persistStore(store);
+
+export const useAppState = useSelector.withTypes<RootState>();

@@ -1,0 +1,3 @@
+export function ChallengeBar(): null {
+  return null;
+}

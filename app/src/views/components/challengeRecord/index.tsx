@@ -1,0 +1,3 @@
+export function ChallengeRecord(): null {
+  return null;
+}

@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLoading } from '~/hooks/useLoading';
+import { useTheme } from '~/hooks/useTheme';
+import { read } from '~/lib/db';
+import { Button } from '../button';
+import { EmptyState } from '../emptyState';
+import { Column } from '../layout';
+
+/** Nothing works without the database, so its failure is told once, here. */
+export function DatabaseGate({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const {
+    data: open,
+    error,
+    reload,
+  } = useLoading('database', () => read(async () => true));
+  if (open) return <>{children}</>;
+  return (
+    <Column grow justify="center" style={{ backgroundColor: colors.page }}>
+      {!!error && (
+        <EmptyState
+          icon="alert-circle-outline"
+          title={t("Your data couldn't be opened")}
+          message={error}
+        >
+          <Button label={t('Try again')} onPress={reload} />
+        </EmptyState>
+      )}
+    </Column>
+  );
+}

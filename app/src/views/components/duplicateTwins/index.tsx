@@ -1,0 +1,3 @@
+export function DuplicateTwins(_props: { activityId: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FinishMoment(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FriendList(): null {
+  return null;
+}

@@ -1,0 +1,6 @@
+export function NextCheckpoint(_props: {
+  sport: 'run' | 'ride';
+  liveDistanceM: number;
+}): null {
+  return null;
+}

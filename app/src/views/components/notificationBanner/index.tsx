@@ -1,0 +1,3 @@
+export function NotificationBanner(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function QuestMoves(_props: { activityId: string }): null {
+  return null;
+}

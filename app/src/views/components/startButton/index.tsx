@@ -1,0 +1,3 @@
+export function StartButton(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StravaNotice(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StravaSettings(): null {
+  return null;
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column } from '~/views/components/layout';
+import { NotificationSettings } from '~/views/components/notificationSettings';
+import { Screen } from '~/views/components/screen';
+import { StravaSettings } from '~/views/components/stravaSettings';
+import { AppText } from '~/views/components/text';
+import { version } from '../../../../package.json';
+import { AccountCard } from './accountCard';
+import { ProfileCard } from './profileCard';
+
+export function SettingsScene(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <ProfileCard />
+      <NotificationSettings />
+      <StravaSettings />
+      <AccountCard />
+      <Column gap="xs">
+        <AppText variant="caption" color="muted" center>
+          {t('Endurance Quest Tracker {{version}}', { version })}
+        </AppText>
+        <AppText variant="caption" color="muted" center>
+          {t(
+            'Places from GeoNames (CC BY 4.0). Coastlines from Natural Earth.',
+          )}
+        </AppText>
+      </Column>
+    </Screen>
+  );
+}

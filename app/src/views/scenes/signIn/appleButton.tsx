@@ -1,0 +1,66 @@
+import { appleNonceSchema, sessionSchema } from '@eqt/core/api/accounts';
+import {
+  AppleAuthenticationButton,
+  AppleAuthenticationButtonStyle,
+  AppleAuthenticationButtonType,
+  signInAsync,
+} from 'expo-apple-authentication';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { useAction } from '~/hooks/useAction';
+import { useFeatures } from '~/hooks/useFeatures';
+import { useTheme } from '~/hooks/useTheme';
+import { publicRequest } from '~/lib/api/client';
+import { beginSession } from '~/lib/session/account';
+import { RADIUS } from '~/util/theme';
+import { Notice } from '~/views/components/notice';
+
+async function signInWithApple(): Promise<void> {
+  const { nonce } = await publicRequest(
+    { method: 'POST', path: '/auth/apple/nonce' },
+    appleNonceSchema,
+  );
+  const credential = await signInAsync({ nonce }).catch(
+    (error: Error & { code?: string }) => {
+      if (error.code !== 'ERR_REQUEST_CANCELED') throw error;
+    },
+  );
+  if (!credential) return;
+  const body = {
+    nonce,
+    identityToken: credential.identityToken,
+    authorizationCode: credential.authorizationCode,
+  };
+  await beginSession(
+    await publicRequest(
+      { method: 'POST', path: '/auth/apple', body },
+      sessionSchema,
+    ),
+  );
+}
+
+export function AppleButton(): ReactElement | null {
+  const { t } = useTranslation();
+  const { dark } = useTheme();
+  const features = useFeatures();
+  const enter = useAction(signInWithApple);
+  if (Platform.OS !== 'ios' || features?.apple === false) return null;
+  return (
+    <>
+      <AppleAuthenticationButton
+        aria-label={t('Continue with Apple')}
+        buttonType={AppleAuthenticationButtonType.CONTINUE}
+        buttonStyle={
+          dark
+            ? AppleAuthenticationButtonStyle.WHITE
+            : AppleAuthenticationButtonStyle.BLACK
+        }
+        cornerRadius={RADIUS}
+        style={{ height: 50 }}
+        onPress={() => enter.run()}
+      />
+      <Notice tone="error" message={enter.error} />
+    </>
+  );
+}

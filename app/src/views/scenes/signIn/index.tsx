@@ -1,0 +1,107 @@
+import {
+  emailAuthSchema,
+  sessionSchema,
+  type EmailAuth,
+} from '@eqt/core/api/accounts';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '~/hooks/useAction';
+import { publicRequest } from '~/lib/api/client';
+import type { SceneProps } from '~/lib/nav/params';
+import { beginSession } from '~/lib/session/account';
+import { useAppState } from '~/store';
+import { Button } from '~/views/components/button';
+import { Card } from '~/views/components/card';
+import { Choices } from '~/views/components/chip/choices';
+import {
+  EMAIL_INPUT,
+  NEW_PASSWORD_INPUT,
+  PASSWORD_INPUT,
+} from '~/views/components/field/inputs';
+import { FormField } from '~/views/components/field/formField';
+import { Notice } from '~/views/components/notice';
+import { Screen } from '~/views/components/screen';
+import { AppleButton } from './appleButton';
+import { Welcome } from './welcome';
+
+export function SignInScene({
+  navigation,
+}: SceneProps<'SignIn'>): ReactElement {
+  const { t } = useTranslation();
+  const expired = useAppState(state => state.session.expired);
+  const { control, handleSubmit, setValue } = useForm<EmailAuth>({
+    resolver: zodResolver(emailAuthSchema),
+    defaultValues: {
+      mode: expired ? 'signIn' : 'signUp',
+      email: expired?.email ?? '',
+      password: '',
+    },
+  });
+  const mode = useWatch({ control, name: 'mode' });
+  const enter = useAction(async (body: EmailAuth) =>
+    beginSession(
+      await publicRequest(
+        { method: 'POST', path: '/auth/email', body },
+        sessionSchema,
+      ),
+    ),
+  );
+  const submit = handleSubmit(body => enter.run(body));
+  const isNew = mode === 'signUp';
+
+  return (
+    <Screen>
+      {expired ? (
+        <Notice
+          message={t(
+            'Your session has ended. Sign in again: nothing on this phone was lost, and a recording carries on.',
+          )}
+        />
+      ) : (
+        <Welcome />
+      )}
+      <Card>
+        <Choices
+          segmented
+          label={t('Account')}
+          value={mode}
+          onSelect={next => setValue('mode', next)}
+          options={[
+            { value: 'signUp', label: t('Sign up') },
+            { value: 'signIn', label: t('Sign in') },
+          ]}
+        />
+        <FormField
+          control={control}
+          name="email"
+          label={t('Email')}
+          {...EMAIL_INPUT}
+        />
+        <FormField
+          control={control}
+          name="password"
+          label={t('Password')}
+          hint={isNew ? t('At least 8 characters.') : undefined}
+          onSubmitEditing={() => submit()}
+          {...(isNew ? NEW_PASSWORD_INPUT : PASSWORD_INPUT)}
+        />
+        <Notice tone="error" message={enter.error} />
+        <Button
+          label={isNew ? t('Create account') : t('Sign in')}
+          busy={enter.busy}
+          onPress={() => submit()}
+        />
+        {!isNew && (
+          <Button
+            kind="link"
+            label={t('Forgot your password?')}
+            onPress={() => navigation.navigate('ResetPassword')}
+          />
+        )}
+      </Card>
+      <AppleButton />
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '~/hooks/useAction';
+import { useConfirm } from '~/hooks/useConfirm';
+import { commit } from '~/lib/data/commit';
+import {
+  discardParked,
+  retryParked,
+  type ParkedWrite,
+} from '~/lib/data/writes';
+import { Button } from '~/views/components/button';
+import { Card } from '~/views/components/card';
+import { Inline } from '~/views/components/layout';
+import { Notice } from '~/views/components/notice';
+
+export function ParkedCard({ write }: { write: ParkedWrite }): ReactElement {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const retry = useAction(() => commit(retryParked, write.subject));
+  const discard = useAction(async () => {
+    const sure = await confirm({
+      title: t('Discard this change?'),
+      message: t(
+        "The phone goes back to what the server has. If the server never had it, it's gone.",
+      ),
+      confirm: t('Discard the change'),
+    });
+    if (sure) await commit(discardParked, write.subject);
+  });
+
+  return (
+    <Card title={write.label}>
+      <Notice
+        tone="error"
+        title={t('The server refused it')}
+        message={write.refusal}
+      />
+      <Notice tone="error" message={retry.error ?? discard.error} />
+      <Inline>
+        <Button
+          grow
+          kind="secondary"
+          label={t('Try again')}
+          onPress={() => retry.run()}
+        />
+        <Button
+          grow
+          kind="danger"
+          label={t('Discard')}
+          onPress={() => discard.run()}
+        />
+      </Inline>
+    </Card>
+  );
+}

@@ -1,0 +1,61 @@
+import { screen } from '@testing-library/react-native';
+import {
+  choose,
+  openApp,
+  PASSWORD,
+  press,
+  signUp,
+  sync,
+  user,
+} from './support/app';
+import { network } from './support/network';
+import { storage } from './support/storage';
+
+test('signing up leads through onboarding, and refusing location does not block it', async () => {
+  await openApp();
+  await user.type(screen.getByLabelText('Email'), ' Ada@Example.com ');
+  await user.type(screen.getByLabelText('Password'), 'short');
+  await press('Create account');
+  expect(
+    await screen.findByText('Password must have at least 8 characters.'),
+  ).toBeVisible();
+
+  await user.paste(screen.getByLabelText('Password'), PASSWORD);
+  await press('Create account');
+  await user.type(await screen.findByLabelText('Display name'), 'Ada');
+  await press('Miles', 'radio');
+  await press('Ride', 'checkbox');
+  await press('Continue');
+  await press('Not now');
+
+  expect(await screen.findByRole('button', { name: 'Settings' })).toBeVisible();
+  await sync();
+  expect(network.server.accounts[0].profile).toMatchObject({
+    email: 'ada@example.com',
+    displayName: 'Ada',
+    units: 'mi',
+    sports: ['run', 'ride'],
+  });
+});
+
+test('the token is in the keychain, readable while locked, and nowhere else', async () => {
+  const { token } = await signUp();
+  expect([...storage.keychain.values()]).toEqual([
+    {
+      value: expect.stringContaining(token),
+      keychainAccessible: 'afterFirstUnlock',
+    },
+  ]);
+  expect([...storage.values.values()].join()).not.toContain(token);
+});
+
+test('deleting the account asks first, then leads to sign-in', async () => {
+  await signUp();
+  await openApp('Settings');
+  await press(/Delete account/);
+  await choose('Delete everything');
+  expect(
+    await screen.findByRole('button', { name: 'Create account' }),
+  ).toBeVisible();
+  expect(network.server.accounts).toEqual([]);
+});
