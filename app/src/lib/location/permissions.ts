@@ -3,9 +3,9 @@ import type { LocationAccess } from './access';
 
 export async function getLocationAccess(): Promise<LocationAccess> {
   if (!(await Location.hasServicesEnabledAsync())) return 'servicesOff';
-  const { granted, canAskAgain, ios, android } =
+  const { granted, status, ios, android } =
     await Location.getForegroundPermissionsAsync();
-  if (!granted) return canAskAgain ? 'unasked' : 'refused';
+  if (!granted) return status === 'denied' ? 'refused' : 'unasked';
   if (ios?.accuracy === 'reduced' || android?.accuracy === 'coarse')
     return 'approximate';
   const background = await Location.getBackgroundPermissionsAsync();

@@ -1,1 +1,16 @@
-export function useRecordingRecovery(): void {}
+import { useOnForeground } from '~/hooks/useOnForeground';
+import { useProfile } from '~/hooks/useProfile';
+import { navigationRef } from '../nav/ref';
+import { reconcileRecording } from './recovery';
+
+/** Opens the app on a recording that an earlier process left open. */
+export function useRecordingRecovery(): void {
+  const { id } = useProfile();
+  useOnForeground(() =>
+    reconcileRecording(id).then(
+      found => found && navigationRef.navigate('Record'),
+      // Start tries again, and shows the failure.
+      () => {},
+    ),
+  );
+}

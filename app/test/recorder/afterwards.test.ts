@@ -1,0 +1,133 @@
+import { toInstant } from '@eqt/core/time';
+import { gps } from '../support/location';
+import { expectWithin, fixAt, line, START } from './fixes';
+import { app, ATHLETE, phone } from './phone';
+
+const at = second => START + second * 1000;
+
+const runBetween = (from, to) =>
+  phone.query(require('~/lib/recorder/recordedDistance').recordedDistanceM, {
+    sport: 'run',
+    from: at(from),
+    to: at(to),
+  });
+
+const rowsLeft = () =>
+  app().read(sql =>
+    sql.getAllAsync(`SELECT 1 FROM recordings UNION ALL SELECT 1 FROM recording_fixes
+      UNION ALL SELECT 1 FROM recording_legs UNION ALL SELECT 1 FROM recording_snapshots`),
+  );
+
+beforeEach(async () => {
+  await phone.start();
+  await phone.move(line({ seconds: 400 }), 50);
+});
+
+describe('the distance between two instants', () => {
+  test('covers finished and open recordings, up to the newest fix', async () => {
+    await phone.finish();
+    phone.at(1000);
+    await phone.start();
+    await phone.move(line({ from: 1000, seconds: 200 }), 50);
+
+    expectWithin(await runBetween(200, 1100), 750, 10);
+    expectWithin(
+      await runBetween(1000, 9000),
+      phone.live().figures.distanceM,
+      0.001,
+    );
+    expect(await runBetween(500, 900)).toBe(0);
+  });
+
+  test('splits a bridged leg by time', async () => {
+    await phone.move(line({ from: 1600, fromM: 4000, seconds: 50 }), 50);
+    expectWithin(await runBetween(700, 1000), 750, 10);
+  });
+
+  test('follows a change of sport', async () => {
+    const { id } = await phone.finish();
+    await phone.query(require('~/lib/data/activityWrites').changeActivity, id, {
+      sport: 'ride',
+    });
+    expect(await runBetween(0, 400)).toBe(0);
+  });
+});
+
+describe('a forgotten Finish', () => {
+  beforeEach(() =>
+    phone.move(line({ from: 401, fromM: 1015, seconds: 300, speed: 15 }), 50),
+  );
+
+  test('can be trimmed at Finish, and the trim undone', async () => {
+    const { recordedSpan, trimRecording } = require('~/lib/recorder/trim');
+    const { id, distanceM } = await phone.finish(
+      phone.live().summary().impossiblePace.trimAt,
+    );
+    expectWithin(distanceM, 1000, 30);
+    expectWithin(await runBetween(0, 9000), 1000, 30);
+
+    const span = await phone.query(recordedSpan, id);
+    expect(span).toEqual({ from: START, to: at(701), tooFastFrom: null });
+    await phone.query(trimRecording, id, span.to);
+    expectWithin(
+      (await phone.query(app().getActivity, id)).distanceM,
+      5515,
+      30,
+    );
+  });
+
+  test('can be trimmed later, under the title that the athlete gave it', async () => {
+    const {
+      previewTrim,
+      recordedSpan,
+      trimRecording,
+    } = require('~/lib/recorder/trim');
+    const { id } = await phone.finish();
+    await phone.query(require('~/lib/data/activityWrites').changeActivity, id, {
+      title: 'Hills',
+    });
+    expectWithin(
+      (await phone.query(recordedSpan, id)).tooFastFrom,
+      at(400),
+      10_000,
+    );
+    expectWithin(await phone.query(previewTrim, id, at(200)), 500, 10);
+
+    await phone.query(trimRecording, id, at(200));
+    const activity = await phone.query(app().getActivity, id);
+    expect(activity).toMatchObject({
+      title: 'Hills',
+      endedAt: toInstant(at(200)),
+    });
+    expectWithin(activity.distanceM, 500, 5);
+  });
+});
+
+test('the points for export come by segment, without outliers, and only to their owner', async () => {
+  const { recordedSegments } = require('~/lib/recorder/segments');
+  await app().pauseRecording();
+  phone.at(500);
+  await app().resumeRecording();
+  const long = line({ from: 500, fromM: 1000, seconds: 2500 });
+  long[50] = fixAt(550, 0, { eastM: 50_000 });
+  await phone.deliver(long);
+  const { id } = await phone.finish();
+
+  expect(
+    (await recordedSegments(ATHLETE, id)).map(fixes => fixes.length),
+  ).toEqual([401, 2500]);
+  expect(await recordedSegments('someone else', id)).toEqual([]);
+});
+
+test('discarding leaves no points and no task', async () => {
+  await app().discardRecording();
+  expect(await rowsLeft()).toEqual([]);
+  expect(gps.taskOptions()).toBeUndefined();
+});
+
+test("erasing an account's recordings ends the one that runs", async () => {
+  await phone.query(require('~/lib/recorder/erase').eraseRecordings);
+  await phone.deliver([fixAt(401, 1002)]);
+  expect(await rowsLeft()).toEqual([]);
+  expect(gps.taskOptions()).toBeUndefined();
+});
