@@ -23,6 +23,12 @@ const project = platform => ({
   ],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
   moduleNameMapper: { '^~/(.*)$': '<rootDir>/src/$1' },
+  transform: {
+    '\\.mjs$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'metro', platform } },
+    ],
+  },
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED})`],
 });
 

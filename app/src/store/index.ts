@@ -8,6 +8,7 @@ import {
   persistStore,
   type MigrationManifest,
 } from 'redux-persist';
+import { setServerOffset } from '~/lib/clock';
 import type { ConnectionState } from './connection';
 import type { QueueState } from './queue';
 import { rootReducer, type RootState } from './reducer';
@@ -51,6 +52,8 @@ export const store = configureStore({
   middleware: defaults =>
     defaults({ serializableCheck: false, immutableCheck: false }),
 });
+
+store.subscribe(() => setServerOffset(store.getState().connection.offsetMs));
 
 export const persistor = persistStore(store);
 

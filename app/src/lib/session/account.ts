@@ -9,6 +9,7 @@ import { acceptRows } from '../data/originals';
 import { getSingle } from '../data/records';
 import { eraseRows } from '../data/storage';
 import { transact } from '../db';
+import { removeExport } from '../export';
 import { pauseRecording } from '../recorder/controls';
 import { eraseRecordings } from '../recorder/erase';
 import {
@@ -35,6 +36,7 @@ async function endSession(): Promise<void> {
   store.dispatch(signedOut());
   store.dispatch(queueCleared());
   await persistor.flush();
+  removeExport();
 }
 
 /** The athlete's data and unsent writes stay on the phone for their return. */

@@ -1,9 +1,8 @@
 import NetInfo from '@react-native-community/netinfo';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { store, useAppState } from '~/store';
+import { store } from '~/store';
 import { profileChanged } from '~/store/session';
-import { setServerOffset } from '../clock';
 import { dataChanged, writeQueued } from '../data/events';
 import { getSingle } from '../data/records';
 import { database } from '../db';
@@ -25,9 +24,6 @@ async function mirrorIntoStore(accountId: string): Promise<void> {
 
 /** Syncs at launch, after each write, on reconnecting and when the app comes to the front. */
 export function useSync(accountId: string): void {
-  const offsetMs = useAppState(state => state.connection.offsetMs);
-  useEffect(() => setServerOffset(offsetMs), [offsetMs]);
-
   useEffect(() => {
     // A database that can't be read is reported by the round that follows.
     const mirror = (): void => void mirrorIntoStore(accountId).catch(() => {});

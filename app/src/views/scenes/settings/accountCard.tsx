@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '~/hooks/useAction';
 import { useConfirm } from '~/hooks/useConfirm';
 import { useProfile } from '~/hooks/useProfile';
+import { exportAccount } from '~/lib/export';
 import { deleteAccount, signOut } from '~/lib/session/account';
 import { useAppState } from '~/store';
 import { Card } from '~/views/components/card';
@@ -21,6 +22,7 @@ export function AccountCard(): ReactElement {
     defaultValue_one: '{{count}} change is not synced',
   });
 
+  const share = useAction(() => exportAccount(id));
   const leave = useAction(async () => {
     const question = {
       title: waiting,
@@ -51,6 +53,17 @@ export function AccountCard(): ReactElement {
           subtitle={unsent ? waiting : t('Everything is synced')}
           onPress={() => navigation.navigate('Sync')}
         />
+        <ListRow
+          icon="download-outline"
+          title={t('Export my data')}
+          subtitle={
+            share.busy
+              ? t('Packing…')
+              : t('One zip: everything as JSON, and a GPX for each recording')
+          }
+          disabled={share.busy}
+          onPress={() => share.run()}
+        />
         {email !== null && (
           <ListRow
             icon="key-outline"
@@ -72,7 +85,10 @@ export function AccountCard(): ReactElement {
           onPress={() => erase.run()}
         />
       </Card>
-      <Notice tone="error" message={leave.error ?? erase.error} />
+      <Notice
+        tone="error"
+        message={share.error ?? leave.error ?? erase.error}
+      />
     </>
   );
 }
