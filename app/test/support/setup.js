@@ -4,6 +4,7 @@ require('./sqlite');
 require('./location');
 require('./storage');
 require('./network');
+require('./maps');
 
 jest.mock('react-native-worklets', () =>
   require('react-native-worklets/lib/module/mock'),
