@@ -1,6 +1,12 @@
 // expo-sqlite's native module, replaced by better-sqlite3 on real files. Everything above it
 // (expo-sqlite's JavaScript, the app's queue and its SQL) runs as it does on a phone.
-const { mkdtempSync, readdirSync, rmSync } = require('node:fs');
+const {
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} = require('node:fs');
 const { tmpdir } = require('node:os');
 const { join } = require('node:path');
 
@@ -41,6 +47,17 @@ const disk = {
     new Promise(resolve => {
       state.fuse = { calls, resolve };
     }),
+  /** Copies the files, which no process may have open. Returns the function that puts them back. */
+  backUp() {
+    const files = readdirSync(state.directory)
+      .map(name => join(state.directory, name))
+      .map(path => [path, readFileSync(path)]);
+    return () => {
+      disk.wipe();
+      for (const [path, bytes] of files)
+        writeFileSync(path, bytes, { flush: true });
+    };
+  },
   /** A new install. Modules that hold an open database have to be loaded again. */
   wipe() {
     disk.kill();

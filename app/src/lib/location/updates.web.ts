@@ -11,7 +11,7 @@ export function onUpdates(receive: typeof receiver): void {
 /** Watches anew each time, since a watch ends for good when its permission is withdrawn. */
 export async function startUpdates(): Promise<void> {
   stopWatching?.();
-  stopWatching = watchFixes(fixes => void receiver(fixes));
+  stopWatching = watchFixes(receiver);
 }
 
 export async function stopUpdates(): Promise<void> {
