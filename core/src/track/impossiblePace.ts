@@ -1,6 +1,6 @@
 import type { DistanceSport } from '../api/common';
 import { SECOND_MS } from '../time';
-import type { Leg } from './odometer';
+import type { Leg } from './stride';
 
 /** Where the athlete seems to have got into a vehicle. */
 export type ImpossiblePace = {

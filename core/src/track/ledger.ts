@@ -4,7 +4,7 @@ import { SECOND_MS } from '../time';
 import { METRES_PER } from '../units/measures';
 import { startPaceWatch, watchPace, type PaceWatch } from './impossiblePace';
 import { extendProfile, startProfile, type Profile } from './profile';
-import type { Step } from './segment';
+import type { Step } from './stride';
 import { extendSketch, startSketch, type Sketch } from './sketch';
 import { extendSplits } from './splits';
 

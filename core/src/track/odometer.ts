@@ -1,53 +1,50 @@
-import type { DistanceSport, Point } from '../api/common';
+import type { DistanceSport } from '../api/common';
 import { haversineM } from '../geo/distance';
 import { SECOND_MS } from '../time';
+import { BELIEVABLE_SPEED, MAX_SPEED, secondsBetween } from './fix';
+import { advanceMotion, at, errorM, startMotion, type Motion } from './motion';
 import {
-  BELIEVABLE_SPEED,
-  LOST_SIGNAL_SEC,
-  MAX_SPEED,
-  secondsBetween,
-} from './fix';
-import { isWithinSpeed } from './gate';
-import type { Position, Sample } from './sample';
-import { apartM, toPoint, towards, type Vector } from './space';
+  isAfterGap,
+  isWithinSpeed,
+  type Position,
+  type Sample,
+} from './sample';
+import { apartM, toPoint } from './space';
+import {
+  AUTO_PAUSE,
+  departureTime,
+  startStop,
+  staysInStop,
+  stopRadiusM,
+  type Stop,
+} from './stop';
+import type { Stride } from './stride';
 
-/** Distance credited between two times, in epoch ms. All of that time is moving time. */
-export type Leg = { fromT: number; toT: number; metres: number };
-
-/** A leg and where it ends. A `start` has no length: the line begins anew there. */
-export type Stride = Leg & { to: Point; kind: 'start' | 'step' | 'bridge' };
-
+/** Turns trusted fixes into credited strides, which its functions append to `out`. */
 export type Odometer = {
-  last: Sample;
-  /** The smoothed position. */
-  here: Position;
+  motion: Motion;
   /** Where the credited distance ends. */
   anchor: Position;
   /** Auto-pause begins when the athlete stays near this place. */
   mark: Position;
-  accuracyM: number;
-  /** In m/s. */
-  speed: number;
-  stop: { centre: Vector; seconds: number } | null;
+  stop: Stop | null;
+  /** The last stop turned out to be steady progress under the auto-pause speed. */
+  isCreeping: boolean;
 };
 
-const AUTO_PAUSE = { seconds: 10, metres: 5 };
-export const K = {
-  smooth: 0.2,
-  step: 2,
-  radius: 3,
-  radius0: 0,
-  speedSec: 5,
-  accSec: 30,
-};
+/** The least length and time of a stride grow with the error, since shorter ones would add up the noise. */
+const STRIDE = { metresPerError: 0.4, secondsPerError: 0.3, enoughM: 30 };
+/** In m/s: slower than this, a creep has become a stop. */
+const SLOWEST_CREEP = 0.2;
 
-const at = ({ x, y, z }: Vector, t: number): Position => ({ x, y, z, t });
-const weight = (seconds: number, memorySec: number): number =>
-  1 - Math.exp(-seconds / memorySec);
+/** How long `metres` take at the slowest speed that counts as moving. */
+const slowestMs = (metres: number): number =>
+  Math.round((metres / AUTO_PAUSE.speed) * SECOND_MS);
 
-export function startOdometer(sample: Sample, strides: Stride[]): Odometer {
-  const here = at(sample, sample.t);
-  strides.push({
+export function startOdometer(sample: Sample, out: Stride[]): Odometer {
+  const motion = startMotion(sample);
+  const { here } = motion;
+  out.push({
     fromT: here.t,
     toT: here.t,
     metres: 0,
@@ -55,116 +52,122 @@ export function startOdometer(sample: Sample, strides: Stride[]): Odometer {
     kind: 'start',
   });
   return {
-    last: sample,
-    here,
+    motion,
     anchor: here,
     mark: here,
-    accuracyM: sample.accuracyM,
-    speed: 0,
-    stop: { centre: here, seconds: 1 },
+    stop: startStop(here, 1),
+    isCreeping: false,
   };
 }
 
 function credit(
   odometer: Odometer,
   end: Position,
-  strides: Stride[],
-  kind: Stride['kind'] = 'step',
+  out: Stride[],
   fromT = odometer.anchor.t,
+  kind: Stride['kind'] = 'step',
 ): void {
+  // Distance always brings time with it. With none to bring, it waits for the next stride.
+  if (end.t <= fromT) return;
   const to = toPoint(end);
   const metres = haversineM(toPoint(odometer.anchor), to);
-  if (metres > 0) strides.push({ fromT, toT: end.t, metres, to, kind });
+  if (metres > 0) out.push({ fromT, toT: end.t, metres, to, kind });
   odometer.anchor = end;
 }
 
-function leaveStop(odometer: Odometer, end: Position, strides: Stride[]): void {
-  const seconds = apartM(odometer.anchor, end) / Math.max(0.1, odometer.speed);
-  const leftAt = Math.round(end.t - seconds * SECOND_MS);
-  const stoodSec = (leftAt - odometer.anchor.t) / SECOND_MS;
-  credit(
-    odometer,
-    end,
-    strides,
-    'step',
-    stoodSec < AUTO_PAUSE.seconds ? odometer.anchor.t : leftAt,
-  );
-  odometer.stop = null;
-  odometer.mark = end;
+/** Credits the way to the last fix, which smoothing and the stride's least length had held back. */
+export function closeOdometer(odometer: Odometer, out: Stride[]): void {
+  const { anchor, motion, stop, isCreeping } = odometer;
+  const isStillCreeping =
+    isCreeping && !isWithinSpeed(anchor, motion.last, SLOWEST_CREEP);
+  if (!stop || isStillCreeping) credit(odometer, motion.last, out);
 }
 
-export function closeOdometer(odometer: Odometer, strides: Stride[]): void {
-  const end = at(odometer.last, odometer.last.t);
-  if (!odometer.stop) credit(odometer, end, strides);
+function bridge(odometer: Odometer, sample: Sample, out: Stride[]): void {
+  closeOdometer(odometer, out);
+  const { last } = odometer.motion;
+  const metres = apartM(last, sample);
+  const motion = {
+    ...startMotion(sample),
+    speed: metres / secondsBetween(last, sample),
+  };
+  credit(
+    odometer,
+    motion.here,
+    out,
+    Math.max(last.t, sample.t - slowestMs(metres)),
+    'bridge',
+  );
+  Object.assign(odometer, {
+    motion,
+    mark: motion.here,
+    stop: null,
+    isCreeping: false,
+  });
+}
+
+function wait(
+  odometer: Odometer,
+  stop: Stop,
+  seconds: number,
+  out: Stride[],
+): void {
+  const { anchor, motion } = odometer;
+  if (staysInStop(stop, motion.here, seconds, errorM(motion))) return;
+  const leftAt = departureTime(stop, anchor, motion.here);
+  odometer.anchor = at(anchor, leftAt);
+  for (const place of [...stop.trail, motion.here])
+    credit(odometer, place, out);
+  odometer.isCreeping =
+    leftAt === anchor.t && isWithinSpeed(anchor, motion.here, AUTO_PAUSE.speed);
+  odometer.stop = null;
+  odometer.mark = motion.here;
+}
+
+function move(odometer: Odometer, out: Stride[]): void {
+  const { anchor, mark, motion } = odometer;
+  const { here } = motion;
+  const progressM = apartM(mark, here);
+  const seconds = secondsBetween(mark, here);
+  if (progressM >= AUTO_PAUSE.speed * Math.max(seconds, AUTO_PAUSE.seconds)) {
+    odometer.mark = here;
+    odometer.isCreeping = false;
+  } else if (seconds >= AUTO_PAUSE.seconds) {
+    credit(odometer, at(here, mark.t + slowestMs(progressM)), out);
+    odometer.stop = startStop(here, AUTO_PAUSE.seconds);
+    return;
+  }
+  const metres = apartM(anchor, here);
+  const isDue =
+    metres >= STRIDE.enoughM ||
+    secondsBetween(anchor, here) >= STRIDE.secondsPerError * errorM(motion);
+  if (isDue && metres >= STRIDE.metresPerError * errorM(motion))
+    credit(odometer, here, out);
 }
 
 export function advanceOdometer(
   odometer: Odometer,
   sport: DistanceSport,
   sample: Sample,
-  strides: Stride[],
+  out: Stride[],
 ): void {
-  const { last } = odometer;
-  const seconds = secondsBetween(last, sample);
-  const isGap = seconds > LOST_SIGNAL_SEC;
-  const radiusM = K.radius0 + K.radius * odometer.accuracyM;
+  const { motion, stop } = odometer;
+  const { last } = motion;
+  const isGap = isAfterGap(last, sample);
   if (
     !isWithinSpeed(last, sample, (isGap ? BELIEVABLE_SPEED : MAX_SPEED)[sport])
   ) {
-    closeOdometer(odometer, strides);
-    Object.assign(odometer, startOdometer(sample, strides));
-    return;
+    closeOdometer(odometer, out);
+    Object.assign(odometer, startOdometer(sample, out));
+  } else if (
+    isGap &&
+    apartM(last, sample) >
+      stopRadiusM(Math.max(errorM(motion), sample.accuracyM))
+  ) {
+    bridge(odometer, sample, out);
+  } else {
+    advanceMotion(motion, sample);
+    if (stop) wait(odometer, stop, secondsBetween(last, sample), out);
+    else move(odometer, out);
   }
-  if (isGap && apartM(last, sample) > radiusM) {
-    closeOdometer(odometer, strides);
-    const end = at(sample, sample.t);
-    const metres = apartM(last, sample);
-    credit(
-      odometer,
-      end,
-      strides,
-      'bridge',
-      Math.max(last.t, Math.round(end.t - (metres / 0.3) * SECOND_MS)),
-    );
-    Object.assign(odometer, {
-      last: sample,
-      here: end,
-      mark: end,
-      stop: null,
-      speed: metres / seconds,
-    });
-    return;
-  }
-  odometer.last = sample;
-  odometer.accuracyM +=
-    (sample.accuracyM - odometer.accuracyM) * weight(seconds, K.accSec);
-  const before = odometer.here;
-  const here = at(
-    towards(before, sample, weight(seconds, K.smooth * odometer.accuracyM)),
-    sample.t,
-  );
-  odometer.here = here;
-  odometer.speed +=
-    (apartM(before, here) / seconds - odometer.speed) *
-    weight(seconds, K.speedSec);
-  const { stop, mark } = odometer;
-  if (stop) {
-    if (apartM(stop.centre, here) > radiusM)
-      return leaveStop(odometer, here, strides);
-    stop.seconds += seconds;
-    stop.centre = towards(stop.centre, here, seconds / stop.seconds);
-    return;
-  }
-  if (apartM(mark, here) >= AUTO_PAUSE.metres) odometer.mark = here;
-  else if (secondsBetween(mark, here) >= AUTO_PAUSE.seconds) {
-    credit(
-      odometer,
-      at(here, Math.max(mark.t, odometer.anchor.t) + SECOND_MS),
-      strides,
-    );
-    odometer.stop = { centre: here, seconds: AUTO_PAUSE.seconds };
-    return;
-  }
-  if (apartM(odometer.anchor, here) >= K.step * odometer.accuracyM)
-    credit(odometer, here, strides);
 }

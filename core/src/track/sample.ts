@@ -1,5 +1,5 @@
-import type { Fix } from './fix';
-import { toVector, type Vector } from './space';
+import { LOST_SIGNAL_SEC, secondsBetween, type Fix } from './fix';
+import { apartM, toVector, towards, type Vector } from './space';
 
 /** A place at a time. */
 export type Position = Vector & { t: number };
@@ -27,3 +27,31 @@ export function toSample(fix: Fix): Sample {
     accuracyM: Math.max(DEVICE_ACCURACY_M, fix.accuracyM ?? 0),
   };
 }
+
+/** Rounding must not fail a fix at exactly the speed limit. */
+const ROUNDING_M = 0.02;
+
+export const isWithinSpeed = (
+  from: Position,
+  to: Position,
+  speed: number,
+): boolean => apartM(from, to) <= speed * secondsBetween(from, to) + ROUNDING_M;
+
+export const isAfterGap = (from: { t: number }, to: { t: number }): boolean =>
+  secondsBetween(from, to) > LOST_SIGNAL_SEC;
+
+/** How far `next` lies from where the end of `path` was heading. */
+export function missM(path: Position[], next: Position): number {
+  const last = path.at(-1) ?? next;
+  const before = path.at(-2);
+  if (!before) return apartM(last, next);
+  const share = secondsBetween(before, next) / secondsBetween(before, last);
+  return apartM(towards(before, last, share), next);
+}
+
+/** The weight of a new value in an average that forgets over `memorySec`. */
+export const weight = (seconds: number, memorySec: number): number =>
+  1 - Math.exp(-seconds / memorySec);
+
+export const isFromPhone = (sample: Sample): boolean =>
+  sample.accuracyM > DEVICE_ACCURACY_M;

@@ -1,6 +1,6 @@
 import type { Point } from '../api/common';
 import { haversineM } from '../geo/distance';
-import type { Stride } from './odometer';
+import type { Stride } from './stride';
 import { offsetM, toVector } from './space';
 
 /** A point of the drawn line, and how it was reached. */

@@ -5,6 +5,14 @@ import {
 } from '../api/activities';
 import type { DistanceSport, Point } from '../api/common';
 import { toInstant } from '../time';
+import {
+  beginSegment,
+  copyFilter,
+  endSegment,
+  filterSample,
+  startFilter,
+  type Filter,
+} from './filter';
 import { isUsableFix, type Fix } from './fix';
 import type { ImpossiblePace } from './impossiblePace';
 import {
@@ -16,15 +24,9 @@ import {
   type Totals,
 } from './ledger';
 import { encodeRoute, toRouteLines, type RouteLine } from './line';
-import type { Leg } from './odometer';
+import type { Leg, Step } from './stride';
+import { AUTO_PAUSE } from './stop';
 import { toSample } from './sample';
-import {
-  extendSegment,
-  segmentEnd,
-  startSegment,
-  type Segment,
-  type Step,
-} from './segment';
 import { toPoint } from './space';
 import { finishSplits } from './splits';
 
@@ -39,9 +41,7 @@ export type Track = {
   pauses: PauseSpan[];
   /** How many pauses lie before the open segment. */
   pausesPassed: number;
-  segment: Segment;
-  /** Of the closed segments. */
-  closed: { noGpsSec: number; lastFixAt: number | null };
+  filter: Filter;
   ledger: Ledger;
 };
 
@@ -71,8 +71,7 @@ export const startTrack = (sport: DistanceSport, startMs: number): Track => ({
   newestT: startMs - 1,
   pauses: [],
   pausesPassed: 0,
-  segment: startSegment(startMs),
-  closed: { noGpsSec: 0, lastFixAt: null },
+  filter: startFilter(sport, startMs),
   ledger: startLedger(),
 });
 
@@ -92,19 +91,15 @@ export function resumeTrack(track: Track, t: number): void {
   if (pause?.[1] === null) pause[1] = Math.max(t, pause[0]);
 }
 
-function trackEnd({
-  segment,
-  sport,
-  pauses,
-  pausesPassed,
-  closed,
-}: Track): ReturnType<typeof segmentEnd> {
-  const end = segmentEnd(segment, sport, pauses.at(pausesPassed)?.[0]);
-  return {
-    steps: end.steps,
-    noGpsSec: closed.noGpsSec + end.noGpsSec,
-    lastFixAt: end.lastFixAt ?? closed.lastFixAt,
-  };
+/** What the filter would hold if the track ended now. The track itself goes on. */
+function trackEnd(track: Track): {
+  steps: Step[];
+  noGpsSec: number;
+  lastFixAt: number | null;
+} {
+  const filter = copyFilter(track.filter);
+  const steps = endSegment(filter, track.pauses[track.pausesPassed]?.[0]);
+  return { steps, noGpsSec: filter.noGpsSec, lastFixAt: filter.lastFixAt };
 }
 
 function takeFix(track: Track, fix: Fix): Step[] {
@@ -113,14 +108,12 @@ function takeFix(track: Track, fix: Fix): Step[] {
     const pause = track.pauses.at(track.pausesPassed);
     if (!pause || fix.t <= pause[0]) break;
     if (pause[1] === null || fix.t < pause[1]) return ended;
-    const { steps, ...closed } = trackEnd(track);
-    ended.push(...steps);
-    track.closed = closed;
-    track.segment = startSegment(pause[1]);
+    ended.push(...endSegment(track.filter, pause[0]));
+    beginSegment(track.filter, pause[1]);
     track.pausesPassed++;
   }
   track.newestT = fix.t;
-  return ended.concat(extendSegment(track.segment, track.sport, toSample(fix)));
+  return ended.concat(filterSample(track.filter, toSample(fix)));
 }
 
 const toLegs = (steps: Step[]): Leg[] =>
@@ -146,15 +139,16 @@ export const openLegs = (track: Track): Leg[] => toLegs(trackEnd(track).steps);
 
 export function liveFigures(track: Track): LiveFigures {
   const { steps, ...signal } = trackEnd(track);
-  const { odometer } = track.segment;
+  const { odometer } = track.filter;
   const isRunning =
     odometer !== null && track.pausesPassed === track.pauses.length;
   return {
     ...steps.reduce(addToTotals, track.ledger.totals),
     ...signal,
-    speed: isRunning && !odometer.stop ? odometer.speed : 0,
-    autoPaused: isRunning && (odometer.stop?.seconds ?? 0) >= 10,
-    position: odometer && toPoint(odometer.here),
+    speed: isRunning && !odometer.stop ? odometer.motion.speed : 0,
+    autoPaused:
+      isRunning && (odometer.stop?.seconds ?? 0) >= AUTO_PAUSE.seconds,
+    position: odometer && toPoint(odometer.motion.here),
   };
 }
 

@@ -1,0 +1,10 @@
+import type { Point } from '../api/common';
+
+/** Distance credited between two times, in epoch ms. All of that time is moving time. */
+export type Leg = { fromT: number; toT: number; metres: number };
+
+/** A leg and where it ends. A `start` has no length: the line begins anew there. */
+export type Stride = Leg & { to: Point; kind: 'start' | 'step' | 'bridge' };
+
+/** A stride with the height that it gained and reached. */
+export type Step = Stride & { gainM: number; altM: number | null };
