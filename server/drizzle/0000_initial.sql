@@ -1,0 +1,140 @@
+CREATE SEQUENCE "public"."revisions" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1;--> statement-breakpoint
+CREATE TABLE "activities" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"sport" text NOT NULL,
+	"source" text NOT NULL,
+	"origin" text,
+	"status" text NOT NULL,
+	"external_id" text,
+	"title" text NOT NULL,
+	"device_name" text,
+	"started_at" timestamp with time zone NOT NULL,
+	"ended_at" timestamp with time zone NOT NULL,
+	"hidden_start" boolean NOT NULL,
+	"moving_sec" integer NOT NULL,
+	"distance_m" double precision NOT NULL,
+	"elev_gain_m" double precision NOT NULL,
+	"polyline" text,
+	"detail" json,
+	"pauses" json NOT NULL,
+	"sets" json NOT NULL,
+	"duplicate_of" uuid,
+	"choice" text,
+	"before_edits" json NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"revision" bigint DEFAULT nextval('revisions') NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "apple_nonces" (
+	"nonce_hash" text PRIMARY KEY NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "athletes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"email" text,
+	"password_hash" text,
+	"apple_sub" text,
+	"apple_refresh_token" text,
+	"display_name" text DEFAULT 'Athlete' NOT NULL,
+	"search_name" text DEFAULT '' NOT NULL,
+	"tag" text NOT NULL,
+	"units" text DEFAULT 'km' NOT NULL,
+	"sports" text[] DEFAULT '{"run"}' NOT NULL,
+	"onboarded" boolean DEFAULT false NOT NULL,
+	"changes" bigint DEFAULT 0 NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "athletes_email_unique" UNIQUE("email"),
+	CONSTRAINT "athletes_appleSub_unique" UNIQUE("apple_sub")
+);
+--> statement-breakpoint
+CREATE TABLE "attempts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"template_id" uuid NOT NULL,
+	"start_at" timestamp with time zone NOT NULL,
+	"windows_done" integer NOT NULL,
+	"state" text NOT NULL,
+	"ended_at" timestamp with time zone,
+	"results" json NOT NULL,
+	"revision" bigint DEFAULT nextval('revisions') NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "badges" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"source_type" text NOT NULL,
+	"source_id" uuid NOT NULL,
+	"design_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"earned_at" timestamp with time zone NOT NULL,
+	"revision" bigint DEFAULT nextval('revisions') NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "enrollments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"quest_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"kind" text NOT NULL,
+	"sport" text NOT NULL,
+	"target" double precision NOT NULL,
+	"exercise" text,
+	"started_at" timestamp with time zone NOT NULL,
+	"deadline" timestamp with time zone,
+	"previous_end_at" timestamp with time zone,
+	"progress" double precision NOT NULL,
+	"state" text NOT NULL,
+	"completed_at" timestamp with time zone,
+	"tally" json NOT NULL,
+	"revision" bigint DEFAULT nextval('revisions') NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "installation" (
+	"name" text PRIMARY KEY NOT NULL,
+	"value" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "quests" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"quest" json NOT NULL,
+	"revision" bigint DEFAULT nextval('revisions') NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reset_codes" (
+	"user_id" uuid NOT NULL,
+	"code_hash" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "reset_codes_user_id_pk" PRIMARY KEY("user_id"),
+	CONSTRAINT "reset_codes_codeHash_unique" UNIQUE("code_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "activities" ADD CONSTRAINT "activities_user_id_athletes_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."athletes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attempts" ADD CONSTRAINT "attempts_user_id_athletes_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."athletes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "badges" ADD CONSTRAINT "badges_user_id_athletes_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."athletes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "enrollments" ADD CONSTRAINT "enrollments_user_id_athletes_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."athletes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quests" ADD CONSTRAINT "quests_user_id_athletes_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."athletes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reset_codes" ADD CONSTRAINT "reset_codes_user_id_athletes_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."athletes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_athletes_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."athletes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "activities_changes" ON "activities" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "activities_by_start" ON "activities" USING btree ("user_id","started_at","id") WHERE deleted_at is null;--> statement-breakpoint
+CREATE INDEX "activities_long" ON "activities" USING btree ("user_id","ended_at") WHERE deleted_at is null and ended_at - started_at > interval '24 hours';--> statement-breakpoint
+CREATE INDEX "activities_feed" ON "activities" USING btree ("user_id","started_at","id") WHERE deleted_at is null and duplicate_of is null and origin is distinct from 'api';--> statement-breakpoint
+CREATE INDEX "activities_duplicates" ON "activities" USING btree ("duplicate_of") WHERE duplicate_of is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "activities_external_id" ON "activities" USING btree ("user_id","external_id") WHERE external_id is not null;--> statement-breakpoint
+CREATE INDEX "athletes_search" ON "athletes" USING gin (array_to_tsvector(string_to_array("search_name", ' ')));--> statement-breakpoint
+CREATE INDEX "attempts_changes" ON "attempts" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "badges_feed" ON "badges" USING btree ("user_id","earned_at","id");--> statement-breakpoint
+CREATE INDEX "enrollments_owner" ON "enrollments" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "enrollments_due" ON "enrollments" USING btree ("deadline") WHERE state = 'active' and deadline is not null;--> statement-breakpoint
+CREATE INDEX "quests_changes" ON "quests" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "sessions_owner" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_expiry" ON "sessions" USING btree ("expires_at");

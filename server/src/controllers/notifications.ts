@@ -1,0 +1,3 @@
+import type { Routing } from 'express-zod-api';
+
+export const notificationsRouting: Routing = {};

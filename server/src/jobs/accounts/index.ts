@@ -1,0 +1,36 @@
+import { MINUTE_MS, toInstant } from '@eqt/core/time';
+import { lt } from 'drizzle-orm';
+import { revokeToken } from '../../lib/accounts/apple-client';
+import {
+  APPLE_REVOKE_QUEUE,
+  type AppleRevokeJob,
+} from '../../lib/accounts/deletion';
+import {
+  mailResetCode,
+  RESET_MAIL_QUEUE,
+  type ResetMailJob,
+} from '../../lib/accounts/reset';
+import { appleNonces } from '../../lib/db/schema/apple-nonces';
+import { resetCodes } from '../../lib/db/schema/reset-codes';
+import { sessions } from '../../lib/db/schema/sessions';
+import type { Services } from '../../lib/services';
+
+export async function registerAccountJobs(services: Services): Promise<void> {
+  const { jobs, db, clock, secrets, limits } = services;
+  await jobs.work<ResetMailJob>(
+    RESET_MAIL_QUEUE,
+    job => mailResetCode(services, job),
+    { retryLimit: 5, expireInSeconds: 120 },
+  );
+  await jobs.work<AppleRevokeJob>(
+    APPLE_REVOKE_QUEUE,
+    async job => revokeToken(services, await secrets.open(job.sealedToken)),
+    { retryLimit: 16, expireInSeconds: 60 },
+  );
+  jobs.sweep('expiry', 10 * MINUTE_MS, async () => {
+    for (const table of [sessions, resetCodes, appleNonces]) {
+      await db.delete(table).where(lt(table.expiresAt, toInstant(clock.now())));
+    }
+    await limits.prune();
+  });
+}

@@ -1,0 +1,16 @@
+import type { Services } from '../lib/services';
+import { registerAccountJobs } from './accounts';
+import { registerChallengeJobs } from './challenges';
+import { registerFileJobs } from './files';
+import { registerImportJobs } from './imports';
+import { registerNotificationJobs } from './notifications';
+import { registerQuestJobs } from './quests';
+
+export async function registerJobs(services: Services): Promise<void> {
+  await registerAccountJobs(services);
+  await registerQuestJobs(services);
+  await registerImportJobs(services);
+  await registerFileJobs(services);
+  await registerChallengeJobs(services);
+  await registerNotificationJobs(services);
+}

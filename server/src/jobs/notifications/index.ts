@@ -1,0 +1,5 @@
+import type { Services } from '../../lib/services';
+
+export async function registerNotificationJobs(
+  _services: Services,
+): Promise<void> {}

@@ -1,0 +1,77 @@
+import { Refusal } from '@eqt/core/refusal';
+import { hash, verify } from '@node-rs/argon2';
+import { eq } from 'drizzle-orm';
+import { athletes } from '../db/schema/athletes';
+import { resetCodes } from '../db/schema/reset-codes';
+import type { Db } from '../db/types';
+import { withAthlete } from '../db/with-athlete';
+import type { Services } from '../services';
+import { endSessionsOf } from './sessions';
+
+const CHANGES = { name: 'password-change', points: 10, seconds: 900 };
+
+// Keyboards differ in how they compose an accented letter.
+export const hashPassword = (password: string): Promise<string> =>
+  hash(password.normalize('NFKC'));
+
+/** Takes as long when there is no hash to compare with, so that timing reveals no account. */
+export async function isPassword(
+  password: string,
+  passwordHash: string | null | undefined,
+): Promise<boolean> {
+  if (passwordHash) return verify(passwordHash, password.normalize('NFKC'));
+  await hashPassword(password);
+  return false;
+}
+
+export async function passwordHashOf(
+  db: Db,
+  id: string,
+): Promise<string | null | undefined> {
+  const [row] = await db.select().from(athletes).where(eq(athletes.id, id));
+  return row?.passwordHash;
+}
+
+/** Also voids what the old password gave: its sessions but for one, and any reset code. */
+export async function storePassword(
+  tx: Db,
+  id: string,
+  passwordHash: string,
+  keepToken?: string,
+): Promise<void> {
+  await tx.update(athletes).set({ passwordHash }).where(eq(athletes.id, id));
+  await tx.delete(resetCodes).where(eq(resetCodes.userId, id));
+  await endSessionsOf(tx, id, keepToken);
+}
+
+export async function changePassword(
+  services: Services,
+  { id, token }: { id: string; token: string },
+  change: { currentPassword: string; password: string },
+): Promise<void> {
+  await services.limits.consume(CHANGES, id);
+  const current = await passwordHashOf(services.db, id);
+  if (!current) {
+    throw new Refusal(
+      409,
+      'no_password',
+      'This account signs in with Apple, and has no password.',
+    );
+  }
+  // Not a 401, which would sign the athlete out.
+  const wrong = new Refusal(
+    403,
+    'wrong_password',
+    'The current password is not right.',
+  );
+  if (!(await isPassword(change.currentPassword, current))) {
+    // A repeat of a change that went through.
+    if (await isPassword(change.password, current)) return;
+    throw wrong;
+  }
+  const passwordHash = await hashPassword(change.password);
+  await withAthlete(services, id, async tx => {
+    if ((await passwordHashOf(tx, id)) !== current) throw wrong;
+    await storePassword(tx, id, passwordHash, token);
+  });
+}

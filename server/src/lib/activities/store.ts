@@ -1,0 +1,114 @@
+import type { StoredActivity } from '@eqt/core/activities/revise';
+import type { Settleable } from '@eqt/core/duplicates/settle';
+import type { Span } from '@eqt/core/duplicates/spans';
+import type { Effort } from '@eqt/core/quests/progress';
+import { DAY_MS, toInstant } from '@eqt/core/time';
+import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
+import { prepared } from '../db/prepared';
+import { activities, LASTS_OVER_A_DAY } from '../db/schema/activities';
+import type { Db } from '../db/types';
+import { rowWriter } from '../db/upsert';
+
+const { placeholder } = sql;
+const { revision: _, ...whole } = getTableColumns(activities);
+
+/** The columns that duplicates and quests are worked out from. */
+export type Outline = Settleable & Effort;
+
+const outline = {
+  id: activities.id,
+  sport: activities.sport,
+  source: activities.source,
+  startedAt: activities.startedAt,
+  endedAt: activities.endedAt,
+  hiddenStart: activities.hiddenStart,
+  movingSec: activities.movingSec,
+  distanceM: activities.distanceM,
+  pauses: activities.pauses,
+  sets: activities.sets,
+  duplicateOf: activities.duplicateOf,
+  choice: activities.choice,
+  deletedAt: activities.deletedAt,
+};
+
+const ofAthlete = eq(activities.userId, placeholder('userId'));
+
+const byIds = prepared(db =>
+  db
+    .select(whole)
+    .from(activities)
+    .where(sql`${activities.id} = any(${placeholder('ids')}::uuid[])`)
+    .prepare('activities_by_id'),
+);
+
+const meeting = prepared(db => {
+  const where = (condition: ReturnType<typeof sql>) =>
+    db
+      .select(outline)
+      .from(activities)
+      .where(and(ofAthlete, isNull(activities.deletedAt), condition));
+  const [from, dayBefore, to] = ['from', 'dayBefore', 'to'].map(placeholder);
+  return where(sql`started_at between ${dayBefore} and ${to}`)
+    .unionAll(
+      where(
+        // The unindexed form of the last test keeps the planner on the index of long activities.
+        sql`${LASTS_OVER_A_DAY} and ended_at >= ${from} and (started_at < ${dayBefore}) is true`,
+      ),
+    )
+    .prepare('activities_meeting');
+});
+
+/** Whoever they belong to. */
+export const findActivities = (
+  db: Db,
+  ids: string[],
+): Promise<StoredActivity[]> => byIds(db).execute({ ids });
+
+export async function findImported(
+  db: Db,
+  userId: string,
+  externalIds: string[],
+): Promise<StoredActivity[]> {
+  if (externalIds.length === 0) return [];
+  return db
+    .select(whole)
+    .from(activities)
+    .where(
+      and(
+        eq(activities.userId, userId),
+        sql`${activities.externalId} = any(${sql.param(externalIds)}::text[])`,
+      ),
+    );
+}
+
+export const findDuplicatesOf = (
+  db: Db,
+  id: string,
+): Promise<StoredActivity[]> =>
+  db.select(whole).from(activities).where(eq(activities.duplicateOf, id));
+
+/** The undeleted activities that meet the span, and a few that end just before it. */
+export const loadOutlines = (
+  db: Db,
+  userId: string,
+  { from, to }: Span,
+): Promise<Outline[]> =>
+  meeting(db).execute({
+    userId,
+    from: toInstant(from),
+    dayBefore: toInstant(from - DAY_MS),
+    to: toInstant(Math.min(to, Date.UTC(9999, 11))),
+  });
+
+export const writeActivities = rowWriter(activities);
+
+export async function writeDuplicateOf(tx: Db, rows: Outline[]): Promise<void> {
+  if (rows.length === 0) return;
+  const twins = Object.fromEntries(rows.map(row => [row.id, row.duplicateOf]));
+  await tx
+    .update(activities)
+    .set({
+      duplicateOf: sql`(${JSON.stringify(twins)}::text::jsonb ->> id::text)::uuid`,
+    })
+    .where(sql`id = any(${sql.param(Object.keys(twins))}::uuid[])`);
+}

@@ -1,0 +1,12 @@
+import { index, pgTable, text } from 'drizzle-orm/pg-core';
+import { instant } from '../columns';
+import { owned } from './athletes';
+
+export const sessions = pgTable(
+  'sessions',
+  { tokenHash: text().primaryKey(), ...owned, expiresAt: instant().notNull() },
+  table => [
+    index('sessions_owner').on(table.userId),
+    index('sessions_expiry').on(table.expiresAt),
+  ],
+);

@@ -1,0 +1,71 @@
+import { existsSync } from 'node:fs';
+import { readFile, rename, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { eq, sql } from 'drizzle-orm';
+import { prepared } from './db/prepared';
+import { installation } from './db/schema/installation';
+import type { Db } from './db/types';
+import { randomToken } from './secrets';
+import type { Settings } from './settings';
+
+const keyFile = (settings: Settings): string =>
+  join(settings.DATA_DIR, 'secret.key');
+
+const byName = prepared(db =>
+  db
+    .select()
+    .from(installation)
+    .where(eq(installation.name, sql.placeholder('name')))
+    .prepare('installation_value'),
+);
+
+const read = async (db: Db, name: string): Promise<string> =>
+  (await byName(db).execute({ name }))[0]!.value;
+
+/** When processes start together, the first value stored is the one that all use. */
+async function readOrCreate(db: Db, name: string): Promise<string> {
+  await db
+    .insert(installation)
+    .values({ name, value: randomToken() })
+    .onConflictDoNothing();
+  return read(db, name);
+}
+
+async function replace(db: Db, name: string, value: string): Promise<void> {
+  await db
+    .insert(installation)
+    .values({ name, value })
+    .onConflictDoUpdate({ target: installation.name, set: { value } });
+}
+
+export const ensureEpoch = (db: Db): Promise<string> =>
+  readOrCreate(db, 'epoch');
+
+export const readEpoch = (db: Db): Promise<string> => read(db, 'epoch');
+
+/** Voids every sync cursor, and tells each phone to send what it holds again. */
+export const beginNewEpoch = (db: Db): Promise<void> =>
+  replace(db, 'epoch', randomToken());
+
+/** It lies beside an embedded database, and inside a shared one, where every process finds it. */
+export async function generatedKey(
+  db: Db,
+  settings: Settings,
+): Promise<string> {
+  if (settings.DATABASE_URL) return readOrCreate(db, 'key');
+  if (!existsSync(keyFile(settings))) {
+    await replaceGeneratedKey(db, settings, randomToken());
+  }
+  return (await readFile(keyFile(settings), 'utf8')).trim();
+}
+
+export async function replaceGeneratedKey(
+  db: Db,
+  settings: Settings,
+  key: string,
+): Promise<void> {
+  if (settings.DATABASE_URL) return replace(db, 'key', key);
+  const draft = `${keyFile(settings)}.new`;
+  await writeFile(draft, key, { mode: 0o600, flush: true });
+  await rename(draft, keyFile(settings));
+}

@@ -1,0 +1,16 @@
+import { readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+
+// Every file that the server reads beside its own code. A bundle must keep these true.
+const fromRoot = (path: string): string =>
+  fileURLToPath(new URL(`../../../${path}`, import.meta.url));
+
+export const MIGRATIONS_DIR = fromRoot('server/drizzle');
+export const FILE_READER_PATH = fromRoot(
+  'server/src/lib/files/workerFromSource.mjs',
+);
+export const WEB_DIR = fromRoot('app/dist');
+
+export const { version: VERSION } = JSON.parse(
+  readFileSync(fromRoot('package.json'), 'utf8'),
+) as { version: string };

@@ -1,0 +1,23 @@
+import type { Clock } from './clock';
+import type { Database, Db } from './db/types';
+import type { Jobs } from './jobs';
+import type { Live } from './live';
+import type { Logger } from './logger';
+import type { RateLimits } from './rate-limits';
+import type { Secrets } from './secrets';
+import type { Settings } from './settings';
+
+/** What endpoints and jobs work with. Inside a transaction use its `tx`, and no service that queries. */
+export type Services = {
+  settings: Settings;
+  /** `PUBLIC_URL`, or else the address that the server listens on. */
+  publicUrl: string;
+  clock: Clock;
+  logger: Logger;
+  db: Db;
+  transaction: Database['transaction'];
+  jobs: Jobs;
+  limits: RateLimits;
+  secrets: Secrets;
+  live: Live;
+};

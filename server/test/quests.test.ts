@@ -1,0 +1,162 @@
+import { randomUUID } from 'node:crypto';
+import { DAY_MS, HOUR_MS } from '@eqt/core/time';
+import { eq } from 'drizzle-orm';
+import { afterAll, expect, test } from 'vitest';
+import { enrollments } from '../src/lib/db/schema/enrollments';
+import { ok } from './support/client';
+import {
+  join,
+  PULL_UPS_1000,
+  RIDE_500_KM_IN_8_DAYS,
+  RUN_100_KM,
+  runAt,
+  save,
+} from './support/fixtures';
+import { startTestServer } from './support/server';
+
+const server = await startTestServer();
+const { clock } = server;
+afterAll(() => server.close());
+
+test('Checks 4 and 12: a 10 km run moves a quest by 10 km, and deleting it moves it back', async () => {
+  const ann = await server.signUp();
+  await join(ann, RUN_100_KM, clock.at(-DAY_MS));
+  const { id } = await save(ann, runAt(clock.at(-2 * HOUR_MS)));
+  expect((await ann.pull()).enrollments).toMatchObject([
+    { progress: 10_000, state: 'active' },
+  ]);
+
+  await ok(ann.delete(`/activities/${id}`));
+  expect((await ann.pull()).enrollments).toMatchObject([{ progress: 0 }]);
+});
+
+test('Check 5: the set that reaches 1,000 pull-ups earns the badge', async () => {
+  const ann = await server.signUp();
+  await join(ann, PULL_UPS_1000, clock.at(-DAY_MS));
+  const log = (reps, hoursAgo) =>
+    save(
+      ann,
+      runAt(clock.at(-hoursAgo * HOUR_MS), {
+        sport: 'strength',
+        source: 'manual',
+        distanceM: 0,
+        sets: [{ exercise: 'Pull-ups', reps }],
+      }),
+    );
+  await log(990, 5);
+  expect((await ann.pull()).badges).toEqual([]);
+  const last = await log(10, 2);
+  expect((await ann.pull()).badges).toMatchObject([
+    { designId: PULL_UPS_1000.id, earnedAt: last.endedAt },
+  ]);
+});
+
+test('a backdated join counts earlier work, and the completion outlasts a deletion and a restart', async () => {
+  const ann = await server.signUp();
+  const long = await save(
+    ann,
+    runAt(clock.at(-40 * DAY_MS), { distanceM: 60_000 }),
+  );
+  await save(ann, runAt(clock.at(-3 * DAY_MS), { distanceM: 40_000 }));
+  expect(await join(ann, RUN_100_KM, clock.at(-50 * DAY_MS))).toMatchObject({
+    state: 'completed',
+  });
+
+  await ok(ann.delete(`/activities/${long.id}`));
+  await server.restart();
+  const changes = await ann.pull();
+  expect(changes.enrollments).toMatchObject([
+    { state: 'completed', progress: 100_000 },
+  ]);
+  expect(changes.badges).toHaveLength(1);
+});
+
+test('racing writes award exactly one badge, and lose no kilometre', async () => {
+  const ann = await server.signUp();
+  await join(ann, RUN_100_KM, clock.at(-30 * DAY_MS));
+  await join(ann, RIDE_500_KM_IN_8_DAYS, clock.at(-7 * DAY_MS));
+  const writes = Array.from({ length: 15 }, (_, index) => [
+    [runAt(clock.at(-(index + 10) * DAY_MS)), randomUUID()],
+    [
+      runAt(clock.at(-(index + 1) * 3 * HOUR_MS), { sport: 'ride' }),
+      randomUUID(),
+    ],
+  ]).flat();
+  await Promise.all(
+    [...writes, ...writes].map(([body, id]) => save(ann, body, id)),
+  );
+
+  const changes = await ann.pull();
+  expect(changes.activities).toHaveLength(30);
+  expect(changes.badges).toHaveLength(1);
+  expect(changes.enrollments.find(each => each.sport === 'ride').progress).toBe(
+    150_000,
+  );
+});
+
+test('joining can be repeated, but not twice at once under two ids', async () => {
+  const ann = await server.signUp();
+  const body = { questId: RUN_100_KM.id, startedAt: clock.at() };
+  const replies = await Promise.all(
+    [1, 2, 3].map(() => ann.put(`/enrollments/${randomUUID()}`, body)),
+  );
+  expect(replies.map(reply => reply.status).sort()).toEqual([200, 409, 409]);
+
+  const joined = replies.find(reply => reply.status === 200).body;
+  expect(await ok(ann.put(`/enrollments/${joined.id}`, body))).toEqual(joined);
+  const unknown = await ann.put(`/enrollments/${randomUUID()}`, {
+    ...body,
+    questId: randomUUID(),
+  });
+  expect(unknown.status).toBe(404);
+});
+
+test('an abandoned quest never revives', async () => {
+  const ann = await server.signUp();
+  const { id, questId, startedAt } = await join(
+    ann,
+    RUN_100_KM,
+    clock.at(-DAY_MS),
+  );
+  await ok(ann.post(`/enrollments/${id}/abandon`));
+  await ok(ann.post(`/enrollments/${id}/abandon`));
+  await ok(ann.put(`/enrollments/${id}`, { questId, startedAt }));
+  await save(ann, runAt(clock.at(-2 * HOUR_MS), { distanceM: 100_000 }));
+  expect(await ann.pull()).toMatchObject({
+    enrollments: [{ state: 'abandoned', progress: 0 }],
+    badges: [],
+  });
+});
+
+test('the time limit is enforced with the app closed, and work that syncs late still completes', async () => {
+  const ann = await server.signUp();
+  const { id, startedAt } = await join(ann, RIDE_500_KM_IN_8_DAYS, clock.at());
+  clock.advance(8 * DAY_MS);
+  await server.services.jobs.runSweeps();
+  const [stored] = await server.services.db
+    .select()
+    .from(enrollments)
+    .where(eq(enrollments.id, id));
+  expect(stored.state).toBe('failed');
+
+  await save(
+    ann,
+    runAt(startedAt, { sport: 'ride', distanceM: 500_000, minutes: 1200 }),
+  );
+  expect(await ann.pull()).toMatchObject({
+    enrollments: [{ state: 'completed' }],
+    badges: [{ sourceId: id }],
+  });
+});
+
+test('a pull sees a missed deadline at once', async () => {
+  const ann = await server.signUp();
+  await join(ann, RIDE_500_KM_IN_8_DAYS, clock.at());
+  clock.advance(8 * DAY_MS - 1);
+  const { cursor, enrollments } = await ann.pull();
+  expect(enrollments).toMatchObject([{ state: 'active' }]);
+  clock.advance(1);
+  expect((await ann.pull(cursor)).enrollments).toMatchObject([
+    { state: 'failed' },
+  ]);
+});
