@@ -1,9 +1,8 @@
-export const MB = 1024 ** 2;
-export const GB = 1024 ** 3;
+const MB = 1e6;
+const GB = 1e9;
 
 /** docs/files.md lists these for operators. */
 export const FILE_LIMITS = {
-  uploadBytes: 20 * GB,
   entries: 200_000,
   csvBytes: 64 * MB,
   csvRowBytes: MB,

@@ -7,11 +7,11 @@ import type { Outing } from './outing';
 /** Devices and translations word sports freely, so words decide. The first match wins. */
 const WORDS: [RegExp, string][] = [
   [
-    /\be ?(bike|mtb|mountain|bik)|elect|elek|elet|motor|hand ?(cycl|bike)|velomobil|horse|ski\b|skiing|skilauf|langlauf|eislauf|schuh|nordi(c|que) ?ski|raquet|silla|fauteuil/,
+    /\be ?(bike|mtb|mountain|bik)|elect|elek|elet|motor|hand ?(cycl|bike)|velomobil|wheelchair|horse|ski\b|skiing|skilauf|langlauf|eislauf|schuh|nordi(c|que) ?ski|raquet|silla|fauteuil/,
     'Other',
   ],
   [
-    /cycl|bik|\bride\b|\bmtb\b|radfahr|rennrad|fahrt$|\bvelo\b|\bvtt\b|gravel|bici|cicl/,
+    /cycl|bik|ride\b|\bmtb\b|radfahr|rennrad|fahrt$|\bvelo\b|\bvtt\b|gravel|bici|cicl/,
     'Ride',
   ],
   [
@@ -24,7 +24,7 @@ const WORDS: [RegExp, string][] = [
   ],
 ];
 
-const plain = (name: string): string =>
+export const plainWords = (name: string): string =>
   anyAscii(name)
     .toLowerCase()
     .replace(/[^a-z0-9]+/g, ' ')
@@ -32,7 +32,7 @@ const plain = (name: string): string =>
 
 /** Strava's English type for a sport's name in a file or a translated export; null if no word is known. */
 export function stravaTypeOf(name: string): string | null {
-  const words = plain(name);
+  const words = plainWords(name);
   return WORDS.find(([pattern]) => pattern.test(words))?.[1] ?? null;
 }
 

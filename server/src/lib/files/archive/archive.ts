@@ -11,7 +11,7 @@ import {
 } from '../entries';
 import type { Outing } from '../outing';
 import { Unreadable } from '../problems';
-import { statesSport, stravaTypeOf } from '../sports';
+import { plainWords, statesSport, stravaTypeOf } from '../sports';
 import type { Progress, Step } from '../upload';
 import { type CsvRow, readTable, type Table } from './csv';
 import { mergeRow, startOf, wholeFile } from './merge';
@@ -50,7 +50,7 @@ async function trackOf(
 
 function kindInRow({ language }: Archive, { type: name }: CsvRow): Kind | null {
   if (name === '') return null;
-  const type = language === 'english' ? name : stravaTypeOf(name);
+  const type = language === 'english' ? plainWords(name) : stravaTypeOf(name);
   return type === null ? null : { type, name };
 }
 

@@ -16,6 +16,8 @@ export interface RowReader {
   totals(row: CsvRow): RowTotals;
 }
 
+const TOO_FAST_KM_PER_SEC = 0.3;
+
 export function stravaIdOf({ id }: CsvRow): string {
   const digits = /^0*([1-9]\d{0,17})(?:[.,]0+)?$/.exec(
     /^\d{1,3}([\s.,']\d{3})+$/.test(id) ? id.replace(/\D/g, '') : id,
@@ -35,15 +37,25 @@ export function rowReader(rows: CsvRow[]): RowReader {
   );
   const shown = numberReader(rows.map(row => row.shownKm));
 
-  function distanceM({ metres, shownKm }: CsvRow): number | null {
+  function distanceM(row: CsvRow, elapsedSec: number | null): number | null {
+    const { metres, shownKm } = row;
     const stated = exact(metres, 'distance');
     if (stated === null) {
       const km = shown(shownKm, 'distance');
-      return km === null ? null : Math.round(km * METRES_PER.km);
+      if (km === null) return null;
+      if (elapsedSec && km / elapsedSec > TOO_FAST_KM_PER_SEC)
+        throw new Unreadable(
+          `Its distance, ${quoted(shownKm)}, is too far for its time. This column must be in km.`,
+        );
+      return Math.round(km * METRES_PER.km);
     }
-    // A spreadsheet that takes the point for a thousands mark turns 9440.125 into 9,440,125.
-    const roughKm = Number(shownKm.replace(',', '.'));
-    if (roughKm >= 0.1 && stated > 500 * roughKm * METRES_PER.km)
+    // About 1,000 in an untouched file. A spreadsheet may have read 9440.125 as 9,440,125, or swapped the two.
+    const ratio = stated / Number(shownKm.replace(',', '.'));
+    if (
+      Number.isFinite(ratio) &&
+      ratio > 0 &&
+      (ratio > 500_000 || ratio < 0.01)
+    )
       throw new Unreadable(
         `Its distances disagree: ${quoted(shownKm)} km and ${quoted(metres)} m. A spreadsheet may have changed them; import the archive as Strava sent it.`,
       );
@@ -52,11 +64,14 @@ export function rowReader(rows: CsvRow[]): RowReader {
 
   return {
     starts: dateReader(rows.map(row => row.date)),
-    totals: row => ({
-      elapsedSec: exact(row.elapsed || row.shownElapsed, 'elapsed time'),
-      movingSec: exact(row.moving, 'moving time'),
-      distanceM: distanceM(row),
-      elevGainM: exact(row.gain, 'climb'),
-    }),
+    totals(row) {
+      const elapsedSec = exact(row.elapsed || row.shownElapsed, 'elapsed time');
+      return {
+        elapsedSec,
+        movingSec: exact(row.moving, 'moving time'),
+        distanceM: distanceM(row, elapsedSec),
+        elevGainM: exact(row.gain, 'climb'),
+      };
+    },
   };
 }

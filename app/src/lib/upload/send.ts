@@ -1,0 +1,38 @@
+import { byIdSchema } from '@eqt/core/api/common';
+import type { DocumentPickerAsset } from 'expo-document-picker';
+import { File, UploadType } from 'expo-file-system';
+import { SERVER_URL } from '../api/client';
+import { errorFrom } from '../api/send';
+import { readCredentials } from '../session/credentials';
+import { UPLOAD_PATH, type Transfer } from './transfer';
+
+/** The native task streams from disk. React Native's own FormData would hold a whole archive in memory on iOS. */
+export async function sendFile({
+  asset,
+  fields,
+  signal,
+  onProgress,
+}: Transfer): Promise<string> {
+  const credentials = await readCredentials();
+  const reply = await new File(asset.uri)
+    .upload(SERVER_URL + UPLOAD_PATH, {
+      uploadType: UploadType.MULTIPART,
+      fieldName: 'file',
+      parameters: fields,
+      headers: { Authorization: `Bearer ${credentials?.token}` },
+      signal,
+      onProgress: ({ bytesSent, totalBytes }) =>
+        onProgress(totalBytes > 0 ? bytesSent / totalBytes : 0),
+    })
+    .then(({ status, body }) => ({ status, body: JSON.parse(body) as unknown }))
+    .catch(() => undefined);
+  const started = byIdSchema.safeParse(reply?.body);
+  if (!started.success) throw errorFrom(reply?.status, reply?.body);
+  return started.data.id;
+}
+
+/** Deletes the picker's copy. A `content:` address is the athlete's own file. */
+export function releaseFile({ uri }: DocumentPickerAsset): void {
+  const copy = uri.startsWith('file:') ? new File(uri) : null;
+  if (copy?.exists) copy.delete();
+}

@@ -1,0 +1,12 @@
+import type { DocumentPickerAsset } from 'expo-document-picker';
+
+export const UPLOAD_PATH = '/imports/file';
+
+/** One file on its way to the server. */
+export interface Transfer {
+  asset: DocumentPickerAsset;
+  fields: Record<string, string>;
+  signal: AbortSignal;
+  /** From 0 to 1. */
+  onProgress: (share: number) => void;
+}
