@@ -53,6 +53,8 @@ export async function signOut(): Promise<void> {
 
 export async function deleteAccount(accountId: string): Promise<void> {
   await request({ method: 'DELETE', path: '/account' }, emptySchema);
+  // First, so that no pull fills the tables again.
+  store.dispatch(signedOut());
   await transact(async sql => {
     await eraseRows(sql, accountId);
     await eraseRecordings(sql, accountId);

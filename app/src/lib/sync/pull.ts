@@ -23,6 +23,8 @@ export async function pullChanges({
       { method: 'GET', path: '/sync', query: { cursor: position?.cursor } },
       changesSchema,
     );
+    // The account may have been deleted from this phone while the reply was on its way.
+    if (store.getState().session.profile?.id !== accountId) return 'done';
     store.dispatch(offsetMeasured(Date.parse(changes.now) - deviceNow()));
 
     if (position && position.epoch !== changes.epoch) {
@@ -33,11 +35,7 @@ export async function pullChanges({
       return 'restored';
     }
 
-    await database.transact(async sql => {
-      // The account may have been deleted from this phone while the reply was on its way.
-      if (await getSingle(sql, accountId, 'profile'))
-        await acceptChanges(sql, accountId, changes);
-    });
+    await database.transact(sql => acceptChanges(sql, accountId, changes));
     dataChanged.emit();
     if (!changes.more) return 'done';
   }
