@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { expeditionQuest, routeProblem } from '../src/expeditions/plan';
+import { planExpedition, routeProblem } from '../src/expeditions/plan';
 import { fitView, fromPixel, toPixel, zoomView } from '../src/geo/camera';
 import { haversineM } from '../src/geo/distance';
 import {
@@ -96,7 +96,7 @@ describe('an expedition', () => {
     ],
   ])('is refused outside its limits, %#', (waypoints, message) => {
     expect(() =>
-      expeditionQuest('id', 'owner', { title: 'T', sport: 'run', waypoints }),
+      planExpedition('id', 'owner', { title: 'T', sport: 'run', waypoints }, 0),
     ).toThrow(message);
   });
 

@@ -58,6 +58,7 @@ CREATE TABLE "attempts" (
 	"state" text NOT NULL,
 	"ended_at" timestamp with time zone,
 	"results" json NOT NULL,
+	"due_at" timestamp with time zone,
 	"revision" bigint DEFAULT nextval('revisions') NOT NULL
 );
 --> statement-breakpoint
@@ -132,6 +133,8 @@ CREATE INDEX "activities_duplicates" ON "activities" USING btree ("duplicate_of"
 CREATE UNIQUE INDEX "activities_external_id" ON "activities" USING btree ("user_id","external_id") WHERE external_id is not null;--> statement-breakpoint
 CREATE INDEX "athletes_search" ON "athletes" USING gin (array_to_tsvector(string_to_array("search_name", ' ')));--> statement-breakpoint
 CREATE INDEX "attempts_changes" ON "attempts" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE UNIQUE INDEX "attempts_one_open" ON "attempts" USING btree ("user_id") WHERE "attempts"."due_at" is not null;--> statement-breakpoint
+CREATE INDEX "attempts_due" ON "attempts" USING btree ("due_at") WHERE "attempts"."due_at" is not null;--> statement-breakpoint
 CREATE INDEX "badges_feed" ON "badges" USING btree ("user_id","earned_at","id");--> statement-breakpoint
 CREATE INDEX "enrollments_owner" ON "enrollments" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "enrollments_due" ON "enrollments" USING btree ("deadline") WHERE state = 'active' and deadline is not null;--> statement-breakpoint

@@ -24,7 +24,7 @@ export const cancellationSchema = z.object({
   endedAt: instantSchema.optional(),
 });
 
-/** `PUT /attempts/:id/windows/:index`: what was done inside one window. */
+/** `POST /attempts/:id/results`: what was done inside one window. */
 export const windowProofSchema = z.object({
   /** Counted from 1. */
   index: z.int().min(1).max(1000),

@@ -2,7 +2,8 @@ import { emailAuthSchema, type Session } from '@eqt/core/api/accounts';
 import { Refusal } from '@eqt/core/refusal';
 import { toInstant } from '@eqt/core/time';
 import { z } from 'zod';
-import { signedInRoutes, type Context, type Handler } from './routes';
+import type { Context, Handler } from './context';
+import { signedInRoutes } from './routes';
 import { newAccount, type Account } from './tables';
 
 export interface MemoryRequest {

@@ -20,31 +20,13 @@ import { applyChoice } from '@eqt/core/duplicates/choice';
 import { settleDuplicates } from '@eqt/core/duplicates/settle';
 import { abandon, closeEarlierTries, joinQuest } from '@eqt/core/quests/join';
 import { badgeFor, evaluateEnrollment } from '@eqt/core/quests/progress';
-import { Refusal } from '@eqt/core/refusal';
 import { toInstant } from '@eqt/core/time';
-import { put, type Account } from './tables';
-
-export interface Context {
-  account: Account;
-  id: string;
-  body: unknown;
-  query: Record<string, unknown>;
-  now: number;
-}
-
-export type Handler = (context: Context) => unknown;
+import { challengeRoutes, judgeAttempts } from './challenges';
+import { find, type Context, type Handler } from './context';
+import { expeditionRoutes } from './expeditions';
+import { put } from './tables';
 
 const PAGE = 500;
-
-function find<Row extends { id: string }>(
-  rows: readonly Row[],
-  id: string,
-): Row {
-  const row = rows.find(other => other.id === id);
-  if (!row)
-    throw new Refusal(404, 'not_found', 'There is nothing with that id.');
-  return row;
-}
 
 /** Works everything out afresh from the whole history. */
 function settle({ account, now }: Context): void {
@@ -73,6 +55,7 @@ const writing =
 
 function changes(context: Context): Changes {
   settle(context);
+  judgeAttempts(context);
   const { account, query, now } = context;
   const from = Number(query.cursor ?? 0);
   const to = Math.min(from + PAGE, account.log.length);
@@ -95,6 +78,8 @@ function changes(context: Context): Changes {
 }
 
 export const signedInRoutes: Record<string, Handler> = {
+  ...challengeRoutes,
+  ...expeditionRoutes,
   'GET /sync': changes,
   'GET /quests': ({ account }) => ({
     quests: [...catalogueQuests, ...account.quests],

@@ -2,6 +2,7 @@ import { activityInputSchema } from '@eqt/core/api/activities';
 import type { ExpeditionInput } from '@eqt/core/api/expeditions';
 import type { Quest } from '@eqt/core/api/quests';
 import { t } from 'i18next';
+import { attemptResends } from '../challenges/attemptWrites';
 import { getActivity, selectActivities } from '../data/activities';
 import { deletionOf, uploadOf } from '../data/activityWrites';
 import { listEnrollments } from '../data/enrollments';
@@ -81,6 +82,7 @@ export async function resendEverything(
     await queue(joiningOf(enrollment));
     if (enrollment.state === 'abandoned') await queue(abandoningOf(enrollment));
   }
+  for (const write of await attemptResends(sql, accountId)) await queue(write);
 
   for (const { subject, label, call } of waiting.sort(
     (a, b) => a.seq - b.seq,

@@ -1,3 +1,88 @@
-export function ChallengeBar(): null {
-  return null;
+import type { Units } from '@eqt/core/api/common';
+import { templateOf } from '@eqt/core/catalogue/challenges';
+import { formatDistance } from '@eqt/core/units/format';
+import { useNavigation } from '@react-navigation/native';
+import { t } from 'i18next';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useUnits } from '~/hooks/useProfile';
+import { useTheme } from '~/hooks/useTheme';
+import {
+  useChallenges,
+  type OpenAttempt,
+} from '~/lib/challenges/useChallenges';
+import { countdownOf, doneOf } from '~/lib/challenges/wording';
+import { SPACE } from '~/util/theme';
+import { Icon } from '../icon';
+import { Tappable } from '../tappable';
+import { AppText } from '../text';
+import { CountdownBar } from './countdown';
+
+function statusOf(
+  { attempt, window: { index }, passed, doneM }: OpenAttempt,
+  units: Units,
+): string {
+  const { requiredM } = templateOf(attempt);
+  if (attempt.state === 'scheduled') return t('Challenge starts in');
+  if (passed) return t('Window {{index}} passed. Next in', { index });
+  if (!requiredM) return t('Window {{index}}: mark your loop', { index });
+  return t('Window {{index}}: {{done}} of {{required}}', {
+    index,
+    done: doneOf(doneM, requiredM, units),
+    required: formatDistance(requiredM, units),
+  });
 }
+
+/** The open attempt's countdown, which leads to it. */
+export function ChallengeBar(): ReactElement | null {
+  const navigation = useNavigation();
+  const units = useUnits();
+  const { colors } = useTheme();
+  const open = useChallenges().data?.open;
+  if (!open) return null;
+
+  return (
+    <View
+      style={[
+        styles.bar,
+        { backgroundColor: colors.surface, borderColor: colors.border },
+      ]}
+    >
+      <CountdownBar {...open} />
+      <Tappable
+        style={styles.row}
+        onPress={() =>
+          navigation.navigate(
+            'LiveChallenge',
+            { id: open.attempt.id },
+            { pop: true },
+          )
+        }
+      >
+        <Icon
+          name={open.passed ? 'checkmark-circle' : 'timer-outline'}
+          color={open.passed ? 'good' : 'brand'}
+          size={20}
+        />
+        <AppText variant="small" grow>
+          {statusOf(open, units)}
+        </AppText>
+        <AppText color="accent" bold style={styles.time}>
+          {countdownOf(open)}
+        </AppText>
+        <Icon name="chevron-forward" size={18} color="muted" />
+      </Tappable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderBottomWidth: 1 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.s,
+    paddingHorizontal: SPACE.l,
+  },
+  time: { flexShrink: 0, fontVariant: ['tabular-nums'] },
+});

@@ -1,6 +1,58 @@
-import type { ReactElement } from 'react';
-import { Screen } from '~/views/components/screen';
+import { expeditionInputSchema } from '@eqt/core/api/expeditions';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useAction } from '~/hooks/useAction';
+import { useLeaveGuard } from '~/hooks/useLeaveGuard';
+import { useProfile } from '~/hooks/useProfile';
+import { commit } from '~/lib/data/commit';
+import { storeExpedition } from '~/lib/expeditions/writes';
+import type { SceneProps } from '~/lib/nav/params';
+import { DrawStep } from './drawStep';
+import { NameStep, type Details } from './nameStep';
+import { suggestedTitle, type Waypoint } from './waypoints';
 
-export function ExpeditionBuilderScene(): ReactElement {
-  return <Screen>{null}</Screen>;
+const detailsSchema = expeditionInputSchema.pick({ title: true, sport: true });
+
+export function ExpeditionBuilderScene({
+  navigation,
+}: SceneProps<'ExpeditionBuilder'>): ReactElement {
+  const { sports } = useProfile();
+  const [waypoints, setWaypoints] = useState<Waypoint[]>([]);
+  const [naming, setNaming] = useState(false);
+  const allowLeaving = useLeaveGuard(waypoints.length > 1);
+  const form = useForm<Details>({
+    resolver: zodResolver(detailsSchema),
+    defaultValues: {
+      title: '',
+      sport: sports.find(sport => sport !== 'strength') ?? 'run',
+    },
+  });
+  const { title: typedTitle } = form.formState.dirtyFields;
+  const save = useAction(async (details: Details) => {
+    const id = randomUUID();
+    await commit(storeExpedition, id, { ...details, waypoints });
+    allowLeaving();
+    navigation.replace('Quest', { enrollmentId: id });
+  });
+
+  return naming ? (
+    <NameStep
+      waypoints={waypoints}
+      form={form}
+      save={save}
+      onBack={() => setNaming(false)}
+    />
+  ) : (
+    <DrawStep
+      waypoints={waypoints}
+      onChange={setWaypoints}
+      onDone={() => {
+        if (!typedTitle)
+          form.reset({ ...form.getValues(), title: suggestedTitle(waypoints) });
+        setNaming(true);
+      }}
+    />
+  );
 }

@@ -1,6 +1,126 @@
+import type { Attempt } from '@eqt/core/api/challenges';
+import { templateOf } from '@eqt/core/catalogue/challenges';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '~/hooks/useAction';
+import { useConfirm } from '~/hooks/useConfirm';
+import { markLoop, stopAttempt } from '~/lib/challenges/attemptWrites';
+import {
+  useChallenges,
+  type OpenAttempt,
+} from '~/lib/challenges/useChallenges';
+import { commit } from '~/lib/data/commit';
+import type { SceneProps } from '~/lib/nav/params';
+import { Button } from '~/views/components/button';
+import { CountdownBar } from '~/views/components/challengeBar/countdown';
+import { EmptyState } from '~/views/components/emptyState';
+import { Loaded } from '~/views/components/loaded';
+import { Notice } from '~/views/components/notice';
 import { Screen } from '~/views/components/screen';
+import { SyncChip } from '~/views/components/sync/chip';
+import { AppText } from '~/views/components/text';
+import { ClockCard } from './clockCard';
+import { ResultCard } from './resultCard';
+import { WindowList } from './windowList';
 
-export function LiveChallengeScene(): ReactElement {
-  return <Screen>{null}</Screen>;
+interface Props {
+  attempt: Attempt;
+  /** Null once it has ended. */
+  open: OpenAttempt | null;
+  onRecord: () => void;
+}
+
+function AttemptScreen({ attempt, open, onRecord }: Props): ReactElement {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const { title, requireLoop } = templateOf(attempt);
+  const loop = useAction(() => commit(markLoop, attempt.id));
+  const cancel = useAction(async () => {
+    const sure = await confirm({
+      title: t('Cancel this attempt?'),
+      message: t('It ends here, with no badge. Your activities are kept.'),
+      confirm: t('End the attempt'),
+    });
+    if (sure) await commit(stopAttempt, attempt.id);
+  });
+
+  return (
+    <Screen
+      refreshable
+      header={open && <CountdownBar {...open} />}
+      footer={
+        <>
+          <Notice tone="error" message={loop.error ?? cancel.error} />
+          {requireLoop && open && (
+            <Button
+              icon="checkmark"
+              label={t('Mark loop')}
+              disabled={attempt.state !== 'live' || open.passed}
+              onPress={() => loop.run()}
+            />
+          )}
+          <Button
+            kind={requireLoop ? 'secondary' : 'primary'}
+            icon="radio-button-on"
+            label={t('Record')}
+            disabled={!open}
+            onPress={onRecord}
+          />
+        </>
+      }
+    >
+      <AppText variant="heading">{title}</AppText>
+      <SyncChip subject={attempt.id} />
+      {open ? <ClockCard {...open} /> : <ResultCard attempt={attempt} />}
+      <WindowList attempt={attempt} open={open} />
+      {open && (
+        <Button
+          kind="danger"
+          label={t('Cancel attempt')}
+          onPress={() => cancel.run()}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function LiveChallengeScene({
+  navigation,
+  route,
+}: SceneProps<'LiveChallenge'>): ReactElement {
+  const { t } = useTranslation();
+  const challenges = useChallenges();
+  const attempt = challenges.data?.attempts.find(
+    ({ id }) => id === route.params.id,
+  );
+  const open = challenges.data?.open;
+
+  return attempt ? (
+    <AttemptScreen
+      attempt={attempt}
+      open={open?.attempt === attempt ? open : null}
+      onRecord={() =>
+        navigation.navigate('Record', { sport: 'run' }, { pop: true })
+      }
+    />
+  ) : (
+    <Screen refreshable>
+      <Loaded from={challenges}>
+        {() => (
+          <EmptyState
+            icon="timer-outline"
+            title={t('No such attempt')}
+            message={t(
+              'If it was started on another phone, it appears after the next sync.',
+            )}
+          >
+            <Button
+              label={t('See the challenges')}
+              onPress={() => navigation.replace('Challenges')}
+            />
+          </EmptyState>
+        )}
+      </Loaded>
+    </Screen>
+  );
 }

@@ -1,5 +1,14 @@
 import type { Attempt } from '@eqt/core/api/challenges';
-import { index, integer, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import {
+  index,
+  integer,
+  json,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant, revised } from '../columns';
 import { owned } from './athletes';
 
@@ -14,7 +23,17 @@ export const attempts = pgTable(
     state: text().$type<Attempt['state']>().notNull(),
     endedAt: instant(),
     results: json().$type<Attempt['results']>().notNull(),
+    /** When the clock alone will next change it. Null once it has ended. */
+    dueAt: instant(),
     ...revised,
   },
-  table => [index('attempts_changes').on(table.userId, table.revision)],
+  table => [
+    index('attempts_changes').on(table.userId, table.revision),
+    uniqueIndex('attempts_one_open')
+      .on(table.userId)
+      .where(sql`${table.dueAt} is not null`),
+    index('attempts_due')
+      .on(table.dueAt)
+      .where(sql`${table.dueAt} is not null`),
+  ],
 );

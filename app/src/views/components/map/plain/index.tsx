@@ -10,6 +10,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
+import { useUnits } from '~/hooks/useProfile';
 import { projectContent, viewOfAll } from '../content';
 import type { SurfaceProps } from '../types';
 import { Controls, controlsBox } from './controls';
@@ -43,7 +44,7 @@ export function PlainMap({
   const view = viewFrom(chosen);
   const move = (change: (from: Viewport) => Viewport): void =>
     setChosen(last => change(viewFrom(last)));
-  const scale = scaleOf(view, 'km');
+  const scale = scaleOf(view, useUnits());
   const reserved = [
     scaleBarBox(view, scale),
     ...(interactive ? [controlsBox(view)] : []),

@@ -1,0 +1,71 @@
+import type { Attempt } from '@eqt/core/api/challenges';
+import {
+  hasPassed,
+  isOpen,
+  windowAt,
+  type ChallengeWindow,
+} from '@eqt/core/challenges/windows';
+import { SECOND_MS } from '@eqt/core/time';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import type { Loading } from '~/hooks/useLoading';
+import { useLocal } from '~/hooks/useLocal';
+import { serverNow } from '../clock';
+import type { Sql } from '../db/database';
+import { distanceInWindow, listStandings } from './attempts';
+
+export interface OpenAttempt {
+  attempt: Attempt;
+  /** The open window, or before the start the first. */
+  window: ChallengeWindow;
+  passed: boolean;
+  doneM: number;
+  /** Until the start, or until this window closes and the next opens. */
+  leftMs: number;
+}
+
+export interface Challenges {
+  /** Newest first. */
+  attempts: Attempt[];
+  open: OpenAttempt | null;
+  unreported: boolean;
+}
+
+async function readChallenges(
+  sql: Sql,
+  accountId: string,
+): Promise<Challenges> {
+  const now = serverNow();
+  const standings = await listStandings(sql, accountId, now);
+  const attempts = standings.map(({ attempt }) => attempt);
+  const unreported = standings.some(standing => standing.unreported.length > 0);
+  const attempt = attempts.find(isOpen);
+  if (!attempt) return { attempts, unreported, open: null };
+
+  const window = windowAt(attempt, now);
+  const open = {
+    attempt,
+    window,
+    passed: hasPassed(attempt, window.index),
+    doneM: await distanceInWindow(sql, accountId, window),
+    leftMs: (attempt.state === 'scheduled' ? window.from : window.to) - now,
+  };
+  return { attempts, unreported, open };
+}
+
+/** The athlete's attempts, read again every second while one is open. */
+export function useChallenges(): Loading<Challenges> {
+  const challenges = useLocal(readChallenges);
+  const { reload } = challenges;
+  const ticking = !!challenges.data?.open;
+
+  useEffect(() => {
+    if (!ticking) return;
+    const timer = setInterval(() => {
+      if (AppState.currentState !== 'background') reload();
+    }, SECOND_MS);
+    return () => clearInterval(timer);
+  }, [ticking, reload]);
+
+  return challenges;
+}
