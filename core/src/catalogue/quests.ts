@@ -31,3 +31,10 @@ const byId = new Map(catalogueQuests.map(quest => [quest.id, quest]));
 
 export const findCatalogueQuest = (id: string): Quest | undefined =>
   byId.get(id);
+
+const sceneries = new Map(
+  [...courses.races, ...goals].map(({ id, scenery }) => [id, scenery]),
+);
+
+/** The name of the landscape on a catalogue quest's badge. */
+export const sceneryOf = (id: string): string | undefined => sceneries.get(id);

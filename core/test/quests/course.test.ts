@@ -4,6 +4,7 @@ import {
   catalogueQuests,
   findCatalogueQuest,
 } from '../../src/catalogue/quests';
+import { searchCatalogue } from '../../src/catalogue/search';
 import { haversineM } from '../../src/geo/distance';
 import { splitRouteAt } from '../../src/geo/route';
 import {
@@ -24,6 +25,16 @@ describe('the catalogue', () => {
   test('has 20 races, and every id finds its own quest', () => {
     expect(races).toHaveLength(20);
     for (const q of catalogueQuests) expect(findCatalogueQuest(q.id)).toBe(q);
+  });
+
+  test.each([
+    ['otztaler', 'Ötztaler Radmarathon'],
+    [' STYRKEPROVEN ', 'Styrkeprøven Trondheim-Oslo'],
+    ['utmb', 'Ultra-Trail du Mont-Blanc'],
+    ['foresthill', 'Western States 100'],
+    ['1000 pullups', '1,000 Pull-ups'],
+  ])('a search for "%s" finds %s', (text, title) => {
+    expect(searchCatalogue(text, null)).toEqual([quest(title)]);
   });
 
   test('names only exercises that can be picked', () => {

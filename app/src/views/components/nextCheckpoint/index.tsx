@@ -1,6 +1,73 @@
-export function NextCheckpoint(_props: {
-  sport: 'run' | 'ride';
+import type { DistanceSport } from '@eqt/core/api/common';
+import { nextStop } from '@eqt/core/quests/stops';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLocal } from '~/hooks/useLocal';
+import { useUnits } from '~/hooks/useProfile';
+import { activeEnrollments } from '~/lib/quests/queries';
+import { courseFor, nextStopText } from '~/util/questWords';
+import { Icon } from '../icon';
+import { Column, Inline } from '../layout';
+import { AppText } from '../text';
+
+interface Props {
+  sport: DistanceSport;
+  /** The recording so far, which no quest holds yet. */
   liveDistanceM: number;
-}): null {
-  return null;
+  /** When the recording began. A quest joined since then gets nothing from it. */
+  startedAt?: number;
+}
+
+/** The nearest checkpoint of any quest that this recording moves, or a finish that it has reached. */
+export function NextCheckpoint({
+  sport,
+  liveDistanceM,
+  startedAt = Infinity,
+}: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const units = useUnits();
+  const { data: enrollments = [] } = useLocal(activeEnrollments);
+  const moved = enrollments
+    .filter(
+      enrollment =>
+        enrollment.sport === sport &&
+        Date.parse(enrollment.startedAt) <= startedAt,
+    )
+    .map(enrollment => ({
+      ...enrollment,
+      progress: enrollment.progress + liveDistanceM,
+    }))
+    .map(enrollment => ({
+      enrollment,
+      left: nextStop(courseFor(enrollment), enrollment.progress)?.left ?? 0,
+    }))
+    .sort((a, b) => a.left - b.left);
+  const shown = [
+    moved.find(({ left }) => left === 0),
+    moved.find(({ left }) => left > 0),
+  ].filter(entry => entry !== undefined);
+  if (shown.length === 0) return null;
+
+  return (
+    <Column gap="s">
+      {shown.map(({ enrollment, left }) => (
+        <Inline key={enrollment.id} gap="m" accessible>
+          <Icon
+            name={left ? 'location' : 'ribbon'}
+            color={left ? 'brand' : 'good'}
+            size={26}
+          />
+          <Column gap="none" grow>
+            <AppText bold>
+              {nextStopText(enrollment, units) ??
+                t('Distance reached: the badge is yours at Finish')}
+            </AppText>
+            <AppText variant="small" color="muted" italic numberOfLines={1}>
+              {enrollment.title}
+            </AppText>
+          </Column>
+        </Inline>
+      ))}
+    </Column>
+  );
 }

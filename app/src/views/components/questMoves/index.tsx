@@ -1,3 +1,61 @@
-export function QuestMoves(_props: { activityId: string }): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLocal } from '~/hooks/useLocal';
+import { questMoves, type Moves } from '~/lib/quests/moves';
+import { reasonText } from '~/util/questWords';
+import { Card } from '../card';
+import { Column } from '../layout';
+import { Loaded } from '../loaded';
+import { Skeleton } from '../skeleton';
+import { AppText } from '../text';
+import { Move } from './move';
+
+/** One line a reason, so that ten quests of other sports take little room. */
+function Skipped({ skipped }: Pick<Moves, 'skipped'>): ReactElement[] {
+  const { t } = useTranslation();
+  return [...new Set(skipped.map(entry => entry.reason))].map(reason => (
+    <Column key={reason} gap="none">
+      <AppText variant="small">
+        {t('Not counted toward {{titles}}', {
+          titles: skipped
+            .filter(entry => entry.reason === reason)
+            .map(entry => entry.enrollment.title)
+            .join(', '),
+        })}
+      </AppText>
+      <AppText variant="small" color="muted" italic>
+        {reasonText(reason)}
+      </AppText>
+    </Column>
+  ));
+}
+
+export function QuestMoves({
+  activityId,
+}: {
+  activityId: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  const moves = useLocal(questMoves, activityId);
+  return (
+    <Card title={t('Quests')}>
+      <Loaded from={moves} skeleton={<Skeleton rows={1} />}>
+        {({ counted, skipped }) => (
+          <>
+            {counted.map(move => (
+              <Move key={move.enrollment.id} {...move} />
+            ))}
+            <Skipped skipped={skipped} />
+            {counted.length + skipped.length === 0 && (
+              <AppText color="muted">
+                {t(
+                  'You were on no quest. Join one with an earlier start date, and this can still count.',
+                )}
+              </AppText>
+            )}
+          </>
+        )}
+      </Loaded>
+    </Card>
+  );
 }

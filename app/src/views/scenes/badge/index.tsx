@@ -1,6 +1,79 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLocal } from '~/hooks/useLocal';
+import type { SceneProps } from '~/lib/nav/params';
+import { listBadges, repeatsOf } from '~/lib/quests/badges';
+import { formatDay } from '~/util/dates';
+import { BadgeArt } from '~/views/components/badgeArt';
+import { Button } from '~/views/components/button';
+import { Card } from '~/views/components/card';
+import { Icon } from '~/views/components/icon';
+import { Column } from '~/views/components/layout';
+import { ListRow } from '~/views/components/list/row';
+import { Loaded } from '~/views/components/loaded';
+import { QuestNotFound } from '~/views/components/questFacts/notes';
 import { Screen } from '~/views/components/screen';
+import { NumberCircle } from '~/views/components/stat/numberCircle';
+import { AppText } from '~/views/components/text';
+import { QuestStory } from './story';
 
-export function BadgeScene(): ReactElement {
-  return <Screen>{null}</Screen>;
+export function BadgeScene({
+  route,
+  navigation,
+}: SceneProps<'Badge'>): ReactElement {
+  const { t } = useTranslation();
+  const loading = useLocal(listBadges);
+  return (
+    <Screen>
+      <Loaded from={loading}>
+        {badges => {
+          const badge = badges.find(({ id }) => id === route.params.badgeId);
+          if (!badge) return <QuestNotFound />;
+          const repeats = repeatsOf(badge, badges);
+          return (
+            <>
+              <Column gap="xs" align="center">
+                <BadgeArt badge={badge} size={240} />
+                <AppText variant="title" center>
+                  {badge.title}
+                </AppText>
+                <AppText color="muted" italic center>
+                  {t('Earned {{day}}', { day: formatDay(badge.earnedAt) })}
+                </AppText>
+              </Column>
+              {badge.sourceType === 'quest' ? (
+                <QuestStory badge={badge} />
+              ) : (
+                <Button
+                  kind="secondary"
+                  label={t('See the attempt')}
+                  onPress={() =>
+                    navigation.navigate('LiveChallenge', { id: badge.sourceId })
+                  }
+                />
+              )}
+              {repeats.length > 1 && (
+                <Card
+                  flush
+                  title={t('Earned {{times}} times', { times: repeats.length })}
+                >
+                  {repeats.map(({ id, earnedAt }, index) => (
+                    <ListRow
+                      key={id}
+                      left={<NumberCircle value={repeats.length - index} />}
+                      title={formatDay(earnedAt)}
+                      right={
+                        id === badge.id ? <Icon name="checkmark" /> : undefined
+                      }
+                      onPress={() => navigation.setParams({ badgeId: id })}
+                    />
+                  ))}
+                </Card>
+              )}
+            </>
+          );
+        }}
+      </Loaded>
+    </Screen>
+  );
 }

@@ -1,6 +1,147 @@
-import type { ReactElement } from 'react';
+import { earliestStart } from '@eqt/core/quests/join';
+import { DAY_MS, MINUTE_MS, toInstant } from '@eqt/core/time';
+import { startOfDay } from 'date-fns/startOfDay';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '~/hooks/useAction';
+import { useLocal } from '~/hooks/useLocal';
+import { useNow } from '~/hooks/useNow';
+import { deviceNow } from '~/lib/clock';
+import { commit } from '~/lib/data/commit';
+import type { SceneProps } from '~/lib/nav/params';
+import { formatMoment } from '~/util/dates';
+import { Button } from '~/views/components/button';
+import { Card } from '~/views/components/card';
+import { Choices } from '~/views/components/chip/choices';
+import { DateField } from '~/views/components/field/dateField';
+import { Loaded } from '~/views/components/loaded';
+import { Notice } from '~/views/components/notice';
+import { QuestFacts } from '~/views/components/questFacts';
+import { QuestNotFound, RouteNote } from '~/views/components/questFacts/notes';
+import { QuestMap } from '~/views/components/questMap';
 import { Screen } from '~/views/components/screen';
+import { AppText } from '~/views/components/text';
+import { Column } from '~/views/components/layout';
+import { acceptOffer, questOffer, type Offer } from './offer';
+import { Preview } from './preview';
 
-export function JoinScene(): ReactElement {
-  return <Screen>{null}</Screen>;
+function JoinForm({
+  quest,
+  existing,
+  onOpen,
+}: Offer & { onOpen: (enrollmentId: string) => void }): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow(MINUTE_MS, deviceNow);
+  const [day, setDay] = useState<Date | null>(null);
+  const active = existing.find(({ state }) => state === 'active');
+  const earliest = earliestStart(quest.id, existing) ?? 0;
+  // On the day of the last finish, a repeat starts right after it.
+  const start =
+    day || earliest > now ? Math.max(day?.getTime() ?? 0, earliest) : null;
+  const tooSoon = earliest > now + DAY_MS;
+
+  const join = useAction(async () => {
+    const id = randomUUID();
+    await commit(acceptOffer, {
+      id,
+      quest,
+      startedAt: toInstant(start ?? deviceNow()),
+    });
+    onOpen(id);
+  });
+
+  const footer = (
+    <>
+      <Notice tone="error" message={join.error} />
+      {active && !join.busy ? (
+        <Button
+          label={t('Open your quest')}
+          onPress={() => onOpen(active.id)}
+        />
+      ) : (
+        <Button
+          label={t('Join')}
+          busy={join.busy}
+          disabled={tooSoon}
+          onPress={join.run}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen flush footer={footer}>
+      <QuestMap quest={quest} />
+      <Column padded>
+        <Card>
+          <QuestFacts quest={quest} joined={!!active} />
+          {!!quest.description && (
+            <AppText variant="small">{quest.description}</AppText>
+          )}
+          <RouteNote quest={quest} />
+        </Card>
+        {!active && (
+          <Card title={t('Count activities from')}>
+            <Choices
+              segmented
+              label={t('Count activities from')}
+              value={day ? 'earlier' : 'now'}
+              onSelect={choice =>
+                setDay(choice === 'now' ? null : (day ?? startOfDay(now)))
+              }
+              options={[
+                { value: 'now', label: t('Now') },
+                { value: 'earlier', label: t('An earlier date') },
+              ]}
+            />
+            {day && (
+              <DateField
+                label={t('Start date')}
+                value={day}
+                onChange={setDay}
+                minDate={startOfDay(Math.max(earliest, DAY_MS))}
+                maxDate={new Date(now)}
+              />
+            )}
+            {start === earliest && (
+              <Notice
+                message={t(
+                  'A repeat starts after your last finish, {{moment}}.',
+                  { moment: formatMoment(earliest) },
+                )}
+              />
+            )}
+            {!tooSoon && (
+              <Preview
+                quest={quest}
+                existing={existing}
+                start={start}
+                now={now}
+              />
+            )}
+          </Card>
+        )}
+      </Column>
+    </Screen>
+  );
+}
+
+export function JoinScene({
+  route,
+  navigation,
+}: SceneProps<'Join'>): ReactElement {
+  const offer = useLocal(questOffer, route.params.questId);
+  if (offer.data)
+    return (
+      <JoinForm
+        {...offer.data}
+        onOpen={enrollmentId => navigation.replace('Quest', { enrollmentId })}
+      />
+    );
+  return (
+    <Screen>
+      <Loaded from={offer}>{() => <QuestNotFound />}</Loaded>
+    </Screen>
+  );
 }

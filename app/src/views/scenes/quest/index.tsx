@@ -1,6 +1,48 @@
 import type { ReactElement } from 'react';
+import { useLocal } from '~/hooks/useLocal';
+import type { SceneProps } from '~/lib/nav/params';
+import { questDetail } from '~/lib/quests/detail';
+import { Column } from '~/views/components/layout';
+import { Loaded } from '~/views/components/loaded';
+import { QuestNotFound, RouteNote } from '~/views/components/questFacts/notes';
+import { QuestMap } from '~/views/components/questMap';
 import { Screen } from '~/views/components/screen';
+import { Actions } from './actions';
+import { Checkpoints } from './checkpoints';
+import { CountedActivities, SkippedActivities } from './ledger';
+import { Pace } from './pace';
+import { Standing } from './standing';
 
-export function QuestScene(): ReactElement {
-  return <Screen>{null}</Screen>;
+export function QuestScene({ route }: SceneProps<'Quest'>): ReactElement {
+  const loading = useLocal(questDetail, route.params.enrollmentId);
+  return (
+    <Screen flush refreshable>
+      <Loaded from={loading}>
+        {detail =>
+          detail ? (
+            <>
+              {detail.quest && (
+                <QuestMap
+                  quest={detail.quest}
+                  target={detail.enrollment.target}
+                  progress={detail.enrollment.progress}
+                />
+              )}
+              <Column padded>
+                <Standing {...detail} />
+                <Pace {...detail} />
+                <Checkpoints {...detail} />
+                <CountedActivities {...detail} />
+                <SkippedActivities {...detail} />
+                <Actions {...detail} />
+                <RouteNote quest={detail.quest} />
+              </Column>
+            </>
+          ) : (
+            <QuestNotFound />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
 }

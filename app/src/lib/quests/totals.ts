@@ -1,0 +1,34 @@
+import type { Sport } from '@eqt/core/api/common';
+import type { Sql } from '../db/database';
+
+export interface Totals {
+  activities: number;
+  runM: number;
+  rideM: number;
+  movingSec: number;
+  elevGainM: number;
+  reps: number;
+  volumeKg: number;
+}
+
+const COUNTING = 'account_id = ? AND duplicate_of IS NULL';
+const distanceOf = (sport: Sport): string =>
+  `total(distance_m) FILTER (WHERE sport = '${sport}')`;
+
+export async function lifetimeTotals(
+  sql: Sql,
+  accountId: string,
+): Promise<Totals> {
+  const [totals] = await sql.getAllAsync<Totals>(
+    `SELECT * FROM
+       (SELECT count(*) AS activities, ${distanceOf('run')} AS runM, ${distanceOf('ride')} AS rideM,
+          total(moving_sec) AS movingSec, total(elev_gain_m) AS elevGainM
+        FROM activities WHERE ${COUNTING}),
+       (SELECT total(value ->> 'reps') AS reps, total((value ->> 'reps') * (value ->> 'loadKg')) AS volumeKg
+        FROM activities, json_each(summary, '$.sets') WHERE ${COUNTING} AND sport = 'strength')`,
+    accountId,
+    accountId,
+  );
+  // Aggregates give exactly one row.
+  return totals!;
+}

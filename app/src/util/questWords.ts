@@ -1,0 +1,69 @@
+import type { Units } from '@eqt/core/api/common';
+import type { Enrollment } from '@eqt/core/api/quests';
+import { findCatalogueQuest } from '@eqt/core/catalogue/quests';
+import { formatAmount } from '@eqt/core/quests/format';
+import type { Reason } from '@eqt/core/quests/ledger';
+import { courseOf, type Course } from '@eqt/core/quests/milestones';
+import { nextStop } from '@eqt/core/quests/stops';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@eqt/core/time';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { t } from 'i18next';
+
+/** Only catalogue quests have checkpoints, so this needs no query. */
+export const courseFor = (enrollment: Enrollment): Course =>
+  courseOf(enrollment, findCatalogueQuest(enrollment.questId));
+
+export const daysText = (count: number): string =>
+  t('{{count}} days', { count, defaultValue_one: '{{count}} day' });
+
+export const activitiesText = (count: number): string =>
+  t('{{count}} activities', { count, defaultValue_one: '{{count}} activity' });
+
+/** Days are rounded up; on the last one it counts whole hours, then minutes. */
+export function timeLeftText(deadline: string, now: number): string {
+  const left = Math.max(0, Date.parse(deadline) - now);
+  if (left > DAY_MS)
+    return t('{{count}} days left', {
+      count: Math.ceil(left / DAY_MS),
+      defaultValue_one: '{{count}} day left',
+    });
+  if (left >= HOUR_MS)
+    return t('{{count}} hours left', {
+      count: Math.floor(left / HOUR_MS),
+      defaultValue_one: '{{count}} hour left',
+    });
+  return t('{{minutes}} min left', { minutes: Math.ceil(left / MINUTE_MS) });
+}
+
+/** "4.8 km to Foresthill", or null once the target is reached. */
+export function nextStopText(
+  enrollment: Enrollment,
+  units: Units,
+): string | null {
+  const stop = nextStop(courseFor(enrollment), enrollment.progress);
+  if (!stop) return null;
+  const amount = formatAmount(enrollment.kind, stop.left, units);
+  return stop.name
+    ? t('{{amount}} to {{place}}', { amount, place: stop.name })
+    : t('{{amount}} to go', { amount });
+}
+
+export const reasonText = (reason: Reason): string =>
+  ({
+    deleted: t('Deleted'),
+    otherSport: t('Another sport'),
+    duplicate: t('A duplicate of another activity'),
+    beforeStart: t('Before the quest started'),
+    afterDeadline: t('After the deadline'),
+    otherExercise: t('Another exercise'),
+    nothingToAdd: t('No distance or load to add'),
+    afterFinish: t('After the quest was finished'),
+    afterAbandoning: t('After the quest was abandoned'),
+  })[reason];
+
+export const affiliationNote = (): string =>
+  t("Not affiliated with or endorsed by the race's organisers.");
+
+/** Calendar days from the start to the finish, both included. */
+export const daysTaken = (from: string, to: string): number =>
+  differenceInCalendarDays(to, from) + 1;

@@ -1,0 +1,79 @@
+import { useId, type ReactElement } from 'react';
+import {
+  Circle,
+  ClipPath,
+  Defs,
+  G,
+  LinearGradient,
+  Path,
+  Stop,
+} from 'react-native-svg';
+import type { Design } from './design';
+import { randomFrom, ridge, routeFigure, WINDOW_RADIUS } from './geometry';
+import { CREAM } from './sceneries';
+
+/** What the ring frames: a landscape of the quest's own, under its route or emblem. */
+export function Picture({
+  seed,
+  scenery,
+  route,
+  emblem,
+}: Design): ReactElement {
+  const id = useId();
+  const random = randomFrom(seed);
+  const { path, start, finish } = route.length
+    ? routeFigure(route)
+    : { path: emblem };
+  return (
+    <G>
+      <Defs>
+        <LinearGradient id={`${id}sky`} x1="0" y1="0" x2="0" y2="1">
+          <Stop offset={0.12} stopColor={scenery.sky[0]} />
+          <Stop offset={0.78} stopColor={scenery.sky[1]} />
+        </LinearGradient>
+        <ClipPath id={`${id}window`}>
+          <Circle r={WINDOW_RADIUS} />
+        </ClipPath>
+      </Defs>
+      <G clipPath={`url(#${id}window)`}>
+        <Circle r={WINDOW_RADIUS} fill={`url(#${id}sky)`} />
+        <Circle
+          cx={(random() < 0.5 ? -1 : 1) * (18 + 8 * random())}
+          cy={12 - scenery.relief * 0.8}
+          r={8}
+          fill={CREAM}
+          opacity={0.45}
+        />
+        <Path d={ridge(scenery, 18, random)} fill={scenery.far} />
+        <Path
+          d={ridge({ ...scenery, relief: scenery.relief / 2 }, 25, random)}
+          fill={scenery.ink}
+        />
+      </G>
+      <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+        <Path d={path} stroke={scenery.ink} strokeWidth={5.6} opacity={0.55} />
+        <Path d={path} stroke={CREAM} strokeWidth={3} />
+      </G>
+      {start && (
+        <Circle
+          cx={start.x}
+          cy={start.y}
+          r={2.6}
+          fill={scenery.ink}
+          stroke={CREAM}
+          strokeWidth={1.6}
+        />
+      )}
+      {finish && (
+        <Circle
+          cx={finish.x}
+          cy={finish.y}
+          r={3.4}
+          fill={scenery.metal}
+          stroke={CREAM}
+          strokeWidth={1.6}
+        />
+      )}
+    </G>
+  );
+}

@@ -1,0 +1,107 @@
+import type { Badge } from '@eqt/core/api/quests';
+import { formatAmount } from '@eqt/core/quests/format';
+import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLocal } from '~/hooks/useLocal';
+import { useUnits } from '~/hooks/useProfile';
+import { useTheme } from '~/hooks/useTheme';
+import { navigationRef } from '~/lib/nav/ref';
+import { questDetail } from '~/lib/quests/detail';
+import { formatDay } from '~/util/dates';
+import { activitiesText, daysTaken, daysText } from '~/util/questWords';
+import { Button } from '../button';
+import { Column } from '../layout';
+import { AppText } from '../text';
+import { Burst } from './burst';
+
+/** "161.3 km · 14 activities · 23 days", or the date for a challenge. */
+function Summary({ badge }: { badge: Badge }): ReactElement {
+  const units = useUnits();
+  const { data } = useLocal(questDetail, badge.sourceId);
+  return (
+    <AppText color="muted" center>
+      {data
+        ? [
+            formatAmount(data.enrollment.kind, data.enrollment.target, units),
+            activitiesText(data.ledger.steps.length),
+            daysText(daysTaken(data.enrollment.startedAt, badge.earnedAt)),
+          ].join(' · ')
+        : formatDay(badge.earnedAt)}
+    </AppText>
+  );
+}
+
+interface Props {
+  badge: Badge;
+  /** Another badge is waiting behind this one. */
+  more: boolean;
+  onClose: () => void;
+}
+
+export function Celebration({ badge, more, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  useEffect(() => {
+    // Some devices have no motor.
+    notificationAsync(NotificationFeedbackType.Success).catch(() => {});
+  }, [badge.id]);
+
+  function view(): void {
+    onClose();
+    navigationRef.navigate('Badge', { badgeId: badge.id });
+  }
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={t('Badge earned')}
+      onRequestClose={onClose}
+    >
+      <View
+        style={[
+          styles.page,
+          {
+            backgroundColor: colors.page,
+            paddingTop: insets.top,
+            paddingBottom: insets.bottom,
+          },
+        ]}
+      >
+        <ScrollView tabIndex={0} contentContainerStyle={styles.middle}>
+          <Burst key={badge.id} badge={badge} />
+          <Column gap="s" padded>
+            <AppText variant="large" color="accent" center>
+              {badge.sourceType === 'quest'
+                ? t('Quest complete')
+                : t('Challenge complete')}
+            </AppText>
+            <AppText variant="figure" role="heading" center>
+              {badge.title}
+            </AppText>
+            <Summary badge={badge} />
+          </Column>
+        </ScrollView>
+        <Column gap="s" padded>
+          <Button
+            label={more ? t('Next badge') : t('Continue')}
+            onPress={onClose}
+          />
+          {!more && (
+            <Button kind="link" label={t('View badge')} onPress={view} />
+          )}
+        </Column>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, overflow: 'hidden' },
+  middle: { flexGrow: 1, justifyContent: 'center' },
+});

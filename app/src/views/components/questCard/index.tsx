@@ -1,0 +1,53 @@
+import type { Enrollment } from '@eqt/core/api/quests';
+import { formatProgress, percentDone } from '@eqt/core/quests/format';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useUnits } from '~/hooks/useProfile';
+import { formatDay } from '~/util/dates';
+import { nextStopText } from '~/util/questWords';
+import { QuestArt } from '../badgeArt';
+import { Card } from '../card';
+import { Column, Inline } from '../layout';
+import { AppText } from '../text';
+import { QuestBar } from './bar';
+import { StateChip } from './stateChip';
+
+export function QuestCard({
+  enrollment,
+}: {
+  enrollment: Enrollment;
+}): ReactElement {
+  const navigation = useNavigation();
+  const units = useUnits();
+  const { id, questId, title, state, completedAt, startedAt } = enrollment;
+  return (
+    <Card onPress={() => navigation.navigate('Quest', { enrollmentId: id })}>
+      <Inline gap="m">
+        <QuestArt id={questId} title={title} size={64} />
+        <Column gap="xs" grow>
+          <AppText bold numberOfLines={2}>
+            {title}
+          </AppText>
+          <Inline justify="space-between">
+            <AppText color="accent" bold>
+              {formatProgress(enrollment, units)}
+            </AppText>
+            <AppText
+              color="accent"
+              bold
+            >{`${percentDone(enrollment)}%`}</AppText>
+          </Inline>
+          <QuestBar enrollment={enrollment} />
+          <Inline justify="space-between" gap="xs" wrap>
+            <AppText variant="small" color="muted" italic>
+              {state === 'active'
+                ? nextStopText(enrollment, units)
+                : formatDay(completedAt ?? startedAt)}
+            </AppText>
+            <StateChip enrollment={enrollment} />
+          </Inline>
+        </Column>
+      </Inline>
+    </Card>
+  );
+}

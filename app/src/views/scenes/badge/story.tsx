@@ -1,0 +1,90 @@
+import type { Badge } from '@eqt/core/api/quests';
+import { formatAmount } from '@eqt/core/quests/format';
+import {
+  formatDuration,
+  formatHeight,
+  formatNumber,
+} from '@eqt/core/units/format';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLocal } from '~/hooks/useLocal';
+import { useUnits } from '~/hooks/useProfile';
+import { questDetail } from '~/lib/quests/detail';
+import { affiliationNote, daysTaken, daysText } from '~/util/questWords';
+import { SPORT_ICONS } from '~/util/sports';
+import { Button } from '~/views/components/button';
+import { Card } from '~/views/components/card';
+import { StatRow } from '~/views/components/stat';
+import { AppText } from '~/views/components/text';
+
+/** What the badge took. */
+export function QuestStory({ badge }: { badge: Badge }): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const units = useUnits();
+  const { data } = useLocal(questDetail, badge.sourceId);
+  if (!data) return null;
+  const { id, kind, sport, target, startedAt } = data.enrollment;
+  const { steps } = data.ledger;
+  const total = (field: 'movingSec' | 'elevGainM'): number =>
+    steps.reduce((sum, step) => sum + step.activity[field], 0);
+  return (
+    <Card>
+      <StatRow
+        icon={SPORT_ICONS[sport]}
+        label={t('Target')}
+        value={formatAmount(kind, target, units)}
+      />
+      <StatRow
+        icon="calendar-outline"
+        label={t('Took')}
+        value={daysText(daysTaken(startedAt, badge.earnedAt))}
+      />
+      {steps.length > 0 && (
+        <>
+          <StatRow
+            icon="list"
+            label={t('Activities')}
+            value={formatNumber(steps.length)}
+          />
+          <StatRow
+            icon="star-outline"
+            label={t('Biggest session')}
+            value={formatAmount(
+              kind,
+              Math.max(...steps.map(step => step.amount)),
+              units,
+            )}
+          />
+        </>
+      )}
+      {steps.length > 0 && kind === 'distance' && (
+        <>
+          <StatRow
+            icon="time-outline"
+            label={t('Moving time')}
+            value={formatDuration(total('movingSec'))}
+          />
+          <StatRow
+            icon="trending-up"
+            label={t('Climb')}
+            value={formatHeight(total('elevGainM'), units)}
+          />
+        </>
+      )}
+      <Button
+        kind="secondary"
+        label={t('See the quest')}
+        onPress={() =>
+          navigation.navigate('Quest', { enrollmentId: id }, { pop: true })
+        }
+      />
+      {!!data.quest?.inspiredBy && (
+        <AppText variant="caption" color="muted" italic>
+          {affiliationNote()}
+        </AppText>
+      )}
+    </Card>
+  );
+}

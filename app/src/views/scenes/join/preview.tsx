@@ -1,0 +1,110 @@
+import { formatAmount, formatProgress } from '@eqt/core/quests/format';
+import { previewJoin, type JoinPreview } from '@eqt/core/quests/preview';
+import { toInstant } from '@eqt/core/time';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLocal } from '~/hooks/useLocal';
+import { useProfile, useUnits } from '~/hooks/useProfile';
+import { formatMoment } from '~/util/dates';
+import { activitiesText } from '~/util/questWords';
+import { ForecastRows } from '~/views/components/forecastRows';
+import { Loaded } from '~/views/components/loaded';
+import { Notice } from '~/views/components/notice';
+import { QuestBar } from '~/views/components/questCard/bar';
+import { Skeleton } from '~/views/components/skeleton';
+import { StatRow } from '~/views/components/stat';
+import { AppText } from '~/views/components/text';
+import { previewHistory, type Offer } from './offer';
+
+function Figures({
+  enrollment,
+  activityCount,
+  ratePerDay,
+  forecast,
+  replacesEarlierTry,
+}: JoinPreview): ReactElement {
+  const { t } = useTranslation();
+  const units = useUnits();
+  const { state, deadline } = enrollment;
+  return (
+    <>
+      {activityCount > 0 && (
+        <>
+          <StatRow
+            icon="checkmark-done"
+            label={t('Already counts')}
+            value={formatProgress(enrollment, units)}
+          />
+          <QuestBar enrollment={enrollment} />
+          <AppText variant="small" color="muted" italic>
+            {t('From {{activities}}', {
+              activities: activitiesText(activityCount),
+            })}
+          </AppText>
+        </>
+      )}
+      {deadline && (
+        <StatRow
+          icon="time-outline"
+          label={t('Deadline')}
+          value={formatMoment(deadline)}
+        />
+      )}
+      {state === 'active' && (
+        <ForecastRows
+          enrollment={enrollment}
+          ratePerDay={ratePerDay}
+          forecast={forecast}
+        />
+      )}
+      {state === 'completed' && (
+        <Notice
+          tone="good"
+          message={t(
+            'You have already done it all. Joining earns the badge at once.',
+          )}
+        />
+      )}
+      {state === 'failed' && (
+        <Notice
+          tone="warning"
+          message={t(
+            'From this date, time has already run out, {{amount}} short.',
+            { amount: formatAmount(enrollment.kind, forecast.left, units) },
+          )}
+        />
+      )}
+      {replacesEarlierTry && (
+        <Notice
+          message={t(
+            'This start shares days with a try that ran out of time. That try will be marked as abandoned.',
+          )}
+        />
+      )}
+    </>
+  );
+}
+
+interface Props extends Offer {
+  /** Null is now. */
+  start: number | null;
+  now: number;
+}
+
+export function Preview({ quest, existing, start, now }: Props): ReactElement {
+  const { id: userId } = useProfile();
+  const history = useLocal(previewHistory, quest.sport, start);
+  const startedAt = toInstant(start ?? now);
+  return (
+    <Loaded from={history} skeleton={<Skeleton rows={1} />}>
+      {activities => (
+        <Figures
+          {...previewJoin(
+            { id: 'preview', userId, quest, startedAt, existing, now },
+            activities,
+          )}
+        />
+      )}
+    </Loaded>
+  );
+}

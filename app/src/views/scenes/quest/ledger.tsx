@@ -1,0 +1,126 @@
+import { fullAmount } from '@eqt/core/quests/contribution';
+import { formatAmount } from '@eqt/core/quests/format';
+import { isOpen } from '@eqt/core/quests/progress';
+import { formatDistance } from '@eqt/core/units/format';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUnits } from '~/hooks/useProfile';
+import type { QuestDetail } from '~/lib/quests/detail';
+import { formatDay } from '~/util/dates';
+import { reasonText } from '~/util/questWords';
+import { ActivityRow } from '~/views/components/activityRow';
+import { Button } from '~/views/components/button';
+import { Card } from '~/views/components/card';
+import { ListRow } from '~/views/components/list/row';
+
+const PAGE = 30;
+
+function Paged<Item>({
+  items,
+  first,
+  row,
+}: {
+  items: Item[];
+  first: number;
+  row: (item: Item) => ReactElement;
+}): ReactElement {
+  const { t } = useTranslation();
+  const [count, setCount] = useState(first);
+  const hidden = items.length - count;
+  return (
+    <>
+      {items.slice(0, count).map(row)}
+      {hidden > 0 && (
+        <Button
+          kind="link"
+          small
+          label={t('Show {{number}} more', { number: Math.min(hidden, PAGE) })}
+          onPress={() => setCount(count + PAGE)}
+        />
+      )}
+    </>
+  );
+}
+
+export function CountedActivities({
+  enrollment,
+  ledger: { steps, untraced },
+}: QuestDetail): ReactElement {
+  const { t } = useTranslation();
+  const units = useUnits();
+  const { kind, state } = enrollment;
+  // Finer than the headline, so that the rows can be checked against the activities.
+  const exact = (amount: number): string =>
+    kind === 'distance'
+      ? formatDistance(amount, units)
+      : formatAmount(kind, amount, units);
+  return (
+    <Card flush title={t('Activities that count')}>
+      <Paged
+        items={[...steps].reverse()}
+        first={5}
+        row={({ activity, amount, after }) => (
+          <ActivityRow
+            key={activity.id}
+            activity={activity}
+            figure={`+${exact(amount)}`}
+            subtitle={[
+              formatDay(activity.startedAt),
+              amount < fullAmount(enrollment, activity)
+                ? t('the part before the deadline')
+                : t('total {{amount}}', { amount: exact(after) }),
+            ].join(' · ')}
+          />
+        )}
+      />
+      {untraced > 0 && !isOpen(enrollment) && (
+        <ListRow
+          icon="lock-closed-outline"
+          title={t('{{amount}} stays on your record', {
+            amount: exact(untraced),
+          })}
+          subtitle={t('From activities since deleted or changed.')}
+        />
+      )}
+      {steps.length === 0 && untraced === 0 && (
+        <ListRow
+          color="muted"
+          title={t('None yet')}
+          subtitle={
+            state === 'active'
+              ? t('Record, log or import one, and it counts by itself.')
+              : undefined
+          }
+        />
+      )}
+    </Card>
+  );
+}
+
+export function SkippedActivities({
+  ledger: { skipped },
+}: QuestDetail): ReactElement | null {
+  const { t } = useTranslation();
+  if (skipped.length === 0) return null;
+  // Another sport is the reason that surprises least, so it comes last.
+  const items = [...skipped].sort(
+    (a, b) =>
+      Number(a.reason === 'otherSport') - Number(b.reason === 'otherSport') ||
+      Date.parse(b.activity.startedAt) - Date.parse(a.activity.startedAt),
+  );
+  return (
+    <Card flush title={t('Not counted')}>
+      <Paged
+        items={items}
+        first={3}
+        row={({ activity, reason }) => (
+          <ActivityRow
+            key={activity.id}
+            activity={activity}
+            subtitle={`${formatDay(activity.startedAt)}\n${reasonText(reason)}`}
+          />
+        )}
+      />
+    </Card>
+  );
+}
