@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { questSchema, type Quest } from '../api/quests';
-import goals from './quests.json';
-import courses from './races.json';
+import goals from './quests.json' with { type: 'json' };
+import courses from './races.json' with { type: 'json' };
 
 const races = courses.races.map(race => ({
   ...race,

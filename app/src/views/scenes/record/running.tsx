@@ -74,6 +74,7 @@ export function Running({ live, finish, ...accessProps }: Props): ReactElement {
       <NextCheckpoint
         sport={live.sport}
         liveDistanceM={live.figures.distanceM}
+        startedAt={live.startedAt}
       />
       <LiveMap lines={lines} position={live.figures.position} />
       {allowed && <AccessNotice {...accessProps} />}
