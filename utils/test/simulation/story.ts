@@ -1,5 +1,6 @@
 import { changesSchema } from '@eqt/core/api/sync';
 import { catalogueQuests } from '@eqt/core/catalogue/quests';
+import { settleDuplicates } from '@eqt/core/duplicates/settle';
 import { evaluateEnrollment } from '@eqt/core/quests/progress';
 import { Refusal } from '@eqt/core/refusal';
 import { DAY_MS, HOUR_MS, toInstant } from '@eqt/core/time';
@@ -30,6 +31,20 @@ const QUESTS = catalogueQuests
   )
   .slice(0, 3);
 const byId = rows => Object.fromEntries(rows.map(row => [row.id, row]));
+
+/** Whatever has or hasn't been sent, a phone's progress follows from the activities that it shows. */
+async function expectOwnFiguresRight(phone) {
+  const activities = await phone.run(selectActivities, '');
+  const twins = settleDuplicates(activities);
+  expect(activities.map(({ duplicateOf }) => duplicateOf)).toEqual(
+    activities.map(({ id }) => twins.get(id)),
+  );
+  for (const enrollment of await phone.run(listEnrollments)) {
+    expect(enrollment).toEqual(
+      evaluateEnrollment(enrollment, activities, Date.now()),
+    );
+  }
+}
 
 /** One athlete, two phones and a bad week, told from a seed. Throws if a kilometre is lost or doubled. */
 export async function tellStory(seed, server, met) {
@@ -172,6 +187,7 @@ export async function tellStory(seed, server, met) {
       server.killAndRestart();
     }
     await move;
+    for (const phone of phones) await expectOwnFiguresRight(phone);
   }
 
   faults.on = false;

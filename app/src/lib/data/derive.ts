@@ -72,9 +72,10 @@ export async function derive(
   sql: Sql,
   accountId: string,
   subjects: string[],
+  replaced: ActivitySummary[] = [],
 ): Promise<void> {
   const editor = createEditor(sql, accountId, null);
-  const changed = await changedActivities(editor, subjects);
+  const changed = [...replaced, ...(await changedActivities(editor, subjects))];
   const resettled = await settleAround(editor, changed);
   await evaluateQuests(editor, [...changed, ...resettled], subjects);
 }

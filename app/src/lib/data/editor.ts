@@ -1,3 +1,4 @@
+import type { Activity } from '@eqt/core/api/activities';
 import type { Sql } from '../db/database';
 import { idOf, type SyncedKind, type SyncedRows } from './kinds';
 import { loadRow, removeRows, storeRows } from './storage';
@@ -6,6 +7,8 @@ import { loadRow, removeRows, storeRows } from './storage';
 export interface Editor {
   sql: Sql;
   accountId: string;
+  /** The activities that it overwrote or removed, as they were. */
+  replaced: Activity[];
   put<K extends SyncedKind>(kind: K, row: SyncedRows[K]): Promise<void>;
   remove(kind: SyncedKind, id: string): Promise<void>;
 }
@@ -16,8 +19,11 @@ export function createEditor(
   accountId: string,
   subject: string | null,
 ): Editor {
+  const replaced: Activity[] = [];
+
   async function keepOriginal(kind: SyncedKind, id: string): Promise<void> {
     const row = await loadRow(sql, accountId, kind, id);
+    if (row && kind === 'activity') replaced.push(row as Activity);
     await sql.runAsync(
       `INSERT INTO originals VALUES (?, ?, ?, ?, ?)
        ON CONFLICT DO UPDATE SET subject = coalesce(excluded.subject, subject)`,
@@ -32,6 +38,7 @@ export function createEditor(
   return {
     sql,
     accountId,
+    replaced,
     async put(kind, row) {
       await keepOriginal(kind, idOf<SyncedKind>(kind, row));
       await storeRows<SyncedKind>(sql, accountId, kind, [row]);

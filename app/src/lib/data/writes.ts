@@ -34,9 +34,10 @@ export async function applyWrite(
   write: Write,
   change?: LocalChange,
 ): Promise<void> {
-  await change?.(createEditor(sql, accountId, write.subject));
+  const editor = createEditor(sql, accountId, write.subject);
+  await change?.(editor);
   await queueWrite(sql, accountId, write);
-  await derive(sql, accountId, [write.subject]);
+  await derive(sql, accountId, [write.subject], editor.replaced);
   dataChanged.emit();
   writeQueued.emit();
 }
