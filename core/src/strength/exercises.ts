@@ -1,21 +1,21 @@
-export type Exercise = { id: string; name: string; isBodyweight: boolean };
+export type Exercise = { id: string; name: string };
 
-const KNOWN: [name: string, isBodyweight: boolean, ...aliases: string[]][] = [
-  ['Pull-up', true],
-  ['Push-up', true, 'press-up'],
-  ['Squat', false, 'back squat', 'barbell squat'],
-  ['Deadlift', false],
-  ['Bench press', false, 'bench'],
-  ['Overhead press', false, 'shoulder press', 'military press', 'OHP'],
-  ['Row', false, 'barbell row', 'bent-over row'],
-  ['Lunge', true],
-  ['Dip', true],
-  ['Chin-up', true],
-  ['Sit-up', true],
-  ['Burpee', true],
-  ['Step-up', true],
-  ['Calf raise', true, 'heel raise'],
-  ['Kettlebell swing', false, 'KB swing'],
+const KNOWN: [name: string, ...aliases: string[]][] = [
+  ['Pull-up'],
+  ['Push-up', 'press-up'],
+  ['Squat', 'back squat', 'barbell squat'],
+  ['Deadlift'],
+  ['Bench press', 'bench'],
+  ['Overhead press', 'shoulder press', 'military press', 'OHP'],
+  ['Row', 'barbell row', 'bent-over row'],
+  ['Lunge'],
+  ['Dip'],
+  ['Chin-up'],
+  ['Sit-up'],
+  ['Burpee'],
+  ['Step-up'],
+  ['Calf raise', 'heel raise'],
+  ['Kettlebell swing', 'KB swing'],
 ];
 
 /** Lower-case words joined by hyphens, in any script. */
@@ -29,14 +29,13 @@ const slug = (text: string): string =>
 
 const squeeze = (text: string): string => slug(text).replaceAll('-', '');
 
-export const exercises: Exercise[] = KNOWN.map(([name, isBodyweight]) => ({
+export const exercises: Exercise[] = KNOWN.map(([name]) => ({
   id: slug(name),
   name,
-  isBodyweight,
 }));
 
 const idsBySpelling = new Map(
-  KNOWN.flatMap(([name, , ...aliases]) =>
+  KNOWN.flatMap(([name, ...aliases]) =>
     [name, ...aliases].flatMap(spelling =>
       ['', 's', 'es'].map(
         plural => [squeeze(spelling) + plural, slug(name)] as const,
@@ -49,8 +48,22 @@ const idsBySpelling = new Map(
 export const exerciseId = (text: string): string =>
   idsBySpelling.get(squeeze(text)) ?? (slug(text) || text.trim());
 
-/** The usual name of a known exercise, and the athlete's own words for any other. */
-export function exerciseName(text: string): string {
+export function findExercise(text: string): Exercise | undefined {
   const id = exerciseId(text);
-  return exercises.find(exercise => exercise.id === id)?.name ?? text;
+  return exercises.find(exercise => exercise.id === id);
+}
+
+/** The usual name of a known exercise, and the athlete's own words for any other. */
+export const exerciseName = (text: string): string =>
+  findExercise(text)?.name ?? text;
+
+/** The known exercises with a spelling that contains `text`, most common first. */
+export function suggestExercises(text: string): Exercise[] {
+  const typed = squeeze(text);
+  const ids = new Set(
+    [...idsBySpelling].flatMap(([spelling, id]) =>
+      spelling.includes(typed) ? id : [],
+    ),
+  );
+  return exercises.filter(({ id }) => ids.has(id));
 }

@@ -1,3 +1,4 @@
+import type { Split } from '../api/activities';
 import type { DistanceSport } from '../api/common';
 import { SECOND_MS } from '../time';
 import type { Leg } from './stride';
@@ -53,3 +54,10 @@ export function watchPace(
     };
   if (watch.aheadM > limit.aheadM) watch.found = watch.stretch;
 }
+
+/** Whether any split is too fast for the sport, which the athlete may have corrected since the recording. */
+export const hasImpossibleSplit = (
+  sport: DistanceSport,
+  splits: Split[],
+): boolean =>
+  splits.some(split => split.distanceM > LIMITS[sport].speed * split.movingSec);

@@ -103,3 +103,17 @@ export function parseDuration(text: string): Parsed {
   const part = (i: number): number => Number(parts[i]?.replace(',', '.') ?? 0);
   return { value: Math.round(part(1) * 3600 + part(2) * 60 + part(3)) };
 }
+
+const TIME_OF_DAY = /^(\d{1,2})(?:[:.h]?([0-5]\d))?\s*(?:([ap])\.?m\.?)?$/;
+
+/** In minutes after midnight, from "6:30", "0630", "18.30" or "6:30 pm". */
+export function parseTimeOfDay(text: string): Parsed {
+  const typed = tidy(text);
+  if (!typed) return { problem: 'empty' };
+  const [, digits, minutes = '0', half] = TIME_OF_DAY.exec(typed) ?? [];
+  const hour = Number(digits);
+  if (!(half ? hour >= 1 && hour <= 12 : hour <= 23))
+    return { problem: 'invalid' };
+  const hourOfDay = half ? (hour % 12) + (half === 'p' ? 12 : 0) : hour;
+  return { value: hourOfDay * 60 + Number(minutes) };
+}

@@ -1,0 +1,65 @@
+import type { Activity } from '@eqt/core/api/activities';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '~/hooks/useAction';
+import { useConfirm } from '~/hooks/useConfirm';
+import { changeActivity } from '~/lib/data/activityWrites';
+import { commit } from '~/lib/data/commit';
+import { SPORT_ICONS } from '~/util/sports';
+import { Card } from '~/views/components/card';
+import { ListRow } from '~/views/components/list/row';
+import { Notice } from '~/views/components/notice';
+import { useDelete } from './useDelete';
+
+interface Props {
+  activity: Activity;
+  /** Given only where this phone has the points. */
+  onTrim?: () => void;
+}
+
+export function Actions({ activity, onTrim }: Props): ReactElement {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const remove = useDelete(activity);
+  const other = activity.sport === 'run' ? 'ride' : 'run';
+  const changeLabel =
+    other === 'ride' ? t('Change to a ride') : t('Change to a run');
+  const changeSport = useAction(async () => {
+    const agreed = await confirm({
+      title: other === 'ride' ? t('Was this a ride?') : t('Was this a run?'),
+      message: t('Its distance moves to the quests of that sport.'),
+      confirm: changeLabel,
+      destructive: false,
+    });
+    if (agreed) await commit(changeActivity, activity.id, { sport: other });
+  });
+
+  return (
+    <>
+      <Card flush>
+        {activity.sport !== 'strength' && (
+          <ListRow
+            icon={SPORT_ICONS[other]}
+            title={changeLabel}
+            onPress={() => changeSport.run()}
+          />
+        )}
+        {onTrim && (
+          <ListRow
+            icon="cut-outline"
+            title={t('Trim the end')}
+            subtitle={t('If you forgot to press Finish')}
+            onPress={onTrim}
+          />
+        )}
+        <ListRow
+          icon="trash-outline"
+          color="bad"
+          title={t('Delete activity')}
+          onPress={() => remove.run()}
+        />
+      </Card>
+      <Notice tone="error" message={remove.error ?? changeSport.error} />
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import type { Activity } from '@eqt/core/api/activities';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatDay, formatMoment } from '~/util/dates';
+import { SPORT_ICONS, sportName } from '~/util/sports';
+import { IconButton } from '~/views/components/button/iconButton';
+import { Chip } from '~/views/components/chip';
+import { Column, Inline } from '~/views/components/layout';
+import { SyncChip } from '~/views/components/sync/chip';
+import { AppText } from '~/views/components/text';
+import { RenameForm } from './renameForm';
+
+export function Heading({ activity }: { activity: Activity }): ReactElement {
+  const { t } = useTranslation();
+  const [isRenaming, setRenaming] = useState(false);
+  const { id, title, sport, startedAt, hiddenStart } = activity;
+  // Neither Strava's hidden start nor a strength log has a true time of day.
+  const when =
+    hiddenStart || sport === 'strength'
+      ? formatDay(startedAt)
+      : formatMoment(startedAt);
+
+  if (isRenaming)
+    return <RenameForm {...{ id, title }} onClose={() => setRenaming(false)} />;
+  return (
+    <Column gap="s">
+      <Inline align="flex-start">
+        <Column gap="none" grow>
+          <AppText variant="title">{title}</AppText>
+          <AppText variant="small" color="muted" italic>
+            {when}
+          </AppText>
+        </Column>
+        <IconButton
+          icon="create-outline"
+          label={t('Rename')}
+          onPress={() => setRenaming(true)}
+        />
+      </Inline>
+      <Inline wrap>
+        <Chip icon={SPORT_ICONS[sport]} label={sportName(sport)} />
+        <SyncChip subject={id} />
+      </Inline>
+    </Column>
+  );
+}

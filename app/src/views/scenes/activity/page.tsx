@@ -1,0 +1,73 @@
+import type { Activity } from '@eqt/core/api/activities';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLocal } from '~/hooks/useLocal';
+import { recordedSpan } from '~/lib/recorder/trim';
+import { Button } from '~/views/components/button';
+import { Card } from '~/views/components/card';
+import { DuplicateTwins } from '~/views/components/duplicateTwins';
+import { QuestMoves } from '~/views/components/questMoves';
+import { Screen } from '~/views/components/screen';
+import { Actions } from './actions';
+import { Elevation } from './elevation';
+import { Heading } from './heading';
+import { Quality } from './quality';
+import { Route } from './route';
+import { Sets } from './sets';
+import { Source } from './source';
+import { Splits } from './splits';
+import { TooFastNotice } from './tooFastNotice';
+import { Totals } from './totals';
+import { TrimPanel } from './trimPanel';
+
+interface Props {
+  activity: Activity;
+  justFinished?: boolean;
+}
+
+export function ActivityPage({ activity, justFinished }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id, sport, detail } = activity;
+  const span = useLocal(recordedSpan, id).data;
+  /** The end that the trim panel opens on; null while it is closed. */
+  const [trimAt, setTrimAt] = useState<number | null>(null);
+
+  const footer =
+    span && trimAt !== null ? (
+      <TrimPanel {...{ activity, span }} endMs={trimAt} onChange={setTrimAt} />
+    ) : (
+      justFinished && (
+        <Button label={t('Done')} onPress={() => navigation.goBack()} />
+      )
+    );
+
+  return (
+    <Screen footer={footer}>
+      {span && <TooFastNotice {...{ activity, span }} onTrim={setTrimAt} />}
+      {sport !== 'strength' && <Route activity={activity} />}
+      <Card>
+        <Heading activity={activity} />
+        <Totals activity={activity} />
+      </Card>
+      <DuplicateTwins activityId={id} />
+      <QuestMoves activityId={id} />
+      {sport === 'strength' && <Sets sets={activity.sets} />}
+      {sport !== 'strength' && detail && (
+        <>
+          <Elevation heights={detail.heights} />
+          <Splits {...{ sport, detail }} />
+          <Quality detail={detail} isFromPhone={activity.source === 'gps'} />
+        </>
+      )}
+      <Source activity={activity} />
+      <Actions
+        activity={activity}
+        onTrim={
+          span ? () => setTrimAt(Date.parse(activity.endedAt)) : undefined
+        }
+      />
+    </Screen>
+  );
+}

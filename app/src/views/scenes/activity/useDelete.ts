@@ -1,0 +1,54 @@
+import type { Activity } from '@eqt/core/api/activities';
+import { formatDistance } from '@eqt/core/units/format';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useAction, type Action } from '~/hooks/useAction';
+import { useMenu } from '~/hooks/useMenu';
+import { useUnits } from '~/hooks/useProfile';
+import { duplicatesOf } from '~/lib/data/activities';
+import { deleteActivity } from '~/lib/data/activityWrites';
+import { commit } from '~/lib/data/commit';
+import { read } from '~/lib/db';
+
+/** Asks, naming any duplicates that would go too, then deletes and leaves the screen. */
+export function useDelete({ id, userId, title }: Activity): Action<[]> {
+  const { t } = useTranslation();
+  const units = useUnits();
+  const navigation = useNavigation();
+  const ask = useMenu();
+
+  return useAction(async () => {
+    const duplicates = await read(sql => duplicatesOf(sql, userId, id));
+    const count = duplicates.length;
+    const answer = await ask<{ keep?: string }>({
+      title: t('Delete “{{title}}”?', { title }),
+      message: count
+        ? t(
+            'It has {{count}} duplicates. They go too, unless you keep one to count in its place.',
+            {
+              count,
+              defaultValue_one:
+                'It has a duplicate. That goes too, unless you keep it to count in its place.',
+            },
+          )
+        : t('Active quests lose what it added. Badges stay.'),
+      options: [
+        {
+          value: {},
+          label: count ? t('Delete all') : t('Delete'),
+          destructive: true,
+        },
+        ...duplicates.map(duplicate => ({
+          value: { keep: duplicate.id },
+          label: t('Delete, and keep “{{title}}” ({{distance}})', {
+            title: duplicate.title,
+            distance: formatDistance(duplicate.distanceM, units),
+          }),
+        })),
+      ],
+    });
+    if (!answer) return;
+    await commit(deleteActivity, id, answer.keep);
+    navigation.goBack();
+  });
+}
