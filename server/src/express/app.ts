@@ -17,7 +17,7 @@ import { webApp } from './web';
 export type Extras = {
   /** The folder of the browser build. Without it, only the API is served. */
   webDir?: string;
-  /** Mounted ahead of the API, with JSON bodies already parsed. */
+  /** Mounted ahead of the app and the API, with JSON bodies already parsed. */
   router?: RequestHandler;
 };
 
@@ -56,9 +56,10 @@ export function createApp(
   app.locals.services = services;
 
   app.use(logRequests(logger), securityHeaders(publicUrl), compression());
-  if (webDir) app.use(webApp(webDir));
-  app.use(neverCache, express.json({ limit: `${BODY_LIMIT_MB}mb` }));
+  app.use(express.json({ limit: `${BODY_LIMIT_MB}mb` }));
   if (router) app.use(router);
+  if (webDir) app.use(webApp(webDir));
+  app.use(neverCache);
 
   const config = createConfig({
     app,

@@ -30,6 +30,8 @@ export type Jobs = {
    * `services.clock`, and checks again under the athlete's lock, so that only one process acts.
    */
   sweep(name: string, everyMs: number, task: () => Promise<void>): void;
+  /** Starts work that only this process can do. A shutdown waits for it. */
+  run(name: string, task: (stopping: AbortSignal) => Promise<void>): void;
   /** Runs every sweep now, and waits for them. */
   runSweeps(): Promise<void>;
   stop(): Promise<void>;
@@ -110,6 +112,10 @@ export async function startJobs(
         await latest;
         await run();
       });
+    },
+
+    run(name, task) {
+      track(name, task(stopping.signal));
     },
 
     async runSweeps() {

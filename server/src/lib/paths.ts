@@ -1,13 +1,15 @@
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
-// Every file that the server reads beside its own code. A bundle must keep these true.
+// Every file that the server reads beside its own code. The bundle, in server/dist/bin, lies as deep as this file.
 const fromRoot = (path: string): string =>
   fileURLToPath(new URL(`../../../${path}`, import.meta.url));
 
 export const MIGRATIONS_DIR = fromRoot('server/drizzle');
 export const FILE_READER_PATH = fromRoot(
-  'server/src/lib/files/workerFromSource.mjs',
+  import.meta.url.endsWith('.js')
+    ? 'server/dist/bin/worker.js'
+    : 'server/src/lib/files/workerFromSource.mjs',
 );
 export const WEB_DIR = fromRoot('app/dist');
 
