@@ -92,6 +92,39 @@ CREATE TABLE "enrollments" (
 	"revision" bigint DEFAULT nextval('revisions') NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "import_rows" (
+	"import_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"position" integer NOT NULL,
+	"outcome" text NOT NULL,
+	"activity_id" uuid,
+	"title" text NOT NULL,
+	"started_at" timestamp with time zone,
+	"distance_m" double precision,
+	"match" text,
+	"reason" text,
+	CONSTRAINT "import_rows_import_id_key_pk" PRIMARY KEY("import_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "imports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"number" integer GENERATED ALWAYS AS IDENTITY (sequence name "imports_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"kind" text NOT NULL,
+	"imported" integer DEFAULT 0 NOT NULL,
+	"duplicates" integer DEFAULT 0 NOT NULL,
+	"unsupported" integer DEFAULT 0 NOT NULL,
+	"unreadable" integer DEFAULT 0 NOT NULL,
+	"walks" integer DEFAULT 0 NOT NULL,
+	"removed" integer DEFAULT 0 NOT NULL,
+	"quests" json DEFAULT '[]'::json NOT NULL,
+	"waiting" json,
+	"error" json,
+	"cancelled" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"finished_at" timestamp with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "installation" (
 	"name" text PRIMARY KEY NOT NULL,
 	"value" text NOT NULL
@@ -118,13 +151,73 @@ CREATE TABLE "sessions" (
 	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "strava_budget" (
+	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"budget" json NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "strava_links" (
+	"user_id" uuid NOT NULL,
+	"athlete_id" bigint NOT NULL,
+	"scope" text NOT NULL,
+	"tokens" text,
+	"held_until" timestamp with time zone,
+	"reconnect" text,
+	"include_walks" boolean DEFAULT false NOT NULL,
+	"reads" json,
+	"last_import_at" timestamp with time zone,
+	"looked_at" timestamp with time zone,
+	CONSTRAINT "strava_links_user_id_pk" PRIMARY KEY("user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "strava_sightings" (
+	"user_id" uuid NOT NULL,
+	"external_id" text NOT NULL,
+	"athlete_id" bigint NOT NULL,
+	"sees_private" boolean NOT NULL,
+	"walk" boolean NOT NULL,
+	"task_id" bigint NOT NULL,
+	CONSTRAINT "strava_sightings_user_id_external_id_pk" PRIMARY KEY("user_id","external_id")
+);
+--> statement-breakpoint
+CREATE TABLE "strava_states" (
+	"digest" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "strava_tasks" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "strava_tasks_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"subject" text DEFAULT '' NOT NULL,
+	"import_id" uuid,
+	"range" json,
+	"include_walks" boolean NOT NULL,
+	"page" integer,
+	"reread_before" integer DEFAULT 1 NOT NULL,
+	"repeats" integer DEFAULT 0 NOT NULL,
+	"failures" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"due_at" timestamp with time zone NOT NULL,
+	"held_until" timestamp with time zone,
+	CONSTRAINT "strava_tasks_once" UNIQUE("user_id","kind","subject")
+);
+--> statement-breakpoint
 ALTER TABLE "activities" ADD CONSTRAINT "activities_user_id_athletes_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."athletes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attempts" ADD CONSTRAINT "attempts_user_id_athletes_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."athletes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "badges" ADD CONSTRAINT "badges_user_id_athletes_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."athletes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "enrollments" ADD CONSTRAINT "enrollments_user_id_athletes_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."athletes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_rows" ADD CONSTRAINT "import_rows_import_id_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imports" ADD CONSTRAINT "imports_user_id_athletes_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."athletes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quests" ADD CONSTRAINT "quests_user_id_athletes_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."athletes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reset_codes" ADD CONSTRAINT "reset_codes_user_id_athletes_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."athletes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_athletes_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."athletes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "strava_links" ADD CONSTRAINT "strava_links_user_id_athletes_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."athletes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "strava_sightings" ADD CONSTRAINT "strava_sightings_user_id_athletes_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."athletes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "strava_states" ADD CONSTRAINT "strava_states_user_id_athletes_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."athletes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "strava_tasks" ADD CONSTRAINT "strava_tasks_user_id_athletes_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."athletes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "strava_tasks" ADD CONSTRAINT "strava_tasks_import_id_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "activities_changes" ON "activities" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "activities_by_start" ON "activities" USING btree ("user_id","started_at","id") WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX "activities_long" ON "activities" USING btree ("user_id","ended_at") WHERE deleted_at is null and ended_at - started_at > interval '24 hours';--> statement-breakpoint
@@ -138,6 +231,11 @@ CREATE INDEX "attempts_due" ON "attempts" USING btree ("due_at") WHERE "attempts
 CREATE INDEX "badges_feed" ON "badges" USING btree ("user_id","earned_at","id");--> statement-breakpoint
 CREATE INDEX "enrollments_owner" ON "enrollments" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "enrollments_due" ON "enrollments" USING btree ("deadline") WHERE state = 'active' and deadline is not null;--> statement-breakpoint
+CREATE INDEX "import_rows_in_order" ON "import_rows" USING btree ("import_id","outcome","position");--> statement-breakpoint
+CREATE INDEX "import_rows_by_activity" ON "import_rows" USING btree ("activity_id");--> statement-breakpoint
+CREATE INDEX "imports_by_athlete" ON "imports" USING btree ("user_id","number");--> statement-breakpoint
 CREATE INDEX "quests_changes" ON "quests" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "sessions_owner" ON "sessions" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "sessions_expiry" ON "sessions" USING btree ("expires_at");
+CREATE INDEX "sessions_expiry" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "strava_links_by_athlete" ON "strava_links" USING btree ("athlete_id");--> statement-breakpoint
+CREATE INDEX "strava_tasks_due" ON "strava_tasks" USING btree ("due_at");

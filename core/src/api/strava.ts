@@ -16,13 +16,6 @@ export const stravaLinkSchema = z.object({
 });
 export type StravaLink = z.infer<typeof stravaLinkSchema>;
 
-/** `GET /strava`. `available` is false on a server with no Strava keys. */
-export const stravaStatusSchema = z.object({
-  available: z.boolean(),
-  link: stravaLinkSchema.nullable(),
-});
-export type StravaStatus = z.infer<typeof stravaStatusSchema>;
-
 /** `POST /strava/connect`. `returnTo` is where the callback sends the browser. */
 export const connectRequestSchema = z.object({
   returnTo: z.enum(['browser', 'phone']).default('browser'),

@@ -1,0 +1,115 @@
+import { and, eq } from 'drizzle-orm';
+import { stravaLinks, stravaTasks } from '../../lib/db/schema/strava';
+import { endImport } from '../../lib/imports/lifecycle';
+import { failedWith, StravaFailure } from '../../lib/strava/failure';
+import { workingLink } from '../../lib/strava/link';
+import {
+  checkAccess,
+  listPage,
+  readActivity,
+  type Reader,
+} from '../../lib/strava/reads';
+import { readRow, type Listed } from '../../lib/strava/rows';
+import { markChecked, provenGone, unlisted } from '../../lib/strava/sightings';
+import type { Task } from '../../lib/strava/tasks';
+import { advance, takeBack, takeIn } from './store';
+
+/** A million activities: only a listing that never ends gets this far. */
+const MAX_PAGES = 5000;
+
+/** Gives the task as it then stands, or nothing if it has ended. */
+type Step = (reader: Reader, task: Task) => Promise<Task | undefined>;
+
+/** Strava judges a hidden start by its true time, which we can't second-guess. */
+function inRange(
+  { entry }: Listed,
+  { from, to }: NonNullable<Task['range']>,
+): boolean {
+  const { startedAt, hiddenStart } =
+    'activity' in entry ? entry.activity : { ...entry, hiddenStart: false };
+  if (!startedAt || hiddenStart) return true;
+  return Date.parse(startedAt) >= from && Date.parse(startedAt) < to;
+}
+
+const list: Step = async (reader, task) => {
+  const [page, range] = [task.page!, task.range!];
+  if (page > MAX_PAGES)
+    throw new StravaFailure('unavailable', { cause: 'endless listing' });
+  const { link, body } = await listPage(reader, range, page);
+  if (body.length === 0) return advance(reader.services, task, { page: null });
+  const listed = body
+    .map((row, index) =>
+      readRow(row, `page ${page}, row ${index}`, task.includeWalks),
+    )
+    .filter(row => inRange(row, range));
+  return advance(reader.services, task, { page: page + 1 }, (tx, turn) =>
+    takeIn(tx, turn, task, link, listed),
+  );
+};
+
+async function mirror(
+  reader: Reader,
+  task: Task,
+  id: string,
+): Promise<Task | undefined> {
+  const { link, body } = await readActivity(reader, id);
+  return advance(reader.services, task, {}, async (tx, turn) => {
+    if (body)
+      await takeIn(tx, turn, task, link, [
+        readRow(body, id, task.includeWalks),
+      ]);
+    else await takeBack(tx, turn, task, await provenGone(tx, link, id));
+    await markChecked(tx, task, id);
+  });
+}
+
+const finish: Step = async ({ services }, task) => {
+  await advance(services, task, {}, async (tx, turn) => {
+    const ownLink = eq(stravaLinks.userId, task.userId);
+    if (task.importId) {
+      await tx
+        .update(stravaLinks)
+        .set({ lastImportAt: task.createdAt })
+        .where(ownLink);
+      return endImport(tx, turn, task.importId, {});
+    }
+    if (task.kind === 'lookBack') {
+      await tx
+        .update(stravaLinks)
+        .set({ lookedAt: task.createdAt })
+        .where(ownLink);
+    }
+    // An event that came again meanwhile keeps its task, for another look.
+    const answered = task.range
+      ? undefined
+      : eq(stravaTasks.repeats, task.repeats);
+    await tx
+      .delete(stravaTasks)
+      .where(and(eq(stravaTasks.id, task.id), answered));
+  });
+  return undefined;
+};
+
+/** Absence from a listing proves nothing, so each missing import is asked for by its id. */
+const checkUnlisted: Step = async (reader, task) => {
+  const { db } = reader.services;
+  const ids = await unlisted(db, await workingLink(db, task.userId), task);
+  if (ids.length === 0) return finish(reader, task);
+  for (const id of ids) {
+    try {
+      if (!(await mirror(reader, task, id))) return undefined;
+    } catch (error) {
+      // One activity can fail for days. It stays, and the next import asks again.
+      if (reader.signal.aborted || !failedWith(error, 'outage')) throw error;
+      await markChecked(db, task, id);
+    }
+  }
+  return task;
+};
+
+export const takeStep: Step = async (reader, task) => {
+  if (task.range) return (task.page ? list : checkUnlisted)(reader, task);
+  if (task.kind === 'access') await checkAccess(reader);
+  else await mirror(reader, task, task.subject);
+  return finish(reader, task);
+};

@@ -1,0 +1,91 @@
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@eqt/core/time';
+
+/** Strava counts reads by the quarter-hour and by the UTC day, in this order. */
+const PERIODS_MS = [15 * MINUTE_MS, DAY_MS];
+
+/** Strava's clock may run a little behind ours. */
+const SKEW_MS = 3 * SECOND_MS;
+
+/** An athlete stops with a quarter as many reads left as they took: alone, at 80 of 100. */
+const SHARE_TO_LEAVE = 0.25;
+
+/** Reads in each period, as of an instant. */
+export interface Reads {
+  at: number;
+  used: number[];
+}
+
+export interface Budget extends Reads {
+  /** Null until Strava has stated them. */
+  limits: number[] | null;
+  /** Set by a 429. */
+  closedUntil?: number;
+}
+
+export type Usage = { limits: number[]; used: number[] };
+
+export const UNKNOWN_BUDGET: Budget = { at: 0, used: [0, 0], limits: null };
+
+const periodEnd = (at: number, periodMs: number): number =>
+  (Math.floor(at / periodMs) + 1) * periodMs;
+
+const usedAt = (reads: Reads | null, now: number): number[] =>
+  PERIODS_MS.map((periodMs, period) =>
+    reads && now < periodEnd(reads.at, periodMs) ? reads.used[period]! : 0,
+  );
+
+export const withOneMore = (reads: Reads | null, now: number): Reads => ({
+  at: now,
+  used: usedAt(reads, now).map(used => used + 1),
+});
+
+/** When an athlete who has made `own` reads may make another, or null for at once. */
+export function nextTurn(
+  budget: Budget,
+  own: Reads | null,
+  now: number,
+): number | null {
+  if (budget.closedUntil && now < budget.closedUntil) return budget.closedUntil;
+  const ownUsed = usedAt(own, now);
+  const ends = usedAt(budget, now).flatMap((used, period) => {
+    const left = (budget.limits?.[period] ?? Infinity) - used;
+    const taken = Math.min(ownUsed[period]!, used);
+    return left > taken * SHARE_TO_LEAVE
+      ? []
+      : periodEnd(now, PERIODS_MS[period]!);
+  });
+  return ends.at(-1) ?? null;
+}
+
+/** When the limit behind a 429 lifts. Strava sends no `Retry-After`. */
+export function limitLiftsAt(usage: Usage | null, now: number): number {
+  const dayIsSpent = usage && usage.used[1]! >= usage.limits[1]!;
+  return periodEnd(now, PERIODS_MS[dayIsSpent ? 1 : 0]!);
+}
+
+export const safelyAfter = (periodEnd: number): number => periodEnd + SKEW_MS;
+
+/** The tighter of the read limit and the overall limit, for each period. */
+export function readUsage(header: (name: string) => unknown): Usage | null {
+  const pair = (name: string): number[] =>
+    /^(\d+),\s*(\d+)$/
+      .exec(String(header(name)))
+      ?.slice(1)
+      .map(Number) ?? [];
+  const families = ['x-readratelimit', 'x-ratelimit']
+    .map(name => ({
+      limits: pair(`${name}-limit`),
+      used: pair(`${name}-usage`),
+    }))
+    .filter(({ limits, used }) => limits.length && used.length);
+  if (families.length === 0) return null;
+  const tightest = PERIODS_MS.map((_, period) => {
+    const left = ({ limits, used }: Usage): number =>
+      limits[period]! - used[period]!;
+    return families.toSorted((a, b) => left(a) - left(b))[0]!;
+  });
+  return {
+    limits: tightest.map(({ limits }, period) => limits[period]!),
+    used: tightest.map(({ used }, period) => used[period]!),
+  };
+}

@@ -1,0 +1,63 @@
+import { eq } from 'drizzle-orm';
+import { stravaBudget, stravaLinks } from '../db/schema/strava';
+import type { Db } from '../db/types';
+import type { Services } from '../services';
+import {
+  limitLiftsAt,
+  nextTurn,
+  UNKNOWN_BUDGET,
+  withOneMore,
+  type Budget,
+} from './allowance';
+import type { Reply } from './client';
+import { StravaFailure } from './failure';
+import { findLink } from './link';
+
+async function changeBudget(
+  { transaction }: Services,
+  change: (budget: Budget, tx: Db) => Budget | Promise<Budget>,
+): Promise<void> {
+  await transaction(async tx => {
+    // Makes the row or locks it.
+    const [row] = await tx
+      .insert(stravaBudget)
+      .values({ budget: UNKNOWN_BUDGET })
+      .onConflictDoUpdate({ target: stravaBudget.id, set: { id: true } })
+      .returning();
+    await tx
+      .update(stravaBudget)
+      .set({ budget: await change(row!.budget, tx) });
+  });
+}
+
+/** Makes one read from the budget that all athletes and processes share, or says when to come back. */
+export async function spendRead(
+  services: Services,
+  userId: string,
+  read: () => Promise<Reply>,
+): Promise<Reply> {
+  const now = services.clock.now();
+  await changeBudget(services, async (budget, tx) => {
+    const own = (await findLink(tx, userId))?.reads ?? null;
+    const until = nextTurn(budget, own, now);
+    if (until) throw new StravaFailure('limit', { until });
+    await tx
+      .update(stravaLinks)
+      .set({ reads: withOneMore(own, now) })
+      .where(eq(stravaLinks.userId, userId));
+    return { ...budget, ...withOneMore(budget, now) };
+  });
+
+  const reply = await read();
+  const until =
+    reply.status === 429 ? limitLiftsAt(reply.usage, now) : undefined;
+  if (reply.usage || until) {
+    await changeBudget(services, budget => ({
+      ...budget,
+      ...(reply.usage && { ...reply.usage, at: now }),
+      closedUntil: until ?? budget.closedUntil,
+    }));
+  }
+  if (until) throw new StravaFailure('limit', { until });
+  return reply;
+}
