@@ -26,6 +26,11 @@ CREATE TABLE "activities" (
 	"revision" bigint DEFAULT nextval('revisions') NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "announced_milestones" (
+	"enrollment_id" uuid PRIMARY KEY NOT NULL,
+	"amount" double precision NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "apple_nonces" (
 	"nonce_hash" text PRIMARY KEY NOT NULL,
 	"expires_at" timestamp with time zone NOT NULL
@@ -92,6 +97,15 @@ CREATE TABLE "enrollments" (
 	"revision" bigint DEFAULT nextval('revisions') NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "friendships" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"requester_id" uuid NOT NULL,
+	"addressee_id" uuid NOT NULL,
+	"state" text NOT NULL,
+	"alias_id" uuid,
+	CONSTRAINT "friendships_aliasId_unique" UNIQUE("alias_id")
+);
+--> statement-breakpoint
 CREATE TABLE "import_rows" (
 	"import_id" uuid NOT NULL,
 	"key" text NOT NULL,
@@ -128,6 +142,36 @@ CREATE TABLE "imports" (
 CREATE TABLE "installation" (
 	"name" text PRIMARY KEY NOT NULL,
 	"value" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notification_prefs" (
+	"user_id" uuid NOT NULL,
+	"friends" boolean NOT NULL,
+	"milestones" boolean NOT NULL,
+	"reminders" boolean NOT NULL,
+	"windows" boolean NOT NULL,
+	CONSTRAINT "notification_prefs_user_id_pk" PRIMARY KEY("user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "outbox" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"news" json NOT NULL,
+	"sender_id" uuid,
+	"friendship_id" uuid,
+	"activity_id" uuid,
+	"received_by" text[] DEFAULT '{}' NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "push_tokens" (
+	"user_id" uuid NOT NULL,
+	"token" text NOT NULL,
+	"platform" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "push_tokens_user_id_token_pk" PRIMARY KEY("user_id","token")
 );
 --> statement-breakpoint
 CREATE TABLE "quests" (
@@ -205,11 +249,18 @@ CREATE TABLE "strava_tasks" (
 );
 --> statement-breakpoint
 ALTER TABLE "activities" ADD CONSTRAINT "activities_user_id_athletes_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."athletes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "announced_milestones" ADD CONSTRAINT "announced_milestones_enrollment_id_enrollments_id_fk" FOREIGN KEY ("enrollment_id") REFERENCES "public"."enrollments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attempts" ADD CONSTRAINT "attempts_user_id_athletes_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."athletes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "badges" ADD CONSTRAINT "badges_user_id_athletes_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."athletes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "enrollments" ADD CONSTRAINT "enrollments_user_id_athletes_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."athletes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "friendships" ADD CONSTRAINT "friendships_requester_id_athletes_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."athletes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "friendships" ADD CONSTRAINT "friendships_addressee_id_athletes_id_fk" FOREIGN KEY ("addressee_id") REFERENCES "public"."athletes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "import_rows" ADD CONSTRAINT "import_rows_import_id_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "imports" ADD CONSTRAINT "imports_user_id_athletes_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."athletes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_prefs" ADD CONSTRAINT "notification_prefs_user_id_athletes_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."athletes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "outbox" ADD CONSTRAINT "outbox_user_id_athletes_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."athletes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "outbox" ADD CONSTRAINT "outbox_sender_id_athletes_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."athletes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_user_id_athletes_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."athletes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quests" ADD CONSTRAINT "quests_user_id_athletes_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."athletes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reset_codes" ADD CONSTRAINT "reset_codes_user_id_athletes_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."athletes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_athletes_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."athletes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -231,9 +282,15 @@ CREATE INDEX "attempts_due" ON "attempts" USING btree ("due_at") WHERE "attempts
 CREATE INDEX "badges_feed" ON "badges" USING btree ("user_id","earned_at","id");--> statement-breakpoint
 CREATE INDEX "enrollments_owner" ON "enrollments" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "enrollments_due" ON "enrollments" USING btree ("deadline") WHERE state = 'active' and deadline is not null;--> statement-breakpoint
+CREATE INDEX "friendships_requester" ON "friendships" USING btree ("requester_id");--> statement-breakpoint
+CREATE INDEX "friendships_addressee" ON "friendships" USING btree ("addressee_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "friendships_pair" ON "friendships" USING btree (least(requester_id, addressee_id),greatest(requester_id, addressee_id));--> statement-breakpoint
 CREATE INDEX "import_rows_in_order" ON "import_rows" USING btree ("import_id","outcome","position");--> statement-breakpoint
 CREATE INDEX "import_rows_by_activity" ON "import_rows" USING btree ("activity_id");--> statement-breakpoint
 CREATE INDEX "imports_by_athlete" ON "imports" USING btree ("user_id","number");--> statement-breakpoint
+CREATE UNIQUE INDEX "outbox_once" ON "outbox" USING btree ("user_id","key");--> statement-breakpoint
+CREATE INDEX "outbox_sender" ON "outbox" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "outbox_age" ON "outbox" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "quests_changes" ON "quests" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "sessions_owner" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expiry" ON "sessions" USING btree ("expires_at");--> statement-breakpoint

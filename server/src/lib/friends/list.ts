@@ -1,7 +1,46 @@
 import type { Friendship } from '@eqt/core/api/friends';
+import { eq, or, type Placeholder, type SQL, sql } from 'drizzle-orm';
+import { prepared } from '../db/prepared';
+import { athletes } from '../db/schema/athletes';
+import { friendships } from '../db/schema/friendships';
 import type { Db } from '../db/types';
 
-export const listFriendships = async (
-  _db: Db,
-  _athleteId: string,
-): Promise<Friendship[]> => [];
+/** All that one athlete may know of another's account. */
+export const athleteColumns = {
+  id: athletes.id,
+  displayName: athletes.displayName,
+  tag: athletes.tag,
+};
+
+export const tieColumns = {
+  id: friendships.id,
+  requesterId: friendships.requesterId,
+  addresseeId: friendships.addresseeId,
+  state: friendships.state,
+};
+
+export const involves = (athleteId: string | Placeholder): SQL | undefined =>
+  or(
+    eq(friendships.requesterId, athleteId),
+    eq(friendships.addresseeId, athleteId),
+  );
+
+export const otherThan = (athleteId: string | Placeholder): SQL =>
+  sql`case when ${friendships.requesterId} = ${athleteId} then ${friendships.addresseeId} else ${friendships.requesterId} end`;
+
+const selectFriendships = prepared(db =>
+  db
+    .select({ ...tieColumns, other: athleteColumns })
+    .from(friendships)
+    .innerJoin(
+      athletes,
+      eq(athletes.id, otherThan(sql.placeholder('athleteId'))),
+    )
+    .where(involves(sql.placeholder('athleteId')))
+    .prepare('list_friendships'),
+);
+
+export const listFriendships = (
+  db: Db,
+  athleteId: string,
+): Promise<Friendship[]> => selectFriendships(db).execute({ athleteId });

@@ -1,14 +1,114 @@
 import type { ActivitySummary } from '@eqt/core/api/activities';
-import type { Badge, Enrollment } from '@eqt/core/api/quests';
+import type { Badge } from '@eqt/core/api/quests';
+import { otherSide, type Tie } from '@eqt/core/friends/friendship';
+import { HOUR_MS } from '@eqt/core/time';
 import type { Db } from '../db/types';
+import { nameOf, tellAthlete, tellFriends, type Telling } from './audience';
+import { type Move, reachMilestone } from './milestones';
+import { addToOutbox } from './outbox';
+import { readPrefs } from './prefs';
 
+const FRESH_MS = 48 * HOUR_MS;
+
+/** What one write changed for one athlete. */
 export type Happenings = {
   athleteId: string;
   now: number;
+  /** Stored for the first time, with their duplicates settled. */
   activities?: ActivitySummary[];
-  progress?: { before: Enrollment; after: Enrollment }[];
+  progress?: Move[];
+  /** Newly awarded. */
   badges?: Badge[];
+  /** A batch of an import, which sends one summary at its end instead. */
   bulk?: boolean;
 };
 
-export async function notify(_tx: Db, _happenings: Happenings): Promise<void> {}
+async function notifyFriends(
+  tx: Db,
+  { athleteId, now, activities = [], badges = [] }: Happenings,
+): Promise<void> {
+  const isFresh = (instant: string): boolean =>
+    now - Date.parse(instant) <= FRESH_MS;
+  const earned = badges.filter(badge => isFresh(badge.earnedAt));
+  const done = activities.filter(
+    ({ source, duplicateOf, endedAt }) =>
+      (source === 'gps' || source === 'manual') &&
+      !duplicateOf &&
+      isFresh(endedAt),
+  );
+  if (!earned.length && !done.length) return;
+
+  // The run that finishes a quest is one piece of news, and the badge is its headline.
+  const tellingsBy = (name: string): Telling[] =>
+    earned.length
+      ? earned.map(({ id, title }) => ({
+          key: `badge:${id}`,
+          news: { type: 'friendBadge', name, title },
+        }))
+      : done.map(({ id, title, sport, distanceM }) => ({
+          key: `activity:${id}`,
+          activityId: id,
+          news: { type: 'friendActivity', name, title, sport, distanceM },
+        }));
+  await tellFriends(tx, athleteId, tellingsBy, now);
+}
+
+/** Call it inside the write's transaction, so that the news commits with it or not at all. */
+export async function notify(tx: Db, happenings: Happenings): Promise<void> {
+  const { athleteId, now, progress = [], badges = [], bulk } = happenings;
+  const own: Telling[] = badges.map(({ id, title }) => ({
+    key: `badge:${id}`,
+    news: { type: 'badge', badgeId: id, title },
+  }));
+  for (const move of progress) {
+    const milestone = await reachMilestone(tx, move);
+    if (milestone) own.push(milestone);
+  }
+  if (!bulk) await tellAthlete(tx, athleteId, own, now);
+  await notifyFriends(tx, happenings);
+}
+
+export async function notifyImportFinished(
+  tx: Db,
+  {
+    athleteId,
+    importId,
+    imported,
+    now,
+  }: { athleteId: string; importId: string; imported: number; now: number },
+): Promise<void> {
+  if (!imported) return;
+  await tellAthlete(
+    tx,
+    athleteId,
+    [{ key: `import:${importId}`, news: { type: 'importFinished', imported } }],
+    now,
+  );
+}
+
+/** Tells of a new request or an acceptance. Asking over and over rings only once while the outbox remembers. */
+export async function notifyFriendship(
+  tx: Db,
+  tie: Tie,
+  now: number,
+): Promise<void> {
+  if (tie.state === 'declined') return;
+  const type = tie.state === 'pending' ? 'friendRequest' : 'friendAccepted';
+  const senderId = tie.state === 'pending' ? tie.requesterId : tie.addresseeId;
+  const userId = otherSide(tie, senderId);
+  if (!(await readPrefs(tx, userId)).friends) return;
+  const news = { type, name: await nameOf(tx, senderId) } as const;
+  await addToOutbox(
+    tx,
+    [
+      {
+        userId,
+        senderId,
+        friendshipId: tie.id,
+        key: `${type}:${senderId}`,
+        news,
+      },
+    ],
+    now,
+  );
+}

@@ -1,0 +1,28 @@
+import type { Friendship } from '@eqt/core/api/friends';
+import { sql } from 'drizzle-orm';
+import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { athletes } from './athletes';
+
+export const friendships = pgTable(
+  'friendships',
+  {
+    id: uuid().primaryKey(),
+    requesterId: uuid()
+      .notNull()
+      .references(() => athletes.id, { onDelete: 'cascade' }),
+    addresseeId: uuid()
+      .notNull()
+      .references(() => athletes.id, { onDelete: 'cascade' }),
+    state: text().$type<Friendship['state']>().notNull(),
+    /** The id of a later request between the same two, which its phone may still use to undo it. */
+    aliasId: uuid().unique(),
+  },
+  table => [
+    index('friendships_requester').on(table.requesterId),
+    index('friendships_addressee').on(table.addresseeId),
+    uniqueIndex('friendships_pair').on(
+      sql`least(requester_id, addressee_id)`,
+      sql`greatest(requester_id, addressee_id)`,
+    ),
+  ],
+);
