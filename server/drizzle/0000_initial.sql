@@ -248,6 +248,16 @@ CREATE TABLE "strava_tasks" (
 	CONSTRAINT "strava_tasks_once" UNIQUE("user_id","kind","subject")
 );
 --> statement-breakpoint
+CREATE TABLE "uploads" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"import_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"include_walks" boolean NOT NULL,
+	"held_until" timestamp with time zone NOT NULL,
+	"attempts" integer DEFAULT 1 NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "activities" ADD CONSTRAINT "activities_user_id_athletes_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."athletes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "announced_milestones" ADD CONSTRAINT "announced_milestones_enrollment_id_enrollments_id_fk" FOREIGN KEY ("enrollment_id") REFERENCES "public"."enrollments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attempts" ADD CONSTRAINT "attempts_user_id_athletes_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."athletes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -269,6 +279,8 @@ ALTER TABLE "strava_sightings" ADD CONSTRAINT "strava_sightings_user_id_athletes
 ALTER TABLE "strava_states" ADD CONSTRAINT "strava_states_user_id_athletes_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."athletes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "strava_tasks" ADD CONSTRAINT "strava_tasks_user_id_athletes_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."athletes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "strava_tasks" ADD CONSTRAINT "strava_tasks_import_id_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "uploads" ADD CONSTRAINT "uploads_user_id_athletes_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."athletes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "uploads" ADD CONSTRAINT "uploads_import_id_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "activities_changes" ON "activities" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "activities_by_start" ON "activities" USING btree ("user_id","started_at","id") WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX "activities_long" ON "activities" USING btree ("user_id","ended_at") WHERE deleted_at is null and ended_at - started_at > interval '24 hours';--> statement-breakpoint

@@ -307,3 +307,27 @@ test('our own GPX reads back to the same title, sport and totals', async () => {
     { numRuns: 20 },
   );
 });
+
+test('whatever a value in a GPX or TCX file is changed to, it gets a line in the report', async () => {
+  const short = run({ segments: [line({ seconds: 3 })] });
+  const odd = [
+    '',
+    '-1',
+    '0',
+    '1e300',
+    '-1e300',
+    '999999999',
+    'NaN',
+    '0001-01-01T00:00:00Z',
+    '9999-12-31T23:59:59Z',
+  ];
+  for (const file of [gpxFile(short), tcxFile(short)])
+    for (const { index, 0: value } of file.matchAll(/(?<=[>"])\d[^<"]*/g))
+      for (const changed of odd) {
+        const entries = await read(
+          'a',
+          file.slice(0, index) + changed + file.slice(index + value.length),
+        );
+        expect(entries).toHaveLength(1);
+      }
+});

@@ -35,7 +35,7 @@ function separatorOf(bytes: Buffer): string {
 }
 
 function tableOf(bytes: Buffer): Table {
-  if (!isUtf8(bytes) || bytes.includes(0))
+  if (!isUtf8(bytes) || bytes.subarray(0, 2).includes(0))
     throw new Unreadable('It is not UTF-8 text. Save it as "CSV UTF-8".');
   const rows: CsvRow[] = [];
   let layout: Layout | undefined;

@@ -27,9 +27,9 @@ export function xmlTime(text: string): number {
 
 export function xmlNumber(text: string | undefined, what: string): number {
   const value = text ? Number(text) : NaN;
-  if (!Number.isFinite(value))
+  if (!(Math.abs(value) < 1e9))
     throw new Unreadable(
-      `The ${what} ${quoted(text ?? '')} is not a number like 12.5.`,
+      `The ${what} ${quoted(text ?? '')} is not a plausible number, like 12.5.`,
     );
   return value;
 }

@@ -1,0 +1,288 @@
+import { mkdirSync, readdirSync, utimesSync, writeFileSync } from 'node:fs';
+import { request } from 'node:http';
+import { join as joinPath } from 'node:path';
+import { json } from 'node:stream/consumers';
+import { stravaArchive, zipOf } from '@eqt/utils/files/archive';
+import { gpxFile } from '@eqt/utils/files/xmlFiles';
+import { sql } from 'drizzle-orm';
+import {
+  afterAll,
+  afterEach,
+  beforeAll,
+  beforeEach,
+  describe,
+  expect,
+  test,
+  vi,
+} from 'vitest';
+import { uploads } from '../../src/lib/db/schema/uploads';
+import { createImport } from '../../src/lib/imports/lifecycle';
+import { ok } from '../support/client';
+import { join, RUN_100_KM } from '../support/fixtures';
+import { startTestServer, testClock } from '../support/server';
+import { endOfImport, importFile, sendFile } from '../support/uploads';
+import { HOUR, line, row, START } from './support';
+
+const GPX = gpxFile({ sport: 'running', segments: [line()] });
+const LONG_HISTORY = stravaArchive(
+  Array.from({ length: 600 }, (_, n) =>
+    row(n, { startMs: START - n * 5 * HOUR }),
+  ),
+);
+const eventually = check => vi.waitFor(check, { timeout: 60_000 });
+
+let server;
+let ann;
+let folder;
+beforeAll(async () => {
+  server = await startTestServer({ clock: testClock('2026-08-01') });
+  folder = joinPath(server.storage.env.DATA_DIR, 'uploads');
+  mkdirSync(folder, { recursive: true });
+});
+beforeEach(async () => void (ann = await server.signUp('Ann')));
+afterEach(() =>
+  eventually(async () => {
+    expect(readdirSync(folder)).toEqual([]);
+    expect(await server.services.db.select().from(uploads)).toEqual([]);
+  }),
+);
+afterAll(() => server.close());
+
+test('an archive moves a backdated quest, and the report names what stayed out', async () => {
+  await join(ann, RUN_100_KM, '2026-07-01T00:00:00Z');
+  const archive = stravaArchive([
+    row(0, {
+      distanceM: 10_000,
+      file: { name: 'activities/1.gpx', content: GPX },
+    }),
+    row(1, {
+      distanceM: 5000,
+      file: { name: 'activities/2.fit.gz', content: 'damaged' },
+    }),
+    row(2, { type: 'Hike', distanceM: 7000 }),
+    row(3, { title: `\0${'long '.repeat(100)}`, distanceM: 1000 }),
+    row(4, { title: 'Next year', startMs: START + 9000 * HOUR }),
+  ]);
+  const report = await importFile(ann, 'export.zip', archive);
+  expect(report).toMatchObject({
+    kind: 'file',
+    state: 'done',
+    imported: 3,
+    unsupported: 1,
+    walks: 1,
+    unreadable: 2,
+  });
+  const { rows } = await ok(
+    ann.get(`/imports/${report.id}/rows?outcome=unreadable`),
+  );
+  expect(rows.map(({ title }) => title)).toEqual([
+    'activities/2.fit.gz',
+    'Next year',
+  ]);
+  const { enrollments, activities } = await ann.pull();
+  expect(enrollments[0].progress).toBe(16_000);
+  expect(activities.map(({ source, origin }) => `${source} ${origin}`)).toEqual(
+    Array(3).fill('strava archive'),
+  );
+
+  const again = await importFile(ann, 'export.zip', archive, {
+    includeWalks: 'true',
+  });
+  expect(again).toMatchObject({ imported: 1, duplicates: 3, walks: 0 });
+  expect((await ann.pull()).enrollments[0].progress).toBe(23_000);
+});
+
+test("a file that can't be read is reported under the name that the phone gave", async () => {
+  const report = await importFile(ann, 'copy-1.fit', 'junk', {
+    name: '../Crête <b>.fit',
+  });
+  const { rows } = await ok(
+    ann.get(`/imports/${report.id}/rows?outcome=unreadable`),
+  );
+  expect(rows).toMatchObject([
+    { title: '../Crête <b>.fit', reason: 'It is not a FIT, GPX or TCX file.' },
+  ]);
+});
+
+test('a zip that is no archive fails with its cause', async () => {
+  expect(await importFile(ann, 'a.zip', zipOf({ 'a.txt': 'a' }))).toMatchObject(
+    {
+      state: 'failed',
+      error: { message: expect.stringMatching(/no activities\.csv/) },
+    },
+  );
+});
+
+describe('a bad request', () => {
+  const formOf = (...fields) => {
+    const form = new FormData();
+    for (const field of fields) form.append(field, new Blob([GPX]), 'a.gpx');
+    return form;
+  };
+  const OPENING =
+    '--x\r\nContent-Disposition: form-data; name="file"; filename="a.gpx"\r\n\r\n<gpx>';
+  const begin = (headers = {}) =>
+    request(`${server.url}/imports/file`, {
+      method: 'POST',
+      headers: {
+        authorization: `Bearer ${ann.token}`,
+        'content-type': 'multipart/form-data; boundary=x',
+        ...headers,
+      },
+    }).on('error', () => {});
+  const answerTo = sending =>
+    new Promise(resolve =>
+      sending.on('response', async reply =>
+        resolve({ status: reply.statusCode, body: await json(reply) }),
+      ),
+    );
+
+  test.each([
+    ['in JSON', () => ann.post('/imports/file', {}), 400, /not a form/],
+    [
+      'with no file',
+      () => ann.post('/imports/file', formOf('photo')),
+      400,
+      /no file/,
+    ],
+    [
+      'with two files',
+      () => ann.post('/imports/file', formOf('file', 'file')),
+      400,
+      /several files/,
+    ],
+    [
+      'with a bad switch',
+      () => sendFile(ann, 'a', GPX, { includeWalks: 'maybe' }),
+      400,
+      /includeWalks/,
+    ],
+    [
+      'with an unfinished form',
+      () => answerTo(begin().end(OPENING)),
+      400,
+      /broke off/,
+    ],
+    ['with no token', () => sendFile(server, 'a', GPX), 401, /./],
+  ])('%s is refused, and starts nothing', async (_, send, status, cause) => {
+    expect(await send()).toMatchObject({
+      status,
+      body: { error: { message: expect.stringMatching(cause) } },
+    });
+    expect((await ok(ann.get('/imports'))).imports).toEqual([]);
+  });
+
+  test('over the size limit is refused before its body is sent', async () => {
+    const sending = begin({ 'content-length': 21e9 });
+    sending.write(OPENING);
+    expect(await answerTo(sending)).toMatchObject({
+      status: 413,
+      body: { error: { message: expect.stringMatching(/20 GB/) } },
+    });
+    sending.destroy();
+  });
+
+  test('whose sender hangs up leaves nothing behind', async () => {
+    const sending = begin();
+    sending.write(OPENING + ' '.repeat(100_000));
+    await eventually(() => expect(readdirSync(folder)).toHaveLength(1));
+    sending.destroy();
+    await eventually(() => expect(readdirSync(folder)).toEqual([]));
+  });
+});
+
+test('cancelling stops the reading', async () => {
+  const { id } = await ok(sendFile(ann, 'a.zip', LONG_HISTORY));
+  const atCancel = await ok(ann.post(`/imports/${id}/cancel`, {}));
+  await eventually(() => expect(readdirSync(folder)).toEqual([]));
+  expect(await endOfImport(ann, id)).toMatchObject({
+    state: 'done',
+    cancelled: true,
+    imported: atCancel.imported,
+  });
+  expect((await ann.pull()).activities).toHaveLength(atCancel.imported);
+});
+
+test('deleting the account deletes its upload', async () => {
+  await ok(sendFile(ann, 'a.zip', LONG_HISTORY));
+  await ok(ann.delete('/account'));
+  await eventually(() => expect(readdirSync(folder)).toEqual([]));
+});
+
+test('a restart resumes an import, and each activity comes in once', async () => {
+  const { id } = await ok(sendFile(ann, 'a.zip', LONG_HISTORY));
+  await eventually(async () =>
+    expect((await ok(ann.get(`/imports/${id}`))).imported).toBeGreaterThan(0),
+  );
+  await server.restart(async () => expect(readdirSync(folder)).toHaveLength(1));
+  expect(await endOfImport(ann, id)).toMatchObject({
+    state: 'done',
+    imported: 600,
+    duplicates: 0,
+  });
+});
+
+describe('after a process was killed', () => {
+  /** What it leaves: a row whose hold ended some time ago, and the file if its disk is this one. */
+  async function leftBehind({ secondsAgo, onThisDisk, attempts = 1 }) {
+    const id = crypto.randomUUID();
+    if (onThisDisk) writeFileSync(joinPath(folder, id), GPX);
+    const heldUntil = sql`now() - make_interval(secs => ${secondsAgo})`;
+    const upload = {
+      id,
+      userId: ann.id,
+      name: 'a.gpx',
+      includeWalks: false,
+      heldUntil,
+      attempts,
+    };
+    const importId = await createImport(
+      server.services,
+      { athleteId: ann.id, kind: 'file' },
+      (tx, importId) => tx.insert(uploads).values({ ...upload, importId }),
+    );
+    await server.services.jobs.runSweeps();
+    return importId;
+  }
+  const FAILED = {
+    state: 'failed',
+    error: { message: expect.stringMatching(/Send it again/) },
+  };
+
+  test('the process that has the file reads it, however long it was down', async () => {
+    const id = await leftBehind({ secondsAgo: 9000, onThisDisk: true });
+    expect(await endOfImport(ann, id)).toMatchObject({
+      state: 'done',
+      imported: 1,
+    });
+  });
+
+  test('a process without the file waits for the other, then fails the import', async () => {
+    const id = await leftBehind({ secondsAgo: 1, onThisDisk: false });
+    expect((await ok(ann.get(`/imports/${id}`))).state).toBe('running');
+    await server.services.db
+      .update(uploads)
+      .set({ heldUntil: sql`now() - interval '3 minutes'` });
+    await server.services.jobs.runSweeps();
+    expect(await endOfImport(ann, id)).toMatchObject(FAILED);
+  });
+
+  test('a file that was being read at three crashes is given up', async () => {
+    const id = await leftBehind({
+      secondsAgo: 1,
+      onThisDisk: true,
+      attempts: 3,
+    });
+    expect(await endOfImport(ann, id)).toMatchObject(FAILED);
+  });
+
+  test('half an upload is deleted once it has gone quiet', async () => {
+    const path = joinPath(folder, crypto.randomUUID());
+    writeFileSync(path, 'half');
+    await server.services.jobs.runSweeps();
+    expect(readdirSync(folder)).toHaveLength(1);
+    utimesSync(path, 0, 0);
+    await server.services.jobs.runSweeps();
+    expect(readdirSync(folder)).toEqual([]);
+  });
+});
