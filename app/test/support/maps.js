@@ -23,3 +23,15 @@ jest.mock('react-native-maps', () => {
     camera,
   };
 });
+
+// Jest has no `import()`.
+jest.mock('~/views/components/map/plain/worldFiles', () => ({
+  WORLD_FILES: new Proxy(
+    {},
+    {
+      get: (_files, scale) => async () => ({
+        default: require(`world-atlas/countries-${scale}.json`),
+      }),
+    },
+  ),
+}));

@@ -1,6 +1,6 @@
 import type { ChallengeTemplate } from '../api/challenges';
 import { Refusal } from '../refusal';
-import templates from './challenges.json';
+import templates from './challenges.json' with { type: 'json' };
 
 export const challengeTemplates: ChallengeTemplate[] = templates;
 

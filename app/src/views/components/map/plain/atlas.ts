@@ -12,6 +12,7 @@ import type {
   Topology,
 } from 'topojson-specification';
 import { flatten, type Flat } from './path';
+import { WORLD_FILES } from './worldFiles';
 
 type World = Topology<{
   land: Omit<GeometryCollection, 'geometries'> & { geometries: MultiPolygon[] };
@@ -33,15 +34,15 @@ export interface Atlas {
  * pixels. Closer in, a run along the beach would be drawn in the sea, so there is no coast at all.
  */
 const EDITIONS = [
-  { fromM: 20_000, read: () => import('world-atlas/countries-110m.json') },
-  { fromM: 1500, read: () => import('world-atlas/countries-50m.json') },
-  { fromM: 90, read: () => import('world-atlas/countries-10m.json') },
-];
+  ['110m', 20_000],
+  ['50m', 1500],
+  ['10m', 90],
+] as const;
 
-export type Edition = (typeof EDITIONS)[number];
+type Edition = keyof typeof WORLD_FILES;
 
 export const editionFor = (metresPerPixel: number): Edition | undefined =>
-  EDITIONS.find(({ fromM }) => metresPerPixel >= fromM);
+  EDITIONS.find(([, fromM]) => metresPerPixel >= fromM)?.[0];
 
 function outlineOf(positions: number[][]): Outline {
   const spots: Spot[] = [];
@@ -72,7 +73,7 @@ function atlasOf(world: World): Atlas {
 const loaded = new Map<Edition, Atlas>();
 
 export async function loadAtlas(edition: Edition): Promise<Atlas> {
-  const { default: world } = await edition.read();
+  const { default: world } = await WORLD_FILES[edition]();
   const atlas = loaded.get(edition) ?? atlasOf(world as World);
   loaded.set(edition, atlas);
   return atlas;

@@ -1,0 +1,175 @@
+import { HOUR_MS, MINUTE_MS } from '@eqt/core/time';
+import { createMemoryServer } from '@eqt/utils/memoryServer/index';
+import { act, screen } from '@testing-library/react-native';
+import { finishRecording } from '~/lib/recorder/finish';
+import { startRecording } from '~/lib/recorder/controls';
+import '~/lib/recorder/task';
+import { line, START } from './recorder/fixes';
+import { choose, openApp, press, signUp, sync } from './support/app';
+import { gps } from './support/location';
+import { network } from './support/network';
+
+/** The true time, which the server has. The phone's is `phoneAhead` off. */
+let now;
+let phoneAhead;
+const realNow = Date.now;
+
+beforeEach(() => {
+  now = START;
+  phoneAhead = 0;
+  Date.now = () => now + phoneAhead;
+  network.server = createMemoryServer(() => now);
+});
+afterAll(() => {
+  Date.now = realNow;
+});
+
+async function start(title) {
+  const account = await signUp();
+  await openApp('Challenges');
+  await press(new RegExp(`^${title}`));
+  await press('Start challenge');
+  await screen.findByText('left in this window');
+  await sync();
+  return account;
+}
+
+const setOnline = online => act(async () => network.setOnline(online));
+const shows = async text =>
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+
+/** Runs at 2.5 m/s between two minutes of the attempt, with the phone's own time on each fix. */
+async function run(account, fromMinute, toMinute) {
+  now = START + fromMinute * MINUTE_MS;
+  await act(() => startRecording(account.profile.id, 'run'));
+  const fixes = line({
+    from: fromMinute * 60,
+    seconds: (toMinute - fromMinute) * 60,
+    every: 5,
+  });
+  for (let first = 0; first < fixes.length; first += 120) {
+    const batch = fixes.slice(first, first + 120);
+    now = batch.at(-1).t;
+    await act(() =>
+      gps.deliver(batch.map(fix => ({ ...fix, t: fix.t + phoneAhead }))),
+    );
+  }
+  await act(() => finishRecording());
+}
+
+test('Checks 7 and 8: a loop passes window 1, and a missed window ends the attempt', async () => {
+  const account = await start('One loop every hour');
+  now += 50 * MINUTE_MS;
+  await press('Mark loop');
+  await shows('Window 1 passed');
+  await shows('10:00');
+  now += 20 * MINUTE_MS;
+  await shows('Window 2');
+
+  now += HOUR_MS;
+  await shows('Failed');
+  expect(screen.getByRole('button', { name: 'Record' })).toBeDisabled();
+  await sync();
+  expect(account).toMatchObject({
+    attempts: [{ state: 'failed', windowsDone: 1 }],
+    badges: [],
+  });
+});
+
+test.each([0, HOUR_MS, -HOUR_MS])(
+  'a run across a boundary is split between the windows, with the phone %d ms off',
+  async ahead => {
+    phoneAhead = ahead;
+    const account = await start('4 miles');
+    await shows('4:00:00');
+    await run(account, 190, 260);
+    await shows('Window 2 of 12');
+    await shows('3.00 km');
+
+    now = START + 8 * HOUR_MS;
+    await shows('Missed, with 3.00 km done');
+    await sync();
+    expect(account.attempts).toMatchObject([
+      {
+        state: 'failed',
+        results: [
+          { passed: true },
+          { passed: false, doneM: expect.closeTo(3000, -1) },
+        ],
+      },
+    ]);
+  },
+);
+
+test('a pass made offline never shows as a failure, though the server has failed the attempt', async () => {
+  const account = await start('4 miles');
+  await setOnline(false);
+  await run(account, 10, 60);
+  now = START + 5 * HOUR_MS;
+  await network.server.handle({
+    method: 'GET',
+    path: '/sync',
+    token: account.token,
+  });
+  expect(account.attempts[0].state).toBe('failed');
+  await shows('Window 2 of 12');
+
+  await setOnline(true);
+  await sync();
+  expect(account.attempts).toMatchObject([{ state: 'live', windowsDone: 1 }]);
+  await shows('Window 2 of 12');
+});
+
+test('the location task reports a pass with no screen open', async () => {
+  const account = await start('4 miles');
+  screen.unmount();
+  await run(account, 10, 60);
+  await sync();
+  expect(account.attempts).toMatchObject([{ windowsDone: 1 }]);
+});
+
+test.each([
+  [23, '1 of 12 windows'],
+  [25, '0 of 12 windows'],
+])(
+  'a pass that syncs %d hours late leaves %s, an empty queue and the run',
+  async (hours, tally) => {
+    const account = await start('4 miles');
+    await setOnline(false);
+    await run(account, 10, 60);
+    now = START + (4 + hours) * HOUR_MS;
+    await setOnline(true);
+    await sync();
+
+    await shows('Failed');
+    await shows(tally);
+    expect(screen.queryByText('Not synced')).toBeNull();
+    expect(account.activities).toHaveLength(1);
+  },
+);
+
+test('the last loop earns the badge, offline too', async () => {
+  const account = await start('6 loops');
+  await setOnline(false);
+  for (let index = 1; index <= 6; index++) {
+    now = START + (index - 0.25) * HOUR_MS;
+    await shows(`Window ${index} of 6`);
+    await press('Mark loop');
+    await shows(index < 6 ? `Window ${index} passed` : 'Finished');
+  }
+  await setOnline(true);
+  await sync();
+  expect(account.badges).toMatchObject([{ title: '6 loops in 6 hours' }]);
+});
+
+test('cancelling asks first, and stays a cancellation when it syncs late', async () => {
+  const account = await start('6 loops');
+  await setOnline(false);
+  await press('Cancel attempt');
+  await choose('End the attempt');
+  await shows('Cancelled');
+  now += 3 * HOUR_MS;
+  await setOnline(true);
+  await sync();
+  expect(account.attempts).toMatchObject([{ state: 'cancelled' }]);
+});
