@@ -74,3 +74,10 @@ export const freshStorage = (): Promise<Storage> =>
   process.env.TEST_DATABASE_URL
     ? postgresStorage(process.env.TEST_DATABASE_URL)
     : embeddedStorage();
+
+/** As `freshStorage`, but with no tables yet. */
+export async function blankStorage(): Promise<Storage> {
+  if (process.env.TEST_DATABASE_URL) return freshStorage();
+  const DATA_DIR = await tempFolder();
+  return { env: { DATA_DIR }, remove: () => removeFolder(DATA_DIR) };
+}
