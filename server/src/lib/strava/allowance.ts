@@ -48,6 +48,8 @@ export function nextTurn(
   if (budget.closedUntil && now < budget.closedUntil) return budget.closedUntil;
   const ownUsed = usedAt(own, now);
   const ends = usedAt(budget, now).flatMap((used, period) => {
+    // A period's first read is how a new limit is learned.
+    if (used === 0) return [];
     const left = (budget.limits?.[period] ?? Infinity) - used;
     const taken = Math.min(ownUsed[period]!, used);
     return left > taken * SHARE_TO_LEAVE
