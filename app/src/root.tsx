@@ -30,5 +30,5 @@ export function Root(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  root: { flex: 1, width: '100%', maxWidth: 560, alignSelf: 'center' },
+  root: { flex: 1, width: '100%', maxWidth: 560, marginHorizontal: 'auto' },
 });

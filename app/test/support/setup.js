@@ -2,6 +2,7 @@
 require('react-native-gesture-handler/jestSetup');
 require('./sqlite');
 require('./location');
+require('./notifications');
 require('./storage');
 require('./network');
 require('./maps');
