@@ -6,6 +6,7 @@ import { imports } from '../db/schema/imports';
 import { stravaTasks } from '../db/schema/strava';
 import type { Db } from '../db/types';
 import { takeTurn, type Turn } from '../db/with-athlete';
+import { notifyImportFinished } from '../notifications/notify';
 import type { Services } from '../services';
 
 const MAX_UNFINISHED = 20;
@@ -62,6 +63,12 @@ export async function endImport(
     .returning({ imported: imports.imported });
   if (!ended) return;
   await tx.delete(stravaTasks).where(eq(stravaTasks.importId, id));
+  await notifyImportFinished(tx, {
+    athleteId: userId,
+    importId: id,
+    now,
+    ...ended,
+  });
 }
 
 /** Runs `work` in the athlete's turn, unless the import has ended. Says whether it ran. */

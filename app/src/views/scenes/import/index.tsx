@@ -1,6 +1,93 @@
-import type { ReactElement } from 'react';
+import type { Import } from '@eqt/core/api/imports';
+import { DAY_MS } from '@eqt/core/time';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { serverNow } from '~/lib/clock';
+import { useStravaLink } from '~/lib/strava/useStravaLink';
+import { Card } from '~/views/components/card';
+import { ToggleRow } from '~/views/components/list/toggleRow';
+import { Notice } from '~/views/components/notice';
 import { Screen } from '~/views/components/screen';
+import { Skeleton } from '~/views/components/skeleton';
+import { StravaConnect } from '~/views/components/stravaConnect';
+import { EarlierImport } from './earlier';
+import { FileSection } from './fileSection';
+import { Report } from './report';
+import { StravaForm, type Range } from './stravaForm';
+import { isUnfinished, useImports } from './useImports';
+
+const EARLIER_SHOWN = 5;
+
+const isCurrent = (report: Import): boolean =>
+  isUnfinished(report) || serverNow() - Date.parse(report.createdAt) < DAY_MS;
 
 export function ImportScene(): ReactElement {
-  return <Screen>{null}</Screen>;
+  const { t } = useTranslation();
+  const link = useStravaLink();
+  const { data: imports = [], error, reload } = useImports();
+  const [chosenId, setChosenId] = useState<string>();
+  const [range, setRange] = useState<Range>('month');
+  const [walks, setWalks] = useState<boolean>();
+
+  const includeWalks = walks ?? link?.includeWalks ?? false;
+  const shown = imports.find(each =>
+    chosenId ? each.id === chosenId : isCurrent(each),
+  );
+  const earlier = imports
+    .filter(each => each !== shown)
+    .slice(0, EARLIER_SHOWN);
+  function onStarted(id: string): void {
+    setChosenId(id);
+    reload();
+  }
+
+  // The key scrolls back to the top, where the report is.
+  return (
+    <Screen key={chosenId}>
+      {shown && <Report key={shown.id} report={shown} onChanged={reload} />}
+      {chosenId && !shown && !error && <Skeleton />}
+      <Notice
+        tone="error"
+        message={error}
+        action={{ label: t('Try again'), onPress: reload }}
+      />
+      <Card title={t('Import from Strava')}>
+        {link === undefined ? (
+          <Skeleton />
+        ) : link && !link.reconnect ? (
+          <StravaForm
+            range={range}
+            onRange={setRange}
+            includeWalks={includeWalks}
+            occupied={imports.some(
+              each => each.kind === 'strava' && isUnfinished(each),
+            )}
+            onStarted={onStarted}
+          />
+        ) : (
+          <StravaConnect reconnect={link?.reconnect} />
+        )}
+      </Card>
+      <Card flush>
+        <ToggleRow
+          title={t('Count walks and hikes as runs')}
+          subtitle={t('For Strava, archives and files')}
+          value={includeWalks}
+          onChange={setWalks}
+        />
+      </Card>
+      <FileSection includeWalks={includeWalks} onStarted={onStarted} />
+      {earlier.length > 0 && (
+        <Card title={t('Other imports')} flush>
+          {earlier.map(report => (
+            <EarlierImport
+              key={report.id}
+              report={report}
+              onPress={() => setChosenId(report.id)}
+            />
+          ))}
+        </Card>
+      )}
+    </Screen>
+  );
 }

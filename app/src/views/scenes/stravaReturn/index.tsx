@@ -1,6 +1,37 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLoading } from '~/hooks/useLoading';
+import type { SceneProps } from '~/lib/nav/params';
+import { finishConnecting } from '~/lib/strava/connect';
+import { Notice } from '~/views/components/notice';
 import { Screen } from '~/views/components/screen';
+import { Skeleton } from '~/views/components/skeleton';
 
-export function StravaReturnScene(): ReactElement {
-  return <Screen>{null}</Screen>;
+/** Opens when Strava's answer comes as a link: on Android, from Strava's own app, or after a restart. */
+export function StravaReturnScene({
+  navigation,
+  route,
+}: SceneProps<'StravaReturn'>): ReactElement {
+  const { t } = useTranslation();
+  const answer = route.params ?? {};
+  const { data: linked, error } = useLoading(JSON.stringify(answer), () =>
+    finishConnecting(answer).then(() => true),
+  );
+  useEffect(() => {
+    if (linked) navigation.popTo('Import');
+  }, [linked, navigation]);
+
+  return (
+    <Screen>
+      {!error && <Skeleton />}
+      <Notice
+        tone="error"
+        message={error}
+        action={{
+          label: t('Back to Import'),
+          onPress: () => navigation.popTo('Import'),
+        }}
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,125 @@
+import type { Import, Outcome } from '@eqt/core/api/imports';
+import { formatAmount, formatProgress } from '@eqt/core/quests/format';
+import { formatNumber } from '@eqt/core/units/format';
+import { useNavigation } from '@react-navigation/native';
+import { Fragment, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUnits } from '~/hooks/useProfile';
+import { Card } from '~/views/components/card';
+import { Icon, type IconName } from '~/views/components/icon';
+import { Column, Inline } from '~/views/components/layout';
+import { ListRow } from '~/views/components/list/row';
+import { Notice } from '~/views/components/notice';
+import { AppText } from '~/views/components/text';
+import { ReportRows } from './reportRows';
+import { Status } from './status';
+
+export function Report({
+  report,
+  onChanged,
+}: {
+  report: Import;
+  onChanged: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const units = useUnits();
+  const navigation = useNavigation();
+  const [open, setOpen] = useState<Outcome | null>(null);
+  const outcomes: [Outcome, IconName, string][] = [
+    ['imported', 'checkmark-done', t('Imported')],
+    ['duplicates', 'copy-outline', t('Duplicates skipped')],
+    ['unsupported', 'fitness-outline', t('Other sports')],
+    ['unreadable', 'help-circle-outline', t('Unreadable')],
+  ];
+  const notes = [
+    report.walks > 0 &&
+      t(
+        '{{count}} walks or hikes were left out. To count them, tick "Count walks and hikes as runs" and import again.',
+        {
+          count: report.walks,
+          defaultValue_one:
+            '{{count}} walk or hike was left out. To count it, tick "Count walks and hikes as runs" and import again.',
+        },
+      ),
+    report.removed > 0 &&
+      t(
+        '{{count}} earlier imports were removed, since Strava has deleted them or changed their sport.',
+        {
+          count: report.removed,
+          defaultValue_one:
+            '{{count}} earlier import was removed, since Strava has deleted it or changed its sport.',
+        },
+      ),
+  ].filter(Boolean);
+
+  return (
+    <>
+      <Card flush>
+        <Status report={report} onChanged={onChanged} />
+        {outcomes.map(([outcome, icon, title]) => {
+          const count = report[outcome];
+          const isOpen = open === outcome;
+          return (
+            <Fragment key={outcome}>
+              <ListRow
+                icon={icon}
+                title={title}
+                aria-label={`${title}: ${formatNumber(count)}`}
+                aria-expanded={isOpen}
+                onPress={
+                  count ? () => setOpen(isOpen ? null : outcome) : undefined
+                }
+                right={
+                  <Inline>
+                    <AppText variant="large" color={count ? 'accent' : 'muted'}>
+                      {formatNumber(count)}
+                    </AppText>
+                    <Icon
+                      name={isOpen ? 'chevron-up' : 'chevron-down'}
+                      size={18}
+                      color={count ? 'muted' : 'surface'}
+                    />
+                  </Inline>
+                }
+              />
+              {isOpen && (
+                <ReportRows
+                  importId={report.id}
+                  outcome={outcome}
+                  version={count}
+                />
+              )}
+            </Fragment>
+          );
+        })}
+        {notes.length > 0 && (
+          <Column padded>
+            <Notice message={notes.join('\n')} />
+          </Column>
+        )}
+      </Card>
+      {report.quests.length > 0 && (
+        <Card title={t('Quests that moved')} flush>
+          {report.quests.map(({ id, title, kind, target, before, after }) => (
+            <ListRow
+              key={id}
+              icon={after >= target ? 'trophy' : 'flag'}
+              title={title}
+              subtitle={formatProgress(
+                { kind, target, progress: after },
+                units,
+              )}
+              right={
+                <AppText color="accent" bold>
+                  {(after > before ? '+' : '−') +
+                    formatAmount(kind, Math.abs(after - before), units)}
+                </AppText>
+              }
+              onPress={() => navigation.navigate('Quest', { enrollmentId: id })}
+            />
+          ))}
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,109 @@
+import { importSchema, type Import } from '@eqt/core/api/imports';
+import { formatNumber } from '@eqt/core/units/format';
+import { isSameDay } from 'date-fns';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { useAction } from '~/hooks/useAction';
+import { useTheme } from '~/hooks/useTheme';
+import { request } from '~/lib/api/client';
+import { serverNow } from '~/lib/clock';
+import { formatClock, formatMoment } from '~/util/dates';
+import { Button } from '~/views/components/button';
+import { Icon } from '~/views/components/icon';
+import { Column, Inline } from '~/views/components/layout';
+import { Notice } from '~/views/components/notice';
+import { AppText } from '~/views/components/text';
+import { isUnfinished, tallyOf } from './useImports';
+
+const MARKS = {
+  waiting: { name: 'time', color: 'info' },
+  done: { name: 'checkmark-circle', color: 'good' },
+  failed: { name: 'alert-circle', color: 'bad' },
+} as const;
+
+export function useHeadline({ state, waiting, cancelled }: Import): string {
+  const { t } = useTranslation();
+  if (waiting?.cause === 'limit') {
+    const format = isSameDay(waiting.until, serverNow())
+      ? formatClock
+      : formatMoment;
+    return t('Waiting for Strava until {{time}}', {
+      time: format(waiting.until),
+    });
+  }
+  return {
+    running: t('Importing…'),
+    waiting: t('Strava is not answering. Trying again soon'),
+    done: cancelled ? t('Import cancelled') : t('Import finished'),
+    failed: t('Import stopped'),
+  }[state];
+}
+
+/** Where an import stands, with its live count and Cancel. */
+export function Status({
+  report,
+  onChanged,
+}: {
+  report: Import;
+  onChanged: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { id, state, error } = report;
+  const cancel = useAction(() =>
+    request(
+      { method: 'POST', path: `/imports/${id}/cancel` },
+      importSchema,
+    ).then(onChanged),
+  );
+  const count = tallyOf(report);
+  const read = t('{{number}} activities read', {
+    count,
+    number: formatNumber(count),
+    defaultValue_one: '1 activity read',
+  });
+  const empty = state === 'done' && !report.cancelled && count === 0;
+
+  return (
+    <Column padded>
+      <Inline gap="m" role="status">
+        {state === 'running' ? (
+          <ActivityIndicator size={28} color={colors.brand} aria-hidden />
+        ) : (
+          <Icon size={28} {...MARKS[state]} />
+        )}
+        <Column gap="none" grow>
+          <AppText variant="heading">{useHeadline(report)}</AppText>
+          <AppText variant="small" color="muted">
+            {read} · {formatMoment(report.createdAt)}
+          </AppText>
+        </Column>
+      </Inline>
+      {empty && (
+        <AppText variant="small">
+          {report.kind === 'strava'
+            ? t('Strava has nothing on those days. Try a longer range.')
+            : t('The file holds no activities.')}
+        </AppText>
+      )}
+      <Notice tone="error" message={error?.message ?? cancel.error} />
+      {isUnfinished(report) && (
+        <>
+          <AppText variant="small">
+            {t(
+              'What has come in counts already. The import goes on if you close the app.',
+            )}
+          </AppText>
+          <Button
+            kind="secondary"
+            small
+            label={t('Cancel import')}
+            busy={cancel.busy}
+            onPress={() => cancel.run()}
+          />
+        </>
+      )}
+    </Column>
+  );
+}

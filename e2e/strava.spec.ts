@@ -1,0 +1,233 @@
+import { fillHistory, loopPolyline } from '@eqt/utils/strava/history';
+import {
+  startStravaStandIn,
+  type StravaStandIn,
+} from '@eqt/utils/strava/standIn';
+import { connect } from '@eqt/utils/strava/drive';
+import type { Page } from '@playwright/test';
+import { join, RUN_100_KM, runAt, save } from '../server/test/support/fixtures';
+import {
+  button,
+  expect,
+  inspect,
+  runningClock,
+  signIn,
+  tab,
+  test as base,
+  text,
+} from './support/fixtures';
+
+const HOUR = 3_600_000;
+const DAY = 24 * HOUR;
+
+const test = base.extend<{ strava: StravaStandIn }>({
+  clock: ({ browserName: _ }, provide) => provide(runningClock()),
+  async strava({ clock }, provide) {
+    const strava = await startStravaStandIn(clock);
+    await provide(strava);
+    await strava.close();
+  },
+  serverEnv: ({ strava }, provide) => provide(strava.env),
+});
+
+async function openImport(page: Page, athlete) {
+  await signIn(page, athlete);
+  await button(page, 'Import').first().click();
+}
+
+async function consent(page: Page, label: string, untick: string[] = []) {
+  const [popup] = await Promise.all([
+    page.waitForEvent('popup'),
+    button(page, label).click(),
+  ]);
+  for (const name of untick) await popup.getByLabel(name).uncheck();
+  await Promise.all([
+    popup.waitForEvent('close'),
+    button(popup, 'Authorize').click(),
+  ]);
+}
+
+test('Check 9: importing the last 30 days twice skips every activity the second time', async ({
+  page,
+  server,
+  strava,
+  clock,
+}) => {
+  for (const days of [1, 5, 12, 20, 29, 45]) {
+    strava
+      .athlete()
+      .upload({
+        start: clock.now() - days * DAY,
+        name: `Run ${days}`,
+        polyline: loopPolyline(10_000, days),
+      });
+  }
+  const ada = await server.signUp('Ada');
+  await join(ada, RUN_100_KM, clock.at(-15 * DAY));
+  await openImport(page, ada);
+  await inspect(page, 'import-connect');
+  await consent(page, 'Connect with Strava');
+
+  await expect(page.getByRole('radio', { name: '30 days' })).toBeChecked();
+  await inspect(page, 'import-range');
+  await button(page, 'Import').click();
+  await expect(text(page, 'Import finished')).toBeVisible();
+  await expect(button(page, 'Imported: 5')).toBeVisible();
+  await expect(text(page, '+30 km')).toBeVisible();
+  await inspect(page, 'import-report');
+
+  await button(page, 'Import').click();
+  await button(page, 'Duplicates skipped: 5').click();
+  await expect(page.getByText('Already imported')).toHaveCount(5);
+  await expect(button(page, /^Imported/)).toHaveCount(0);
+  await inspect(page, 'import-again');
+  expect((await ada.pull()).activities).toHaveLength(5);
+
+  await button(page, /Run 12/).click();
+  await expect(text(page, 'View on Strava')).toBeVisible();
+});
+
+test('S2, S9: a duplicate can be counted instead or as well, and a deleted import restored', async ({
+  page,
+  server,
+  strava,
+  clock,
+}) => {
+  const start = clock.now() - DAY;
+  strava
+    .athlete()
+    .upload({
+      start: start + 20_000,
+      name: 'Ridge long run',
+      elapsed_time: 4 * 3600,
+      distance: 40_000,
+    });
+  strava.athlete().upload({ start: start - DAY, name: 'Easy run' });
+  const ada = await server.signUp('Ada');
+  await connect(ada, strava);
+  await save(ada, runAt(start, { minutes: 125, distanceM: 20_000 }));
+  await join(ada, RUN_100_KM, clock.at(-15 * DAY));
+  const progress = () =>
+    expect.poll(async () => (await ada.pull()).enrollments[0].progress);
+  await openImport(page, ada);
+  await button(page, 'Import').click();
+  await expect(text(page, 'Import finished')).toBeVisible();
+  const { activities } = await ada.pull();
+  await ada.delete(
+    `/activities/${activities.find(row => row.title === 'Easy run').id}`,
+  );
+
+  await button(page, 'Import').click();
+  await button(page, 'Duplicates skipped: 2').click();
+  await expect(text(page, 'Deleted by you')).toBeVisible();
+  await inspect(page, 'import-twins');
+  await button(page, 'Restore Easy run').click();
+  await expect(text(page, 'Restored')).toBeVisible();
+  await button(page, 'Count this one instead').click();
+  await progress().toBe(50_000);
+  await button(page, 'Undo my choice').click();
+  await progress().toBe(30_000);
+  await button(page, 'Count both').click();
+  await progress().toBe(70_000);
+
+  await button(page, /Counts.*Morning run/).click();
+  await expect(text(page, 'Recorded more than once')).toBeVisible();
+  await button(page, 'Undo my choice').click();
+  await progress().toBe(30_000);
+  await inspect(page, 'activity-twins');
+});
+
+test('S7: a waiting import says until when, is found again, and can be cancelled', async ({
+  page,
+  server,
+  strava,
+  clock,
+}) => {
+  fillHistory(strava.athlete(), clock.now());
+  strava.interrupt(/page=2$/, 'limit', 2);
+  const ada = await server.signUp('Ada');
+  await connect(ada, strava);
+  await openImport(page, ada);
+  await page.getByRole('radio', { name: 'Pick dates' }).click();
+  await inspect(page, 'import-calendar');
+  await page.getByRole('radio', { name: 'All time' }).click();
+  await button(page, 'Import').click();
+  await expect(text(page, /Waiting for Strava until/)).toBeVisible();
+
+  await page.reload();
+  await expect(text(page, /200 activities read/)).toBeVisible();
+  await inspect(page, 'import-waiting');
+  await button(page, /^Other sports/).click();
+  await button(page, 'Show more').click();
+  await expect(button(page, 'Show more')).toHaveCount(0);
+  await button(page, 'Cancel import').click();
+  await expect(text(page, 'Import cancelled')).toBeVisible();
+});
+
+test('S14, S15: only what reconnecting would mend asks for it', async ({
+  page,
+  server,
+  strava,
+}) => {
+  await openImport(page, await server.signUp('Ada'));
+  await consent(page, 'Connect with Strava', [
+    'about your activities',
+    'private activities',
+  ]);
+  await expect(
+    text(page, /leave "View data about your activities" ticked/),
+  ).toBeVisible();
+  await page.goto('/');
+  await expect(button(page, 'Reconnect Strava')).toBeVisible();
+  await inspect(page, 'home-reconnect');
+  await consent(page, 'Reconnect Strava');
+  await expect(button(page, 'Reconnect Strava')).toHaveCount(0);
+
+  strava.conditions.inactive = true;
+  await button(page, 'Import').first().click();
+  await button(page, 'Import').click();
+  await expect(text(page, /Strava import is unavailable/)).toBeVisible();
+  await expect(button(page, 'Reconnect Strava')).toHaveCount(0);
+  await inspect(page, 'import-failed');
+});
+
+test('S6: a late upload arrives when the app opens, and disconnecting names the progress at stake', async ({
+  page,
+  server,
+  strava,
+  clock,
+}) => {
+  const ada = await server.signUp('Ada');
+  await connect(ada, strava);
+  await join(ada, RUN_100_KM, clock.at(-15 * DAY));
+  await ada.post('/imports', { from: clock.at(-30 * DAY), to: clock.at() });
+  await expect
+    .poll(async () => (await ada.pull()).stravaLink.lastImportAt)
+    .not.toBeNull();
+  strava
+    .athlete()
+    .upload({ start: clock.now() - 3 * DAY, name: 'Late upload' });
+  await signIn(page, ada);
+  await expect(text(page, 'Late upload')).toBeVisible();
+
+  await tab(page, 'Profile').click();
+  await button(page, 'Settings').first().click();
+  await button(page, 'Disconnect Strava').scrollIntoViewIfNeeded();
+  await inspect(page, 'settings-strava');
+  await button(page, 'Disconnect Strava').click();
+  await expect(text(page, /from 10 km back to 0 km/)).toBeVisible();
+  await text(page, 'Disconnect and remove imports').click();
+  await expect(button(page, 'Connect with Strava')).toBeVisible();
+  expect(strava.athlete().grants).toEqual([]);
+  expect((await ada.pull()).enrollments[0].progress).toBe(0);
+});
+
+base(
+  'a server with no Strava keys says so, and still takes files',
+  async ({ page, server }) => {
+    await openImport(page, await server.signUp('Ada'));
+    await expect(text(page, /no Strava keys/)).toBeVisible();
+    await expect(button(page, 'Choose a file')).toBeVisible();
+    await inspect(page, 'import-no-keys');
+  },
+);
