@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '~/hooks/useTheme';
 import { IconButton } from '~/views/components/button/iconButton';
 import { Icon } from '~/views/components/icon';
+import { AppText } from '~/views/components/text';
 import { HomeScene } from '~/views/scenes/home';
 import { ProfileScene } from '~/views/scenes/profile';
 import { QuestsScene } from '~/views/scenes/quests';
@@ -54,10 +55,17 @@ export function Tabs({ navigation }: SceneProps<'Tabs'>): ReactElement {
           borderTopWidth: 0,
           height: 56 + insets.bottom,
         },
-        tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
+        tabBarLabel: ({ focused, children }) => (
+          <AppText
+            variant="caption"
+            color="onFill"
+            bold={focused}
+            maxFontSizeMultiplier={1.2}
+          >
+            {children}
+          </AppText>
+        ),
         tabBarLabelPosition: 'below-icon',
-        tabBarActiveTintColor: colors.onFill,
-        tabBarInactiveTintColor: colors.onFill,
       }}
     >
       <Tab.Screen

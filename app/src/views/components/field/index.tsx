@@ -34,6 +34,7 @@ export function Field({
             color: colors.text,
             backgroundColor: colors.surface,
             borderColor: error ? colors.bad : colors.brand,
+            outlineColor: error ? colors.bad : colors.accent,
           },
           style,
         ]}
