@@ -12,6 +12,8 @@ Commands:
   restore FILE          Load a backup into an empty database, embedded or PostgreSQL
   mark-restored         Tell phones to sync afresh, after a restore made with other tools
   reset-password EMAIL  Give an athlete a new password, and print it
+  strava-webhook [status|subscribe|unsubscribe]
+                        Manage the subscription to Strava's events
 
 Options:
   --api-only     Serve the API without the app

@@ -154,6 +154,7 @@ test('every table that can hold an athlete’s rows cascades from the account', 
     'apple_nonces',
     'athletes',
     'installation',
+    'strava_budget',
   ]);
 });
 

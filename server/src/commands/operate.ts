@@ -11,6 +11,7 @@ import { beginNewEpoch } from '../lib/installation';
 import { createLogger } from '../lib/logger';
 import { randomToken } from '../lib/secrets';
 import type { Settings } from '../lib/settings';
+import { manageWebhook } from '../lib/strava/webhook';
 
 type Command = {
   operand?: string;
@@ -53,6 +54,8 @@ export async function operate(
   settings: Settings,
   [name = '', ...operands]: string[],
 ): Promise<string> {
+  // The one command that needs no database, and so can run beside an embedded server.
+  if (name === 'strava-webhook') return manageWebhook(settings, operands[0]);
   if (!Object.hasOwn(COMMANDS, name)) {
     throw new Error(`There is no command "${name}". Try --help.`);
   }

@@ -18,16 +18,44 @@ import {
   postResetCode,
   postSignOut,
 } from '../controllers/auth';
-import { challengesRouting } from '../controllers/challenges';
-import { expeditionsRouting } from '../controllers/expeditions';
-import { filesRouting } from '../controllers/files';
-import { friendsRouting } from '../controllers/friends';
-import { importsRouting } from '../controllers/imports';
-import { notificationsRouting } from '../controllers/notifications';
-import { placesRouting } from '../controllers/places';
+import {
+  postCancellation,
+  postWindowResult,
+  putAttempt,
+} from '../controllers/challenges';
+import { putExpedition } from '../controllers/expeditions';
+import { importFile } from '../controllers/files';
+import {
+  deleteFriendship,
+  getAthletes,
+  getFeed,
+  putFriendship,
+} from '../controllers/friends';
+import {
+  getImport,
+  getImportRows,
+  getImports,
+  postCancel,
+  postImport,
+} from '../controllers/imports';
+import {
+  getNotifications,
+  patchNotificationPrefs,
+  postReceipt,
+  putPushToken,
+} from '../controllers/notifications';
+import { getPlaces } from '../controllers/places';
 import { getQuests, postAbandon, putEnrollment } from '../controllers/quests';
 import { getHealth } from '../controllers/status';
-import { stravaRouting } from '../controllers/strava';
+import {
+  getCallback,
+  getWebhook,
+  postConnect,
+  postDisconnect,
+  postLink,
+  postLookBack,
+  postWebhook,
+} from '../controllers/strava';
 import { getChanges } from '../controllers/sync';
 
 export const routing: Routing = {
@@ -53,13 +81,35 @@ export const routing: Routing = {
   'get /quests': getQuests,
   'put /enrollments/:id': putEnrollment,
   'post /enrollments/:id/abandon': postAbandon,
+  'get /places': getPlaces,
+  'put /expeditions/:id': putExpedition,
 
-  ...placesRouting,
-  ...expeditionsRouting,
-  ...challengesRouting,
-  ...stravaRouting,
-  ...filesRouting,
-  ...importsRouting,
-  ...friendsRouting,
-  ...notificationsRouting,
+  'put /attempts/:id': putAttempt,
+  'post /attempts/:id/results': postWindowResult,
+  'post /attempts/:id/cancel': postCancellation,
+
+  'post /strava/connect': postConnect,
+  'get /strava/callback': getCallback,
+  'post /strava/link': postLink,
+  'post /strava/disconnect': postDisconnect,
+  'post /strava/look-back': postLookBack,
+  'get /strava/webhook': getWebhook,
+  'post /strava/webhook': postWebhook,
+
+  'post /imports/file': importFile,
+  'post /imports': postImport,
+  'get /imports': getImports,
+  'get /imports/:id': getImport,
+  'get /imports/:id/rows': getImportRows,
+  'post /imports/:id/cancel': postCancel,
+
+  'get /athletes': getAthletes,
+  'put /friendships/:id': putFriendship,
+  'delete /friendships/:id': deleteFriendship,
+  'get /feed': getFeed,
+
+  'patch /notification-prefs': patchNotificationPrefs,
+  'put /push-token': putPushToken,
+  'get /notifications': getNotifications,
+  'post /notifications/received': postReceipt,
 };

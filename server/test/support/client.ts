@@ -58,7 +58,7 @@ export async function ok<Body>(reply: Promise<Reply<Body>>): Promise<Body> {
   return body;
 }
 
-async function pull(client: Client, cursor = ''): Promise<Changes> {
+export async function pull(client: Client, cursor = ''): Promise<Changes> {
   const page = await ok(client.get<Changes>(`/sync?cursor=${cursor}`));
   if (!page.more) return page;
   const rest = await pull(client, page.cursor);
