@@ -1,6 +1,6 @@
 import { haversineM } from '@eqt/core/geo/distance';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@eqt/core/time';
-import { encode } from '@googlemaps/polyline-codec';
+import { encodeRoute } from '@eqt/core/track/line';
 import type { Upload } from './activity';
 import type { StravaAthlete } from './athlete';
 
@@ -56,7 +56,9 @@ export function loopPolyline(metres: number, seed: number): string {
       sum + haversineM(all[index - 1] ?? point, point),
     0,
   );
-  return encode(at((0.01 * metres) / trialM).map(({ lat, lon }) => [lat, lon]));
+  const points = at((0.01 * metres) / trialM);
+  return encodeRoute(points.map(point => ({ ...point, kind: 'step' })))
+    .polyline!;
 }
 
 function outing(
