@@ -1,1 +1,65 @@
-export function useNotifications(): void {}
+import { MINUTE_MS } from '@eqt/core/time';
+import { useEffect } from 'react';
+import { Platform } from 'react-native';
+import { useLocal } from '~/hooks/useLocal';
+import { useProfile } from '~/hooks/useProfile';
+import { useAppState } from '~/store';
+import { dataChanged } from '../data/events';
+import { gateway } from './gateway';
+import { openLiveConnection } from './live';
+import { openPush } from './open';
+import { getPrefs } from './prefs';
+import { updateSchedule } from './schedule';
+import { signedInProfile } from './signedIn';
+import { wakeInBackground } from './task';
+import { useInFront } from './useInFront';
+
+/** No screen waits on this work, and its next turn tries again. */
+const unattended = (work: Promise<void>): void => void work.catch(console.warn);
+
+const reschedule = (): void => unattended(updateSchedule());
+
+/** Delivers the signed-in athlete's notifications, and opens their screens. */
+export function useNotifications(): void {
+  const { id, units } = useProfile();
+  const inFront = useInFront();
+  const reachable = useAppState(
+    state => state.connection.trouble?.reachable ?? true,
+  );
+  const prefs = useLocal(getPrefs).data;
+  const anyOn = prefs && Object.values(prefs).includes(true);
+
+  useEffect(() => gateway.onOpen(openPush), []);
+
+  // A phone that records all day in a pocket must not keep its radio awake too.
+  const listening = inFront || Platform.OS === 'web';
+  // Starting afresh when the server is back cuts the back-off short.
+  useEffect(
+    () => (listening ? openLiveConnection(id) : undefined),
+    [id, listening, reachable],
+  );
+
+  useEffect(() => {
+    reschedule();
+    const timer = setInterval(reschedule, MINUTE_MS);
+    const stop = dataChanged.listen(reschedule);
+    return () => {
+      clearInterval(timer);
+      stop();
+    };
+  }, [units, inFront]);
+
+  useEffect(() => {
+    if (anyOn !== undefined) unattended(wakeInBackground(anyOn));
+  }, [anyOn]);
+
+  useEffect(
+    () => () => {
+      // Android also unmounts the app when it merely closes its window.
+      if (signedInProfile()) return;
+      reschedule();
+      unattended(wakeInBackground(false));
+    },
+    [],
+  );
+}

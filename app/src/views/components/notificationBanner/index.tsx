@@ -1,3 +1,2 @@
-export function NotificationBanner(): null {
-  return null;
-}
+/** A phone shows its own notifications over the app. */
+export const NotificationBanner = (): null => null;

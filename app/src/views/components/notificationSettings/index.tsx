@@ -1,3 +1,99 @@
-export function NotificationSettings(): null {
-  return null;
+import type { NotificationKind } from '@eqt/core/api/notifications';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, Platform } from 'react-native';
+import { useAction } from '~/hooks/useAction';
+import { useLoading } from '~/hooks/useLoading';
+import { useLocal } from '~/hooks/useLocal';
+import { commit } from '~/lib/data/commit';
+import { gateway } from '~/lib/notifications/gateway';
+import { describeKind, KINDS } from '~/lib/notifications/kinds';
+import { getPrefs, setPref } from '~/lib/notifications/prefs';
+import { updateSchedule } from '~/lib/notifications/schedule';
+import { useInFront } from '~/lib/notifications/useInFront';
+import { Card } from '../card';
+import { Column } from '../layout';
+import { ToggleRow } from '../list/toggleRow';
+import { Loaded } from '../loaded';
+import { Notice } from '../notice';
+
+export function NotificationSettings(): ReactElement {
+  const { t } = useTranslation();
+  const prefs = useLocal(getPrefs);
+  // Looked at again on coming back from the phone's own settings.
+  const permission = useLoading(
+    'permission',
+    gateway.permission,
+    Number(useInFront()),
+  );
+  // After one refusal Android would ask again, but the answer stands while this screen is open.
+  const [declined, setDeclined] = useState(false);
+  const refused =
+    permission.data === 'refused' ||
+    (declined && permission.data === 'unasked');
+  const anyOn = KINDS.some(kind => prefs.data?.[kind]);
+
+  async function allow(): Promise<boolean> {
+    const allowed = (await gateway.register()) !== null;
+    setDeclined(!allowed);
+    permission.reload();
+    await updateSchedule();
+    return allowed;
+  }
+  const asking = useAction(allow);
+  const toggling = useAction(async (kind: NotificationKind, on: boolean) => {
+    if (!on || (await allow())) await commit(setPref, kind, on);
+  });
+
+  const error = toggling.error ?? asking.error;
+  const hint = error ? (
+    <Notice tone="error" message={error} />
+  ) : refused && Platform.OS === 'web' ? (
+    <Notice
+      tone="warning"
+      message={t(
+        "Notifications are blocked. Allow them in your browser's settings for this site, then reload.",
+      )}
+    />
+  ) : refused ? (
+    <Notice
+      tone="warning"
+      message={t(
+        "Notifications are blocked. Allow them for this app in your phone's settings.",
+      )}
+      action={{
+        label: t('Open phone settings'),
+        onPress: Linking.openSettings,
+      }}
+    />
+  ) : anyOn && permission.data === 'unasked' ? (
+    <Notice
+      message={t('This device has not been allowed to show notifications yet.')}
+      action={{ label: t('Allow notifications'), onPress: asking.run }}
+    />
+  ) : null;
+
+  return (
+    <Card flush title={t('Notifications')}>
+      {hint && (
+        <Column padded style={{ paddingTop: 0 }}>
+          {hint}
+        </Column>
+      )}
+      <Loaded from={prefs}>
+        {values =>
+          KINDS.map(kind => (
+            <ToggleRow
+              key={kind}
+              title={describeKind(kind).name}
+              subtitle={describeKind(kind).description}
+              value={values[kind]}
+              disabled={refused}
+              onChange={on => toggling.run(kind, on)}
+            />
+          ))
+        }
+      </Loaded>
+    </Card>
+  );
 }

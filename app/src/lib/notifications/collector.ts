@@ -1,0 +1,88 @@
+import { emptySchema } from '@eqt/core/api/common';
+import {
+  LIVE_WAIT_MS,
+  OUTBOX_PAGE,
+  outboxSchema,
+  type Outbox,
+} from '@eqt/core/api/notifications';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
+import { request } from '../api/client';
+import { gateway } from './gateway';
+import { signedInProfile } from './signedIn';
+import { inTurn } from './turns';
+import { wordNews } from './wording';
+
+const RAISED_KEY = 'raisedNotifications';
+const REMEMBERED = 4 * OUTBOX_PAGE;
+
+/** The server repeats an entry until its receipt arrives, so the phone remembers what it has raised. */
+const raiseOnce = inTurn(
+  async (
+    accountId: string,
+    { id, news }: Outbox['entries'][number],
+  ): Promise<void> => {
+    const raised: string[] = JSON.parse(
+      (await AsyncStorage.getItem(RAISED_KEY)) ?? '[]',
+    );
+    if (raised.includes(id)) return;
+    const profile = signedInProfile();
+    if (profile?.id !== accountId)
+      throw new Error('The athlete has signed out.');
+    // Should the app die between these two, the same id replaces the notification.
+    await gateway.raise({ id, ...wordNews(news, profile.units) });
+    await AsyncStorage.setItem(
+      RAISED_KEY,
+      JSON.stringify([...raised, id].slice(-REMEMBERED)),
+    );
+  },
+);
+
+/** Raises what waits in the outbox. Given the `changes` that it last returned, it first waits for something new. */
+export type Collect = (changes?: string) => Promise<string>;
+
+export function createCollector(
+  accountId: string,
+  signal?: AbortSignal,
+): Collect {
+  let registered: string | null = null;
+
+  async function currentToken(): Promise<string | undefined> {
+    if ((await gateway.permission()) !== 'granted') return undefined;
+    if (registered) return registered;
+    const token = await gateway.register();
+    if (!token) return undefined;
+    await request(
+      {
+        method: 'PUT',
+        path: '/push-token',
+        body: { token, platform: Platform.OS },
+      },
+      emptySchema,
+      { signal },
+    );
+    return (registered = token);
+  }
+
+  return async changes => {
+    const token = await currentToken();
+    const outbox = await request(
+      { method: 'GET', path: '/notifications', query: { token, changes } },
+      outboxSchema,
+      {
+        signal,
+        timeout: LIVE_WAIT_MS * 1.5,
+      },
+    );
+    for (const entry of outbox.entries) await raiseOnce(accountId, entry);
+    if (outbox.entries.length) {
+      const body = { token, ids: outbox.entries.map(({ id }) => id) };
+      await request(
+        { method: 'POST', path: '/notifications/received', body },
+        emptySchema,
+        { signal },
+      );
+    }
+    return outbox.changes;
+  };
+}
