@@ -56,6 +56,27 @@ export async function acceptRows<K extends SyncedKind>(
   );
 }
 
+/** The same for a kind that the server always sends whole: what the list lacks is gone. */
+export async function acceptWholeList<
+  K extends Exclude<SyncedKind, 'activity'>,
+>(sql: Sql, accountId: string, kind: K, rows: SyncedRows[K][]): Promise<void> {
+  const known = await sql.getAllAsync<{ id: string }>(
+    `SELECT id FROM records WHERE account_id = ? AND kind = ?
+     UNION SELECT id FROM originals WHERE account_id = ? AND kind = ?`,
+    accountId,
+    kind,
+    accountId,
+    kind,
+  );
+  await acceptRows(
+    sql,
+    accountId,
+    kind,
+    rows,
+    known.map(row => row.id),
+  );
+}
+
 /** After a whole pull: every changed row with no unsent write goes back to the server's word. */
 export async function restoreOriginals(
   sql: Sql,

@@ -1,7 +1,10 @@
 import type { Changes } from '@eqt/core/api/sync';
 import { derive } from '../data/derive';
-import { acceptRows, restoreOriginals } from '../data/originals';
-import { listRecords } from '../data/records';
+import {
+  acceptRows,
+  acceptWholeList,
+  restoreOriginals,
+} from '../data/originals';
 import { removeRows, storeRows } from '../data/storage';
 import { listWriteRefs } from '../data/writes';
 import type { Sql } from '../db/database';
@@ -36,24 +39,17 @@ export async function acceptChanges(
   await acceptRows(sql, accountId, 'enrollment', changes.enrollments);
   await acceptRows(sql, accountId, 'attempt', changes.attempts);
   await acceptRows(sql, accountId, 'badge', changes.badges);
-  await acceptRows(sql, accountId, 'profile', [changes.profile]);
-  await acceptRows(sql, accountId, 'notificationPrefs', [
+  await acceptWholeList(sql, accountId, 'profile', [changes.profile]);
+  await acceptWholeList(sql, accountId, 'notificationPrefs', [
     changes.notificationPrefs,
   ]);
-  await acceptRows(
+  await acceptWholeList(
     sql,
     accountId,
     'stravaLink',
     changes.stravaLink ? [changes.stravaLink] : [],
-    ['stravaLink'],
   );
-  await acceptRows(
-    sql,
-    accountId,
-    'friendship',
-    changes.friendships,
-    idsOf(await listRecords(sql, accountId, 'friendship')),
-  );
+  await acceptWholeList(sql, accountId, 'friendship', changes.friendships);
 
   await storeRows(sql, accountId, 'position', [
     { cursor: changes.cursor, epoch: changes.epoch },
