@@ -61,7 +61,7 @@ describe('a forgotten Finish', () => {
   test('can be trimmed at Finish, and the trim undone', async () => {
     const { recordedSpan, trimRecording } = require('~/lib/recorder/trim');
     const { id, distanceM } = await phone.finish(
-      phone.live().summary().impossiblePace.trimAt,
+      phone.live().impossiblePace.trimAt,
     );
     expectWithin(distanceM, 1000, 30);
     expectWithin(await runBetween(0, 9000), 1000, 30);

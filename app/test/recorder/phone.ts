@@ -7,6 +7,7 @@ export const ATHLETE = '11111111-1111-4111-8111-111111111111';
 
 // They hold nothing that a kill would clear, and are slow to load again.
 const KEPT = [
+  'react',
   'react-native',
   'expo',
   'expo-modules-core',

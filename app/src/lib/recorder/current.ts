@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@eqt/core/time';
-import { liveFigures, summariseTrack, trackLine } from '@eqt/core/track/track';
+import { liveFigures, trackLine } from '@eqt/core/track/track';
 import { deviceNow } from '../clock';
 import { stopUpdates } from '../location/updates';
 import { publishLive, type LiveRecording } from './live';
@@ -29,8 +29,8 @@ function describe(session: Session): LiveRecording {
     unsaved: session.saveFailed,
     heardAt: session.heardAt,
     figures: liveFigures(track),
+    impossiblePace: track.ledger.pace.found,
     line: () => trackLine(track),
-    summary: () => summariseTrack(track),
   };
 }
 

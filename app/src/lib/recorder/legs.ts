@@ -1,4 +1,4 @@
-import type { Leg } from '@eqt/core/track/odometer';
+import type { Leg } from '@eqt/core/track/stride';
 import type { Sql } from '../db/database';
 import { FIXES_PER_CALL } from './fixes';
 

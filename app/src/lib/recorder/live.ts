@@ -1,6 +1,7 @@
 import type { DistanceSport } from '@eqt/core/api/common';
+import type { ImpossiblePace } from '@eqt/core/track/impossiblePace';
 import type { RouteLine } from '@eqt/core/track/line';
-import type { LiveFigures, TrackSummary } from '@eqt/core/track/track';
+import type { LiveFigures } from '@eqt/core/track/track';
 
 /** What the screens see of the open recording. */
 export interface LiveRecording {
@@ -18,9 +19,9 @@ export interface LiveRecording {
   /** `Date.now()` at the last usable fix, or at Start or Resume if that is later. */
   heardAt: number;
   figures: LiveFigures;
-  /** These are worked out on demand, since nothing is drawn while the phone is locked. */
+  impossiblePace: ImpossiblePace | null;
+  /** Worked out on demand, since nothing is drawn while the phone is locked. */
   line: () => RouteLine[];
-  summary: () => TrackSummary;
 }
 
 /** Undefined until the database has been read. */

@@ -1,4 +1,8 @@
+import { reportWindows } from '../challenges/reportWindows';
 import { onUpdates } from '../location/updates';
 import { receiveFixes } from './receive';
 
-onUpdates(receiveFixes);
+onUpdates(async fixes => {
+  await receiveFixes(fixes);
+  await reportWindows();
+});

@@ -1,7 +1,10 @@
 import { t } from 'i18next';
 import type { Recording } from './recording';
 
-export function defaultTitle({ sport, startedAt }: Recording): string {
+export function defaultTitle({
+  sport,
+  startedAt,
+}: Pick<Recording, 'sport' | 'startedAt'>): string {
   const run = sport === 'run';
   const hour = new Date(startedAt).getHours();
   if (hour < 4 || hour >= 22) return run ? t('Night run') : t('Night ride');

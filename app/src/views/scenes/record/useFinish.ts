@@ -25,7 +25,8 @@ export function useFinish(): Action<[Gesture]> {
     live: LiveRecording,
     gesture: Gesture,
   ): Promise<Decision | undefined> {
-    const { distanceM, impossiblePace } = live.summary();
+    const { impossiblePace } = live;
+    const { distanceM } = live.figures;
     const distance = formatDistance(distanceM, units);
     if (distanceM < SHORTEST_M)
       return ask<Decision>({

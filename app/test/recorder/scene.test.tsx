@@ -1,0 +1,249 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState, Linking, Platform } from 'react-native';
+import { navigationRef } from '~/lib/nav/ref';
+import { current } from '~/lib/recorder/current';
+import { discardRecording } from '~/lib/recorder/finish';
+import '~/lib/recorder/task';
+import { choose, openApp, press, signUp, sync } from '../support/app';
+import { gps } from '../support/location';
+import { disk } from '../support/sqlite';
+import { expectWithin, fixAt, line, START } from './fixes';
+
+let now;
+let account;
+const listeners = new Set<(state: string) => void>();
+
+const appGoes = state =>
+  act(async () => {
+    AppState.currentState = state;
+    listeners.forEach(listener => listener(state));
+  });
+
+function move(fixes) {
+  now = fixes.at(-1).t;
+  return act(() => gps.deliver(fixes));
+}
+
+async function start() {
+  await openApp('Record');
+  await press('Start run');
+  await screen.findByText('Recording');
+}
+
+const holdFinish = () =>
+  act(
+    async () =>
+      void fireEvent(
+        screen.getByRole('button', { name: 'Hold to finish' }),
+        'longPress',
+      ),
+  );
+
+async function savedActivity() {
+  await waitFor(() =>
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'Activity',
+      params: { justFinished: true },
+    }),
+  );
+  await sync();
+  return account.activities[0];
+}
+
+beforeEach(async () => {
+  now = START;
+  globalThis.simulator = { now: () => now };
+  gps.set({
+    permission: 'always',
+    answer: 'always',
+    precise: true,
+    servicesOn: true,
+    silenced: false,
+  });
+  AppState.currentState = 'active';
+  jest
+    .spyOn(AppState, 'addEventListener')
+    .mockImplementation((_event, listener) => {
+      listeners.add(listener);
+      return { remove: () => listeners.delete(listener) };
+    });
+  jest.spyOn(Linking, 'openSettings').mockClear().mockResolvedValue();
+  jest.spyOn(Linking, 'sendIntent').mockClear().mockResolvedValue();
+  account = await signUp();
+});
+
+afterEach(async () => {
+  disk.free();
+  if (current.session) await act(discardRecording);
+});
+
+test('Check 2: start, lock, walk a kilometre, unlock and hold Finish', async () => {
+  await start();
+  expect(gps.isWatched()).toBe(false);
+  await appGoes('background');
+  await move(line({ seconds: 625, speed: 1.6 }));
+  await appGoes('active');
+  await screen.findByLabelText('Distance: 1.00 km');
+  screen.getByLabelText(/Average .km: 10:2\d/);
+  await screen.findByLabelText('Elapsed: 10:25');
+
+  await holdFinish();
+  expectWithin((await savedActivity()).distanceM, 1000, 5);
+});
+
+test('Check 3: the app opens on a recording that an earlier process left, paused', async () => {
+  await start();
+  await move(line({ seconds: 400 }));
+  screen.unmount();
+  current.session = null;
+  now += 600_000;
+
+  await openApp();
+  await screen.findByText('Recording recovered');
+  screen.getByText('Paused');
+  screen.getByLabelText('Distance: 1.00 km');
+  await press('Resume');
+  await screen.findByText('Recording');
+  expect(screen.queryByText('Recording recovered')).toBeNull();
+});
+
+describe('location access', () => {
+  const expectStartDisabled = () =>
+    expect(screen.getByRole('button', { name: 'Start run' })).toBeDisabled();
+
+  test('not yet asked: explained first, then asked for always', async () => {
+    gps.set({ permission: 'undetermined' });
+    await openApp('Record');
+    await screen.findByText('Recording needs your location');
+    expectStartDisabled();
+    await press('Allow location');
+    await screen.findByText('Looking for GPS');
+    expect(screen.queryByText(/may stop/)).toBeNull();
+  });
+
+  test.each([
+    [{ permission: 'denied' }, 'Location is not allowed'],
+    [{ precise: false }, 'Location is only approximate'],
+    [{ servicesOn: false }, 'Location Services are off'],
+  ])(
+    '%j: explained, with Settings and no Start until it is mended',
+    async (settings, title) => {
+      gps.set(settings);
+      await openApp('Record');
+      await screen.findByText(title);
+      expectStartDisabled();
+      await press('Open Settings');
+      expect(
+        Platform.OS === 'android' && 'servicesOn' in settings
+          ? Linking.sendIntent
+          : Linking.openSettings,
+      ).toHaveBeenCalled();
+
+      gps.set({ permission: 'always', precise: true, servicesOn: true });
+      await appGoes('active');
+      await waitFor(() =>
+        expect(screen.getByRole('button', { name: 'Start run' })).toBeEnabled(),
+      );
+    },
+  );
+
+  test('while in use: a warning, and recording starts', async () => {
+    gps.set({ permission: 'whileInUse' });
+    await start();
+    screen.getByText(/Recording may stop when the phone is locked/);
+  });
+
+  test('withdrawn mid-run: said, and recording goes on when it returns', async () => {
+    await start();
+    await move(line({ seconds: 400 }));
+    gps.set({ permission: 'denied', silenced: true });
+    await appGoes('active');
+    await screen.findByText('Location is not allowed');
+
+    gps.set({ permission: 'always' });
+    await waitFor(() =>
+      expect(screen.queryByText('Location is not allowed')).toBeNull(),
+    );
+    await sync();
+    await move(line({ from: 410, fromM: 1025, seconds: 390 }));
+    await screen.findByLabelText('Distance: 2.00 km');
+  });
+});
+
+test('the GPS sign tells a weak fix from a good one before Start', async () => {
+  await openApp('Record', { sport: 'ride' });
+  await screen.findByText('Looking for GPS');
+  await move([fixAt(0, 0, { accuracyM: 65 })]);
+  screen.getByText(/Weak GPS/);
+  await move([fixAt(1, 0)]);
+  screen.getByText('GPS ready');
+  screen.getByRole('button', { name: 'Start ride' });
+});
+
+test('standing still shows the auto-pause sign', async () => {
+  await start();
+  await move([
+    ...line({ seconds: 100 }),
+    ...line({ from: 101, fromM: 250, seconds: 90, speed: 0 }),
+  ]);
+  await screen.findByText('Auto-paused');
+});
+
+test('R3: fixes that stopped while locked are reported, with the battery hint', async () => {
+  await start();
+  await move([
+    ...line({ seconds: 400 }),
+    ...line({ from: 1600, fromM: 4000, seconds: 400 }),
+  ]);
+  await screen.findByText('No GPS for 20:00');
+  screen.getByText(/3\.0\d km was bridged.*battery saving/);
+});
+
+test('a full disk is shown until a retry works', async () => {
+  await start();
+  disk.fill();
+  await move(line({ seconds: 400 }));
+  await screen.findByText("Can't save to this phone");
+  disk.free();
+  await press('Try again');
+  await screen.findByLabelText('Distance: 1.00 km');
+  expect(screen.queryByText("Can't save to this phone")).toBeNull();
+});
+
+describe('Finish', () => {
+  test('by a tap asks first', async () => {
+    await start();
+    await move(line({ seconds: 400 }));
+    await press('Hold to finish');
+    await choose('Finish and save');
+    expectWithin((await savedActivity()).distanceM, 1000, 5);
+  });
+
+  test('under 50 m offers to discard', async () => {
+    await start();
+    await move(line({ seconds: 10 }));
+    await holdFinish();
+    await choose('Discard');
+    await screen.findByRole('button', { name: 'Start' });
+    expect(gps.taskOptions()).toBeUndefined();
+  });
+
+  test('offers to trim the drive home', async () => {
+    await start();
+    await move([
+      ...line({ seconds: 400 }),
+      ...line({ from: 401, fromM: 1015, seconds: 300, speed: 15 }),
+    ]);
+    await holdFinish();
+    await choose('Trim to 1.00 km');
+    expectWithin((await savedActivity()).distanceM, 1000, 15);
+  });
+});
+
+test('Home leads back to the running recording', async () => {
+  await start();
+  await move(line({ seconds: 400 }));
+  await act(async () => navigationRef.goBack());
+  await press('Recording: 1.00 km');
+  await screen.findByLabelText('Distance: 1.00 km');
+});
