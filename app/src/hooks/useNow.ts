@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 import { serverNow } from '~/lib/clock';
 
 /** The time, renewed at an interval. */
@@ -8,7 +9,10 @@ export function useNow(
 ): number {
   const [now, setNow] = useState(clock);
   useEffect(() => {
-    const timer = setInterval(() => setNow(clock()), everyMs);
+    const timer = setInterval(() => {
+      // iOS keeps timers running for the whole of a locked recording.
+      if (AppState.currentState !== 'background') setNow(clock());
+    }, everyMs);
     return () => clearInterval(timer);
   }, [everyMs, clock]);
   return now;
