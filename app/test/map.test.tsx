@@ -137,13 +137,13 @@ describe('the plain map', () => {
 
   test("has a scale in the athlete's units, which follows the zoom", () => {
     show({ interactive: true, lines: [{ points: north(2000) }] }, 'mi');
-    expect(screen.getByText('1 mi')).toBeOnTheScreen();
+    expect(screen.getByText('2 mi')).toBeOnTheScreen();
     fireEvent.press(screen.getByRole('button', { name: 'Zoom in' }));
-    expect(screen.getByText('5,000 ft')).toBeOnTheScreen();
+    expect(screen.getByText('1 mi')).toBeOnTheScreen();
     fireEvent.press(
       screen.getByRole('button', { name: 'Show the whole route' }),
     );
-    expect(screen.getByText('1 mi')).toBeOnTheScreen();
+    expect(screen.getByText('2 mi')).toBeOnTheScreen();
   });
 
   test("keeps labels apart, and the athlete's in view, at every checkpoint of every race", () => {

@@ -55,7 +55,7 @@ function checkProof(attempt: Attempt, proof: WindowProof, now: number): void {
   }
 }
 
-export function resultOf(attempt: Attempt, proof: WindowProof): WindowResult {
+function resultOf(attempt: Attempt, proof: WindowProof): WindowResult {
   const { requireLoop, requiredM } = templateOf(attempt);
   const passed = requireLoop
     ? proof.loopMarkedAt !== null

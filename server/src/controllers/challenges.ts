@@ -5,7 +5,6 @@ import {
   windowProofSchema,
 } from '@eqt/core/api/challenges';
 import { byIdSchema } from '@eqt/core/api/common';
-import type { Routing } from 'express-zod-api';
 import { signedInEndpoints } from '../express/factories';
 import { cancel, prove, start } from '../lib/challenges/attempts';
 import { takeTurn } from '../lib/db/with-athlete';
@@ -33,9 +32,3 @@ export const postCancellation = signedInEndpoints.build({
   handler: ({ input, ctx: { services, athlete } }) =>
     takeTurn(services, athlete.id, (tx, turn) => cancel(tx, turn, input)),
 });
-
-export const challengesRouting: Routing = {
-  'put /attempts/:id': putAttempt,
-  'post /attempts/:id/results': postWindowResult,
-  'post /attempts/:id/cancel': postCancellation,
-};

@@ -3,7 +3,6 @@ import {
   expeditionInputSchema,
   expeditionSchema,
 } from '@eqt/core/api/expeditions';
-import type { Routing } from 'express-zod-api';
 import { signedInEndpoints } from '../express/factories';
 import { takeTurn } from '../lib/db/with-athlete';
 import { saveExpedition } from '../lib/quests/expeditions';
@@ -17,7 +16,3 @@ export const putExpedition = signedInEndpoints.build({
       saveExpedition(tx, turn, input),
     ),
 });
-
-export const expeditionsRouting: Routing = {
-  'put /expeditions/:id': putExpedition,
-};

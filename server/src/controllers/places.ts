@@ -1,5 +1,4 @@
 import { placeListSchema, placeQuerySchema } from '@eqt/core/api/places';
-import type { Routing } from 'express-zod-api';
 import { signedInEndpoints } from '../express/factories';
 import { ATTRIBUTION } from '../lib/places/gazetteer';
 import { searchPlaces } from '../lib/places/search';
@@ -13,5 +12,3 @@ export const getPlaces = signedInEndpoints.build({
     attribution: ATTRIBUTION,
   }),
 });
-
-export const placesRouting: Routing = { 'get /places': getPlaces };

@@ -24,10 +24,11 @@ export interface OpenAttempt {
   leftMs: number;
 }
 
-export interface Challenges {
+interface Challenges {
   /** Newest first. */
   attempts: Attempt[];
-  open: OpenAttempt | null;
+  /** More than one only if another phone began one while this phone was offline. */
+  open: OpenAttempt[];
   unreported: boolean;
 }
 
@@ -39,17 +40,17 @@ async function readChallenges(
   const standings = await listStandings(sql, accountId, now);
   const attempts = standings.map(({ attempt }) => attempt);
   const unreported = standings.some(standing => standing.unreported.length > 0);
-  const attempt = attempts.find(isOpen);
-  if (!attempt) return { attempts, unreported, open: null };
-
-  const window = windowAt(attempt, now);
-  const open = {
-    attempt,
-    window,
-    passed: hasPassed(attempt, window.index),
-    doneM: await distanceInWindow(sql, accountId, window),
-    leftMs: (attempt.state === 'scheduled' ? window.from : window.to) - now,
-  };
+  const open: OpenAttempt[] = [];
+  for (const attempt of attempts.filter(isOpen)) {
+    const window = windowAt(attempt, now);
+    open.push({
+      attempt,
+      window,
+      passed: hasPassed(attempt, window.index),
+      doneM: await distanceInWindow(sql, accountId, window),
+      leftMs: (attempt.state === 'scheduled' ? window.from : window.to) - now,
+    });
+  }
   return { attempts, unreported, open };
 }
 
@@ -57,7 +58,7 @@ async function readChallenges(
 export function useChallenges(): Loading<Challenges> {
   const challenges = useLocal(readChallenges);
   const { reload } = challenges;
-  const ticking = !!challenges.data?.open;
+  const ticking = !!challenges.data?.open.length;
 
   useEffect(() => {
     if (!ticking) return;

@@ -38,7 +38,7 @@ export function ChallengeBar(): ReactElement | null {
   const navigation = useNavigation();
   const units = useUnits();
   const { colors } = useTheme();
-  const open = useChallenges().data?.open;
+  const open = useChallenges().data?.open[0];
   if (!open) return null;
 
   return (

@@ -11,6 +11,8 @@ import {
 import type { MapLine, MapMarker, SurfaceProps } from './types';
 
 const MARGIN = 32;
+/** Keeps the route clear of the zoom buttons. */
+const INTERACTIVE_MARGIN = 68;
 const INHABITED_WORLD: Box = {
   left: 0.1,
   top: 0.25,
@@ -63,5 +65,15 @@ export function projectContent(
 
 export const viewOfAll = (
   { box }: MapContent,
-  { size, minSpanM }: Pick<SurfaceProps, 'size' | 'minSpanM'>,
-): Viewport => fitView(box ?? INHABITED_WORLD, size, MARGIN, minSpanM);
+  {
+    size,
+    minSpanM,
+    interactive,
+  }: Pick<SurfaceProps, 'size' | 'minSpanM' | 'interactive'>,
+): Viewport =>
+  fitView(
+    box ?? INHABITED_WORLD,
+    size,
+    interactive ? INTERACTIVE_MARGIN : MARGIN,
+    minSpanM,
+  );

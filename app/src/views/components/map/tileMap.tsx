@@ -80,7 +80,7 @@ export function TileMap({
     () => projectContent(lines, markers),
     [lines, markers],
   );
-  const region = regionOf(viewOfAll(content, frame));
+  const region = regionOf(viewOfAll(content, { ...frame, interactive }));
 
   const follow = useEffectEvent(() => {
     if (!touched.current) map.current?.animateToRegion(region, GLIDE_MS);

@@ -61,7 +61,9 @@ export function ClockCard(open: OpenAttempt): ReactElement {
       />
       <StatRow
         icon="walk"
-        label={t('Done in this window')}
+        label={
+          requiredM ? t('Done in this window') : t('Recorded in this window')
+        }
         value={doneOf(doneM, requiredM ?? 0, units)}
       />
       <StatRow

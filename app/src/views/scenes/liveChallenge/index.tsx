@@ -93,12 +93,12 @@ export function LiveChallengeScene({
   const attempt = challenges.data?.attempts.find(
     ({ id }) => id === route.params.id,
   );
-  const open = challenges.data?.open;
+  const open = challenges.data?.open.find(one => one.attempt === attempt);
 
   return attempt ? (
     <AttemptScreen
       attempt={attempt}
-      open={open?.attempt === attempt ? open : null}
+      open={open ?? null}
       onRecord={() =>
         navigation.navigate('Record', { sport: 'run' }, { pop: true })
       }

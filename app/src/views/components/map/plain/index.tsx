@@ -35,7 +35,7 @@ export function PlainMap({
     [lines, markers],
   );
   const [chosen, setChosen] = useState<Camera>();
-  const fitted = viewOfAll(content, frame);
+  const fitted = viewOfAll(content, { ...frame, interactive });
   const viewFrom = (camera: Camera = fitted): Viewport => ({
     ...camera,
     ...nearestCopy(camera, fitted.x),
