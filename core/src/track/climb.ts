@@ -22,20 +22,17 @@ export type Climb = {
   noise: AltitudeNoise;
   /** The athlete's usual speed of late, in m/s. */
   speed: number;
+  /** The mean and variance of the recent smoothed heights. */
+  relief: { meanM: number; variance: number };
 };
 
 const MIN_RISE_M = 3;
-/**
- * Per metre of drift, at a runner's speed. Drift grows with time and hills pass with distance, so both
- * figures grow for the slow and shrink for the fast, by these powers.
- */
-const PER_DRIFT = {
-  smoothingSec: 39,
-  smoothingPower: 1.2,
-  riseM: 23.5,
-  risePower: 0.4,
-};
-const SPEED = { runner: 3, slowest: 1, memorySec: 300 };
+/** Per metre of drift: the seconds of smoothing, the least rise that counts, and the relief that drift alone would show. */
+const PER_DRIFT = { smoothingSec: 7.5, riseM: 52, reliefM: 11 };
+/** Among real hills a rise is likelier to be real, and needs only this share of the height. */
+const HILLS = { riseShare: 0.38, memorySec: 1000 };
+/** Drift grows with time and hills pass with distance, so drift weighs more on the slow, by this power. */
+const SPEED = { runner: 3, slowest: 1, power: 0.4, memorySec: 300 };
 /** A change of more than this, plus this many m/s, is a glitch or a recalibration. */
 const LEAP = { metres: 20, speed: 3, mostInARow: 3 };
 
@@ -48,18 +45,54 @@ export const startClimb = (reading: Reading): Climb => ({
   leaps: 0,
   noise: startAltitudeNoise(reading.t),
   speed: SPEED.runner,
+  relief: { meanM: reading.altM, variance: 0 },
 });
 
 const slowness = (climb: Climb): number =>
-  SPEED.runner / Math.max(SPEED.slowest, climb.speed);
+  (SPEED.runner / Math.max(SPEED.slowest, climb.speed)) ** SPEED.power;
 
 /** Moves the whole reckoning up or down, so that a rise in progress goes on from the new height. */
 function rebase(climb: Climb, reading: Reading): void {
   const shiftM = reading.altM - climb.last.altM;
   climb.smoothM += shiftM;
   climb.turnM += shiftM;
+  climb.relief.meanM += shiftM;
   climb.noise = breakAltitudes(climb.noise, reading.t);
   climb.isBroken = false;
+}
+
+function smooth(
+  climb: Climb,
+  altM: number,
+  seconds: number,
+  speed: number | null,
+): void {
+  const { noise, relief } = climb;
+  const share = (memorySec: number): number => seconds / (seconds + memorySec);
+  if (speed !== null)
+    climb.speed +=
+      (speed - climb.speed) *
+      share(Math.min(SPEED.memorySec, noise.single.count));
+  climb.smoothM +=
+    (altM - climb.smoothM) *
+    share(PER_DRIFT.smoothingSec * driftM(noise) * slowness(climb));
+  relief.meanM += (climb.smoothM - relief.meanM) * share(HILLS.memorySec);
+  relief.variance +=
+    ((climb.smoothM - relief.meanM) ** 2 - relief.variance) *
+    share(HILLS.memorySec);
+}
+
+/** The least change of height that noise would not explain. */
+function thresholdM(climb: Climb): number {
+  const drift = driftM(climb.noise);
+  if (drift === 0) return MIN_RISE_M;
+  const flatness =
+    1 / (1 + climb.relief.variance / (PER_DRIFT.reliefM * drift) ** 2);
+  const share = HILLS.riseShare + (1 - HILLS.riseShare) * flatness;
+  return Math.max(
+    MIN_RISE_M,
+    PER_DRIFT.riseM * drift * slowness(climb) * share,
+  );
 }
 
 /** `speed` is null while the athlete stands. */
@@ -78,15 +111,7 @@ export function addAltitude(
     rebase(climb, reading);
   } else {
     observeAltitude(climb.noise, climb.last, reading, isFromPhone);
-    const memorySec = Math.min(SPEED.memorySec, climb.noise.single.count);
-    if (speed !== null)
-      climb.speed += ((speed - climb.speed) * seconds) / (seconds + memorySec);
-    const smoothingSec =
-      PER_DRIFT.smoothingSec *
-      driftM(climb.noise) *
-      slowness(climb) ** PER_DRIFT.smoothingPower;
-    climb.smoothM +=
-      ((reading.altM - climb.smoothM) * seconds) / (seconds + smoothingSec);
+    smooth(climb, reading.altM, seconds, speed);
   }
   climb.last = reading;
   climb.leaps = 0;
@@ -96,14 +121,7 @@ export function addAltitude(
 export function takeGain(climb: Climb): number {
   const changeM = climb.smoothM - climb.turnM;
   const isUp = changeM > 0;
-  const noiseM =
-    PER_DRIFT.riseM *
-    driftM(climb.noise) *
-    slowness(climb) ** PER_DRIFT.risePower;
-  if (
-    isUp !== climb.isRising &&
-    Math.abs(changeM) <= Math.max(MIN_RISE_M, noiseM)
-  )
+  if (isUp !== climb.isRising && Math.abs(changeM) <= thresholdM(climb))
     return 0;
   climb.isRising = isUp;
   climb.turnM = climb.smoothM;

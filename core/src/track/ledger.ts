@@ -31,7 +31,10 @@ const movingSec = (step: Step): number => (step.toT - step.fromT) / SECOND_MS;
 
 export const addToTotals = (totals: Totals, step: Step): Totals => ({
   distanceM: totals.distanceM + step.metres,
-  movingSec: totals.movingSec + movingSec(step),
+  // Summed in whole milliseconds, so that no rounding error builds up.
+  movingSec:
+    Math.round(totals.movingSec * SECOND_MS + step.toT - step.fromT) /
+    SECOND_MS,
   elevGainM: totals.elevGainM + step.gainM,
   bridgedM: totals.bridgedM + (step.kind === 'bridge' ? step.metres : 0),
 });

@@ -2,7 +2,14 @@ import type { DistanceSport } from '../api/common';
 import { haversineM } from '../geo/distance';
 import { SECOND_MS } from '../time';
 import { BELIEVABLE_SPEED, MAX_SPEED, secondsBetween } from './fix';
-import { advanceMotion, at, errorM, startMotion, type Motion } from './motion';
+import {
+  advanceMotion,
+  at,
+  errorM,
+  startMotion,
+  wanderM,
+  type Motion,
+} from './motion';
 import {
   isAfterGap,
   isWithinSpeed,
@@ -113,7 +120,7 @@ function wait(
   out: Stride[],
 ): void {
   const { anchor, motion } = odometer;
-  if (staysInStop(stop, motion.here, seconds, errorM(motion))) return;
+  if (staysInStop(stop, motion.here, seconds, wanderM(motion))) return;
   const leftAt = departureTime(stop, anchor, motion.here);
   odometer.anchor = at(anchor, leftAt);
   for (const place of [...stop.trail, motion.here])
@@ -133,7 +140,14 @@ function move(odometer: Odometer, out: Stride[]): void {
     odometer.mark = here;
     odometer.isCreeping = false;
   } else if (seconds >= AUTO_PAUSE.seconds) {
-    credit(odometer, at(here, mark.t + slowestMs(progressM)), out);
+    // The last metres were covered before any gap in the fixes, not during it.
+    const { before, last } = motion;
+    const latest = before && isAfterGap(before, last) ? before.t : here.t;
+    credit(
+      odometer,
+      at(here, Math.min(latest, mark.t + slowestMs(progressM))),
+      out,
+    );
     odometer.stop = startStop(here, AUTO_PAUSE.seconds);
     return;
   }
@@ -162,7 +176,7 @@ export function advanceOdometer(
   } else if (
     isGap &&
     apartM(last, sample) >
-      stopRadiusM(Math.max(errorM(motion), sample.accuracyM))
+      stopRadiusM(Math.max(wanderM(motion), sample.accuracyM))
   ) {
     bridge(odometer, sample, out);
   } else {

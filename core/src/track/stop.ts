@@ -18,8 +18,10 @@ export type Stop = {
 };
 
 /** Wide enough that drift doesn't leave it in an hour's standing. */
-const RADIUS = { metres: 6, errors: 1.9, nearShare: 0.4 };
+const RADIUS = { metres: 3, errors: 2.5, nearShare: 0.5 };
 const TRAIL = { places: 12, spacingErrors: 0.9 };
+/** Getting up to speed takes this much longer than covering the same ground at speed. */
+const SETTING_OFF_SEC = 3;
 
 export const stopRadiusM = (errorM: number): number =>
   RADIUS.metres + RADIUS.errors * errorM;
@@ -57,7 +59,8 @@ export function departureTime(
   here: Position,
 ): number {
   const speed = apartM(near, here) / secondsBetween(near, here);
-  const leftAt = Math.round(here.t - (apartM(from, here) / speed) * SECOND_MS);
+  const seconds = apartM(from, here) / speed + SETTING_OFF_SEC;
+  const leftAt = Math.round(here.t - seconds * SECOND_MS);
   return secondsBetween(from, { t: leftAt }) >= AUTO_PAUSE.seconds
     ? leftAt
     : from.t;
