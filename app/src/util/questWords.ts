@@ -6,7 +6,7 @@ import type { Reason } from '@eqt/core/quests/ledger';
 import { courseOf, type Course } from '@eqt/core/quests/milestones';
 import { nextStop } from '@eqt/core/quests/stops';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@eqt/core/time';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+
 import { t } from 'i18next';
 
 /** Only catalogue quests have checkpoints, so this needs no query. */
@@ -64,6 +64,8 @@ export const reasonText = (reason: Reason): string =>
 export const affiliationNote = (): string =>
   t("Not affiliated with or endorsed by the race's organisers.");
 
-/** Calendar days from the start to the finish, both included. */
-export const daysTaken = (from: string, to: string): number =>
-  differenceInCalendarDays(to, from) + 1;
+/** In days of 24 hours, as time limits are, so that a finish in time never reads as over the limit. */
+export const daysTakenText = (from: string, to: string): string =>
+  daysText(
+    Math.max(1, Math.ceil((Date.parse(to) - Date.parse(from)) / DAY_MS)),
+  );

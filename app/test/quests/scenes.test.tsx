@@ -67,6 +67,7 @@ test('the detail traces checkpoints to activities, and says why others did not c
   await shows('8.2 mi to Duncan Canyon');
   expect(screen.getAllByText(/ · Commute$/)).toHaveLength(2);
   await shows(/Before the quest started/);
+  await press('Show other sports');
   await shows(/Another sport/);
   await shows('Forecast finish');
   layOut(screen.getByLabelText('Chart of progress over time'));

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { formatProgress, percentDone } from '../../src/quests/format';
 import { abandon } from '../../src/quests/join';
+import { withRecording } from '../../src/quests/live';
 import {
   badgeFor,
   contribution,
@@ -119,6 +120,19 @@ test('a completion stands, whatever is deleted or abandoned later', () => {
   const done = evaluate(hundred, [run(T0, 101)]);
   expect(evaluate(done, [])).toEqual(done);
   expect(abandon(done)).toEqual(done);
+});
+
+test('a recording in progress moves only the quests that it will count toward', () => {
+  const moved = (startedAt, km, now) =>
+    withRecording(
+      [hundred, eightDays],
+      { sport: 'ride', distanceM: km * 1000, startedAt },
+      now,
+    ).map(e => e.progress);
+  expect(moved(T0, 0, T0)).toEqual([0]);
+  expect(moved(T0, 40, day(1))).toEqual([40_000]);
+  expect(moved(T0 - 1, 40, day(1))).toEqual([]);
+  expect(moved(day(7), 600, day(9))).toEqual([]);
 });
 
 describe('properties', () => {

@@ -67,8 +67,7 @@ const ROUTE_HALF_HEIGHT = 23;
 /** The route, north up, as large as fits between the ring and the ribbon. */
 export function routeFigure(points: readonly Point[]): {
   path: string;
-  start?: Spot;
-  finish?: Spot;
+  spots: Spot[];
 } {
   const projected = projectLine(points);
   const centre = centreOf(boxAround(projected));
@@ -89,9 +88,19 @@ export function routeFigure(points: readonly Point[]): {
     x: x * scale,
     y: y * scale + ROUTE_CENTRE_Y,
   }));
-  return {
-    path: trace().curve(curveCatmullRom)(spots) ?? '',
-    start: spots[0],
-    finish: spots.at(-1),
-  };
+  return { path: trace().curve(curveCatmullRom)(spots) ?? '', spots };
+}
+
+const SUN_PLACES: Spot[] = [-1, 1].flatMap(side => [
+  { x: 27 * side, y: -4 },
+  { x: 21 * side, y: -21 },
+]);
+
+/** Where the sun is furthest from the route. */
+export function sunPlace(route: readonly Spot[]): Spot | undefined {
+  const clearance = (place: Spot): number =>
+    Math.min(...route.map(({ x, y }) => Math.hypot(x - place.x, y - place.y)));
+  return route.length
+    ? [...SUN_PLACES].sort((a, b) => clearance(b) - clearance(a))[0]
+    : undefined;
 }

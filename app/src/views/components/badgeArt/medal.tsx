@@ -1,6 +1,7 @@
 import { useId, type ReactElement } from 'react';
-import { Platform } from 'react-native';
+
 import Svg, { Circle, Defs, Path, Text, TextPath } from 'react-native-svg';
+import { SVG_FONT } from '~/util/svgFont';
 import type { Design } from './design';
 import { VIEW_BOX, WINDOW_RADIUS } from './geometry';
 import { Picture } from './picture';
@@ -12,10 +13,6 @@ const TITLE_LETTERS = 28;
 const TITLE_ARC = 'M-39.4 19A43.7 43.7 0 1 1 39.4 19';
 const RIBBON = 'M-42 23H42V42H-42Z';
 const RIBBON_TAILS = 'M-53 28H-36V46H-53L-48 37ZM53 28H36V46H53L48 37Z';
-
-export const SVG_FONT = Platform.select({
-  web: 'system-ui, Helvetica, Arial, sans-serif',
-});
 
 function lettering(title: string): string {
   const letters = [...title.toUpperCase()];

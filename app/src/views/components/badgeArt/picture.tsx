@@ -9,7 +9,13 @@ import {
   Stop,
 } from 'react-native-svg';
 import type { Design } from './design';
-import { randomFrom, ridge, routeFigure, WINDOW_RADIUS } from './geometry';
+import {
+  randomFrom,
+  ridge,
+  routeFigure,
+  sunPlace,
+  WINDOW_RADIUS,
+} from './geometry';
 import { CREAM } from './sceneries';
 
 /** What the ring frames: a landscape of the quest's own, under its route or emblem. */
@@ -21,9 +27,11 @@ export function Picture({
 }: Design): ReactElement {
   const id = useId();
   const random = randomFrom(seed);
-  const { path, start, finish } = route.length
+  const { path, spots } = route.length
     ? routeFigure(route)
-    : { path: emblem };
+    : { path: emblem, spots: [] };
+  const [start, finish, sun] = [spots[0], spots.at(-1), sunPlace(spots)];
+  const width = route.length ? 2.3 : 3;
   return (
     <G>
       <Defs>
@@ -37,13 +45,9 @@ export function Picture({
       </Defs>
       <G clipPath={`url(#${id}window)`}>
         <Circle r={WINDOW_RADIUS} fill={`url(#${id}sky)`} />
-        <Circle
-          cx={(random() < 0.5 ? -1 : 1) * (18 + 8 * random())}
-          cy={12 - scenery.relief * 0.8}
-          r={8}
-          fill={CREAM}
-          opacity={0.45}
-        />
+        {sun && (
+          <Circle cx={sun.x} cy={sun.y} r={6} fill={CREAM} opacity={0.5} />
+        )}
         <Path d={ridge(scenery, 18, random)} fill={scenery.far} />
         <Path
           d={ridge({ ...scenery, relief: scenery.relief / 2 }, 25, random)}
@@ -51,8 +55,13 @@ export function Picture({
         />
       </G>
       <G fill="none" strokeLinecap="round" strokeLinejoin="round">
-        <Path d={path} stroke={scenery.ink} strokeWidth={5.6} opacity={0.55} />
-        <Path d={path} stroke={CREAM} strokeWidth={3} />
+        <Path
+          d={path}
+          stroke={scenery.ink}
+          strokeWidth={width + 2.6}
+          opacity={0.55}
+        />
+        <Path d={path} stroke={CREAM} strokeWidth={width} />
       </G>
       {start && (
         <Circle

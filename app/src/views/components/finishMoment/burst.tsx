@@ -132,7 +132,7 @@ export function Burst({ badge }: { badge: Badge }): ReactElement {
 
 const styles = StyleSheet.create({
   stage: {
-    height: 330,
+    height: 350,
     alignItems: 'center',
     justifyContent: 'center',
     pointerEvents: 'none',

@@ -11,7 +11,7 @@ import { useTheme } from '~/hooks/useTheme';
 import { navigationRef } from '~/lib/nav/ref';
 import { questDetail } from '~/lib/quests/detail';
 import { formatDay } from '~/util/dates';
-import { activitiesText, daysTaken, daysText } from '~/util/questWords';
+import { activitiesText, daysTakenText } from '~/util/questWords';
 import { Button } from '../button';
 import { Column } from '../layout';
 import { AppText } from '../text';
@@ -27,7 +27,7 @@ function Summary({ badge }: { badge: Badge }): ReactElement {
         ? [
             formatAmount(data.enrollment.kind, data.enrollment.target, units),
             activitiesText(data.ledger.steps.length),
-            daysText(daysTaken(data.enrollment.startedAt, badge.earnedAt)),
+            daysTakenText(data.enrollment.startedAt, badge.earnedAt),
           ].join(' · ')
         : formatDay(badge.earnedAt)}
     </AppText>
@@ -73,29 +73,31 @@ export function Celebration({ badge, more, onClose }: Props): ReactElement {
           },
         ]}
       >
-        <ScrollView tabIndex={0} contentContainerStyle={styles.middle}>
-          <Burst key={badge.id} badge={badge} />
+        <ScrollView contentContainerStyle={styles.content}>
+          <View style={styles.middle}>
+            <Burst key={badge.id} badge={badge} />
+            <Column gap="s" padded>
+              <AppText variant="large" color="accent" center>
+                {badge.sourceType === 'quest'
+                  ? t('Quest complete')
+                  : t('Challenge complete')}
+              </AppText>
+              <AppText variant="figure" role="heading" center>
+                {badge.title}
+              </AppText>
+              <Summary badge={badge} />
+            </Column>
+          </View>
           <Column gap="s" padded>
-            <AppText variant="large" color="accent" center>
-              {badge.sourceType === 'quest'
-                ? t('Quest complete')
-                : t('Challenge complete')}
-            </AppText>
-            <AppText variant="figure" role="heading" center>
-              {badge.title}
-            </AppText>
-            <Summary badge={badge} />
+            <Button
+              label={more ? t('Next badge') : t('Continue')}
+              onPress={onClose}
+            />
+            {!more && (
+              <Button kind="link" label={t('View badge')} onPress={view} />
+            )}
           </Column>
         </ScrollView>
-        <Column gap="s" padded>
-          <Button
-            label={more ? t('Next badge') : t('Continue')}
-            onPress={onClose}
-          />
-          {!more && (
-            <Button kind="link" label={t('View badge')} onPress={view} />
-          )}
-        </Column>
       </View>
     </Modal>
   );
@@ -103,5 +105,6 @@ export function Celebration({ badge, more, onClose }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   page: { flex: 1, overflow: 'hidden' },
+  content: { flexGrow: 1 },
   middle: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -1,9 +1,13 @@
 import type { DistanceSport } from '@eqt/core/api/common';
+import { withRecording } from '@eqt/core/quests/live';
 import { nextStop } from '@eqt/core/quests/stops';
+import { MINUTE_MS } from '@eqt/core/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocal } from '~/hooks/useLocal';
+import { useNow } from '~/hooks/useNow';
 import { useUnits } from '~/hooks/useProfile';
+import { deviceNow } from '~/lib/clock';
 import { activeEnrollments } from '~/lib/quests/queries';
 import { courseFor, nextStopText } from '~/util/questWords';
 import { Icon } from '../icon';
@@ -14,29 +18,24 @@ interface Props {
   sport: DistanceSport;
   /** The recording so far, which no quest holds yet. */
   liveDistanceM: number;
-  /** When the recording began. A quest joined since then gets nothing from it. */
-  startedAt?: number;
+  startedAt: number;
 }
 
 /** The nearest checkpoint of any quest that this recording moves, or a finish that it has reached. */
 export function NextCheckpoint({
   sport,
   liveDistanceM,
-  startedAt = Infinity,
+  startedAt,
 }: Props): ReactElement | null {
   const { t } = useTranslation();
   const units = useUnits();
   const { data: enrollments = [] } = useLocal(activeEnrollments);
-  const moved = enrollments
-    .filter(
-      enrollment =>
-        enrollment.sport === sport &&
-        Date.parse(enrollment.startedAt) <= startedAt,
-    )
-    .map(enrollment => ({
-      ...enrollment,
-      progress: enrollment.progress + liveDistanceM,
-    }))
+  const now = useNow(MINUTE_MS / 4, deviceNow);
+  const moved = withRecording(
+    enrollments,
+    { sport, distanceM: liveDistanceM, startedAt },
+    now,
+  )
     .map(enrollment => ({
       enrollment,
       left: nextStop(courseFor(enrollment), enrollment.progress)?.left ?? 0,

@@ -59,7 +59,7 @@ function drawing(
   markers.push({
     point: position,
     kind: 'position',
-    label: progress > 0 ? formatAmount('distance', progress, units) : t('You'),
+    label: progress > 0 ? formatAmount('distance', progress, units) : startName,
   });
   return { lines: [{ points: ahead, muted: true }, { points: done }], markers };
 }

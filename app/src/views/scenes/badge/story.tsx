@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { useLocal } from '~/hooks/useLocal';
 import { useUnits } from '~/hooks/useProfile';
 import { questDetail } from '~/lib/quests/detail';
-import { affiliationNote, daysTaken, daysText } from '~/util/questWords';
+import { affiliationNote, daysTakenText } from '~/util/questWords';
 import { SPORT_ICONS } from '~/util/sports';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
@@ -39,7 +39,7 @@ export function QuestStory({ badge }: { badge: Badge }): ReactElement | null {
       <StatRow
         icon="calendar-outline"
         label={t('Took')}
-        value={daysText(daysTaken(startedAt, badge.earnedAt))}
+        value={daysTakenText(startedAt, badge.earnedAt)}
       />
       {steps.length > 0 && (
         <>

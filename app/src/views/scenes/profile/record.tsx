@@ -6,7 +6,7 @@ import { useLocal } from '~/hooks/useLocal';
 import { useUnits } from '~/hooks/useProfile';
 import { listEnrollments } from '~/lib/data/enrollments';
 import { formatDay } from '~/util/dates';
-import { daysTaken, daysText } from '~/util/questWords';
+import { daysTakenText } from '~/util/questWords';
 import { SPORT_ICONS } from '~/util/sports';
 import { Card } from '~/views/components/card';
 import { ListRow } from '~/views/components/list/row';
@@ -31,7 +31,7 @@ export function FinishedRecord(): ReactElement | null {
             key={id}
             icon={SPORT_ICONS[sport]}
             title={title}
-            subtitle={`${formatDay(completedAt)} · ${daysText(daysTaken(startedAt, completedAt))}`}
+            subtitle={`${formatDay(completedAt)} · ${daysTakenText(startedAt, completedAt)}`}
             right={
               <AppText color="accent" bold>
                 {formatAmount(kind, target, units)}

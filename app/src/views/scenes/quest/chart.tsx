@@ -1,4 +1,4 @@
-import { progressParts } from '@eqt/core/quests/format';
+import { formatAmount } from '@eqt/core/quests/format';
 import { scaleLinear } from 'd3-scale';
 import { area, curveStepAfter, line } from 'd3-shape';
 import { format } from 'date-fns/format';
@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import Svg, { Circle, G, Line, Path, Text } from 'react-native-svg';
 import { useUnits } from '~/hooks/useProfile';
 import { useTheme } from '~/hooks/useTheme';
-import { SVG_FONT } from '~/views/components/badgeArt/medal';
+import { SVG_FONT } from '~/util/svgFont';
 import { Column, Inline } from '~/views/components/layout';
 import { AppText } from '~/views/components/text';
 import { chartSeries, type ChartInput, type Reading } from './chartSeries';
@@ -109,18 +109,10 @@ export function ProgressChart(input: ChartInput): ReactElement {
               <Circle cx={xOf(tip)} cy={yOf(tip)} r={4.5} fill={colors.brand} />
             )}
             <G fill={colors.muted} fontSize={12} fontFamily={SVG_FONT}>
-              {[0.5, 1].map(share => {
-                const { value, unit } = progressParts(
-                  { ...enrollment, progress: share * enrollment.target },
-                  units,
-                );
-                return (
-                  <Text
-                    key={share}
-                    y={y(share * enrollment.target) - 5}
-                  >{`${value} ${unit}`}</Text>
-                );
-              })}
+              <Text y={TOP - 5}>
+                {formatAmount(enrollment.kind, enrollment.target, units)}
+              </Text>
+              <Text y={y(enrollment.target / 2) - 5}>{t('Halfway')}</Text>
               <Text y={HEIGHT - 3}>{format(from, datePattern)}</Text>
               <Text x={width} y={HEIGHT - 3} textAnchor="end">
                 {format(to, datePattern)}
@@ -130,7 +122,9 @@ export function ProgressChart(input: ChartInput): ReactElement {
         )}
       </View>
       <Inline gap="m" justify="center" wrap>
-        <Key label={t('You')} look={looks.done} />
+        {needed.length + expected.length > 0 && (
+          <Key label={t('You')} look={looks.done} />
+        )}
         {needed.length > 0 && (
           <Key label={t('Pace needed')} look={looks.needed} />
         )}

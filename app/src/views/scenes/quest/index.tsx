@@ -4,7 +4,7 @@ import type { SceneProps } from '~/lib/nav/params';
 import { questDetail } from '~/lib/quests/detail';
 import { Column } from '~/views/components/layout';
 import { Loaded } from '~/views/components/loaded';
-import { QuestNotFound, RouteNote } from '~/views/components/questFacts/notes';
+import { QuestNotFound } from '~/views/components/questFacts/notes';
 import { QuestMap } from '~/views/components/questMap';
 import { Screen } from '~/views/components/screen';
 import { Actions } from './actions';
@@ -35,7 +35,6 @@ export function QuestScene({ route }: SceneProps<'Quest'>): ReactElement {
                 <CountedActivities {...detail} />
                 <SkippedActivities {...detail} />
                 <Actions {...detail} />
-                <RouteNote quest={detail.quest} />
               </Column>
             </>
           ) : (

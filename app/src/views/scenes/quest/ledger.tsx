@@ -101,26 +101,43 @@ export function SkippedActivities({
   ledger: { skipped },
 }: QuestDetail): ReactElement | null {
   const { t } = useTranslation();
+  // Another sport is the reason that surprises least, so those wait to be asked for.
+  const [otherSportsShown, showOtherSports] = useState(false);
   if (skipped.length === 0) return null;
-  // Another sport is the reason that surprises least, so it comes last.
-  const items = [...skipped].sort(
+  const newestFirst = [...skipped].sort(
     (a, b) =>
-      Number(a.reason === 'otherSport') - Number(b.reason === 'otherSport') ||
       Date.parse(b.activity.startedAt) - Date.parse(a.activity.startedAt),
+  );
+  const otherSports = newestFirst.filter(
+    ({ reason }) => reason === 'otherSport',
+  );
+  const row = ({
+    activity,
+    reason,
+  }: (typeof skipped)[number]): ReactElement => (
+    <ActivityRow
+      key={activity.id}
+      activity={activity}
+      subtitle={`${formatDay(activity.startedAt)}\n${reasonText(reason)}`}
+    />
   );
   return (
     <Card flush title={t('Not counted')}>
       <Paged
-        items={items}
+        items={newestFirst.filter(({ reason }) => reason !== 'otherSport')}
         first={3}
-        row={({ activity, reason }) => (
-          <ActivityRow
-            key={activity.id}
-            activity={activity}
-            subtitle={`${formatDay(activity.startedAt)}\n${reasonText(reason)}`}
-          />
-        )}
+        row={row}
       />
+      {otherSportsShown
+        ? otherSports.map(row)
+        : otherSports.length > 0 && (
+            <Button
+              kind="link"
+              small
+              label={t('Show other sports')}
+              onPress={() => showOtherSports(true)}
+            />
+          )}
     </Card>
   );
 }

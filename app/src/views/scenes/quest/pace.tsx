@@ -7,7 +7,7 @@ import { useNow } from '~/hooks/useNow';
 import { useUnits } from '~/hooks/useProfile';
 import type { QuestDetail } from '~/lib/quests/detail';
 import { formatDay, formatMoment } from '~/util/dates';
-import { daysTaken, daysText } from '~/util/questWords';
+import { daysTakenText } from '~/util/questWords';
 import { Card } from '~/views/components/card';
 import { ForecastRows } from '~/views/components/forecastRows';
 import { StatRow } from '~/views/components/stat';
@@ -24,9 +24,7 @@ export function Pace({
   const { kind, state, startedAt, deadline, completedAt } = enrollment;
   const active = state === 'active';
   const outlook = forecast(enrollment, ratePerDay, now);
-  const charted =
-    ledger.steps.length > 0 ||
-    (active && (deadline !== null || outlook.finishAt !== null));
+  const charted = ledger.steps.length > 0 || (active && deadline !== null);
   const lead = active && ledger.steps.length > 0 ? outlook.lead : null;
   if (state === 'abandoned' && !charted) return null;
 
@@ -73,7 +71,7 @@ export function Pace({
           <StatRow
             icon="calendar-outline"
             label={t('Took')}
-            value={daysText(daysTaken(startedAt, completedAt))}
+            value={daysTakenText(startedAt, completedAt)}
           />
         </>
       )}

@@ -13,10 +13,11 @@ import { Icon } from '~/views/components/icon';
 import { Column, Inline } from '~/views/components/layout';
 import { QuestBar } from '~/views/components/questCard/bar';
 import { StateChip } from '~/views/components/questCard/stateChip';
+import { RouteNote } from '~/views/components/questFacts/notes';
 import { SyncChip } from '~/views/components/sync/chip';
 import { AppText } from '~/views/components/text';
 
-export function Standing({ enrollment }: QuestDetail): ReactElement {
+export function Standing({ enrollment, quest }: QuestDetail): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const units = useUnits();
@@ -29,7 +30,7 @@ export function Standing({ enrollment }: QuestDetail): ReactElement {
           <AppText variant="title">{title}</AppText>
           <Inline wrap>
             <AppText variant="small" color="muted" italic>
-              {t('Since {{day}}', { day: formatDay(startedAt) })}
+              {t('Started {{day}}', { day: formatDay(startedAt) })}
             </AppText>
             <StateChip enrollment={enrollment} />
             <SyncChip subject={id} />
@@ -73,6 +74,7 @@ export function Standing({ enrollment }: QuestDetail): ReactElement {
           )}
         </AppText>
       )}
+      <RouteNote quest={quest} />
     </Card>
   );
 }
