@@ -17,10 +17,11 @@ const KEPT = [
   'i18next',
   'zod',
 ];
-for (const name of KEPT) {
+export function keepLoaded(name) {
   const loaded = require(name);
   jest.doMock(name, () => loaded);
 }
+KEPT.forEach(keepLoaded);
 
 let now = START;
 let modules;

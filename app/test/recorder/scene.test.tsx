@@ -4,6 +4,9 @@ import { navigationRef } from '~/lib/nav/ref';
 import { current } from '~/lib/recorder/current';
 import { discardRecording } from '~/lib/recorder/finish';
 import '~/lib/recorder/task';
+import { beginSession } from '~/lib/session/account';
+import { store } from '~/store';
+import { sessionExpired } from '~/store/session';
 import { choose, openApp, press, signUp, sync } from '../support/app';
 import { gps } from '../support/location';
 import { disk } from '../support/sqlite';
@@ -195,7 +198,7 @@ test('R3: fixes that stopped while locked are reported, with the battery hint', 
     ...line({ seconds: 400 }),
     ...line({ from: 1600, fromM: 4000, seconds: 400 }),
   ]);
-  await screen.findByText('No GPS for 20:00');
+  await screen.findByText('GPS was lost for 20:00');
   screen.getByText(/3\.0\d km was bridged.*battery saving/);
 });
 
@@ -238,6 +241,16 @@ describe('Finish', () => {
     await choose('Trim to 1.00 km');
     expectWithin((await savedActivity()).distanceM, 1000, 15);
   });
+});
+
+test('an expired session does not stop the recording', async () => {
+  await start();
+  await act(async () => void store.dispatch(sessionExpired()));
+  await move(line({ seconds: 400 }));
+  await act(() =>
+    beginSession({ token: account.token, profile: { ...account.profile } }),
+  );
+  await screen.findByRole('button', { name: 'Recording: 1.00 km' });
 });
 
 test('Home leads back to the running recording', async () => {

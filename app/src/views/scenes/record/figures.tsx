@@ -65,10 +65,12 @@ function State({
 export function Figures({ live }: { live: LiveRecording }): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
-  const now = useNow(SECOND_MS / 2, deviceNow);
+  const tick = useNow(SECOND_MS / 2, deviceNow);
   const silent =
     useNow(SECOND_MS, Date.now) - live.heardAt > LOST_SIGNAL_SEC * SECOND_MS;
   const { sport, startedAt, figures } = live;
+  // Fixes can be ahead of the last tick, and elapsed time must not trail moving time.
+  const now = Math.max(tick, figures.lastFixAt ?? 0);
   const distance = formatNumber(figures.distanceM / METRES_PER[units], 2);
   const current = rateParts(sport, silent ? 0 : figures.speed, 1, units);
   const average = rateParts(sport, figures.distanceM, figures.movingSec, units);

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '~/views/components/card';
+import { EmptyState } from '~/views/components/emptyState';
 import { RouteMap } from '~/views/components/map';
 import type { MapMarker } from '~/views/components/map/types';
 
@@ -21,13 +22,23 @@ export function LiveMap({ lines, position }: Props): ReactElement {
   if (here) markers.push({ kind: 'position', point: here });
   return (
     <Card flush style={styles.card}>
-      <RouteMap
-        label={t('Map of your route so far')}
-        lines={lines}
-        markers={markers}
-      />
+      {here ? (
+        <RouteMap
+          label={t('Map of your route so far')}
+          lines={lines}
+          markers={markers}
+        />
+      ) : (
+        <EmptyState
+          icon="map-outline"
+          title={t('No position yet')}
+          message={t('Your route appears here once GPS has found you.')}
+        />
+      )}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { flexGrow: 1, minHeight: 160 } });
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, minHeight: 160, justifyContent: 'center' },
+});

@@ -72,16 +72,19 @@ export function LostSignalNotice({
   const units = useUnits();
   const { noGpsSec, bridgedM } = live.figures;
   if (noGpsSec < WORTH_TELLING_SEC) return null;
-  const bridged = t('{{distance}} was bridged in a straight line.', {
-    distance: formatDistance(bridgedM, units),
-  });
+  const bridged =
+    bridgedM === 0
+      ? t('No distance was added for that time.')
+      : t('{{distance}} was bridged in a straight line.', {
+          distance: formatDistance(bridgedM, units),
+        });
   const hint = t(
     'If the phone was locked, turn off battery saving for this app.',
   );
   return (
     <Notice
       tone="warning"
-      title={t('No GPS for {{duration}}', {
+      title={t('GPS was lost for {{duration}}', {
         duration: formatDuration(noGpsSec),
       })}
       message={Platform.OS === 'web' ? bridged : `${bridged} ${hint}`}
