@@ -1,6 +1,6 @@
 import { byIdSchema } from '@eqt/core/api/common';
 import { uploadFieldsSchema } from '@eqt/core/api/uploads';
-import { InputValidationError, type Routing } from 'express-zod-api';
+import { InputValidationError } from 'express-zod-api';
 import { signedInEndpoints } from '../express/factories';
 import { startUpload } from '../jobs/files/work';
 import { type UploadRow, uploads } from '../lib/db/schema/uploads';
@@ -59,5 +59,3 @@ export const importFile = signedInEndpoints.build({
     }
   },
 });
-
-export const filesRouting: Routing = { 'post /imports/file': importFile };

@@ -257,3 +257,10 @@ test.each([
 ])('a zip %s is refused', async (_, zip, message) => {
   await expect(read('a.zip', zip)).rejects.toThrow(message);
 });
+
+test('a workout on Strava stays out, though the watch was in its running mode', async () => {
+  const rows = [row(0, { type: 'Training', file: fit(0, 'running') })];
+  expect(
+    await read('a.zip', stravaArchive(rows, { language: 'de' })),
+  ).toMatchObject([{ outcome: 'unsupported' }]);
+});

@@ -1,4 +1,10 @@
-import { mkdirSync, readdirSync, utimesSync, writeFileSync } from 'node:fs';
+import {
+  mkdirSync,
+  readdirSync,
+  statfsSync,
+  utimesSync,
+  writeFileSync,
+} from 'node:fs';
 import { request } from 'node:http';
 import { join as joinPath } from 'node:path';
 import { json } from 'node:stream/consumers';
@@ -17,10 +23,11 @@ import {
 } from 'vitest';
 import { uploads } from '../../src/lib/db/schema/uploads';
 import { createImport } from '../../src/lib/imports/lifecycle';
-import { ok } from '../support/client';
+import { checkRoom } from '../../src/lib/uploads/folder';
+import { athleteOf, ok } from '../support/client';
 import { join, RUN_100_KM } from '../support/fixtures';
 import { startTestServer, testClock } from '../support/server';
-import { endOfImport, importFile, sendFile } from '../support/uploads';
+import { endOfImport, importFile, sendFile } from '@eqt/utils/files/drive';
 import { HOUR, line, row, START } from './support';
 
 const GPX = gpxFile({ sport: 'running', segments: [line()] });
@@ -191,6 +198,13 @@ describe('a bad request', () => {
   });
 });
 
+test('an upload that would fill the disk is refused', async () => {
+  const { bavail, bsize } = statfsSync(folder);
+  await expect(
+    checkRoom(server.services.settings, bavail * bsize * 2),
+  ).rejects.toMatchObject({ status: 413, code: 'no_room' });
+});
+
 test('cancelling stops the reading', async () => {
   const { id } = await ok(sendFile(ann, 'a.zip', LONG_HISTORY));
   const atCancel = await ok(ann.post(`/imports/${id}/cancel`, {}));
@@ -286,3 +300,20 @@ describe('after a process was killed', () => {
     expect(readdirSync(folder)).toEqual([]);
   });
 });
+
+test.runIf(process.env.TEST_DATABASE_URL)(
+  'a second process, with a disk of its own, reports an import and leaves it alone',
+  async () => {
+    const { storage, clock } = server;
+    const DATA_DIR = joinPath(storage.env.DATA_DIR, 'other');
+    const other = await startTestServer({ storage, clock, env: { DATA_DIR } });
+    const { id } = await ok(sendFile(ann, 'a.zip', LONG_HISTORY));
+    await other.services.jobs.runSweeps();
+    const report = await endOfImport(
+      athleteOf(() => other.url, ann),
+      id,
+    );
+    await other.close();
+    expect(report).toMatchObject({ state: 'done', imported: 600 });
+  },
+);

@@ -1,4 +1,4 @@
-import { setInterval as every } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Import } from '@eqt/core/api/imports';
 import { SECOND_MS } from '@eqt/core/time';
 import { eq } from 'drizzle-orm';
@@ -33,9 +33,9 @@ async function holdWhileWanted(
   { id, importId }: UploadRow,
   signal: AbortSignal,
 ): Promise<void> {
-  for await (const _ of every(SECOND_MS, undefined, { signal })) {
-    if (!(await isUnfinished(services, importId))) return;
+  while (await isUnfinished(services, importId)) {
     await renewHold(services.db, id);
+    await sleep(SECOND_MS, undefined, { signal });
   }
 }
 

@@ -11,7 +11,7 @@ import {
 } from '../entries';
 import type { Outing } from '../outing';
 import { Unreadable } from '../problems';
-import { plainWords, statesSport, stravaTypeOf } from '../sports';
+import { plainWords, stravaTypeOf } from '../sports';
 import type { Progress, Step } from '../upload';
 import { type CsvRow, readTable, type Table } from './csv';
 import { mergeRow, startOf, wholeFile } from './merge';
@@ -48,18 +48,16 @@ async function trackOf(
   }
 }
 
+/** The athlete's word on Strava outranks the mode that the watch was in. Null if it can't be read. */
 function kindInRow({ language }: Archive, { type: name }: CsvRow): Kind | null {
   if (name === '') return null;
   const type = language === 'english' ? plainWords(name) : stravaTypeOf(name);
-  return type === null ? null : { type, name };
+  if (type === null && language === 'unknown') return null;
+  return { type: type ?? 'Other', name };
 }
 
-/** For a sport whose name we can't read. Speed decides only if the row itself could be anything. */
-function kindInTrack({ language }: Archive, row: CsvRow, track: Outing): Kind {
-  const rowIsMute = language === 'unknown' || row.type === '';
-  if (statesSport(track.sportName) || (rowIsMute && track.startMs !== null))
-    return kindOf(track);
-  if (!rowIsMute) return { type: 'Other', name: row.type };
+function kindInTrack(track: Outing): Kind {
+  if (track.startMs !== null) return kindOf(track);
   throw new Unreadable(
     "Its sport can't be read, and it has no track to tell it. An archive in English, German, French or Spanish can be read in full.",
   );
@@ -96,7 +94,7 @@ async function readRow(
     const track = wholeFile(outings);
     const outing = mergeRow(row, totals, startOf(row, starts, track), track);
     step.push(
-      entryFor(outing, named ?? kindInTrack(archive, row, track), {
+      entryFor(outing, named ?? kindInTrack(track), {
         key,
         label,
         includeWalks,

@@ -1,6 +1,6 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { Import } from '@eqt/core/api/imports';
-import { type Client, ok, type Reply } from './client';
+import { type Client, ok, type Reply } from '@eqt/server/testing/client';
+import { importWhen } from '../strava/drive';
 
 type Content = string | Uint8Array | Blob;
 
@@ -17,16 +17,8 @@ export function sendFile(
   return athlete.post('/imports/file', form);
 }
 
-export async function endOfImport(
-  athlete: Client,
-  id: string,
-): Promise<Import> {
-  for (;;) {
-    const report = await ok(athlete.get<Import>(`/imports/${id}`));
-    if (report.state === 'done' || report.state === 'failed') return report;
-    await sleep(100);
-  }
-}
+export const endOfImport = (athlete: Client, id: string): Promise<Import> =>
+  importWhen(athlete, id, state => state !== 'running', 100);
 
 export async function importFile(
   ...upload: Parameters<typeof sendFile>
