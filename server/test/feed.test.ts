@@ -1,8 +1,8 @@
 import { DAY_MS, HOUR_MS } from '@eqt/core/time';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
 import { activities } from '../src/lib/db/schema/activities';
-import { FEED_PAGE } from '../src/lib/friends/feed';
+import { FEED_PAGE, readFeed } from '../src/lib/friends/feed';
 import { ok } from './support/client';
 import { join, RUN_100_KM, runAt, save } from './support/fixtures';
 import { ask, befriend } from './support/friends';
@@ -150,3 +150,28 @@ it.each(['x', '2026-01-01T00:00:00Z_x', '_'])(
     );
   },
 );
+
+it('reads a few pages’ worth of rows, however long a friend’s history is', async () => {
+  const { db, transaction } = server.services;
+  const { id } = await save(ann, runAt(daysAgo(1)));
+  await db.execute(sql`
+    insert into activities
+    select copy.* from activities original, generate_series(1, 5000) day,
+      jsonb_populate_record(original, jsonb_build_object(
+        'id', gen_random_uuid(), 'started_at', original.started_at - day * interval '1 day')) copy
+    where original.id = ${id}`);
+  await db.execute(sql`analyze`);
+
+  await transaction(async tx => {
+    const rowsRead = async () => {
+      const { rows } = await tx.execute(sql`
+        select seq_tup_read + idx_tup_fetch as count from pg_stat_xact_user_tables where relname = 'activities'`);
+      return Number(rows[0].count);
+    };
+    const before = await rowsRead();
+    expect((await readFeed(tx, bea.id)).entries).toHaveLength(FEED_PAGE);
+    const read = (await rowsRead()) - before;
+    expect(read).toBeGreaterThanOrEqual(FEED_PAGE);
+    expect(read).toBeLessThan(4 * FEED_PAGE);
+  });
+});

@@ -12,7 +12,8 @@ const BYTECODE = process.platform !== 'linux' || process.arch === 'x64';
 
 const SHIPPED =
   /^\/(app\/(index\.ts|package\.json|src\/|assets\/)|core\/src\/)/;
-const NOT_FOR_PHONES = /\.(web|test|bench)\.|demo|simulat|stand-?in|mock|fake/i;
+const NOT_FOR_PHONES =
+  /\.(web|test|bench)\.|demo|simulat|stand-?ins?\b|mock|fake/i;
 const TEST_PACKAGES =
   /node_modules\/(jest[^/]*|@jest|@testing-library|better-sqlite3|fast-check|react-native-web)\//;
 const REQUIRED = [

@@ -169,7 +169,7 @@ describe('the schedule', () => {
     await turnOn({ windows: true });
     const attempt = startAttempt();
     await wake();
-    expect(pendingTitles()).toContain('Window 1 is not passed yet');
+    expect(pendingTitles()).toContain('Window 1 closes soon');
     put(account, 'attempts', {
       ...attempt,
       state: 'cancelled',

@@ -7,7 +7,6 @@ import {
   friendshipInputSchema,
   friendshipSchema,
 } from '@eqt/core/api/friends';
-import type { Routing } from 'express-zod-api';
 import { signedInEndpoints } from '../express/factories';
 import { readFeed } from '../lib/friends/feed';
 import {
@@ -63,10 +62,3 @@ export const getFeed = signedInEndpoints.build({
   handler: ({ input, ctx: { services, athlete } }) =>
     readFeed(services.db, athlete.id, input.cursor),
 });
-
-export const friendsRouting: Routing = {
-  'get /athletes': getAthletes,
-  'put /friendships/:id': putFriendship,
-  'delete /friendships/:id': deleteFriendship,
-  'get /feed': getFeed,
-};

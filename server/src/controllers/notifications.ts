@@ -5,7 +5,6 @@ import {
   pushTokenSchema,
   receiptSchema,
 } from '@eqt/core/api/notifications';
-import type { Routing } from 'express-zod-api';
 import { signedInEndpoints } from '../express/factories';
 import { withAthlete } from '../lib/db/with-athlete';
 import { markReceived, readOutbox } from '../lib/notifications/outbox';
@@ -53,10 +52,3 @@ export const postReceipt = signedInEndpoints.buildVoid({
   handler: ({ input, ctx: { services, athlete } }) =>
     markReceived(services.db, athlete.id, input.token, input.ids),
 });
-
-export const notificationsRouting: Routing = {
-  'patch /notification-prefs': patchNotificationPrefs,
-  'put /push-token': putPushToken,
-  'get /notifications': getNotifications,
-  'post /notifications/received': postReceipt,
-};

@@ -102,7 +102,7 @@ export const wordWindowAlert = ({
   title:
     type === 'windowOpens'
       ? t('Window {{index}} is open', { index })
-      : t('Window {{index}} is not passed yet', { index }),
+      : t('Window {{index}} closes soon', { index }),
   body: t('{{challenge}}: it closes at {{time}}.', {
     challenge: title,
     time: formatClock(closesAt),

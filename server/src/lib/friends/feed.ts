@@ -2,7 +2,7 @@ import { idSchema, instantSchema } from '@eqt/core/api/common';
 import type { Feed, FeedEntry } from '@eqt/core/api/friends';
 import { timeOfEntry, totalsOf } from '@eqt/core/friends/feed';
 import { Refusal } from '@eqt/core/refusal';
-import { eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { eq, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import { activities } from '../db/schema/activities';
@@ -34,7 +34,7 @@ function positionOf(cursor: string): Position {
 }
 
 /** Reads at most a page of each friend's index, so the length of their histories plays no part. */
-function newestIds(
+function isOnPage(
   table: typeof activities | typeof badges,
   time: PgColumn,
   shown: SQL,
@@ -44,14 +44,14 @@ function newestIds(
   const older = before
     ? sql`(${time}, ${table.id}) < (${before[0]}::timestamptz, ${before[1]}::uuid)`
     : sql`true`;
-  return sql`(
+  return sql`${table.id} = any(array(
     select newest.id from ${friendships} cross join lateral (
       select ${table.id}, ${time} as at from ${table}
       where ${table.userId} = ${otherThan(athleteId)} and ${shown} and ${older}
       order by ${time} desc, ${table.id} desc limit ${FEED_PAGE + 1}
     ) newest
     where ${involves(athleteId)} and ${friendships.state} = 'accepted'
-    order by newest.at desc, newest.id desc limit ${FEED_PAGE + 1})`;
+    order by newest.at desc, newest.id desc limit ${FEED_PAGE + 1}))`;
 }
 
 async function activityEntries(
@@ -76,10 +76,7 @@ async function activityEntries(
     .from(activities)
     .innerJoin(athletes, eq(athletes.id, activities.userId))
     .where(
-      inArray(
-        id,
-        newestIds(activities, startedAt, SHOWN_TO_FRIENDS, athleteId, before),
-      ),
+      isOnPage(activities, startedAt, SHOWN_TO_FRIENDS, athleteId, before),
     );
   return rows.map(({ sets, ...row }) => ({
     type: 'activity',
@@ -105,9 +102,7 @@ async function badgeEntries(
     })
     .from(badges)
     .innerJoin(athletes, eq(athletes.id, badges.userId))
-    .where(
-      inArray(id, newestIds(badges, earnedAt, sql`true`, athleteId, before)),
-    );
+    .where(isOnPage(badges, earnedAt, sql`true`, athleteId, before));
   return rows.map(row => ({ type: 'badge', ...row }));
 }
 

@@ -1,21 +1,19 @@
-import type { NotificationKind } from '@eqt/core/api/notifications';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 import { useAction } from '~/hooks/useAction';
 import { useLoading } from '~/hooks/useLoading';
 import { useLocal } from '~/hooks/useLocal';
-import { commit } from '~/lib/data/commit';
 import { gateway } from '~/lib/notifications/gateway';
-import { describeKind, KINDS } from '~/lib/notifications/kinds';
-import { getPrefs, setPref } from '~/lib/notifications/prefs';
+import { KINDS } from '~/lib/notifications/kinds';
+import { getPrefs } from '~/lib/notifications/prefs';
 import { updateSchedule } from '~/lib/notifications/schedule';
 import { useInFront } from '~/lib/notifications/useInFront';
 import { Card } from '../card';
 import { Column } from '../layout';
-import { ToggleRow } from '../list/toggleRow';
 import { Loaded } from '../loaded';
 import { Notice } from '../notice';
+import { KindToggle } from './toggle';
 
 export function NotificationSettings(): ReactElement {
   const { t } = useTranslation();
@@ -41,13 +39,9 @@ export function NotificationSettings(): ReactElement {
     return allowed;
   }
   const asking = useAction(allow);
-  const toggling = useAction(async (kind: NotificationKind, on: boolean) => {
-    if (!on || (await allow())) await commit(setPref, kind, on);
-  });
 
-  const error = toggling.error ?? asking.error;
-  const hint = error ? (
-    <Notice tone="error" message={error} />
+  const hint = asking.error ? (
+    <Notice tone="error" message={asking.error} />
   ) : refused && Platform.OS === 'web' ? (
     <Notice
       tone="warning"
@@ -83,13 +77,12 @@ export function NotificationSettings(): ReactElement {
       <Loaded from={prefs}>
         {values =>
           KINDS.map(kind => (
-            <ToggleRow
+            <KindToggle
               key={kind}
-              title={describeKind(kind).name}
-              subtitle={describeKind(kind).description}
+              kind={kind}
               value={values[kind]}
               disabled={refused}
-              onChange={on => toggling.run(kind, on)}
+              allow={allow}
             />
           ))
         }
