@@ -17,11 +17,10 @@ const KEPT = [
   'i18next',
   'zod',
 ];
-export function keepLoaded(name) {
+for (const name of KEPT) {
   const loaded = require(name);
   jest.doMock(name, () => loaded);
 }
-KEPT.forEach(keepLoaded);
 
 let now = START;
 let modules;
