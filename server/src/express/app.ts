@@ -14,6 +14,9 @@ import { securityHeaders } from './headers';
 import { routing } from './routing';
 import { webApp } from './web';
 
+/** A reply that fits TCP's first flight arrives no sooner for being compressed. */
+const COMPRESS_FROM = '12kb';
+
 export type Extras = {
   /** The folder of the browser build. Without it, only the API is served. */
   webDir?: string;
@@ -55,7 +58,11 @@ export function createApp(
     .set('trust proxy', settings.TRUST_PROXY);
   app.locals.services = services;
 
-  app.use(logRequests(logger), securityHeaders(publicUrl), compression());
+  app.use(
+    logRequests(logger),
+    securityHeaders(publicUrl),
+    compression({ threshold: COMPRESS_FROM }),
+  );
   app.use(express.json({ limit: `${BODY_LIMIT_MB}mb` }));
   if (router) app.use(router);
   if (webDir) app.use(webApp(webDir));

@@ -1,9 +1,9 @@
 import { SECOND_MS } from '@eqt/core/time';
-import { failOverdueQuests } from '../../lib/quests/deadlines';
+import { failAllOverdueQuests } from '../../lib/quests/deadlines';
 import type { Services } from '../../lib/services';
 
 export async function registerQuestJobs(services: Services): Promise<void> {
   services.jobs.sweep('quest-deadlines', 5 * SECOND_MS, () =>
-    failOverdueQuests(services),
+    failAllOverdueQuests(services),
   );
 }

@@ -2,16 +2,14 @@ import type { StoredActivity } from '@eqt/core/activities/revise';
 import { resettle } from '@eqt/core/duplicates/settle';
 import { groupByOverlap, type Span } from '@eqt/core/duplicates/spans';
 import { DAY_MS } from '@eqt/core/time';
+import { together } from '../db/together';
 import type { Db } from '../db/types';
 import type { Turn } from '../db/with-athlete';
-import { notify } from '../notifications/notify';
-import { type QuestNews, updateProgress } from '../quests/progress';
-import {
-  loadOutlines,
-  type Outline,
-  writeActivities,
-  writeDuplicateOf,
-} from './store';
+import { findMoves, type QuestNews, storeMoves } from '../quests/progress';
+import { openEnrollments } from '../quests/store';
+import { periodsAround } from '../quests/tally';
+import { type OutlineReader, outlineReader } from './reader';
+import { type Outline, writeActivities, writeDuplicateOf } from './store';
 
 /** Changes this close together are settled from one read. */
 const NEARBY_MS = 30 * DAY_MS;
@@ -34,6 +32,29 @@ const stretchesOf = (rows: StoredActivity[]): Span[] =>
     })),
   ).map(({ from, to }) => ({ from, to: to - NEARBY_MS }));
 
+async function settleAround(
+  tx: Db,
+  reader: OutlineReader,
+  touched: StoredActivity[],
+): Promise<Outline[]> {
+  const resettled: Outline[] = [];
+  for (const stretch of stretchesOf(touched)) {
+    // Reads what the quests' tallies will need too.
+    const periods = periodsAround(stretch);
+    const rows = await resettle(stretch, ({ from, to }) =>
+      reader.load({
+        from: Math.min(from, periods.from),
+        to: Math.max(to, periods.to),
+      }),
+    );
+    if (rows.length === 0) continue;
+    await writeDuplicateOf(tx, rows);
+    reader.forget();
+    resettled.push(...rows);
+  }
+  return resettled;
+}
+
 /** Every write to activities ends here: it stores, settles duplicates, moves quests, awards and tells. */
 export async function applyChanges(
   tx: Db,
@@ -41,36 +62,30 @@ export async function applyChanges(
   changes: Change[],
 ): Promise<Applied> {
   const stored = new Map(changes.map(({ after }) => [after.id, after]));
-  const resettled: Outline[] = [];
   if (changes.length === 0) {
-    return { stored, resettled, progress: [], badges: [] };
+    return { stored, resettled: [], progress: [], badges: [] };
   }
-  await writeActivities(tx, [...stored.values()]);
-
   const touched = changes
     .flatMap(({ before, after }) => (before ? [before, after] : [after]))
     .filter(row => !row.deletedAt);
-  for (const stretch of stretchesOf(touched)) {
-    const rows = await resettle(stretch, span =>
-      loadOutlines(tx, turn.userId, span),
-    );
-    await writeDuplicateOf(tx, rows);
-    resettled.push(...rows);
-  }
+  const reader = outlineReader(tx, turn.userId);
+  const [, open, resettled] = await together(
+    () => writeActivities(tx, [...stored.values()]),
+    () => openEnrollments(tx, turn.userId),
+    () => settleAround(tx, reader, touched),
+  );
   for (const { id, duplicateOf } of resettled) {
     const row = stored.get(id);
     if (row) stored.set(id, { ...row, duplicateOf });
   }
 
-  const news = await updateProgress(tx, turn, [...touched, ...resettled]);
-  await notify(tx, {
-    ...news,
-    athleteId: turn.userId,
-    now: turn.now,
-    bulk: turn.bulk,
-    activities: changes
-      .filter(({ before, after }) => !before && !after.deletedAt)
-      .map(({ after }) => stored.get(after.id)!),
+  const moves = await findMoves(tx, turn, {
+    open,
+    reader,
+    touched: [...touched, ...resettled],
   });
-  return { ...news, stored, resettled };
+  const added = changes
+    .filter(({ before, after }) => !before && !after.deletedAt)
+    .map(({ after }) => stored.get(after.id)!);
+  return { ...(await storeMoves(tx, turn, moves, added)), stored, resettled };
 }

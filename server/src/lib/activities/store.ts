@@ -103,7 +103,6 @@ export const loadOutlines = (
 export const writeActivities = rowWriter(activities);
 
 export async function writeDuplicateOf(tx: Db, rows: Outline[]): Promise<void> {
-  if (rows.length === 0) return;
   const twins = Object.fromEntries(rows.map(row => [row.id, row.duplicateOf]));
   await tx
     .update(activities)

@@ -2,6 +2,7 @@ import { SECOND_MS } from '@eqt/core/time';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Logger } from '../logger';
+import { together } from './together';
 import {
   BEGIN_SNAPSHOT,
   type Database,
@@ -44,6 +45,20 @@ async function listen(
   };
 }
 
+const handleOn = (client: Pick<pg.Pool, 'query'>): Db =>
+  drizzle(client as pg.Pool, DRIZZLE_OPTIONS) as unknown as Db;
+
+/** Statements given in one turn of the event loop leave in one packet. */
+function batching(client: pg.PoolClient): Pick<pg.Pool, 'query'> {
+  const { stream } = client.connection;
+  const query = (config: pg.QueryConfig, values?: unknown[]): unknown => {
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+    return client.query(config, values);
+  };
+  return { query: query as pg.Pool['query'] };
+}
+
 export function openPostgres(
   connectionString: string,
   poolSize: number,
@@ -54,57 +69,65 @@ export function openPostgres(
     connectionTimeoutMillis: 10 * SECOND_MS,
     keepAlive: true,
   };
-  const pool = new pg.Pool({ ...config, max: poolSize })
+  const pool = new pg.Pool({ ...config, max: poolSize, pipeline: true })
     .on('error', err => logger.warn({ err }, 'Lost a database connection'))
     // The query under way rejects too; without a listener the process would end.
     .on('connect', client => client.on('error', () => {}));
 
   // One handle per connection, so that its prepared queries outlive a transaction.
   const handles = new WeakMap<pg.PoolClient, Db>();
-  const handleOn = (client: pg.Pool | pg.PoolClient): Db =>
-    drizzle(client, DRIZZLE_OPTIONS) as unknown as Db;
-
-  async function between<T>(
-    [begin, commit, rollback]: [string, string, string],
+  async function transaction<T>(
     work: (tx: Db) => Promise<T>,
+    options?: { snapshot: boolean },
   ): Promise<T> {
     const client = await pool.connect();
-    if (!handles.has(client)) handles.set(client, handleOn(client));
+    if (!handles.has(client)) handles.set(client, handleOn(batching(client)));
+    const tx = handles.get(client)!;
     let broken = false;
     try {
-      await client.query(begin);
-      const result = await work(handles.get(client)!);
-      await client.query(commit);
+      const [, result] = await together(
+        // Travels with the first statement. Should it fail, nothing more may run on this connection.
+        () =>
+          tx
+            .execute(options?.snapshot ? `begin ${BEGIN_SNAPSHOT}` : 'begin')
+            .execute()
+            .catch(error => {
+              client.connection.stream.destroy();
+              throw error;
+            }),
+        () => work(tx),
+      );
+      await client.query('commit');
       return result;
     } catch (error) {
-      await client.query(rollback).catch(() => (broken = true));
+      await client.query('rollback').catch(() => (broken = true));
       throw error;
     } finally {
       client.release(broken);
     }
   }
 
-  const unlock = `select pg_advisory_unlock(${SCHEMA_LOCK})`;
   return {
     db: handleOn(pool),
-    transaction: (work, options) =>
-      between(
-        [
-          options?.snapshot ? `begin ${BEGIN_SNAPSHOT}` : 'begin',
-          'commit',
-          'rollback',
-        ],
-        work,
-      ),
+    transaction,
     async query(query) {
       const { rows, rowCount } = [await pool.query(query)].flat().at(-1)!;
       return { rows, rowCount: rowCount ?? 0 };
     },
-    exclusively: work =>
-      between(
-        [`select pg_advisory_lock(${SCHEMA_LOCK})`, unlock, unlock],
-        work,
-      ),
+    async exclusively(work) {
+      const client = await pool.connect();
+      try {
+        await client.query(`select pg_advisory_lock(${SCHEMA_LOCK})`);
+        const result = await work();
+        await client.query(`select pg_advisory_unlock(${SCHEMA_LOCK})`);
+        client.release();
+        return result;
+      } catch (error) {
+        // Closing the connection gives up the lock.
+        client.release(true);
+        throw error;
+      }
+    },
     listen: (channel, onPayload) => listen(config, channel, onPayload),
     close: () => pool.end(),
   };

@@ -3,6 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { Services } from '../services';
 import { prepared } from './prepared';
 import { athletes } from './schema/athletes';
+import { together } from './together';
 import type { Db } from './types';
 
 export const ATHLETE_GONE = 'athlete_not_found';
@@ -17,6 +18,12 @@ const lockAthlete = prepared(db =>
     .prepare('lock_athlete'),
 );
 
+async function lock(tx: Db, id: string): Promise<void> {
+  const [locked] = await lockAthlete(tx).execute({ id });
+  if (!locked)
+    throw new Refusal(404, ATHLETE_GONE, 'There is no such athlete.');
+}
+
 /**
  * One athlete's writes take turns. Revisions are drawn only under this lock, so they commit
  * in order for that athlete, and a cursor can't pass over a change that is still under way.
@@ -27,15 +34,13 @@ export async function withAthlete<T>(
   work: (tx: Db) => Promise<T>,
 ): Promise<T> {
   const ids = [athleteIds].flat().sort();
-  const result = await transaction(async tx => {
-    for (const id of ids) {
-      const [locked] = await lockAthlete(tx).execute({ id });
-      if (!locked) {
-        throw new Refusal(404, ATHLETE_GONE, 'There is no such athlete.');
-      }
-    }
-    return work(tx);
-  });
+  // The locks travel with the work's first statement, which the database runs only once they are held.
+  const [, result] = await transaction(tx =>
+    together(
+      () => together(...ids.map(id => () => lock(tx, id))),
+      () => work(tx),
+    ),
+  );
   live.wake(ids);
   return result;
 }

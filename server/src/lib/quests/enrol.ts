@@ -3,7 +3,6 @@ import { abandon, closeEarlierTries, joinQuest } from '@eqt/core/quests/join';
 import { ownRow } from '../db/ownership';
 import type { Db } from '../db/types';
 import type { Turn } from '../db/with-athlete';
-import { notify } from '../notifications/notify';
 import { evaluateAfresh, storeMoves } from './progress';
 import { allEnrollments, findEnrollment, writeEnrollments } from './store';
 
@@ -26,10 +25,7 @@ export async function enrol(
     })),
   );
   const after = await evaluateAfresh(tx, turn, joined);
-  const news = await storeMoves(tx, [
-    { before: { ...joined, tally: {} }, after },
-  ]);
-  await notify(tx, { ...news, athleteId: turn.userId, now: turn.now });
+  await storeMoves(tx, turn, [{ before: { ...joined, tally: {} }, after }]);
   return after;
 }
 

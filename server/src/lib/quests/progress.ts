@@ -1,3 +1,4 @@
+import type { Activity } from '@eqt/core/api/activities';
 import type { Badge, Enrollment } from '@eqt/core/api/quests';
 import {
   badgeFor,
@@ -7,15 +8,14 @@ import {
   relevantSpan,
 } from '@eqt/core/quests/progress';
 import { tidyTotal } from '@eqt/core/quests/steps';
+import type { OutlineReader } from '../activities/reader';
 import { loadOutlines } from '../activities/store';
+import { together } from '../db/together';
 import type { Db } from '../db/types';
 import type { Turn } from '../db/with-athlete';
+import { notify } from '../notifications/notify';
 import { awardBadges } from './badges';
-import {
-  openEnrollments,
-  type StoredEnrollment,
-  writeEnrollments,
-} from './store';
+import { type StoredEnrollment, writeEnrollments } from './store';
 import { periodOf, spansOfPeriods, tallyOf, totalOf } from './tally';
 
 /** Within this of the target, the order of adding could matter, so the full calculation decides. */
@@ -40,14 +40,31 @@ export async function evaluateAfresh(
   return { ...after, tally: after.completedAt ? {} : tallyOf(after, efforts) };
 }
 
-export async function storeMoves(tx: Db, moves: Move[]): Promise<QuestNews> {
-  const rows = moves.map(({ after }) => after);
-  await writeEnrollments(tx, rows);
-  const completed = rows.filter(({ state }) => state === 'completed');
-  return {
-    progress: moves,
-    badges: await awardBadges(tx, completed.map(badgeFor)),
-  };
+/** Stores the moves, awards their badges, and tells of both and of any new `activities`. */
+export async function storeMoves(
+  tx: Db,
+  { userId, ...turn }: Turn,
+  progress: Move[],
+  activities: Activity[] = [],
+): Promise<QuestNews> {
+  const rows = progress.map(({ after }) => after);
+  async function awardAndTell(): Promise<QuestNews> {
+    const completed = rows.filter(({ state }) => state === 'completed');
+    const badges = await awardBadges(tx, completed.map(badgeFor));
+    await notify(tx, {
+      ...turn,
+      athleteId: userId,
+      activities,
+      progress,
+      badges,
+    });
+    return { progress, badges };
+  }
+  const [, news] = await together(
+    () => writeEnrollments(tx, rows),
+    awardAndTell,
+  );
+  return news;
 }
 
 function recount(
@@ -72,23 +89,23 @@ function recount(
   };
 }
 
-/** Brings the athlete's quests up to date. `touched` holds changed activities, as they were and as they are. */
-export async function updateProgress(
+/** How the `open` enrolments move. `touched` holds the changed activities, as they were and as they are. */
+export async function findMoves(
   tx: Db,
   turn: Turn,
-  touched: Effort[],
-): Promise<QuestNews> {
+  {
+    open,
+    touched,
+    reader,
+  }: { open: StoredEnrollment[]; touched: Effort[]; reader: OutlineReader },
+): Promise<Move[]> {
   const sports = new Set(touched.map(({ sport }) => sport));
-  const concerned = (await openEnrollments(tx, turn.userId)).filter(
-    ({ sport }) => sports.has(sport),
-  );
+  const concerned = open.filter(({ sport }) => sports.has(sport));
   const periods = concerned.length ? [...new Set(touched.map(periodOf))] : [];
 
   const efforts = new Map<string, Effort>();
   for (const span of spansOfPeriods(periods)) {
-    for (const row of await loadOutlines(tx, turn.userId, span)) {
-      efforts.set(row.id, row);
-    }
+    for (const row of await reader.load(span)) efforts.set(row.id, row);
   }
 
   const moves: Move[] = [];
@@ -101,5 +118,5 @@ export async function updateProgress(
       after: mayBeDone ? await evaluateAfresh(tx, turn, after) : after,
     });
   }
-  return storeMoves(tx, moves);
+  return moves;
 }

@@ -7,18 +7,23 @@ import type { Tally } from '../db/schema/enrollments';
 // Progress is the sum of a tally with one entry per period. A change recounts its own period from the
 // stored activities, so a save costs the same however long the history, and no error can build up.
 // Stored tallies are numbered by this length: to change it, they must all be recounted.
-const PERIOD_MS = 14 * DAY_MS;
+const PERIOD_MS = 28 * DAY_MS;
 
 export const periodOf = ({ startedAt }: Pick<Effort, 'startedAt'>): number =>
   Math.floor(Date.parse(startedAt) / PERIOD_MS);
 
+/** The whole periods that a span lies in. */
+export const periodsAround = ({ from, to }: Span): Span => ({
+  from: Math.floor(from / PERIOD_MS) * PERIOD_MS,
+  to: (Math.floor(to / PERIOD_MS) + 1) * PERIOD_MS + 1,
+});
+
 /** The periods as stretches of time, with neighbours joined. */
 export const spansOfPeriods = (periods: Iterable<number>): Span[] =>
   groupByOverlap(
-    [...periods].map(period => ({
-      from: period * PERIOD_MS,
-      to: (period + 1) * PERIOD_MS + 1,
-    })),
+    [...periods].map(period =>
+      periodsAround({ from: period * PERIOD_MS, to: period * PERIOD_MS }),
+    ),
   );
 
 export function tallyOf(enrollment: Enrollment, efforts: Effort[]): Tally {

@@ -7,6 +7,7 @@ import { attempts } from '../db/schema/attempts';
 import { badges } from '../db/schema/badges';
 import { enrollments } from '../db/schema/enrollments';
 import { quests } from '../db/schema/quests';
+import { together } from '../db/together';
 import type { Db } from '../db/types';
 
 const PAGE_ROWS = 500;
@@ -15,6 +16,8 @@ const PAGE_BYTES = 1_000_000;
 
 const SYNCED = { activities, quests, enrollments, attempts, badges };
 type List = keyof typeof SYNCED;
+type Row<Name extends List> = (typeof SYNCED)[Name]['$inferSelect'];
+const LISTS = Object.keys(SYNCED) as List[];
 
 const BULKY: Partial<Record<List, PgColumn[]>> = {
   activities: [activities.polyline, activities.detail],
@@ -41,11 +44,32 @@ const nextChanges = prepared(db =>
       revision: sql`revision`.mapWith(Number),
       bytes: sql<number>`bytes`,
     })
-    .from(
-      sql`(${sql.join((Object.keys(SYNCED) as List[]).map(changedIn), sql` union all `)}) as changes`,
-    )
+    .from(sql`(${sql.join(LISTS.map(changedIn), sql` union all `)}) as changes`)
     .orderBy(sql`revision`)
     .prepare('next_changes'),
+);
+
+const ROWS = new Map(
+  LISTS.map(list => {
+    const table = SYNCED[list];
+    const [userId, first, last] = ['userId', 'first', 'last'].map(
+      sql.placeholder,
+    );
+    const query = prepared(db =>
+      db
+        .select()
+        .from(table)
+        .where(
+          and(
+            eq(table.userId, userId!),
+            between(table.revision, first!, last!),
+          ),
+        )
+        .orderBy(table.revision)
+        .prepare(`changed_${list}`),
+    );
+    return [list, query];
+  }),
 );
 
 /** The athlete's rows with a revision past `after`, oldest change first. `db` must be one snapshot. */
@@ -61,26 +85,24 @@ export async function readPage(
     .filter((change, index) => (bytes += change.bytes) <= PAGE_BYTES || !index);
   const last = taken.at(-1)?.revision ?? after;
 
-  async function read<Name extends List>(
-    list: Name,
-  ): Promise<(typeof SYNCED)[Name]['$inferSelect'][]> {
-    if (!taken.some(change => change.list === list)) return [];
-    const table: (typeof SYNCED)[List] = SYNCED[list];
-    return db
-      .select()
-      .from(table)
-      .where(
-        and(eq(table.userId, userId), between(table.revision, after + 1, last)),
-      )
-      .orderBy(table.revision);
-  }
-
+  const lists = new Set(taken.map(({ list }) => list));
+  const read = async <Name extends List>(list: Name): Promise<Row<Name>[]> =>
+    lists.has(list)
+      ? ROWS.get(list)!(db).execute({ userId, first: after + 1, last })
+      : [];
+  const [activities, quests, enrollments, attempts, badges] = await together(
+    () => read('activities'),
+    () => read('quests'),
+    () => read('enrollments'),
+    () => read('attempts'),
+    () => read('badges'),
+  );
   return {
-    activities: await read('activities'),
-    quests: (await read('quests')).map(row => row.quest),
-    enrollments: await read('enrollments'),
-    attempts: await read('attempts'),
-    badges: await read('badges'),
+    activities,
+    quests: quests.map(row => row.quest),
+    enrollments,
+    attempts,
+    badges,
     last,
     more: taken.length < changes.length,
   };

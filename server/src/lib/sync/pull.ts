@@ -3,6 +3,7 @@ import type { Changes } from '@eqt/core/api/sync';
 import { Refusal } from '@eqt/core/refusal';
 import { toInstant } from '@eqt/core/time';
 import { judgeOverdue } from '../challenges/overdue';
+import { together } from '../db/together';
 import { listFriendships } from '../friends/list';
 import { readEpoch } from '../installation';
 import { readPrefs } from '../notifications/prefs';
@@ -35,7 +36,13 @@ export async function pullChanges(
   await judgeOverdue(services, id);
   return services.transaction(
     async db => {
-      const epoch = await readEpoch(db);
+      const [epoch, notificationPrefs, stravaLink, friendships] =
+        await together(
+          () => readEpoch(db),
+          () => readPrefs(db, id),
+          () => readStravaLink(db, id),
+          () => listFriendships(db, id),
+        );
       const { last, ...page } = await readPage(
         db,
         id,
@@ -44,9 +51,9 @@ export async function pullChanges(
       return {
         ...page,
         profile,
-        notificationPrefs: await readPrefs(db, id),
-        stravaLink: await readStravaLink(db, id),
-        friendships: await listFriendships(db, id),
+        notificationPrefs,
+        stravaLink,
+        friendships,
         epoch,
         cursor: `${epoch}.${last}`,
         now: toInstant(services.clock.now()),
