@@ -33,6 +33,10 @@ test('a quest from Join, through its checkpoints, to the badge', async ({
   await card(page, 'Pistoia-Abetone').click();
   await expect(text(page, /schematic/)).toBeVisible();
   await inspect(page, 'join');
+  await page.getByRole('radio', { name: 'An earlier date' }).click();
+  await button(page, /^Start date/).click();
+  await inspect(page, 'join-earlier');
+  await page.getByRole('radio', { name: 'Now' }).click();
   await button(page, 'Join').click();
   await expect(text(page, '11 km to Cireglio')).toBeVisible();
   await inspect(page, 'quest-joined');

@@ -157,6 +157,25 @@ test('a badge that arrives while Record is open waits for it to close', async ()
   await shows('Quest complete');
 });
 
+test('badges earned together take turns, and the rest can be skipped', async () => {
+  const account = await signUp();
+  for (const title of [
+    HUNDRED,
+    'Pistoia-Abetone',
+    'JFK 50 Mile',
+    'Comrades Marathon',
+  ])
+    await joined(account, title, 10);
+  await openApp();
+  await shows('0/100 km');
+  await covered(account, 100, 5);
+  await sync();
+  await press('Next badge');
+  await press('Skip the rest');
+  expect(screen.queryByText('Quest complete')).toBeNull();
+  expect(account.badges).toHaveLength(4);
+});
+
 test('an earlier start previews what counts, and can earn the badge at once', async () => {
   const account = await signUp();
   const midnight = new Date().setHours(0, 0, 0, 0);

@@ -30,11 +30,11 @@ export async function awaitBadges(
 export async function markShown(
   sql: Sql,
   accountId: string,
-  badge: Badge,
+  badges: Badge[],
 ): Promise<void> {
   await setNote(sql, accountId, NOTE, {
     ...(await readStages(sql, accountId)),
-    [badge.sourceId]: 'shown',
+    ...Object.fromEntries(badges.map(badge => [badge.sourceId, 'shown'])),
   });
   dataChanged.emit();
 }

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -21,8 +21,7 @@ import { useTheme } from '~/hooks/useTheme';
 import { BadgeArt } from '../badgeArt';
 import { randomFrom } from '../badgeArt/geometry';
 
-const BADGE_SIZE = 230;
-const RAYS_SIZE = 440;
+const LARGEST_BADGE = 230;
 const FLIGHT_MS = 2200;
 
 const random = randomFrom('confetti');
@@ -71,6 +70,7 @@ function Piece({
 /** The badge springs in over rays and confetti. With reduced motion, it is simply there. */
 export function Burst({ badge }: { badge: Badge }): ReactElement {
   const { colors } = useTheme();
+  const size = Math.min(LARGEST_BADGE, 0.28 * useWindowDimensions().height);
   const arrival = useSharedValue(0);
   const flight = useSharedValue(0);
   useEffect(() => {
@@ -96,9 +96,9 @@ export function Burst({ badge }: { badge: Badge }): ReactElement {
   const confetti = [colors.brand, colors.info, colors.good, colors.accent];
 
   return (
-    <View aria-hidden style={styles.stage}>
+    <View aria-hidden style={[styles.stage, { height: 1.5 * size }]}>
       <Animated.View style={[styles.layer, raysStyle]}>
-        <Svg width={RAYS_SIZE} height={RAYS_SIZE} viewBox="-1 -1 2 2">
+        <Svg width={1.9 * size} height={1.9 * size} viewBox="-1 -1 2 2">
           <Defs>
             <RadialGradient
               id="glow"
@@ -124,7 +124,7 @@ export function Burst({ badge }: { badge: Badge }): ReactElement {
         />
       ))}
       <Animated.View style={badgeStyle}>
-        <BadgeArt badge={badge} size={BADGE_SIZE} />
+        <BadgeArt badge={badge} size={size} />
       </Animated.View>
     </View>
   );
@@ -132,7 +132,6 @@ export function Burst({ badge }: { badge: Badge }): ReactElement {
 
 const styles = StyleSheet.create({
   stage: {
-    height: 350,
     alignItems: 'center',
     justifyContent: 'center',
     pointerEvents: 'none',

@@ -36,12 +36,16 @@ function Summary({ badge }: { badge: Badge }): ReactElement {
 
 interface Props {
   badge: Badge;
-  /** Another badge is waiting behind this one. */
-  more: boolean;
   onClose: () => void;
+  /** Given while other badges wait behind this one. */
+  onSkipRest?: () => void;
 }
 
-export function Celebration({ badge, more, onClose }: Props): ReactElement {
+export function Celebration({
+  badge,
+  onClose,
+  onSkipRest,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -90,12 +94,14 @@ export function Celebration({ badge, more, onClose }: Props): ReactElement {
           </View>
           <Column gap="s" padded>
             <Button
-              label={more ? t('Next badge') : t('Continue')}
+              label={onSkipRest ? t('Next badge') : t('Continue')}
               onPress={onClose}
             />
-            {!more && (
-              <Button kind="link" label={t('View badge')} onPress={view} />
-            )}
+            <Button
+              kind="link"
+              label={onSkipRest ? t('Skip the rest') : t('View badge')}
+              onPress={onSkipRest ?? view}
+            />
           </Column>
         </ScrollView>
       </View>

@@ -1,3 +1,4 @@
+import type { Badge } from '@eqt/core/api/quests';
 import {
   useEffect,
   useState,
@@ -34,10 +35,16 @@ export function FinishMoment(): ReactElement | null {
     data?.due.filter(({ id }) => !dismissed.includes(id)) ?? [];
   if (!badge || recordOpen) return null;
 
-  const close = (): void => {
-    // It closes even when the phone can't store that it was seen.
-    setDismissed([...dismissed, badge.id]);
-    commit(markShown, badge).catch(() => {});
+  const close = (badges: Badge[]): void => {
+    // It closes even when the phone can't store that they were seen.
+    setDismissed([...dismissed, ...badges.map(({ id }) => id)]);
+    commit(markShown, badges).catch(() => {});
   };
-  return <Celebration badge={badge} more={queued.length > 0} onClose={close} />;
+  return (
+    <Celebration
+      badge={badge}
+      onClose={() => close([badge])}
+      onSkipRest={queued.length ? () => close([badge, ...queued]) : undefined}
+    />
+  );
 }

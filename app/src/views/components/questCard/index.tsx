@@ -2,6 +2,7 @@ import type { Enrollment } from '@eqt/core/api/quests';
 import { formatProgress, percentDone } from '@eqt/core/quests/format';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useUnits } from '~/hooks/useProfile';
 import { formatDay } from '~/util/dates';
 import { nextStopText } from '~/util/questWords';
@@ -17,6 +18,7 @@ export function QuestCard({
 }: {
   enrollment: Enrollment;
 }): ReactElement {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const units = useUnits();
   const { id, questId, title, state, completedAt, startedAt } = enrollment;
@@ -42,7 +44,9 @@ export function QuestCard({
             <AppText variant="small" color="muted" italic>
               {state === 'active'
                 ? nextStopText(enrollment, units)
-                : formatDay(completedAt ?? startedAt)}
+                : completedAt
+                  ? formatDay(completedAt)
+                  : t('Started {{day}}', { day: formatDay(startedAt) })}
             </AppText>
             <StateChip enrollment={enrollment} />
           </Inline>
