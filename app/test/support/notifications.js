@@ -78,6 +78,7 @@ const mockCentre = {
 };
 
 for (const name of [
+  'NotificationChannelGroupManager',
   'NotificationChannelManager',
   'NotificationPermissionsModule',
   'NotificationPresenterModule',
