@@ -54,17 +54,16 @@ test('Check 9: importing the last 30 days twice skips every activity the second 
   clock,
 }) => {
   for (const days of [1, 5, 12, 20, 29, 45]) {
-    strava
-      .athlete()
-      .upload({
-        start: clock.now() - days * DAY,
-        name: `Run ${days}`,
-        polyline: loopPolyline(10_000, days),
-      });
+    strava.athlete().upload({
+      start: clock.now() - days * DAY,
+      name: `Run ${days}`,
+      polyline: loopPolyline(10_000, days),
+    });
   }
   const ada = await server.signUp('Ada');
   await join(ada, RUN_100_KM, clock.at(-15 * DAY));
   await openImport(page, ada);
+  await expect(button(page, 'Connect with Strava')).toBeVisible();
   await inspect(page, 'import-connect');
   await consent(page, 'Connect with Strava');
 
@@ -94,14 +93,12 @@ test('S2, S9: a duplicate can be counted instead or as well, and a deleted impor
   clock,
 }) => {
   const start = clock.now() - DAY;
-  strava
-    .athlete()
-    .upload({
-      start: start + 20_000,
-      name: 'Ridge long run',
-      elapsed_time: 4 * 3600,
-      distance: 40_000,
-    });
+  strava.athlete().upload({
+    start: start + 20_000,
+    name: 'Ridge long run',
+    elapsed_time: 4 * 3600,
+    distance: 40_000,
+  });
   strava.athlete().upload({ start: start - DAY, name: 'Easy run' });
   const ada = await server.signUp('Ada');
   await connect(ada, strava);
@@ -120,6 +117,8 @@ test('S2, S9: a duplicate can be counted instead or as well, and a deleted impor
   await button(page, 'Import').click();
   await button(page, 'Duplicates skipped: 2').click();
   await expect(text(page, 'Deleted by you')).toBeVisible();
+  await expect(text(page, 'Import finished')).toBeVisible();
+  await expect(button(page, 'Count both')).toBeVisible();
   await inspect(page, 'import-twins');
   await button(page, 'Restore Easy run').click();
   await expect(text(page, 'Restored')).toBeVisible();
@@ -148,8 +147,6 @@ test('S7: a waiting import says until when, is found again, and can be cancelled
   const ada = await server.signUp('Ada');
   await connect(ada, strava);
   await openImport(page, ada);
-  await page.getByRole('radio', { name: 'Pick dates' }).click();
-  await inspect(page, 'import-calendar');
   await page.getByRole('radio', { name: 'All time' }).click();
   await button(page, 'Import').click();
   await expect(text(page, /Waiting for Strava until/)).toBeVisible();
@@ -220,6 +217,42 @@ test('S6: a late upload arrives when the app opens, and disconnecting names the 
   await expect(button(page, 'Connect with Strava')).toBeVisible();
   expect(strava.athlete().grants).toEqual([]);
   expect((await ada.pull()).enrollments[0].progress).toBe(0);
+});
+
+test.describe('in Auckland', () => {
+  test.use({ timezoneId: 'Pacific/Auckland', colorScheme: 'dark' });
+
+  test('S18: the picked days are whole local days, both included', async ({
+    page,
+    server,
+    strava,
+    clock,
+  }) => {
+    clock.set('2026-06-10T00:00:00Z');
+    for (const name of [
+      '04-30T11:30',
+      '04-30T19:00',
+      '05-31T11:30',
+      '05-31T12:30',
+    ]) {
+      strava.athlete().upload({ start: Date.parse(`2026-${name}Z`), name });
+    }
+    const ada = await server.signUp('Ada');
+    await connect(ada, strava);
+    await openImport(page, ada);
+    await page.getByRole('radio', { name: 'Pick dates' }).click();
+    await button(page, '1').click();
+    await button(page, '31').click();
+    await expect(text(page, 'Fri 1 May 2026 to Sun 31 May 2026')).toBeVisible();
+    await inspect(page, 'import-calendar');
+    await button(page, 'Import').click();
+    await expect(text(page, 'Import finished')).toBeVisible();
+    const { activities } = await ada.pull();
+    expect(activities.map(row => row.title).sort()).toEqual([
+      '04-30T19:00',
+      '05-31T11:30',
+    ]);
+  });
 });
 
 base(

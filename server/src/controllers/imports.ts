@@ -6,7 +6,6 @@ import {
   importRowsSchema,
   importSchema,
 } from '@eqt/core/api/imports';
-import type { Routing } from 'express-zod-api';
 import { signedInEndpoints } from '../express/factories';
 import { takeTurn } from '../lib/db/with-athlete';
 import { endImport } from '../lib/imports/lifecycle';
@@ -59,11 +58,3 @@ export const postCancel = signedInEndpoints.build({
       return readImport(tx, athlete.id, id);
     }),
 });
-
-export const importsRouting: Routing = {
-  'post /imports': postImport,
-  'get /imports': getImports,
-  'get /imports/:id': getImport,
-  'get /imports/:id/rows': getImportRows,
-  'post /imports/:id/cancel': postCancel,
-};

@@ -6,7 +6,6 @@ import {
   linkRequestSchema,
   stravaLinkSchema,
 } from '@eqt/core/api/strava';
-import type { Routing } from 'express-zod-api';
 import { z } from 'zod';
 import { publicEndpoints, signedInEndpoints } from '../express/factories';
 import {
@@ -105,13 +104,3 @@ export const postWebhook = publicEndpoints.build({
     return {};
   },
 });
-
-export const stravaRouting: Routing = {
-  'post /strava/connect': postConnect,
-  'get /strava/callback': getCallback,
-  'post /strava/link': postLink,
-  'post /strava/disconnect': postDisconnect,
-  'post /strava/look-back': postLookBack,
-  'get /strava/webhook': getWebhook,
-  'post /strava/webhook': postWebhook,
-};

@@ -379,3 +379,16 @@ test("a report is paged, and is its athlete's alone", async () => {
   expect(replies.map(reply => reply.status)).toEqual([403, 403, 403]);
   expect((await ok(bob.get('/imports'))).imports).toEqual([]);
 });
+
+test('an import sends one summary, and no milestone', async () => {
+  const ann = await athlete();
+  await ok(ann.patch('/notification-prefs', { milestones: true }));
+  await join(ann, RUN_100_KM, clock.at(-30 * DAY));
+  ann.uploadMany(250);
+  await ann.runImport();
+  await ann.runImport();
+  const { entries } = await ok(ann.get('/notifications'));
+  expect(entries.map(entry => entry.news)).toEqual([
+    { type: 'importFinished', imported: 250 },
+  ]);
+});

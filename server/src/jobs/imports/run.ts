@@ -11,7 +11,7 @@ import { takeStep } from './steps';
 const LEASE_MS = 8 * SECOND_MS;
 
 /** After this many, a task goes to the back of the queue, so that a long import holds nobody up. */
-const STEPS_A_TURN = 5;
+const STEPS_A_TURN = 10;
 
 const isReady = ({ clock }: Services): SQL =>
   and(

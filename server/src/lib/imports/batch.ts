@@ -62,7 +62,14 @@ export async function tallyBatch(
       ? storedLine(entry.key, rows[next++]!, entry.note)
       : leftOutLine(entry.key, entry),
   );
-  const freed = await reviseLines(tx, report.id, resettled);
+  const added = new Set(
+    rows.flatMap(row => (row.isNew ? row.activity.id : [])),
+  );
+  const freed = await reviseLines(
+    tx,
+    report.id,
+    resettled.filter(({ id }) => !added.has(id)),
+  );
   const { imported, duplicates, unsupported, unreadable } = report;
   await writeLines(
     tx,

@@ -34,6 +34,10 @@ const usedAt = (reads: Reads | null, now: number): number[] =>
     reads && now < periodEnd(reads.at, periodMs) ? reads.used[period]! : 0,
   );
 
+/** Each day begins with no limits, so that one that Strava has raised is learned. */
+export const budgetAt = (budget: Budget, now: number): Budget =>
+  now < periodEnd(budget.at, DAY_MS) ? budget : UNKNOWN_BUDGET;
+
 export const withOneMore = (reads: Reads | null, now: number): Reads => ({
   at: now,
   used: usedAt(reads, now).map(used => used + 1),
@@ -48,8 +52,6 @@ export function nextTurn(
   if (budget.closedUntil && now < budget.closedUntil) return budget.closedUntil;
   const ownUsed = usedAt(own, now);
   const ends = usedAt(budget, now).flatMap((used, period) => {
-    // A period's first read is how a new limit is learned.
-    if (used === 0) return [];
     const left = (budget.limits?.[period] ?? Infinity) - used;
     const taken = Math.min(ownUsed[period]!, used);
     return left > taken * SHARE_TO_LEAVE

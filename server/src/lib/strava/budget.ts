@@ -3,6 +3,7 @@ import { stravaBudget, stravaLinks } from '../db/schema/strava';
 import type { Db } from '../db/types';
 import type { Services } from '../services';
 import {
+  budgetAt,
   limitLiftsAt,
   nextTurn,
   UNKNOWN_BUDGET,
@@ -18,6 +19,8 @@ async function changeBudget(
   change: (budget: Budget, tx: Db) => Budget | Promise<Budget>,
 ): Promise<void> {
   await transaction(async tx => {
+    // Strava's next reply would mend a count that a power cut lost, so it need not wait for the disk.
+    await tx.execute('set local synchronous_commit = off');
     // Makes the row or locks it.
     const [row] = await tx
       .insert(stravaBudget)
@@ -37,7 +40,8 @@ export async function spendRead(
   read: () => Promise<Reply>,
 ): Promise<Reply> {
   const now = services.clock.now();
-  await changeBudget(services, async (budget, tx) => {
+  await changeBudget(services, async (stored, tx) => {
+    const budget = budgetAt(stored, now);
     const own = (await findLink(tx, userId))?.reads ?? null;
     const until = nextTurn(budget, own, now);
     if (until) throw new StravaFailure('limit', { until });
@@ -54,7 +58,8 @@ export async function spendRead(
   if (reply.usage || until) {
     await changeBudget(services, budget => ({
       ...budget,
-      ...(reply.usage && { ...reply.usage, at: now }),
+      ...reply.usage,
+      at: now,
       closedUntil: until ?? budget.closedUntil,
     }));
   }

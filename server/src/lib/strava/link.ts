@@ -1,5 +1,6 @@
 import type { ReconnectReason, StravaLink } from '@eqt/core/api/strava';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
+import { prepared } from '../db/prepared';
 import { stravaLinks } from '../db/schema/strava';
 import type { Db } from '../db/types';
 import { withAthlete } from '../db/with-athlete';
@@ -17,16 +18,19 @@ export const seesPrivate = (scope: string): boolean =>
 export const seesActivities = (scope: string): boolean =>
   seesPrivate(scope) || scopes(scope).includes('activity:read');
 
-export async function findLink(
-  db: Db,
-  userId: string,
-): Promise<StoredLink | undefined> {
-  const [link] = await db
+const linkOfAthlete = prepared(db =>
+  db
     .select()
     .from(stravaLinks)
-    .where(eq(stravaLinks.userId, userId));
-  return link;
-}
+    .where(eq(stravaLinks.userId, sql.placeholder('userId')))
+    .prepare('strava_link'),
+);
+
+export const findLink = async (
+  db: Db,
+  userId: string,
+): Promise<StoredLink | undefined> =>
+  (await linkOfAthlete(db).execute({ userId }))[0];
 
 export async function workingLink(
   db: Db,

@@ -66,6 +66,7 @@ function DuplicateLine({
     await syncNow();
   });
 
+  if (pairs === undefined) return <Line row={row} />;
   const pair = pairs?.find(
     ({ duplicate, twin }) =>
       duplicate.id === id || row.match === 'covered' || twin.choice,

@@ -67,6 +67,7 @@ export function StravaForm({
       {custom && (
         <Calendar
           mode="range"
+          allowRangeReset
           startDate={days.first}
           endDate={days.last}
           maxDate={now}
