@@ -22,8 +22,8 @@ const BLOCK_SEC = 4;
 const MEMORY_SEC = 3600;
 /** Drift lies between these shares of the single readings' roughness. Anything above is the terrain. */
 const DRIFT_SHARE = { least: 0.25, most: 0.95 };
-/** Even a good barometer is this rough, from rounding and the ground itself. */
-const BAROMETER_M = 0.1;
+/** Even a good barometer is this rough, from rounding alone. */
+const BAROMETER_M = 0.05;
 
 export const startAltitudeNoise = (t: number): AltitudeNoise => ({
   slope: null,

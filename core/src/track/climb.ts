@@ -28,7 +28,7 @@ export type Climb = {
 
 const MIN_RISE_M = 3;
 /** Per metre of drift: the seconds of smoothing, the least rise that counts, and the relief that drift alone would show. */
-const PER_DRIFT = { smoothingSec: 7.5, riseM: 52, reliefM: 11 };
+const PER_DRIFT = { smoothingSec: 6, riseM: 52, reliefM: 11 };
 /** Among real hills a rise is likelier to be real, and needs only this share of the height. */
 const HILLS = { riseShare: 0.38, memorySec: 1000 };
 /** Drift grows with time and hills pass with distance, so drift weighs more on the slow, by this power. */
