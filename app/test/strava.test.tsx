@@ -191,7 +191,7 @@ test('an import asks for whole local days, and its count goes on to the report',
     ],
     next: null,
   });
-  await screen.findByText(/1,201 activities read/);
+  await screen.findByText(/1,200 activities read/);
   await press('Unreadable: 1');
   await screen.findByText(row.reason);
 });

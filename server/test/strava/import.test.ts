@@ -382,12 +382,13 @@ test("a report is paged, and is its athlete's alone", async () => {
 
 test('an import sends one summary, and no milestone', async () => {
   const ann = await athlete();
+  await ok(ann.put('/push-token', { token: 'phone', platform: 'ios' }));
   await ok(ann.patch('/notification-prefs', { milestones: true }));
   await join(ann, RUN_100_KM, clock.at(-30 * DAY));
   ann.uploadMany(250);
   await ann.runImport();
   await ann.runImport();
-  const { entries } = await ok(ann.get('/notifications'));
+  const { entries } = await ok(ann.get('/notifications?token=phone'));
   expect(entries.map(entry => entry.news)).toEqual([
     { type: 'importFinished', imported: 250 },
   ]);

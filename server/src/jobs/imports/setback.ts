@@ -1,8 +1,10 @@
 import type { Import } from '@eqt/core/api/imports';
+import { Refusal } from '@eqt/core/refusal';
 import { MINUTE_MS, SECOND_MS, toInstant } from '@eqt/core/time';
 import { eq } from 'drizzle-orm';
 import { imports } from '../../lib/db/schema/imports';
 import { stravaTasks } from '../../lib/db/schema/strava';
+import { ATHLETE_GONE } from '../../lib/db/with-athlete';
 import { endImport } from '../../lib/imports/lifecycle';
 import type { Services } from '../../lib/services';
 import { limitLiftsAt, safelyAfter } from '../../lib/strava/allowance';
@@ -34,6 +36,7 @@ export async function handleSetback(
   task: Task,
   error: unknown,
 ): Promise<void> {
+  if (error instanceof Refusal && error.code === ATHLETE_GONE) return;
   const { clock, logger } = services;
   const { importId } = task;
   const known = error instanceof StravaFailure;

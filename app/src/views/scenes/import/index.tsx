@@ -1,9 +1,11 @@
 import type { Import } from '@eqt/core/api/imports';
 import { DAY_MS } from '@eqt/core/time';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { serverNow } from '~/lib/clock';
 import { useStravaLink } from '~/lib/strava/useStravaLink';
+import { SPACE } from '~/util/theme';
 import { Card } from '~/views/components/card';
 import { ToggleRow } from '~/views/components/list/toggleRow';
 import { Notice } from '~/views/components/notice';
@@ -23,6 +25,7 @@ const isCurrent = (report: Import): boolean =>
 
 export function ImportScene(): ReactElement {
   const { t } = useTranslation();
+  const page = useRef<ScrollView>(null);
   const link = useStravaLink();
   const { data: imports = [], error, reload } = useImports();
   const [chosenId, setChosenId] = useState<string>();
@@ -36,58 +39,64 @@ export function ImportScene(): ReactElement {
   const earlier = imports
     .filter(each => each !== shown)
     .slice(0, EARLIER_SHOWN);
-  function onStarted(id: string): void {
+  function show(id: string): void {
     setChosenId(id);
     reload();
+    page.current?.scrollTo({ y: 0, animated: false });
   }
 
-  // The key scrolls back to the top, where the report is.
   return (
-    <Screen key={chosenId}>
-      {shown && <Report key={shown.id} report={shown} onChanged={reload} />}
-      {chosenId && !shown && !error && <Skeleton />}
-      <Notice
-        tone="error"
-        message={error}
-        action={{ label: t('Try again'), onPress: reload }}
-      />
-      <Card title={t('Import from Strava')}>
-        {link === undefined ? (
-          <Skeleton />
-        ) : link && !link.reconnect ? (
-          <StravaForm
-            range={range}
-            onRange={setRange}
-            includeWalks={includeWalks}
-            occupied={imports.some(
-              each => each.kind === 'strava' && isUnfinished(each),
-            )}
-            onStarted={onStarted}
-          />
-        ) : (
-          <StravaConnect reconnect={link?.reconnect} />
-        )}
-      </Card>
-      <Card flush>
-        <ToggleRow
-          title={t('Count walks and hikes as runs')}
-          subtitle={t('For Strava, archives and files')}
-          value={includeWalks}
-          onChange={setWalks}
+    <Screen fixed>
+      <ScrollView
+        ref={page}
+        tabIndex={0}
+        contentContainerStyle={{ padding: SPACE.l, gap: SPACE.m }}
+      >
+        {shown && <Report key={shown.id} report={shown} onChanged={reload} />}
+        {chosenId && !shown && !error && <Skeleton />}
+        <Notice
+          tone="error"
+          message={error}
+          action={{ label: t('Try again'), onPress: reload }}
         />
-      </Card>
-      <FileSection includeWalks={includeWalks} onStarted={onStarted} />
-      {earlier.length > 0 && (
-        <Card title={t('Other imports')} flush>
-          {earlier.map(report => (
-            <EarlierImport
-              key={report.id}
-              report={report}
-              onPress={() => setChosenId(report.id)}
+        <Card title={t('Import from Strava')}>
+          {link === undefined ? (
+            <Skeleton />
+          ) : link && !link.reconnect ? (
+            <StravaForm
+              range={range}
+              onRange={setRange}
+              includeWalks={includeWalks}
+              occupied={imports.some(
+                each => each.kind === 'strava' && isUnfinished(each),
+              )}
+              onStarted={show}
             />
-          ))}
+          ) : (
+            <StravaConnect reconnect={link?.reconnect} />
+          )}
         </Card>
-      )}
+        <Card flush>
+          <ToggleRow
+            title={t('Count walks and hikes as runs')}
+            subtitle={t('For Strava, archives and files')}
+            value={includeWalks}
+            onChange={setWalks}
+          />
+        </Card>
+        <FileSection includeWalks={includeWalks} onStarted={show} />
+        {earlier.length > 0 && (
+          <Card title={t('Other imports')} flush>
+            {earlier.map(report => (
+              <EarlierImport
+                key={report.id}
+                report={report}
+                onPress={() => show(report.id)}
+              />
+            ))}
+          </Card>
+        )}
+      </ScrollView>
     </Screen>
   );
 }

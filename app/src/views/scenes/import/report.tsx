@@ -14,6 +14,14 @@ import { AppText } from '~/views/components/text';
 import { ReportRows } from './reportRows';
 import { Status } from './status';
 
+/** When nothing came in from a file, the reason is all that there is to read. */
+function wholeAnswer(report: Import): Outcome | null {
+  if (report.kind !== 'file' || report.imported + report.duplicates > 0)
+    return null;
+  const lists = ['unreadable', 'unsupported'] as const;
+  return lists.find(outcome => report[outcome] > 0) ?? null;
+}
+
 export function Report({
   report,
   onChanged,
@@ -24,11 +32,16 @@ export function Report({
   const { t } = useTranslation();
   const units = useUnits();
   const navigation = useNavigation();
-  const [open, setOpen] = useState<Outcome | null>(null);
+  const [chosen, setOpen] = useState<Outcome | null>();
+  const open = chosen === undefined ? wholeAnswer(report) : chosen;
   const outcomes: [Outcome, IconName, string][] = [
     ['imported', 'checkmark-done', t('Imported')],
     ['duplicates', 'copy-outline', t('Duplicates skipped')],
-    ['unsupported', 'fitness-outline', t('Other sports')],
+    [
+      'unsupported',
+      'fitness-outline',
+      report.kind === 'file' ? t('Other sports and routes') : t('Other sports'),
+    ],
     ['unreadable', 'help-circle-outline', t('Unreadable')],
   ];
   const notes = [

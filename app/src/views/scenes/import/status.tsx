@@ -57,13 +57,14 @@ export function Status({
       importSchema,
     ).then(onChanged),
   );
-  const count = tallyOf(report);
+  // An archive's damaged track has a line of its own, beside its activity's.
+  const count = tallyOf(report) - report.unreadable;
   const read = t('{{number}} activities read', {
     count,
     number: formatNumber(count),
     defaultValue_one: '1 activity read',
   });
-  const empty = state === 'done' && !report.cancelled && count === 0;
+  const empty = state === 'done' && !report.cancelled && tallyOf(report) === 0;
 
   return (
     <Column padded>
