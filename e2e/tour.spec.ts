@@ -54,7 +54,7 @@ for (const [name, { units, use, offline, largeText }] of Object.entries(
       await ok(athlete.patch('/profile', { units }));
       await installGps(page);
       await signIn(page, athlete);
-      await expect(text(page, 'Western States 100')).toBeVisible();
+      await expect(text(page, 'Lac Blanc')).toBeVisible();
       await context.setOffline(!!offline);
 
       for (const [screen, path] of Object.entries(screens)) {

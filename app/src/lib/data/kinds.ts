@@ -21,7 +21,7 @@ export interface SyncedRows {
 
 /** The rows that stay on this phone. */
 interface PrivateRows {
-  position: { cursor?: string; epoch: string };
+  position: { cursor?: string; epoch: string; more: boolean };
   /** Kept to be sent again if the server is ever restored from a backup. */
   deletion: { id: string; keep?: string };
   note: { id: string; value: unknown };

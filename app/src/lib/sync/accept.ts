@@ -52,7 +52,7 @@ export async function acceptChanges(
   await acceptWholeList(sql, accountId, 'friendship', changes.friendships);
 
   await storeRows(sql, accountId, 'position', [
-    { cursor: changes.cursor, epoch: changes.epoch },
+    { cursor: changes.cursor, epoch: changes.epoch, more: changes.more },
   ]);
   if (!changes.more) await restoreOriginals(sql, accountId);
   if (subjects.size) await derive(sql, accountId, [...subjects]);

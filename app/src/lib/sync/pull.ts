@@ -30,7 +30,9 @@ export async function pullChanges({
     if (position && position.epoch !== changes.epoch) {
       await database.transact(async sql => {
         await resendEverything(sql, accountId);
-        await storeRows(sql, accountId, 'position', [{ epoch: changes.epoch }]);
+        await storeRows(sql, accountId, 'position', [
+          { epoch: changes.epoch, more: true },
+        ]);
       });
       return 'restored';
     }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Icon } from '../icon';
 import { ListRow } from './row';
+import { SwitchFace } from './switchFace';
 
 interface Props {
   title: string;
@@ -24,13 +24,7 @@ export function ToggleRow({
       aria-label={title}
       aria-checked={value}
       onPress={() => onChange(!value)}
-      right={
-        <Icon
-          name={value ? 'checkbox' : 'square-outline'}
-          size={28}
-          color={value ? 'brand' : 'muted'}
-        />
-      }
+      right={<SwitchFace on={value} />}
       {...rest}
     />
   );

@@ -25,5 +25,10 @@ export function StatRow({ icon, label, value }: Props): ReactElement {
 const styles = StyleSheet.create({
   row: { minHeight: 26 },
   label: { flexGrow: 1 },
-  value: { textAlign: 'right', fontVariant: ['tabular-nums'] },
+  value: {
+    flexShrink: 0,
+    maxWidth: '55%',
+    textAlign: 'right',
+    fontVariant: ['tabular-nums'],
+  },
 });

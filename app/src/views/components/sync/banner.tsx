@@ -1,21 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLocal } from '~/hooks/useLocal';
+import { getSingle } from '~/lib/data/records';
 import { useAppState } from '~/store';
 import { ListRow } from '../list/row';
 
-export function SyncBanner(): ReactElement | null {
+function Status(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const ready = useAppState(state => !!state.session.profile?.onboarded);
   const trouble = useAppState(state => state.connection.trouble);
   const refused = useAppState(state =>
     state.queue.entries.some(entry => entry.refusal !== null),
   );
-  if (!ready || !(trouble || refused)) return null;
-
+  const { data: position } = useLocal(getSingle<'position'>, 'position');
+  const incomplete = position === null || position?.more;
   const open = (): void => navigation.navigate('Sync');
-  if (refused) {
+
+  if (refused)
     return (
       <ListRow
         icon="alert-circle"
@@ -24,16 +26,33 @@ export function SyncBanner(): ReactElement | null {
         onPress={open}
       />
     );
+  if (trouble) {
+    return (
+      <ListRow
+        icon="cloud-offline"
+        color="accent"
+        title={
+          trouble.reachable ? t('Sync is held up') : t("Can't reach the server")
+        }
+        subtitle={
+          incomplete
+            ? t('Some of your history has yet to arrive.')
+            : t('Your work is saved on this phone.')
+        }
+        onPress={open}
+      />
+    );
   }
-  return (
+  return incomplete ? (
     <ListRow
-      icon="cloud-offline"
-      color="accent"
-      title={
-        trouble?.reachable ? t('Sync is held up') : t("Can't reach the server")
-      }
-      subtitle={t('Your work is saved on this phone.')}
-      onPress={open}
+      icon="cloud-download"
+      color="info"
+      title={t('Fetching your history…')}
     />
-  );
+  ) : null;
+}
+
+export function SyncBanner(): ReactElement | null {
+  const ready = useAppState(state => state.session.profile?.onboarded);
+  return ready ? <Status /> : null;
 }
