@@ -26,9 +26,10 @@ export async function takeInActivities(
   incoming: Activity[],
 ): Promise<Intake> {
   const known = [
+    // An import makes up its ids.
     ...(await findActivities(
       tx,
-      incoming.map(({ id }) => id),
+      turn.bulk ? [] : incoming.map(({ id }) => id),
     )),
     ...(await findImported(
       tx,

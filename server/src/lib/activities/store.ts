@@ -41,6 +41,19 @@ const byIds = prepared(db =>
     .prepare('activities_by_id'),
 );
 
+// One look-up for each id. Given the list as a whole, a planner with no statistics reads all of the athlete's rows.
+const byExternalIds = prepared(db =>
+  db
+    .select(whole)
+    .from(activities)
+    .where(
+      sql`${activities.id} = any(array(
+        select (select id from activities where user_id = ${placeholder('userId')} and external_id = wanted)
+        from unnest(${placeholder('externalIds')}::text[]) as wanted))`,
+    )
+    .prepare('activities_by_external_id'),
+);
+
 const meeting = prepared(db => {
   const where = (condition: ReturnType<typeof sql>) =>
     db
@@ -59,27 +72,17 @@ const meeting = prepared(db => {
 });
 
 /** Whoever they belong to. */
-export const findActivities = (
+export const findActivities = async (
   db: Db,
   ids: string[],
-): Promise<StoredActivity[]> => byIds(db).execute({ ids });
+): Promise<StoredActivity[]> => (ids.length ? byIds(db).execute({ ids }) : []);
 
-export async function findImported(
+export const findImported = async (
   db: Db,
   userId: string,
   externalIds: string[],
-): Promise<StoredActivity[]> {
-  if (externalIds.length === 0) return [];
-  return db
-    .select(whole)
-    .from(activities)
-    .where(
-      and(
-        eq(activities.userId, userId),
-        sql`${activities.externalId} = any(${sql.param(externalIds)}::text[])`,
-      ),
-    );
-}
+): Promise<StoredActivity[]> =>
+  externalIds.length ? byExternalIds(db).execute({ userId, externalIds }) : [];
 
 export const findDuplicatesOf = (
   db: Db,

@@ -1,23 +1,33 @@
 import { readFile, rm, writeFile } from 'node:fs/promises';
-import { hostname } from 'node:os';
+import { hostname, uptime } from 'node:os';
 import { join } from 'node:path';
-import { SECOND_MS } from '@eqt/core/time';
+import { MINUTE_MS, SECOND_MS } from '@eqt/core/time';
 import { lock } from 'proper-lockfile';
 
 const STALE_MS = 5 * SECOND_MS;
 
-type Holder = { host: string; pid: number };
+type Holder = { host: string; bootedAt: number; pid: number };
 
-function isRunning({ host, pid }: Holder): boolean {
-  // A container that restarts hands out the same ids again.
-  if (host !== hostname() || [process.pid, process.ppid].includes(pid)) {
-    return false;
-  }
+const thisProcess = (): Holder => ({
+  host: hostname(),
+  bootedAt: Date.now() - uptime() * SECOND_MS,
+  pid: process.pid,
+});
+
+async function isRunning({ host, bootedAt, pid }: Holder): Promise<boolean> {
+  const self = thisProcess();
+  // A machine or a container that restarts hands out the same ids again.
+  const sameBoot =
+    host === self.host && Math.abs(bootedAt - self.bootedAt) < MINUTE_MS;
+  if (!sameBoot || pid === self.pid || pid === process.ppid) return false;
   try {
-    return process.kill(pid, 0);
+    process.kill(pid, 0);
   } catch {
     return false;
   }
+  // In a container with no init, a killed process keeps its id for good.
+  const status = await readFile(`/proc/${pid}/status`, 'utf8').catch(() => '');
+  return !status.includes('(zombie)');
 }
 
 /**
@@ -34,7 +44,7 @@ export async function lockFolder(folder: string): Promise<() => Promise<void>> {
   const holder = await readFile(holderFile, 'utf8')
     .then(text => JSON.parse(text) as Holder)
     .catch(() => null);
-  if (holder && isRunning(holder)) throw inUse();
+  if (holder && (await isRunning(holder))) throw inUse();
 
   const release = await lock(folder, {
     lockfilePath: join(folder, 'lock'),
@@ -44,10 +54,7 @@ export async function lockFolder(folder: string): Promise<() => Promise<void>> {
   }).catch(error => {
     throw error.code === 'ELOCKED' ? inUse() : error;
   });
-  await writeFile(
-    holderFile,
-    JSON.stringify({ host: hostname(), pid: process.pid }),
-  );
+  await writeFile(holderFile, JSON.stringify(thisProcess()));
   return async () => {
     await rm(holderFile, { force: true });
     await release();

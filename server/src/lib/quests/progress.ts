@@ -67,6 +67,14 @@ export async function storeMoves(
   return news;
 }
 
+function mayCountToward(enrollment: Enrollment): (effort: Effort) => boolean {
+  const { from, to } = relevantSpan(enrollment);
+  return ({ sport, startedAt }) =>
+    sport === enrollment.sport &&
+    Date.parse(startedAt) >= from &&
+    Date.parse(startedAt) <= to;
+}
+
 function recount(
   enrollment: StoredEnrollment,
   periods: number[],
@@ -99,9 +107,14 @@ export async function findMoves(
     reader,
   }: { open: StoredEnrollment[]; touched: Effort[]; reader: OutlineReader },
 ): Promise<Move[]> {
-  const sports = new Set(touched.map(({ sport }) => sport));
-  const concerned = open.filter(({ sport }) => sports.has(sport));
-  const periods = concerned.length ? [...new Set(touched.map(periodOf))] : [];
+  const concerned = open.filter(each => touched.some(mayCountToward(each)));
+  const periods = [
+    ...new Set(
+      concerned.flatMap(each =>
+        touched.filter(mayCountToward(each)).map(periodOf),
+      ),
+    ),
+  ];
 
   const efforts = new Map<string, Effort>();
   for (const span of spansOfPeriods(periods)) {
