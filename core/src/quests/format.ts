@@ -6,7 +6,7 @@ import { METRES_PER } from '../units/measures';
 type Kind = Terms['kind'];
 type Standing = Pick<Terms, 'kind' | 'target'> & { progress: number };
 
-export const unitOf = (kind: Kind, units: Units): string =>
+const unitOf = (kind: Kind, units: Units): string =>
   ({ distance: units, reps: 'reps', volume: 'kg' })[kind];
 
 /** Amounts are shown in ticks: a tenth of a kilometre or mile, one rep, one kilogram. */

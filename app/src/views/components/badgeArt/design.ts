@@ -1,6 +1,9 @@
 import type { Point, Units } from '@eqt/core/api/common';
 import type { Badge, Quest } from '@eqt/core/api/quests';
-import { findChallengeTemplate } from '@eqt/core/catalogue/challenges';
+import {
+  challengeTemplates,
+  findChallengeTemplate,
+} from '@eqt/core/catalogue/challenges';
 import { sceneryOf } from '@eqt/core/catalogue/quests';
 import { formatAmount } from '@eqt/core/quests/format';
 import { routePoints } from '@eqt/core/quests/stops';
@@ -24,12 +27,12 @@ export interface Design {
   emblem?: string;
 }
 
+/** Challenges take the sceneries in turn, and an expedition draws one by its id. */
 function sceneryFor(id: string): Scenery {
   const all = Object.values(SCENERIES);
-  return (
-    SCENERIES[sceneryOf(id) ?? ''] ??
-    all[Math.floor(randomFrom(id)() * all.length)]!
-  );
+  const turn = challengeTemplates.findIndex(template => template.id === id);
+  const index = turn < 0 ? Math.floor(randomFrom(id)() * all.length) : turn;
+  return SCENERIES[sceneryOf(id) ?? ''] ?? all[index % all.length]!;
 }
 
 function challengeLook(id: string): Pick<Design, 'edge' | 'ribbon' | 'emblem'> {
