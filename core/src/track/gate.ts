@@ -1,6 +1,8 @@
 import type { DistanceSport } from '../api/common';
 import { BELIEVABLE_SPEED, MAX_SPEED, secondsBetween } from './fix';
 import { isAfterGap, isWithinSpeed, missM, type Sample } from './sample';
+import { apartM } from './space';
+import { AUTO_PAUSE } from './stop';
 
 /** Keeps out fixes that jump away from the path, without losing a real change of course. */
 export type Gate = {
@@ -52,12 +54,21 @@ function continuesTrusted(
   return !suitsDoubted;
 }
 
+/** Some receivers repeat their last place until they have a new one, which would then look like a jump. */
+function isStale({ trusted, doubted }: Gate, sample: Sample): boolean {
+  const [last, before] = [...trusted, ...doubted].reverse();
+  if (!last || apartM(last, sample) > 0) return false;
+  const isStanding = before !== undefined && apartM(before, last) === 0;
+  return !isStanding && secondsBetween(last, sample) < AUTO_PAUSE.seconds;
+}
+
 /** Returns the fixes that `sample` lets through: none, itself, or those held back as well. */
 export function passGate(
   gate: Gate,
   sport: DistanceSport,
   sample: Sample,
 ): Sample[] {
+  if (isStale(gate, sample)) return [];
   if (continuesTrusted(gate, sport, sample)) return trust(gate, [sample]);
 
   const { doubted } = gate;

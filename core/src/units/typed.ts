@@ -22,4 +22,4 @@ export const typedNumber = (
 export const filledIn = z.number('must be filled in');
 
 export const AMBIGUOUS_THOUSANDS =
-  'could be read two ways: leave out the thousands separator, or use fewer decimals';
+  'could be read two ways: write it like 1000 or 1.5';

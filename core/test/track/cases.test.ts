@@ -142,6 +142,19 @@ test.each([15, 60, 120])(
   },
 );
 
+test.each([2, 5, 10])(
+  'a place that is renewed only every %d s loses no distance',
+  every => {
+    const fixes = path(600, s => [10 * (s - (s % every))]);
+    expect(summary(fixes, [], 'ride').distanceM).toBeCloseTo(6000, 0);
+  },
+);
+
+test('each fix arriving twice, moments apart, loses no distance', () => {
+  const fixes = line(600, 15).flatMap(fix => [fix, { ...fix, t: fix.t + 5 }]);
+  expect(summary(fixes, [], 'ride').distanceM).toBeCloseTo(9000, 0);
+});
+
 test('R9: a slow climb keeps its distance, height and pace', () => {
   const { distanceM, elevGainM, movingSec } = summary(
     path(1000, s => [s * 0.4, 0, 500 + s * 0.12]),

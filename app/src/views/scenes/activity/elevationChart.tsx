@@ -21,7 +21,9 @@ const LEAST_RANGE_M = 50;
 const LABEL_ROOM = 20;
 const FONT = {
   fontSize: 11,
-  fontFamily: Platform.select({ web: 'system-ui, sans-serif' }),
+  fontFamily: Platform.select({
+    web: '-apple-system, Roboto, Arial, sans-serif',
+  }),
 };
 
 export function ElevationChart({

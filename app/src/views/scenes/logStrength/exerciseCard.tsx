@@ -27,7 +27,7 @@ interface Props {
   onRemove?: () => void;
 }
 
-const MOST_SUGGESTIONS = 9;
+const MOST_SUGGESTIONS = 6;
 /** Level with the inputs, below their labels. */
 const BESIDE_INPUT = { marginTop: 26, height: 48 };
 
