@@ -28,10 +28,13 @@ async function choose(page, server, title) {
   return athlete;
 }
 
-/** Time passes for the server and the phone alike. */
-async function wait(page, clock, ms) {
+/** Time passes for both. A sync between the two jumps would measure a false offset, so the phone is offline. */
+async function wait(page, clock, ms, phoneMeanwhile?) {
+  await page.context().setOffline(true);
   clock.advance(ms);
-  await setDeviceClock(page, (await deviceNow(page)) + ms);
+  if (phoneMeanwhile) await phoneMeanwhile();
+  else await setDeviceClock(page, (await deviceNow(page)) + ms);
+  await page.context().setOffline(false);
 }
 
 const attemptOf = async athlete => (await athlete.pull()).attempts[0];
@@ -90,14 +93,14 @@ test('a recorded run passes a distance window', async ({
   await button(page, 'Start run').click();
   await expect(button(page, 'Pause')).toBeVisible();
 
-  clock.advance(1000 * 1000);
-  await runNorth(page, 4000);
+  await wait(page, clock, 1000 * 1000, () => runNorth(page, 4000));
   await expect(
     text(page, /Window 1: (3\.99|4\.00) km of 6\.44 km/),
   ).toBeVisible();
   await inspect(page, 'challenge-on-record');
-  clock.advance(625 * 1000);
-  await runNorth(page, 2500, { fromM: 4000 });
+  await wait(page, clock, 625 * 1000, () =>
+    runNorth(page, 2500, { fromM: 4000 }),
+  );
   await expect(text(page, 'Window 1 passed. Next in')).toBeVisible();
   await expect.poll(() => attemptOf(ada)).toMatchObject({ windowsDone: 1 });
 
@@ -126,4 +129,32 @@ test('the schedule follows the local clock through a daylight-saving night', asy
   await button(page, /6 loops in 6 hours/).click();
   await expect(text(page, 'One challenge at a time')).toBeVisible();
   await expect(button(page, 'Start challenge')).toBeDisabled();
+});
+
+test('the sixth loop finishes the challenge with a badge, on a small phone', async ({
+  page,
+  server,
+  clock,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const ada = await choose(page, server, /6 loops in 6 hours/);
+  await inspect(page, 'challenge-confirmation-small');
+  await button(page, 'Start challenge').click();
+  for (let index = 1; index <= 6; index++) {
+    await expect(text(page, `Window ${index} of 6`)).toBeVisible();
+    if (index === 3) await inspect(page, 'challenge-small');
+    await button(page, 'Mark loop').click();
+    await expect
+      .poll(() => attemptOf(ada))
+      .toMatchObject({ windowsDone: index });
+    if (index < 6) await wait(page, clock, HOUR_MS);
+  }
+  await button(page, 'Continue').click();
+  await expect(text(page, '6 of 6 loops')).toBeVisible();
+  await inspect(page, 'challenge-finished-small');
+  await button(page, 'See the badge').click();
+  await expect(page).toHaveURL(/badges/);
+  expect((await ada.pull()).badges).toMatchObject([
+    { title: '6 loops in 6 hours' },
+  ]);
 });

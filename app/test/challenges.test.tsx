@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@eqt/core/time';
 import { createMemoryServer } from '@eqt/utils/memoryServer/index';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { finishRecording } from '~/lib/recorder/finish';
 import { startRecording } from '~/lib/recorder/controls';
 import '~/lib/recorder/task';
@@ -118,6 +118,20 @@ test('a pass made offline never shows as a failure, though the server has failed
   await sync();
   expect(account.attempts).toMatchObject([{ state: 'live', windowsDone: 1 }]);
   await shows('Window 2 of 12');
+});
+
+test('a pass that was dated by a clock put forward since the last sync is measured again', async () => {
+  const account = await start('4 miles');
+  await setOnline(false);
+  phoneAhead = HOUR_MS;
+  await run(account, 10, 60);
+  await setOnline(true);
+
+  await waitFor(() =>
+    expect(account.attempts).toMatchObject([{ windowsDone: 1 }]),
+  );
+  await sync();
+  expect(screen.queryByText('The server refused a change')).toBeNull();
 });
 
 test('the location task reports a pass with no screen open', async () => {

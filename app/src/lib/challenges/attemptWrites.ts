@@ -11,6 +11,7 @@ import { hasPassed, windowAt } from '@eqt/core/challenges/windows';
 import { toInstant } from '@eqt/core/time';
 import { t } from 'i18next';
 import { serverNow } from '../clock';
+import { writeQueued } from '../data/events';
 import { listRecords } from '../data/records';
 import { applyWrite, type Write } from '../data/writes';
 import type { Sql } from '../db/database';
@@ -61,6 +62,23 @@ export async function reportRecorded(
     attempts: standings.map(({ attempt }) => attempt),
     queued: standings.some(({ unreported }) => unreported.length > 0),
   };
+}
+
+/**
+ * If the phone's clock was put forward, a distance is refused as dated in the future. Once the offset is
+ * known again it is withdrawn, and after the next pull it is measured afresh from the recordings.
+ */
+export async function withdrawMisdated(
+  sql: Sql,
+  accountId: string,
+): Promise<void> {
+  const withdrawn = await sql.getAllAsync(
+    `DELETE FROM writes
+     WHERE account_id = ? AND refusal IS NOT NULL AND call ->> '$.body.measuredAt' > ? RETURNING seq`,
+    accountId,
+    toInstant(serverNow()),
+  );
+  if (withdrawn.length > 0) writeQueued.emit();
 }
 
 export async function beginAttempt(

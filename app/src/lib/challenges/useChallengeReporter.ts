@@ -1,13 +1,24 @@
 import { useEffect } from 'react';
+import { useAppState } from '~/store';
 import { commit } from '../data/commit';
-import { reportRecorded } from './attemptWrites';
+import { reportRecorded, withdrawMisdated } from './attemptWrites';
 import { useChallenges } from './useChallenges';
+
+/** The recordings keep the proof, so whatever fails here is tried again at the next reading. */
+const retryLater = (): void => {};
 
 /** Queues each window's result as soon as the recordings prove it. */
 export function useChallengeReporter(): void {
   const { data } = useChallenges();
+  const offsetMs = useAppState(state => state.connection.offsetMs);
+  const refused = useAppState(state =>
+    state.queue.entries.some(entry => entry.refusal !== null),
+  );
+
   useEffect(() => {
-    // The recording keeps the proof, so a report that fails is made again at the next reading.
-    if (data?.unreported) commit(reportRecorded).catch(() => {});
+    if (data?.unreported) commit(reportRecorded).catch(retryLater);
   }, [data]);
+  useEffect(() => {
+    if (refused) commit(withdrawMisdated).catch(retryLater);
+  }, [refused, offsetMs]);
 }

@@ -61,9 +61,7 @@ export function ClockCard(open: OpenAttempt): ReactElement {
       />
       <StatRow
         icon="walk"
-        label={
-          requiredM ? t('Done in this window') : t('Recorded in this window')
-        }
+        label={requiredM ? t('Done in this window') : t('Distance so far')}
         value={doneOf(doneM, requiredM ?? 0, units)}
       />
       <StatRow
