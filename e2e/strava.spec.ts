@@ -70,7 +70,7 @@ test('Check 9: importing the last 30 days twice skips every activity the second 
   await expect(page.getByRole('radio', { name: '30 days' })).toBeChecked();
   await inspect(page, 'import-range');
   await button(page, 'Import').click();
-  await expect(text(page, 'Import finished')).toBeVisible();
+  await expect(text(page, /^Import finished$/)).toBeVisible();
   await expect(button(page, 'Imported: 5')).toBeVisible();
   await expect(text(page, '+30 km')).toBeVisible();
   await inspect(page, 'import-report');
@@ -108,7 +108,7 @@ test('S2, S9: a duplicate can be counted instead or as well, and a deleted impor
     expect.poll(async () => (await ada.pull()).enrollments[0].progress);
   await openImport(page, ada);
   await button(page, 'Import').click();
-  await expect(text(page, 'Import finished')).toBeVisible();
+  await expect(text(page, /^Import finished$/)).toBeVisible();
   const { activities } = await ada.pull();
   await ada.delete(
     `/activities/${activities.find(row => row.title === 'Easy run').id}`,
@@ -117,7 +117,7 @@ test('S2, S9: a duplicate can be counted instead or as well, and a deleted impor
   await button(page, 'Import').click();
   await button(page, 'Duplicates skipped: 2').click();
   await expect(text(page, 'Deleted by you')).toBeVisible();
-  await expect(text(page, 'Import finished')).toBeVisible();
+  await expect(text(page, /^Import finished$/)).toBeVisible();
   await expect(button(page, 'Count both')).toBeVisible();
   await inspect(page, 'import-twins');
   await button(page, 'Restore Easy run').click();
@@ -246,7 +246,7 @@ test.describe('in Auckland', () => {
     await expect(text(page, 'Fri 1 May 2026 to Sun 31 May 2026')).toBeVisible();
     await inspect(page, 'import-calendar');
     await button(page, 'Import').click();
-    await expect(text(page, 'Import finished')).toBeVisible();
+    await expect(text(page, /^Import finished$/)).toBeVisible();
     const { activities } = await ada.pull();
     expect(activities.map(row => row.title).sort()).toEqual([
       '04-30T19:00',

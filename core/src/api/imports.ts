@@ -55,7 +55,7 @@ export type Import = z.infer<typeof importSchema>;
 /** `GET /imports`: the latest few, unfinished ones first. */
 export const importListSchema = z.object({ imports: z.array(importSchema) });
 
-export const importRowSchema = z.object({
+const importRowSchema = z.object({
   position: z.int(),
   outcome: outcomeSchema,
   /** Set for `imported` and `duplicates`. */

@@ -84,7 +84,7 @@ export const isRunaway = (candidate: Candidate): boolean =>
 export const startTogether = (a: Span, b: Span): boolean =>
   Math.abs(a.from - b.from) <= ANCHOR_MS;
 
-export const mayCover = (cover: Candidate, covered: Candidate): boolean =>
+const mayCover = (cover: Candidate, covered: Candidate): boolean =>
   !(cover.loose || isRunaway(covered)) ||
   startTogether(cover, covered) ||
   Math.abs(cover.to - covered.to) <= ANCHOR_MS;

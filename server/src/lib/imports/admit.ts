@@ -4,7 +4,7 @@ import { activityInputSchema, type Activity } from '@eqt/core/api/activities';
 import type { Turn } from '../db/with-athlete';
 import type { ImportedActivity, ImportEntry, LeftOut } from './entry';
 
-export type Admitted = { key: string } & (
+type Admitted = { key: string } & (
   { activity: Activity; note?: string } | LeftOut
 );
 

@@ -98,7 +98,7 @@ async function send(
   }
 }
 
-export interface StravaClient {
+interface StravaClient {
   authorizeUrl(terms: {
     redirectUri: string;
     state: string;
