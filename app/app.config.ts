@@ -8,13 +8,11 @@ const NOTIFICATION_ICON = './assets/images/notification-icon.png';
 const ALWAYS_LOCATION =
   'Your precise location keeps a run or ride recording while the phone is locked in your pocket. It is used only while you record.';
 
-const {
-  APP_ID = 'app.endurancequest.tracker',
-  APP_BUILD_NUMBER = '1',
-  APP_VARIANT = 'release',
-  EXPO_PUBLIC_SERVER_URL = '',
-  GOOGLE_MAPS_API_KEY,
-} = process.env;
+const APP_ID = process.env.APP_ID || 'app.endurancequest.tracker';
+const APP_BUILD_NUMBER = process.env.APP_BUILD_NUMBER || '1';
+const APP_VARIANT = process.env.APP_VARIANT || 'release';
+const EXPO_PUBLIC_SERVER_URL = process.env.EXPO_PUBLIC_SERVER_URL;
+const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_API_KEY;
 
 if (!['development', 'release'].includes(APP_VARIANT)) {
   throw new Error(

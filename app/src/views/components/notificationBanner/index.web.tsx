@@ -19,6 +19,7 @@ const SHOWN_MS = 10 * SECOND_MS;
 export function NotificationBanner(): ReactElement | null {
   const { t } = useTranslation();
   const [[push], setWaiting] = useState<Push[]>([]);
+  const [pointedAt, setPointedAt] = useState<Push>();
   const next = (): void => setWaiting(waiting => waiting.slice(1));
 
   useEffect(
@@ -29,10 +30,10 @@ export function NotificationBanner(): ReactElement | null {
     [],
   );
   useEffect(() => {
-    if (!push) return;
+    if (!push || push === pointedAt) return;
     const timer = setTimeout(next, SHOWN_MS);
     return () => clearTimeout(timer);
-  }, [push]);
+  }, [push, pointedAt]);
 
   if (!push) return null;
   return (
@@ -40,6 +41,8 @@ export function NotificationBanner(): ReactElement | null {
       <Inline gap="none" role="alert" aria-label={t('Notification')}>
         <Tappable
           style={styles.message}
+          onHoverIn={() => setPointedAt(push)}
+          onHoverOut={() => setPointedAt(undefined)}
           onPress={() => {
             next();
             openPush(push);
