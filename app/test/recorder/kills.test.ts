@@ -5,13 +5,14 @@ import { expectWithin, START, trailFix } from './fixes';
 import { app, ATHLETE, phone } from './phone';
 
 const step = fc.record({
-  seconds: fc.integer({ min: 1, max: 250 }),
-  /** How the batch arrives: now, twice and backwards, or after the next one. */
-  arrival: fc.constantFrom('now', 'now', 'twice', 'late'),
+  seconds: fc.integer({ min: 1, max: 400 }),
+  /** Its first seconds arrive only with the next batch. */
+  lateSeconds: fc.oneof(fc.constant(0), fc.nat(300)),
+  repeated: fc.boolean(),
   /** The process dies after this many database calls of the delivery. */
   killAfter: fc.option(fc.nat(16), { freq: 2 }),
   restart: fc.constantFrom('task', 'app'),
-  pause: fc.boolean(),
+  pause: fc.constantFrom(false, false, true),
 });
 
 const storedPauses = async () => {
@@ -20,6 +21,13 @@ const storedPauses = async () => {
   );
   return JSON.parse(row.pauses).map(({ from, to }) => [from, to]);
 };
+
+async function cleanReplay() {
+  const fixes = (await phone.storedTimes()).map(t =>
+    trailFix((t - START) / 1000),
+  );
+  return liveFigures(replayTrack('run', fixes, await storedPauses(), START));
+}
 
 /** Resolves to whether the task reported the delivery finished before the process died. */
 async function deliverAndDie(batch, calls) {
@@ -42,20 +50,33 @@ test('killed and reopened at random, the recorder loses no stored fix and agrees
         let second = 0;
         let held = [];
 
-        for (const { seconds, arrival, killAfter, restart, pause } of steps) {
+        for (const {
+          seconds,
+          lateSeconds,
+          repeated,
+          killAfter,
+          restart,
+          pause,
+        } of steps) {
           const fresh = Array.from({ length: seconds }, () =>
             trailFix(++second),
           );
           phone.at(second);
-          const batch = {
-            now: [...fresh, ...held],
-            twice: [...fresh, ...held, ...fresh].reverse(),
-            late: held,
-          }[arrival];
-          held = arrival === 'late' ? fresh : [];
+          const isLate = fix =>
+            fix.t < fresh[0].t + Math.min(lateSeconds, seconds - 1) * 1000;
+          const batch = [...held, ...fresh.filter(fix => !isLate(fix))];
+          held = fresh.filter(isLate);
+          if (repeated) batch.push(...[...batch].reverse());
           const pauses = await storedPauses();
 
-          if (killAfter === null) await phone.deliver(batch);
+          if (killAfter === null) {
+            await phone.deliver(batch);
+            expectWithin(
+              phone.live().figures.distanceM,
+              (await cleanReplay()).distanceM,
+              0.001,
+            );
+          }
           if (killAfter === null || (await deliverAndDie(batch, killAfter)))
             for (const { t } of batch)
               if (!pauses.some(([from, to]) => from < t && t < to))
@@ -77,10 +98,7 @@ test('killed and reopened at random, the recorder loses no stored fix and agrees
         const stored = await phone.storedTimes();
         expect(stored.filter(t => promised.has(t))).toHaveLength(promised.size);
 
-        const fixes = stored.map(t => trailFix((t - START) / 1000));
-        const clean = liveFigures(
-          replayTrack('run', fixes, await storedPauses(), START),
-        );
+        const clean = await cleanReplay();
         const {
           recordedDistanceM,
         } = require('~/lib/recorder/recordedDistance');
