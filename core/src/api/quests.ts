@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { challengeTemplateSchema } from './challenges';
 import { idSchema, instantSchema, pointSchema, sportSchema } from './common';
 
-export const checkpointSchema = pointSchema.extend({
+const checkpointSchema = pointSchema.extend({
   name: z.string(),
   km: z.number().min(0),
 });

@@ -51,7 +51,7 @@ const rarely = (usual, rare) =>
   );
 
 /** Whole hours, so that ties and exact boundaries come up often. */
-export const anyActivity = fc
+const anyActivity = fc
   .tuple(
     fc.integer({ min: -48, max: 240 }),
     fc.integer({ min: 0, max: 90_000_000 }),

@@ -11,7 +11,7 @@ export const SERVER_URL = (process.env.EXPO_PUBLIC_SERVER_URL ?? '').replace(
   '',
 );
 
-export const http = create({ baseURL: SERVER_URL, timeout: 60_000 });
+const http = create({ baseURL: SERVER_URL, timeout: 60_000 });
 
 export const publicRequest: Send = createSend(http);
 

@@ -3,19 +3,14 @@ import { transact } from '../db';
 import type { Sql } from '../db/database';
 import { applyWrite, type LocalChange, type Write } from './writes';
 
-export function currentAccountId(): string {
-  const { profile } = store.getState().session;
-  if (!profile) throw new Error('Nobody is signed in.');
-  return profile.id;
-}
-
 /** Runs a write of the data layer for the signed-in athlete: `commit(deleteActivity, id)`. */
 export async function commit<Args extends unknown[], Result>(
   work: (sql: Sql, accountId: string, ...args: Args) => Promise<Result>,
   ...args: Args
 ): Promise<Result> {
-  const accountId = currentAccountId();
-  return transact(sql => work(sql, accountId, ...args));
+  const { profile } = store.getState().session;
+  if (!profile) throw new Error('Nobody is signed in.');
+  return transact(sql => work(sql, profile.id, ...args));
 }
 
 export const commitWrite = (

@@ -19,14 +19,14 @@ export function LocationStep({
   fields: ProfileFields;
 }): ReactElement {
   const { t } = useTranslation();
+  const finish = useAction(async () =>
+    store.dispatch(profileChanged(await commit(changeProfile, fields))),
+  );
   // Apart from `finish`, so that "Not now" still works while the system's question is open.
   const allow = useAction(async () => {
     await requestLocationAccess();
     await finish.run();
   });
-  const finish = useAction(async () =>
-    store.dispatch(profileChanged(await commit(changeProfile, fields))),
-  );
 
   return (
     <Card flush>
