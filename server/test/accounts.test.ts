@@ -68,6 +68,12 @@ test('sign-in answers a wrong password and an unknown address alike, up to and p
   ).toBeGreaterThan(0);
 });
 
+test('an unknown mode is refused with the modes that there are', async () => {
+  expect((await auth('register', 'a@example.com')).body.error.message).toBe(
+    'mode: must be signUp or signIn',
+  );
+});
+
 test('good sign-ins do not use up the limit', async () => {
   const { email } = await server.signUp();
   for (let count = 0; count < 12; count++)

@@ -14,7 +14,7 @@ export const emailSchema = z
   .max(254)
   .check(z.email('must be an email address'));
 
-export const newPasswordSchema = z
+const newPasswordSchema = z
   .string()
   .min(8, 'must have at least 8 characters')
   .max(200, 'must have at most 200 characters');
@@ -50,18 +50,22 @@ export const sessionSchema = z.object({
 });
 export type Session = z.infer<typeof sessionSchema>;
 
-export const emailAuthSchema = z.discriminatedUnion('mode', [
-  z.object({
-    mode: z.literal('signUp'),
-    email: emailSchema,
-    password: newPasswordSchema,
-  }),
-  z.object({
-    mode: z.literal('signIn'),
-    email: emailSchema,
-    password: passwordSchema,
-  }),
-]);
+export const emailAuthSchema = z.discriminatedUnion(
+  'mode',
+  [
+    z.object({
+      mode: z.literal('signUp'),
+      email: emailSchema,
+      password: newPasswordSchema,
+    }),
+    z.object({
+      mode: z.literal('signIn'),
+      email: emailSchema,
+      password: passwordSchema,
+    }),
+  ],
+  'must be signUp or signIn',
+);
 export type EmailAuth = z.infer<typeof emailAuthSchema>;
 
 export const appleNonceSchema = z.object({ nonce: z.string() });

@@ -23,7 +23,7 @@ const amount = (max: number): z.ZodNumber =>
 
 const indexesSchema = z.array(z.int().min(0)).max(ACTIVITY_LIMITS.pauses);
 
-export const splitSchema = z.object({
+const splitSchema = z.object({
   distanceM: z.number().min(0),
   movingSec: z.number().min(0),
   elevGainM: z.number().min(0),
@@ -47,7 +47,7 @@ export const trackDetailSchema = z.object({
 });
 export type TrackDetail = z.infer<typeof trackDetailSchema>;
 
-export const pauseSchema = z
+const pauseSchema = z
   .object({ from: instantSchema, to: instantSchema })
   .refine(pause => pause.from <= pause.to, 'must not end before it starts');
 export type Pause = z.infer<typeof pauseSchema>;
