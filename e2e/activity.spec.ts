@@ -29,6 +29,7 @@ test('Check 12: deleting an activity takes its distance off the quest', async ({
   await expect(text(page, '25/100 km')).toBeVisible();
 
   await button(page, /Hill reps/).click();
+  await expect(text(page, 'From 15 to 25/100 km')).toBeVisible();
   await button(page, /Delete activity/).click();
   await button(page, 'Delete').click();
 
@@ -67,6 +68,9 @@ test('a recording shows its route, splits, elevation and lost signal, and can be
     .getByRole('img', { name: /Elevation chart/ })
     .evaluate(chart => chart.scrollIntoView());
   await inspect(page, 'activity-splits');
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await inspect(page, 'activity-splits-dark');
+  await page.emulateMedia({ colorScheme: 'light' });
   await button(page, /Show \d more/).click();
   await expect(page.getByTestId('split').nth(14)).toBeVisible();
   await expect(text(page, /Time without GPS10:00/)).toBeVisible();

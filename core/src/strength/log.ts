@@ -8,7 +8,7 @@ import { parseCount, parseLoad, type LoadUnit } from '../units/parse';
 import { AMBIGUOUS_THOUSANDS, filledIn, typedNumber } from '../units/typed';
 import { findExercise } from './exercises';
 
-export type TypedSet = { reps: string; load: string };
+type TypedSet = { reps: string; load: string };
 
 /** A strength session as it is typed. */
 export type StrengthLog = { exercises: { name: string; sets: TypedSet[] }[] };

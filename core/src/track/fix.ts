@@ -8,7 +8,7 @@ export type Fix = Point & {
   accuracyM: number | null;
 };
 
-export const MAX_ACCURACY_M = 30;
+const MAX_ACCURACY_M = 30;
 
 /** A fix that implies more than this, in m/s, is dropped. */
 export const MAX_SPEED: Record<DistanceSport, number> = { run: 25, ride: 30 };

@@ -2,7 +2,7 @@
 import type { Units } from '../api/common';
 import { KG_PER_LB, METRES_PER } from './measures';
 
-export type ParseProblem = 'empty' | 'invalid' | 'ambiguous';
+type ParseProblem = 'empty' | 'invalid' | 'ambiguous';
 export type Parsed = { value: number } | { problem: ParseProblem };
 
 export type LoadUnit = 'kg' | 'lb';

@@ -152,7 +152,7 @@ test.each([
       (_, i) => [at(i * pauseEvery), at(i * pauseEvery + 5)],
     );
     const track = replayTrack('run', fixes, pauses);
-    const { polyline, detail, pauses: _pauses } = summariseTrack(track);
+    const { polyline, detail } = summariseTrack(track);
     expect(
       trackLine(track).flatMap(part => part.points).length,
     ).toBeLessThanOrEqual(2000);

@@ -19,6 +19,7 @@ import { useUnits } from '~/hooks/useProfile';
 import { useSaveTyped } from '~/hooks/useSaveTyped';
 import { deviceNow } from '~/lib/clock';
 import { Button } from '~/views/components/button';
+import { SaveButton } from '~/views/components/button/saveButton';
 import { Card } from '~/views/components/card';
 import { Choices } from '~/views/components/chip/choices';
 import { DateField } from '~/views/components/field/dateField';
@@ -81,18 +82,7 @@ export function LogStrengthScene(): ReactElement {
   const today = new Date(deviceNow());
 
   return (
-    <Screen
-      footer={
-        <>
-          <Notice tone="error" message={save.error} />
-          <Button
-            label={t('Save')}
-            busy={save.busy}
-            onPress={() => save.run()}
-          />
-        </>
-      }
-    >
+    <Screen footer={<SaveButton save={save} />}>
       {fields.map(({ id }, index) => (
         <ExerciseCard
           key={id}

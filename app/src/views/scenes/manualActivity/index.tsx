@@ -14,12 +14,11 @@ import { useSaveTyped } from '~/hooks/useSaveTyped';
 import { deviceNow } from '~/lib/clock';
 import { defaultTitle } from '~/lib/recorder/title';
 import { sportChoices } from '~/util/sports';
-import { Button } from '~/views/components/button';
+import { SaveButton } from '~/views/components/button/saveButton';
 import { Card } from '~/views/components/card';
 import { Choices } from '~/views/components/chip/choices';
 import { DateField } from '~/views/components/field/dateField';
 import { FormField } from '~/views/components/field/formField';
-import { Notice } from '~/views/components/notice';
 import { Screen } from '~/views/components/screen';
 import { RatePreview } from './ratePreview';
 
@@ -59,18 +58,7 @@ export function ManualActivityScene(): ReactElement {
   );
 
   return (
-    <Screen
-      footer={
-        <>
-          <Notice tone="error" message={save.error} />
-          <Button
-            label={t('Save')}
-            busy={save.busy}
-            onPress={() => save.run()}
-          />
-        </>
-      }
-    >
+    <Screen footer={<SaveButton save={save} />}>
       <Card>
         <Controller
           control={control}
