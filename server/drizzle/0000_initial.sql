@@ -298,7 +298,6 @@ CREATE INDEX "friendships_requester" ON "friendships" USING btree ("requester_id
 CREATE INDEX "friendships_addressee" ON "friendships" USING btree ("addressee_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "friendships_pair" ON "friendships" USING btree (least(requester_id, addressee_id),greatest(requester_id, addressee_id));--> statement-breakpoint
 CREATE INDEX "import_rows_in_order" ON "import_rows" USING btree ("import_id","outcome","position");--> statement-breakpoint
-CREATE INDEX "import_rows_by_activity" ON "import_rows" USING btree ("activity_id");--> statement-breakpoint
 CREATE INDEX "imports_by_athlete" ON "imports" USING btree ("user_id","number");--> statement-breakpoint
 CREATE UNIQUE INDEX "outbox_once" ON "outbox" USING btree ("user_id","key");--> statement-breakpoint
 CREATE INDEX "outbox_sender" ON "outbox" USING btree ("sender_id");--> statement-breakpoint

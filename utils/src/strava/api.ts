@@ -62,10 +62,8 @@ export function apiRoutes(world: World): Router {
         'future',
       ]);
     }
-    const inRange = athlete
-      .newestFirst()
-      .filter(({ start }) => start > after && start < before);
-    if (query.after && !query.before) inRange.reverse();
+    const found = athlete.startingBetween(after, before);
+    const inRange = query.after && !query.before ? found.toReversed() : found;
     const size = Math.min(Number(query.per_page ?? 30), 200);
     const first = (Number(query.page ?? 1) - 1) * size;
     // Hiding comes after paging, which is how a page in the middle comes out short.

@@ -29,7 +29,7 @@ interface Host {
 export class StravaAthlete {
   grants: Grant[] = [];
   readonly activities = new Map<number, Stored>();
-  private sorted: Stored[] | null = null;
+  private listing?: { after: number; before: number; rows: Stored[] };
 
   constructor(
     readonly id: number,
@@ -73,11 +73,15 @@ export class StravaAthlete {
     });
   }
 
-  newestFirst(): Stored[] {
-    this.sorted ??= [...this.activities.values()].sort(
-      (a, b) => b.start - a.start,
-    );
-    return this.sorted;
+  /** Newest first. The last answer is kept, so that paging costs the same however long the history. */
+  startingBetween(after: number, before: number): Stored[] {
+    if (this.listing?.after !== after || this.listing.before !== before) {
+      const rows = [...this.activities.values()]
+        .filter(({ start }) => start > after && start < before)
+        .sort((a, b) => b.start - a.start);
+      this.listing = { after, before, rows };
+    }
+    return this.listing.rows;
   }
 
   private changed(
@@ -85,7 +89,7 @@ export class StravaAthlete {
     aspect: WebhookEvent['aspect_type'],
     updates?: Record<string, string>,
   ): void {
-    this.sorted = null;
+    this.listing = undefined;
     this.host.announce({
       object_type: 'activity',
       object_id: id,

@@ -22,10 +22,17 @@ function check(
   { userId, now }: Turn,
 ): Activity | string {
   const { data: input, error } = activityInputSchema.safeParse({
-    ...imported,
+    sport: imported.sport,
+    externalId: imported.externalId,
+    startedAt: imported.startedAt,
+    endedAt: imported.endedAt,
+    movingSec: imported.movingSec,
+    distanceM: imported.distanceM,
+    elevGainM: imported.elevGainM,
+    detail: imported.detail,
+    pauses: imported.pauses,
     source: imported.origin === 'file' ? 'file' : 'strava',
     title: tidy(imported.title) || 'Untitled',
-    polyline: null,
   });
   if (!input) {
     const { path, message } = error.issues[0]!;
@@ -33,14 +40,13 @@ function check(
   }
   if (startsTooFarAhead(input.startedAt, now))
     return 'It starts in the future.';
-  return {
-    ...newActivity({ id: randomUUID(), userId, input, now }),
+  return Object.assign(newActivity({ id: randomUUID(), userId, input, now }), {
     // A damaged route costs no kilometres.
     polyline: routeSchema.parse(imported.polyline),
     origin: imported.origin,
     deviceName: tidy(imported.deviceName ?? '') || null,
     hiddenStart: imported.hiddenStart ?? false,
-  };
+  });
 }
 
 /** Makes an activity of what a source stated, or says why it can't be one. */

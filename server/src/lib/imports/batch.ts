@@ -68,7 +68,7 @@ export async function tallyBatch(
   const freed = await reviseLines(
     tx,
     report.id,
-    resettled.filter(({ id }) => !added.has(id)),
+    resettled.filter(({ id, source }) => source !== 'gps' && !added.has(id)),
   );
   const { imported, duplicates, unsupported, unreadable } = report;
   await writeLines(

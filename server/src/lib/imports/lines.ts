@@ -96,8 +96,8 @@ export async function reviseLines(
       .where(
         and(
           sql`${importRows.activityId} = any(${sql.param(ids)}::uuid[])`,
-          // In this form it keeps the planner off the indexes that hold the whole report.
-          sql`(${importRows.importId} = ${importId}) is true`,
+          eq(importRows.importId, importId),
+          eq(importRows.outcome, covered ? 'imported' : 'duplicates'),
           covered ? isNull(importRows.match) : eq(importRows.match, 'covered'),
         ),
       )

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { eq } from 'drizzle-orm';
 import { stravaBudget, stravaLinks } from '../db/schema/strava';
 import type { Db } from '../db/types';
@@ -17,8 +18,8 @@ import { findLink } from './link';
 async function changeBudget(
   { transaction }: Services,
   change: (budget: Budget, tx: Db) => Budget | Promise<Budget>,
-): Promise<void> {
-  await transaction(async tx => {
+): Promise<Budget> {
+  return transaction(async tx => {
     // Strava's next reply would mend a count that a power cut lost, so it need not wait for the disk.
     await tx.execute('set local synchronous_commit = off');
     // Makes the row or locks it.
@@ -27,9 +28,9 @@ async function changeBudget(
       .values({ budget: UNKNOWN_BUDGET })
       .onConflictDoUpdate({ target: stravaBudget.id, set: { id: true } })
       .returning();
-    await tx
-      .update(stravaBudget)
-      .set({ budget: await change(row!.budget, tx) });
+    const budget = await change(row!.budget, tx);
+    await tx.update(stravaBudget).set({ budget });
+    return budget;
   });
 }
 
@@ -40,7 +41,7 @@ export async function spendRead(
   read: () => Promise<Reply>,
 ): Promise<Reply> {
   const now = services.clock.now();
-  await changeBudget(services, async (stored, tx) => {
+  const { limits, used } = await changeBudget(services, async (stored, tx) => {
     const budget = budgetAt(stored, now);
     const own = (await findLink(tx, userId))?.reads ?? null;
     const until = nextTurn(budget, own, now);
@@ -55,7 +56,9 @@ export async function spendRead(
   const reply = await read();
   const until =
     reply.status === 429 ? limitLiftsAt(reply.usage, now) : undefined;
-  if (reply.usage || until) {
+  const surprise =
+    reply.usage && !isDeepStrictEqual(reply.usage, { limits, used });
+  if (surprise || until) {
     await changeBudget(services, budget => ({
       ...budget,
       ...reply.usage,

@@ -62,6 +62,5 @@ export const importRows = pgTable(
       table.outcome,
       table.position,
     ),
-    index('import_rows_by_activity').on(table.activityId),
   ],
 );
