@@ -9,6 +9,7 @@ import { store } from '~/store';
 import { sessionExpired } from '~/store/session';
 import { choose, openApp, press, signUp, sync } from '../support/app';
 import { gps } from '../support/location';
+import { centre } from '../support/notifications';
 import { disk } from '../support/sqlite';
 import { expectWithin, fixAt, line, START } from './fixes';
 
@@ -181,6 +182,18 @@ test('the GPS sign tells a weak fix from a good one before Start', async () => {
   await move([fixAt(1, 0)]);
   screen.getByText('GPS ready');
   screen.getByRole('button', { name: 'Start ride' });
+});
+
+test("Android is asked to show the recording's notification, and a refusal stops nothing", async () => {
+  Object.assign(centre, {
+    permission: 'undetermined',
+    answer: 'denied',
+    prompts: 0,
+  });
+  await start();
+  await waitFor(() =>
+    expect(centre.prompts).toBe(Platform.OS === 'android' ? 1 : 0),
+  );
 });
 
 test('standing still shows the auto-pause sign', async () => {

@@ -1,11 +1,13 @@
 import { distanceSportSchema, type DistanceSport } from '@eqt/core/api/common';
 import { isUsableFix, type Fix } from '@eqt/core/track/fix';
 import { formatHeight } from '@eqt/core/units/format';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useAction } from '~/hooks/useAction';
 import { useProfile, useUnits } from '~/hooks/useProfile';
 import { canRecord } from '~/lib/location/access';
+import { gateway } from '~/lib/notifications/gateway';
 import { startRecording } from '~/lib/recorder/controls';
 import { sportChoices } from '~/util/sports';
 import { Button } from '~/views/components/button';
@@ -51,6 +53,13 @@ export function Ready({ sport: asked, ...accessProps }: Props): ReactElement {
   const allowed = canRecord(accessProps.access);
   const fix = useGpsSignal(allowed);
   const start = useAction(() => startRecording(id, sport));
+
+  // Android 13 hides the recording's notification without this permission, but records all the same.
+  // It is asked for here, so that no dialog holds up Start.
+  useEffect(() => {
+    if (allowed && Platform.OS === 'android')
+      gateway.register().catch(() => {});
+  }, [allowed]);
 
   return (
     <Page
