@@ -103,7 +103,9 @@ const config: ExpoConfig = {
           'Your precise location measures the route, distance and climb of a run or ride.',
         locationAlwaysAndWhenInUsePermission: ALWAYS_LOCATION,
         locationAlwaysPermission: ALWAYS_LOCATION,
-        motionUsagePermission: false,
+        // Apple refuses a build without this text, since the library links the motion API.
+        motionUsagePermission:
+          'This app does not read your motion data. It measures activities by GPS alone.',
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,

@@ -169,8 +169,10 @@ test('the last loop earns the badge, offline too', async () => {
     now = START + (index - 0.25) * HOUR_MS;
     await shows(`Window ${index} of 6`);
     await press('Mark loop');
-    await shows(index < 6 ? `Window ${index} passed` : 'Finished');
+    await shows(index < 6 ? `Window ${index} passed` : 'Challenge complete');
   }
+  await press('Continue');
+  await shows('Finished');
   await setOnline(true);
   await sync();
   expect(account.badges).toMatchObject([{ title: '6 loops in 6 hours' }]);

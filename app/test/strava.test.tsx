@@ -7,7 +7,10 @@ import { navigationRef } from '~/lib/nav/ref';
 import { choose, openApp, press, signUp, sync } from './support/app';
 import { network } from './support/network';
 
-jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
+jest.mock('expo-web-browser', () => ({
+  openAuthSessionAsync: jest.fn(),
+  dismissAuthSession: jest.fn(),
+}));
 
 const CONSENT = 'http://127.0.0.1/oauth/mobile/authorize';
 const LINK = {

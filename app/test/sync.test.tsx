@@ -139,6 +139,21 @@ test('a 401 leads to sign-in and keeps the queue', async () => {
   await waitFor(() => expect(account.activities).toHaveLength(1));
 });
 
+test("a reply that arrives late does not move the server's clock", async () => {
+  await signUp();
+  const pull = network.server.routes['GET /sync'];
+  const realNow = Date.now;
+  network.server.routes['GET /sync'] = context => {
+    const changes = pull(context);
+    Date.now = () => realNow() + HOUR_MS;
+    return changes;
+  };
+  await sync();
+  Date.now = realNow;
+  network.server.routes['GET /sync'] = pull;
+  expect(Math.abs(store.getState().connection.offsetMs)).toBeLessThan(1000);
+});
+
 test('a locked keychain is not a sign-out', async () => {
   await signUp();
   storage.keychainLocked = true;

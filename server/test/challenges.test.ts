@@ -110,6 +110,15 @@ test('a scheduled attempt holds the slot, goes live by itself, and frees the slo
   await ok(put(ann, miles));
 });
 
+test('a cancellation cannot undo a failure of over a day ago', async () => {
+  const [ann, attempt] = await begin(sixLoops);
+  clock.advance(26 * HOUR_MS);
+  const reply = ann.post(`/attempts/${attempt.id}/cancel`, {
+    endedAt: attempt.startAt,
+  });
+  expect(await ok(reply)).toMatchObject({ state: 'failed' });
+});
+
 test('a pass that syncs 23 hours late counts, and one 25 hours late gets a 409', async () => {
   const [ann, annAttempt] = await begin(untilFailure);
   const [bo, boAttempt] = await begin(untilFailure);

@@ -49,11 +49,14 @@ describe('a release build', () => {
   });
 
   it('asks for nothing that it does not use', () => {
-    expect(build.plist).not.toHaveProperty('NSMotionUsageDescription');
     expect(build.plist).not.toHaveProperty('NSFaceIDUsageDescription');
     expect(build.permissions.join()).not.toMatch(
       /STORAGE|ALERT_WINDOW|RECOGNITION/,
     );
+  });
+
+  it('explains the motion API that the location library links, as Apple requires', () => {
+    expect(build.plist.NSMotionUsageDescription).toMatch(/does not read/);
   });
 
   it('has Apple sign-in and its link scheme', () => {

@@ -1,5 +1,7 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from './useTheme';
 
 interface Menu<Value> {
@@ -16,8 +18,12 @@ export function useMenu(): <Value>(
   const { t } = useTranslation();
   const { colors, dark } = useTheme();
 
-  return ({ title, message, options }) =>
-    new Promise(resolve =>
+  const insets = useSafeAreaInsets();
+
+  return ({ title, message, options }) => {
+    // Android's sheet is a view of the app's own, which the keyboard would cover.
+    Keyboard.dismiss();
+    return new Promise(resolve =>
       showActionSheetWithOptions(
         {
           title,
@@ -28,7 +34,10 @@ export function useMenu(): <Value>(
             option.destructive ? [index] : [],
           ),
           userInterfaceStyle: dark ? 'dark' : 'light',
-          containerStyle: { backgroundColor: colors.surface },
+          containerStyle: {
+            backgroundColor: colors.surface,
+            paddingBottom: insets.bottom,
+          },
           titleTextStyle: {
             color: colors.text,
             fontSize: 17,
@@ -42,4 +51,5 @@ export function useMenu(): <Value>(
           resolve(index === undefined ? undefined : options[index]?.value),
       ),
     );
+  };
 }

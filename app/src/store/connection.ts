@@ -26,8 +26,15 @@ export const connectionSlice = createSlice({
     ) {
       state.trouble = payload;
     },
-    offsetMeasured(state, { payload }: PayloadAction<number>) {
-      state.offsetMs = payload;
+    /** The server read its clock at some point of the round trip. A slow reply proves little, so it moves the offset little. */
+    offsetBounded(
+      state,
+      { payload }: PayloadAction<{ least: number; most: number }>,
+    ) {
+      state.offsetMs = Math.max(
+        payload.least,
+        Math.min(payload.most, state.offsetMs),
+      );
     },
     featuresLearned(state, { payload }: PayloadAction<Health['features']>) {
       state.features = payload;
@@ -35,5 +42,5 @@ export const connectionSlice = createSlice({
   },
 });
 
-export const { troubleChanged, offsetMeasured, featuresLearned } =
+export const { troubleChanged, offsetBounded, featuresLearned } =
   connectionSlice.actions;

@@ -25,13 +25,13 @@ jest.mock('react-native-maps', () => {
 });
 
 // Jest has no `import()`.
-jest.mock('~/views/components/map/plain/worldFiles', () => ({
-  WORLD_FILES: new Proxy(
-    {},
-    {
-      get: (_files, scale) => async () => ({
-        default: require(`world-atlas/countries-${scale}.json`),
+jest.mock('~/views/components/map/plain/editions', () => ({
+  EDITIONS: jest
+    .requireActual('~/views/components/map/plain/editions')
+    .EDITIONS.map(edition => ({
+      ...edition,
+      read: async () => ({
+        default: require('world-atlas/countries-50m.json'),
       }),
-    },
-  ),
+    })),
 }));

@@ -1,6 +1,7 @@
 import type { Activity } from '../api/activities';
 import type { Enrollment, Terms } from '../api/quests';
 import { exerciseId } from '../strength/exercises';
+import { totalReps, totalVolumeKg } from '../strength/totals';
 import { DAY_MS, SECOND_MS } from '../time';
 
 /** The fields of an activity that quests read. */
@@ -40,10 +41,8 @@ const matchingSets = (measure: Measure, effort: Effort): Effort['sets'] => {
 export function fullAmount(measure: Measure, effort: Effort): number {
   if (effort.sport !== measure.sport) return 0;
   if (measure.kind === 'distance') return effort.distanceM;
-  return matchingSets(measure, effort).reduce(
-    (sum, set) => sum + set.reps * (measure.kind === 'volume' ? set.loadKg : 1),
-    0,
-  );
+  const total = measure.kind === 'volume' ? totalVolumeKg : totalReps;
+  return total(matchingSets(measure, effort));
 }
 
 function beganInTime(scope: Scope, effort: Effort): boolean {

@@ -1,7 +1,7 @@
 import type { Enrollment, Quest } from '../api/quests';
 import { Refusal } from '../refusal';
 import { DAY_MS, toInstant } from '../time';
-import { isOpen, isOverdue } from './progress';
+import { isOpen, isOverdue, relevantSpan } from './progress';
 
 export type JoinRequest = {
   id: string;
@@ -107,8 +107,10 @@ export function closeEarlierTries(
   return existing
     .filter(other => other.questId === joined.questId && isOpen(other))
     .flatMap((other): Enrollment[] => {
-      if (!isOverdue(other, Date.parse(joined.startedAt)))
-        return [abandon(other)];
+      const sharesDays =
+        !isOverdue(other, Date.parse(joined.startedAt)) &&
+        relevantSpan(joined).to > relevantSpan(other).from;
+      if (sharesDays) return [abandon(other)];
       return other.state === 'active' ? [{ ...other, state: 'failed' }] : [];
     });
 }

@@ -62,6 +62,8 @@ test('a try that ran out of time is abandoned only by one that shares its days',
     closeEarlierTries(join(TIMED, start, overdue, day(9)), overdue);
   expect(closedBy(day(3))).toMatchObject([{ state: 'abandoned' }]);
   expect(closedBy(day(8))).toMatchObject([{ state: 'failed' }]);
+  expect(closedBy(day(-7))).toMatchObject([{ state: 'abandoned' }]);
+  expect(closedBy(day(-40))).toMatchObject([{ state: 'failed' }]);
 });
 
 test('no activity ever counts toward two badges of one quest', () => {

@@ -1,5 +1,5 @@
 import { changesSchema } from '@eqt/core/api/sync';
-import { offsetMeasured } from '~/store/connection';
+import { offsetBounded } from '~/store/connection';
 import { deviceNow } from '../clock';
 import { dataChanged } from '../data/events';
 import { getSingle } from '../data/records';
@@ -19,13 +19,20 @@ export async function pullChanges({
     const position = await database.read(sql =>
       getSingle(sql, accountId, 'position'),
     );
+    const askedAt = deviceNow();
     const changes = await send(
       { method: 'GET', path: '/sync', query: { cursor: position?.cursor } },
       changesSchema,
     );
     // The account may have been deleted from this phone while the reply was on its way.
     if (store.getState().session.profile?.id !== accountId) return 'done';
-    store.dispatch(offsetMeasured(Date.parse(changes.now) - deviceNow()));
+    const answeredAt = Date.parse(changes.now);
+    store.dispatch(
+      offsetBounded({
+        least: answeredAt - deviceNow(),
+        most: answeredAt - askedAt,
+      }),
+    );
 
     if (position && position.epoch !== changes.epoch) {
       await database.transact(async sql => {

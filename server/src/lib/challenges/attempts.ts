@@ -6,6 +6,7 @@ import type {
 import { cancelAttempt, startAttempt } from '@eqt/core/challenges/attempts';
 import { applyProof } from '@eqt/core/challenges/proof';
 import { Refusal } from '@eqt/core/refusal';
+import { DAY_MS } from '@eqt/core/time';
 import { ownRow } from '../db/ownership';
 import type { Db } from '../db/types';
 import type { Turn } from '../db/with-athlete';
@@ -61,6 +62,10 @@ export const cancel = (
   change(tx, turn, id, attempt =>
     cancelAttempt(
       attempt,
-      Math.min(turn.now, endedAt ? Date.parse(endedAt) : Infinity),
+      // Like proof, a cancellation is believed for a day.
+      Math.max(
+        turn.now - DAY_MS,
+        Math.min(turn.now, endedAt ? Date.parse(endedAt) : Infinity),
+      ),
     ),
   );

@@ -1,6 +1,7 @@
 import { idSchema, instantSchema } from '@eqt/core/api/common';
 import type { Feed, FeedEntry } from '@eqt/core/api/friends';
-import { timeOfEntry, totalsOf } from '@eqt/core/friends/feed';
+import { timeOfEntry } from '@eqt/core/friends/feed';
+import { totalReps, totalVolumeKg } from '@eqt/core/strength/totals';
 import { Refusal } from '@eqt/core/refusal';
 import { eq, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
@@ -81,7 +82,8 @@ async function activityEntries(
   return rows.map(({ sets, ...row }) => ({
     type: 'activity',
     ...row,
-    ...totalsOf(sets),
+    reps: totalReps(sets),
+    volumeKg: totalVolumeKg(sets),
   }));
 }
 

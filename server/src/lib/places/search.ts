@@ -1,8 +1,10 @@
+import { setImmediate } from 'node:timers/promises';
 import type { Place } from '@eqt/core/api/places';
 import { readPlaces } from './gazetteer';
 import { fold, spellingsOf, tailsOf } from './spelling';
 
 const LIMIT = 10;
+const PLACES_PER_TURN = 1000;
 /** Slots kept for whole names and race starts, or "Ely" would be lost among bigger towns that begin so. */
 const FAVOURED = 5;
 
@@ -17,16 +19,18 @@ interface Index {
   regions: Map<string, string>;
 }
 
-function indexOf(places: Place[]): Index {
+/** It stops for breath, so that other requests are answered meanwhile. */
+async function indexOf(places: Place[]): Promise<Index> {
   const entries: { key: string; rank: number }[] = [];
-  places.forEach(({ name, startOf }, rank) => {
+  for (const [rank, { name, startOf }] of places.entries()) {
+    if (rank % PLACES_PER_TURN === 0) await setImmediate();
     const spellings = [
       ...spellingsOf(name),
       ...(startOf ? spellingsOf(startOf) : []),
     ];
     for (const key of new Set(spellings.flatMap(tailsOf)))
       entries.push({ key, rank });
-  });
+  }
   entries.sort((a, b) => (a.key < b.key ? -1 : a.key > b.key ? 1 : 0));
   return {
     places,

@@ -1,4 +1,5 @@
 import type { ActivitySummary } from '@eqt/core/api/activities';
+import { totalReps } from '@eqt/core/strength/totals';
 import {
   formatDistance,
   formatDuration,
@@ -34,7 +35,7 @@ export function ActivityRow({
   const units = useUnits();
   const { id, sport, startedAt, distanceM, movingSec, sets } = activity;
 
-  const reps = sets.reduce((sum, set) => sum + set.reps, 0);
+  const reps = totalReps(sets);
   const facts = [
     dated
       ? formatDay(startedAt)

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLoading } from '~/hooks/useLoading';
@@ -23,6 +24,7 @@ export function DatabaseGate({
   if (open) return <>{children}</>;
   return (
     <Column grow justify="center" style={{ backgroundColor: colors.page }}>
+      <StatusBar style="auto" />
       {!!error && (
         <EmptyState
           icon="alert-circle-outline"

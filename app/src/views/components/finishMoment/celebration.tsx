@@ -1,9 +1,10 @@
 import type { Badge } from '@eqt/core/api/quests';
 import { formatAmount } from '@eqt/core/quests/format';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
+import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocal } from '~/hooks/useLocal';
 import { useUnits } from '~/hooks/useProfile';
@@ -16,6 +17,7 @@ import { Button } from '../button';
 import { Column } from '../layout';
 import { AppText } from '../text';
 import { Burst } from './burst';
+import { Cover } from './cover';
 
 /** "161.3 km · 14 activities · 23 days", or the date for a challenge. */
 function Summary({ badge }: { badge: Badge }): ReactElement {
@@ -60,13 +62,8 @@ export function Celebration({
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={t('Badge earned')}
-      onRequestClose={onClose}
-    >
+    <Cover label={t('Badge earned')} onClose={onClose}>
+      <StatusBar style="auto" />
       <View
         style={[
           styles.page,
@@ -105,7 +102,7 @@ export function Celebration({
           </Column>
         </ScrollView>
       </View>
-    </Modal>
+    </Cover>
   );
 }
 

@@ -9,7 +9,7 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 import MapView, {
   Marker,
   Polyline,
@@ -25,6 +25,10 @@ import type { MapMarker, SurfaceProps } from './types';
 const STALL_MS = 15_000;
 const GLIDE_MS = 300;
 const CENTRE = { x: 0.5, y: 0.5 };
+// Google's map takes dashes in pixels, and widths in points.
+const TILE_DASHES = DASHES.map(length =>
+  Platform.OS === 'android' ? length * PixelRatio.get() : length,
+);
 
 const toLatLng = ({ lat, lon }: Point): LatLng => ({
   latitude: lat,
@@ -125,7 +129,7 @@ export function TileMap({
           coordinates={line.points.map(toLatLng)}
           strokeColor={line.muted ? ahead : colors.brand}
           strokeWidth={LINE_WIDTH}
-          lineDashPattern={line.dashed ? DASHES : undefined}
+          lineDashPattern={line.dashed ? TILE_DASHES : undefined}
           zIndex={line.muted ? 0 : 1}
         />
       ))}

@@ -13,6 +13,7 @@ import { Card } from '../card';
 import { Column } from '../layout';
 import { Loaded } from '../loaded';
 import { Notice } from '../notice';
+import { ExactAlarmRow } from './exactAlarmRow';
 import { KindToggle } from './toggle';
 
 export function NotificationSettings(): ReactElement {
@@ -87,6 +88,7 @@ export function NotificationSettings(): ReactElement {
           ))
         }
       </Loaded>
+      {prefs.data?.windows && !refused && <ExactAlarmRow />}
     </Card>
   );
 }

@@ -1,5 +1,7 @@
+import { dismissAuthSession } from 'expo-web-browser';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useLoading } from '~/hooks/useLoading';
 import type { SceneProps } from '~/lib/nav/params';
 import { finishConnecting } from '~/lib/strava/connect';
@@ -17,6 +19,10 @@ export function StravaReturnScene({
   const { data: linked, error } = useLoading(JSON.stringify(answer), () =>
     finishConnecting(answer).then(() => true),
   );
+  useEffect(() => {
+    // When Strava's own app answers, iOS leaves the consent sheet open.
+    if (Platform.OS === 'ios') dismissAuthSession();
+  }, []);
   useEffect(() => {
     if (linked) navigation.popTo('Import');
   }, [linked, navigation]);

@@ -11,8 +11,9 @@ import type {
   MultiPolygon,
   Topology,
 } from 'topojson-specification';
+import type { Edition } from './edition';
+import { EDITIONS } from './editions';
 import { flatten, type Flat } from './path';
-import { WORLD_FILES } from './worldFiles';
 
 type World = Topology<{
   land: Omit<GeometryCollection, 'geometries'> & { geometries: MultiPolygon[] };
@@ -29,20 +30,9 @@ export interface Atlas {
   borders: Outline[];
 }
 
-/**
- * Natural Earth's three scales, each with the fewest metres to a pixel at which it is still true to a few
- * pixels. Closer in, a run along the beach would be drawn in the sea, so there is no coast at all.
- */
-const EDITIONS = [
-  ['110m', 20_000],
-  ['50m', 1500],
-  ['10m', 90],
-] as const;
-
-type Edition = keyof typeof WORLD_FILES;
-
+/** Closer in than the finest edition, a run along the beach would be drawn in the sea, so there is no coast at all. */
 export const editionFor = (metresPerPixel: number): Edition | undefined =>
-  EDITIONS.find(([, fromM]) => metresPerPixel >= fromM)?.[0];
+  EDITIONS.find(({ fromM }) => metresPerPixel >= fromM);
 
 function outlineOf(positions: number[][]): Outline {
   const spots: Spot[] = [];
@@ -73,7 +63,7 @@ function atlasOf(world: World): Atlas {
 const loaded = new Map<Edition, Atlas>();
 
 export async function loadAtlas(edition: Edition): Promise<Atlas> {
-  const { default: world } = await WORLD_FILES[edition]();
+  const { default: world } = await edition.read();
   const atlas = loaded.get(edition) ?? atlasOf(world as World);
   loaded.set(edition, atlas);
   return atlas;
