@@ -21,6 +21,8 @@ const project = platform => ({
       ? '<rootDir>/bench/*.bench.ts'
       : '<rootDir>/test/**/*.test.{ts,tsx}',
   ],
+  // Reading a global through jest's sandbox is slow, which would skew the benchmarks.
+  sandboxInjectedGlobals: process.env.BENCH ? ['Math', 'String'] : [],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
   moduleNameMapper: { '^~/(.*)$': '<rootDir>/src/$1' },
   transform: {
