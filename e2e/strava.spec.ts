@@ -143,7 +143,7 @@ test('S7: a waiting import says until when, is found again, and can be cancelled
   clock,
 }) => {
   fillHistory(strava.athlete(), clock.now());
-  strava.interrupt(/page=2$/, 'limit', 2);
+  strava.interruptListing(2, 'limit', 2);
   const ada = await server.signUp('Ada');
   await connect(ada, strava);
   await openImport(page, ada);

@@ -1,4 +1,5 @@
 import type { Activity } from '../api/activities';
+import { toInstant } from '../time';
 
 /** What the source had said, for each field that the athlete has edited since. */
 export type BeforeEdits = Partial<Pick<Activity, 'title' | 'sport'>>;
@@ -31,6 +32,25 @@ export function reviseByUpload(
   };
 }
 
+const elapsedMs = ({ startedAt, endedAt }: Activity): number =>
+  Date.parse(endedAt) - Date.parse(startedAt);
+
+/** Duplicates are found by time, so a hidden start or an empty span gives way to a known one. */
+function bestTimes(
+  first: Activity,
+  second: Activity,
+): Pick<Activity, 'startedAt' | 'hiddenStart' | 'endedAt' | 'movingSec'> {
+  const { startedAt, hiddenStart } =
+    first.hiddenStart && !second.hiddenStart ? second : first;
+  const lasting = elapsedMs(first) > 0 ? first : second;
+  return {
+    startedAt,
+    hiddenStart,
+    endedAt: toInstant(Date.parse(startedAt) + elapsedMs(lasting)),
+    movingSec: lasting.movingSec,
+  };
+}
+
 /**
  * A known `externalId` is imported again. Strava's API has the latest word on the figures,
  * an archive has the fuller track, and the athlete's edits outlast both.
@@ -40,13 +60,15 @@ export function reviseByImport(
   imported: Activity,
 ): StoredActivity {
   if (stored.deletedAt) return stored;
-  const figures = imported.origin === 'api' ? imported : stored;
+  const [figures, other] =
+    imported.origin === 'api' ? [imported, stored] : [stored, imported];
   const track =
     imported.detail || (!stored.detail && imported.polyline)
       ? imported
       : stored;
   return {
     ...figures,
+    ...bestTimes(figures, other),
     id: stored.id,
     duplicateOf: stored.duplicateOf,
     choice: stored.choice,

@@ -85,9 +85,10 @@ export const startTogether = (a: Span, b: Span): boolean =>
   Math.abs(a.from - b.from) <= ANCHOR_MS;
 
 const mayCover = (cover: Candidate, covered: Candidate): boolean =>
-  !(cover.loose || isRunaway(covered)) ||
-  startTogether(cover, covered) ||
-  Math.abs(cover.to - covered.to) <= ANCHOR_MS;
+  cover.activity.distanceM > 0 &&
+  (!(cover.loose || isRunaway(covered)) ||
+    startTogether(cover, covered) ||
+    Math.abs(cover.to - covered.to) <= ANCHOR_MS);
 
 export const overlapMs = (own: Candidate, others: Candidate[]): number =>
   sharedMs(

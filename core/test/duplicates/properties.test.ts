@@ -97,6 +97,21 @@ test('in any order, every duplicate names the same twin, and that twin counts', 
     { numRuns: 1000 },
   ));
 
+test('imports with no distance change nothing for the others, unless chosen', () =>
+  fc.assert(
+    fc.property(anyRows, writes => {
+      const rows = [...history(writes).rows.values()].filter(
+        row => row.distanceM > 0 || row.choice !== 'instead',
+      );
+      const twins = settleDuplicates(rows);
+      const others = rows.filter(row => row.distanceM > 0);
+      expect(new Map(others.map(({ id }) => [id, twins.get(id)]))).toEqual(
+        settleDuplicates(others),
+      );
+    }),
+    { numRuns: 1000 },
+  ));
+
 test('a duplicate counts as soon as the athlete chooses it', () =>
   fc.assert(
     fc.asyncProperty(

@@ -104,6 +104,27 @@ describe('overlap', () => {
   });
 });
 
+describe('an import with no distance', () => {
+  const empty = imported('empty', '08:00', '09:30', 0);
+
+  test('covers nothing, alone or with others', () => {
+    expect(twinsOf(empty, recorded('run', '08:00', '08:40', 10))).toEqual({});
+    expect(
+      twinsOf(
+        { ...empty, endedAt: '2026-05-04T08:30:00.000Z' },
+        imported('ride', '08:45', '11:00', 40),
+        recorded('run', '08:10', '09:00', 10),
+      ),
+    ).toEqual({ empty: 'run' });
+  });
+
+  test('can be a duplicate', () => {
+    expect(twinsOf(empty, recorded('run', '08:00', '09:00', 10))).toEqual({
+      empty: 'run',
+    });
+  });
+});
+
 describe('an import with long pauses', () => {
   const runaway = imported('runaway', 480, 480 + 4_208_365 / 60, 9, {
     movingSec: 3000,

@@ -101,7 +101,7 @@ test('S13: two imports that race on an expired token refresh it once', async () 
 test('a token that expires between two pages, or early, is refreshed', async () => {
   const ann = await athlete();
   ann.uploadMany(450);
-  world.strava.interrupt(/page=2$/, () => clock.advance(7 * HOUR));
+  world.strava.interruptListing(2, () => clock.advance(7 * HOUR));
   expect(await ann.runImport(ALL_TIME)).toMatchObject({
     state: 'done',
     imported: 450,

@@ -21,7 +21,7 @@ describe('what is gone from Strava', () => {
     await ann.runImport();
     ann.onStrava.remove(second);
 
-    world.strava.interrupt(/page=2$/, 'outage');
+    world.strava.interruptListing(2, 'outage');
     await ok(ann.post(`/imports/${(await ann.runImport()).id}/cancel`));
     expect(await ann.totalKm()).toBe(15);
     expect(await ann.runImport()).toMatchObject({

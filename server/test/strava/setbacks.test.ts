@@ -13,18 +13,19 @@ async function after(ms) {
   await idle();
 }
 
-test('S7: a 429 on page 3 leaves 400 usable, says until when, and survives a restart', async () => {
+test('S7: a 429 on page 3 leaves two pages usable, says until when, and survives a restart', async () => {
   const ann = await athlete();
   ann.uploadMany(1585);
-  world.strava.interrupt(/page=3$/, 'limit');
+  world.strava.interruptListing(3, 'limit');
   const { id, ...report } = await ann.runImport(ALL_TIME);
   expect(report).toMatchObject({
     state: 'waiting',
-    imported: 400,
+    // The two pages share a row.
+    imported: 399,
     waiting: { cause: 'limit' },
   });
   expect(report.waiting.until).toMatch(/T10:15:00/);
-  expect(await ann.counting()).toHaveLength(400);
+  expect(await ann.counting()).toHaveLength(399);
 
   await world.server.restart();
   await after(12 * MINUTE);
@@ -42,7 +43,7 @@ test('a restart in the middle of a page loses nothing', async () => {
   const ann = await athlete();
   ann.uploadMany(450);
   const restarted = new Promise(resolve =>
-    world.strava.interrupt(/page=2$/, () =>
+    world.strava.interruptListing(2, () =>
       world.server.restart().then(resolve),
     ),
   );
@@ -61,7 +62,7 @@ test('an import lists 200 at a time, with no call for each activity', async () =
   ann.uploadMany(1000);
   await ann.runImport(ALL_TIME);
   await ann.runImport(ALL_TIME);
-  expect(reads()).toBe(2 * 6);
+  expect(reads()).toBe(2 * 7);
 });
 
 test('a short page is not the last, and Only You activities need their box', async () => {
@@ -78,21 +79,29 @@ test('a short page is not the last, and Only You activities need their box', asy
 test('an upload that shifts the pages makes no duplicate', async () => {
   const ann = await athlete();
   ann.uploadMany(300);
-  world.strava.interrupt(/page=2$/, () =>
+  world.strava.interruptListing(2, () =>
     ann.onStrava.upload({ start: hoursAgo(1) }),
   );
   expect(await ann.runImport()).toMatchObject({ imported: 300, duplicates: 0 });
 });
 
-test('a deletion on Strava during a wait makes the import skip nothing', async () => {
-  const ann = await athlete();
-  const [newest] = ann.uploadMany(300);
-  world.strava.interrupt(/page=2$/, 'limit');
-  const { id } = await ann.runImport();
-  ann.onStrava.remove(newest);
-  await after(HOUR);
-  expect((await ann.report(id)).imported).toBe(300);
-});
+test.each([
+  ['by time', {}],
+  ['by number', { start: 1e12, elapsed_time: 0 }],
+])(
+  'a deletion on Strava during a wait skips nothing, paging %s',
+  async (_name, fields) => {
+    const ann = await athlete();
+    const [newest] = Array.from({ length: 300 }, (_, n) =>
+      ann.onStrava.upload({ start: hoursAgo(2 * n + 2), ...fields }),
+    );
+    world.strava.interruptListing(2, 'limit');
+    const { id } = await ann.runImport(ALL_TIME);
+    ann.onStrava.remove(newest);
+    await after(HOUR);
+    expect((await ann.report(id)).imported).toBe(300);
+  },
+);
 
 test.each(['error', 'outage', 597, 'drop'])(
   'the fault "%s" is retried after a growing wait',
@@ -127,7 +136,7 @@ test('a long import leaves reads for others, and never runs into the limit', asy
   ann.uploadMany(2000);
   bob.uploadMany(3);
   const long = await ann.runImport(ALL_TIME);
-  expect(long).toMatchObject({ state: 'waiting', imported: 1600 });
+  expect(long).toMatchObject({ state: 'waiting', imported: 200 + 7 * 199 });
   expect(await bob.runImport()).toMatchObject({ state: 'done', imported: 3 });
   expect(reads()).toBe(10);
   await after(15 * MINUTE);
@@ -152,7 +161,7 @@ test("the day's limit holds every athlete until midnight UTC", async () => {
 test('Cancel keeps what was fetched, and nothing more is read', async () => {
   const ann = await athlete();
   ann.uploadMany(700);
-  world.strava.interrupt(/page=2$/, async () => {
+  world.strava.interruptListing(2, async () => {
     const [{ id }] = (await ok(ann.get('/imports'))).imports;
     await ok(ann.post(`/imports/${id}/cancel`));
   });

@@ -25,11 +25,22 @@ interface Host {
   announce(event: WebhookEvent): void;
 }
 
+/** Bisects for a condition that holds from some row to the last. */
+function firstWhere(rows: Stored[], holds: (row: Stored) => boolean): number {
+  let [low, high] = [0, rows.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (holds(rows[middle]!)) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
+
 /** What an athlete can do on Strava's own site. Each change goes to the webhook, if there is one. */
 export class StravaAthlete {
   grants: Grant[] = [];
   readonly activities = new Map<number, Stored>();
-  private listing?: { after: number; before: number; rows: Stored[] };
+  private listing?: Stored[];
 
   constructor(
     readonly id: number,
@@ -73,15 +84,15 @@ export class StravaAthlete {
     });
   }
 
-  /** Newest first. The last answer is kept, so that paging costs the same however long the history. */
+  /** Newest first. The order is kept, so that a long history is not sorted for each page. */
   startingBetween(after: number, before: number): Stored[] {
-    if (this.listing?.after !== after || this.listing.before !== before) {
-      const rows = [...this.activities.values()]
-        .filter(({ start }) => start > after && start < before)
-        .sort((a, b) => b.start - a.start);
-      this.listing = { after, before, rows };
-    }
-    return this.listing.rows;
+    const rows = (this.listing ??= [...this.activities.values()].sort(
+      (a, b) => b.start - a.start,
+    ));
+    return rows.slice(
+      firstWhere(rows, ({ start }) => start < before),
+      firstWhere(rows, ({ start }) => start <= after),
+    );
   }
 
   private changed(

@@ -24,20 +24,39 @@ export interface Faults {
   requests: string[];
   /** Applies `fault` to the next `times` requests whose address matches. */
   interrupt(address: RegExp, fault: Fault, times?: number): void;
+  /** The same from the `nth` read of a listing after now, whatever page that asks for. */
+  interruptListing(nth: number, fault: Fault, times?: number): void;
+}
+
+interface Plan {
+  address: RegExp;
+  fault: Fault;
+  times: number;
+  /** Matching requests to let through first. */
+  spare: number;
 }
 
 export function createFaults(): Faults & { middleware: RequestHandler } {
   const requests: string[] = [];
-  const planned: { address: RegExp; fault: Fault; times: number }[] = [];
+  const planned: Plan[] = [];
   return {
     requests,
     interrupt: (address, fault, times = 1) =>
-      void planned.push({ address, fault, times }),
+      void planned.push({ address, fault, times, spare: 0 }),
+    interruptListing: (nth, fault, times = 1) =>
+      void planned.push({
+        address: /athlete\/activities/,
+        fault,
+        times,
+        spare: nth - 1,
+      }),
     async middleware(request, response, next) {
       requests.push(`${request.method} ${request.url}`);
-      const plan = planned.find(
+      const matching = planned.filter(
         ({ address, times }) => times > 0 && address.test(request.url),
       );
+      const plan = matching.find(({ spare }) => spare <= 0);
+      matching.forEach(each => each.spare--);
       if (!plan) return next();
       plan.times--;
       if (typeof plan.fault !== 'function') {

@@ -10,6 +10,7 @@ import type { Services } from '../../lib/services';
 import { limitLiftsAt, safelyAfter } from '../../lib/strava/allowance';
 import { failedWith, StravaFailure } from '../../lib/strava/failure';
 import type { Task } from '../../lib/strava/tasks';
+import { placeToResume } from './paging';
 import { advance } from './store';
 
 /** With the waits below, about three hours. */
@@ -22,13 +23,6 @@ const OUR_FAULT = {
   message:
     'The server could not finish this import. What it fetched is kept: import again to get the rest.',
 };
-
-/** A deletion on Strava during the wait moves a row up to the page before, so that page is read again, once. */
-function placeToResume({ page, rereadBefore }: Task): Partial<Task> {
-  return page && page > rereadBefore
-    ? { page: page - 1, rereadBefore: page }
-    : {};
-}
 
 /** Puts a task off until a limit lifts or an outage may have passed, or else gives it up. */
 export async function handleSetback(

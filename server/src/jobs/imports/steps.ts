@@ -1,3 +1,4 @@
+import type { Span } from '@eqt/core/duplicates/spans';
 import { and, eq } from 'drizzle-orm';
 import { stravaLinks, stravaTasks } from '../../lib/db/schema/strava';
 import { endImport } from '../../lib/imports/lifecycle';
@@ -9,9 +10,10 @@ import {
   readActivity,
   type Reader,
 } from '../../lib/strava/reads';
-import { readRow, type Listed } from '../../lib/strava/rows';
+import { readRows, type Listed } from '../../lib/strava/rows';
 import { markChecked, provenGone, unlisted } from '../../lib/strava/sightings';
 import type { Task } from '../../lib/strava/tasks';
+import { placeAfter, stillToList } from './paging';
 import { advance, takeBack, takeIn } from './store';
 
 /** A million activities: only a listing that never ends gets this far. */
@@ -20,30 +22,18 @@ const MAX_PAGES = 5000;
 /** Gives the task as it then stands, or nothing if it has ended. */
 type Step = (reader: Reader, task: Task) => Promise<Task | undefined>;
 
-/** Strava judges a hidden start by its true time, which we can't second-guess. */
-function inRange(
-  { entry }: Listed,
-  { from, to }: NonNullable<Task['range']>,
-): boolean {
-  const { startedAt, hiddenStart } =
-    'activity' in entry ? entry.activity : { ...entry, hiddenStart: false };
-  if (!startedAt || hiddenStart) return true;
-  return Date.parse(startedAt) >= from && Date.parse(startedAt) < to;
-}
+const mayLieIn = ({ start }: Listed, { from, to }: Span): boolean =>
+  !start || (start.to >= from && start.from < to);
 
 const list: Step = async (reader, task) => {
   const [page, range] = [task.page!, task.range!];
   if (page > MAX_PAGES)
     throw new StravaFailure('unavailable', { cause: 'endless listing' });
-  const { link, body } = await listPage(reader, range, page);
-  if (body.length === 0) return advance(reader.services, task, { page: null });
-  const listed = body
-    .map((row, index) =>
-      readRow(row, `page ${page}, row ${index}`, task.includeWalks),
-    )
-    .filter(row => inRange(row, range));
-  return advance(reader.services, task, { page: page + 1 }, (tx, turn) =>
-    takeIn(tx, turn, task, link, listed),
+  const { link, body } = await listPage(reader, stillToList(range), page);
+  const listed = readRows(body, task.includeWalks);
+  const wanted = listed.filter(row => mayLieIn(row, range));
+  return advance(reader.services, task, placeAfter(task, listed), (tx, turn) =>
+    takeIn(tx, turn, task, link, wanted),
   );
 };
 
@@ -55,9 +45,7 @@ async function mirror(
   const { link, body } = await readActivity(reader, id);
   return advance(reader.services, task, {}, async (tx, turn) => {
     if (body)
-      await takeIn(tx, turn, task, link, [
-        readRow(body, id, task.includeWalks),
-      ]);
+      await takeIn(tx, turn, task, link, readRows([body], task.includeWalks));
     else await takeBack(tx, turn, task, await provenGone(tx, link, id));
     await markChecked(tx, task, id);
   });

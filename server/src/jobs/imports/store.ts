@@ -60,6 +60,7 @@ export async function takeIn(
   link: StoredLink,
   listed: Listed[],
 ): Promise<void> {
+  if (listed.length === 0) return;
   await takeBack(tx, turn, task, await nowOtherSports(tx, link, listed));
   await recordSightings(tx, link, task, listed);
   const entries = listed.map(({ entry }) => entry);

@@ -46,7 +46,7 @@ export function unreadable(title: string, error: unknown): LeftOut {
 export function entryFor(
   outing: Outing,
   kind: Kind,
-  context: Pick<ImportedActivity, 'origin' | 'externalId'> & {
+  context: Pick<ImportedActivity, 'origin' | 'externalId' | 'hiddenStart'> & {
     key: string;
     /** What the report calls it if it is left out. */
     label: string;

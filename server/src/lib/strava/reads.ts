@@ -12,7 +12,7 @@ import {
 import { askToReconnect, type WorkingLink } from './link';
 import { accessFor, type Access } from './tokens';
 
-const PAGE_SIZE = 200;
+export const PAGE_SIZE = 200;
 
 export interface Reader {
   services: Services;

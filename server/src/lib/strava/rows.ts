@@ -1,10 +1,18 @@
-import { instantSchema } from '@eqt/core/api/common';
+import { hash } from 'node:crypto';
+import type { Span } from '@eqt/core/duplicates/spans';
 import { isWalk, sportFromStrava } from '@eqt/core/strava/sports';
 import { SECOND_MS, toInstant } from '@eqt/core/time';
 import { z } from 'zod';
 import type { ImportEntry } from '../imports/entry';
+import { behindHiddenStart, looksHidden } from './hiddenStart';
 
-const HIDDEN_START = /T00:00:01(\.0+)?Z$/;
+/** In epoch milliseconds. */
+const optionalTime = z.iso
+  .datetime({ offset: true })
+  .transform(text => Date.parse(text))
+  .refine(ms => ms >= 0 && ms < Date.UTC(9999, 0))
+  .nullish()
+  .catch(null);
 
 const optionalText = z.string().nullish().catch(null);
 
@@ -19,7 +27,8 @@ const headSchema = z
     name: optionalText,
     sport_type: optionalText,
     type: optionalText,
-    start_date: instantSchema.nullish().catch(null),
+    start_date: optionalTime,
+    start_date_local: optionalTime,
   })
   .catch({});
 
@@ -35,7 +44,6 @@ const figuresSchema = z.object({
   moving_time: seconds,
   elapsed_time: seconds,
   total_elevation_gain: z.number().min(0).catch(0),
-  start_date_local: instantSchema.nullish().catch(null),
   utc_offset: z.number().min(-86_400).max(86_400).catch(0),
   device_name: optionalText,
   map: z.object({ summary_polyline: optionalText }).nullish().catch(null),
@@ -46,29 +54,28 @@ export interface Listed {
   /** Strava's id. */
   id: string | null;
   walk: boolean;
+  /** The earliest and latest that its true start can be, by which Strava sorts and filters. */
+  start: Span | null;
 }
 
-/** A hidden start has the local date in both fields, with a false Z. */
-function startOf(
-  start: string,
-  { start_date_local, utc_offset }: z.infer<typeof figuresSchema>,
-): { start: number; hiddenStart: boolean } {
-  const local = start_date_local ?? start;
-  const hiddenStart = HIDDEN_START.test(local);
-  const shift = hiddenStart && local === start ? utc_offset * SECOND_MS : 0;
-  return { start: Date.parse(start) - shift, hiddenStart };
-}
-
-/** Reads one of Strava's activities. `place` names a row that has no id. */
-export function readRow(
+function readRow(
   row: unknown,
-  place: string,
+  keyWithoutId: (row: unknown) => string,
   includeWalks: boolean,
 ): Listed {
-  const { id = null, name, start_date, ...head } = headSchema.parse(row);
+  const head = headSchema.parse(row);
+  const { id = null, name, start_date: stated = null } = head;
+  const local = head.start_date_local ?? stated;
+  const hiddenStart = local !== null && looksHidden(local);
+  const start =
+    stated === null
+      ? null
+      : hiddenStart
+        ? behindHiddenStart(stated)
+        : { from: stated, to: stated };
   const sportType = head.sport_type ?? head.type;
   const walk = isWalk(sportType ?? '');
-  const key = id ?? place;
+  const key = id ?? keyWithoutId(row);
   const title = name?.trim() || (sportType ?? 'Untitled');
   const leaveOut = (
     outcome: 'unsupported' | 'unreadable',
@@ -76,12 +83,13 @@ export function readRow(
   ): Listed => ({
     id,
     walk,
+    start,
     entry: {
       key,
       outcome,
       title,
       reason,
-      startedAt: start_date ?? undefined,
+      startedAt: stated === null ? undefined : toInstant(stated),
       walk: walk && outcome === 'unsupported',
     },
   });
@@ -91,7 +99,8 @@ export function readRow(
   if (!sport)
     return leaveOut('unsupported', `${sportType} is not a run or a ride.`);
   if (!id) return leaveOut('unreadable', 'Strava gave no id.');
-  if (!start_date) return leaveOut('unreadable', 'Strava gave no start time.');
+  if (stated === null)
+    return leaveOut('unreadable', 'Strava gave no start time.');
   const { data: figures, error } = figuresSchema.safeParse(row);
   if (!figures) {
     return leaveOut(
@@ -100,7 +109,8 @@ export function readRow(
     );
   }
 
-  const { start, hiddenStart } = startOf(start_date, figures);
+  const isLocal = hiddenStart && local === stated;
+  const startMs = stated - (isLocal ? figures.utc_offset * SECOND_MS : 0);
   const elapsedSec = figures.elapsed_time || figures.moving_time || 0;
   const activity = {
     origin: 'api' as const,
@@ -108,13 +118,24 @@ export function readRow(
     sport,
     title,
     hiddenStart,
-    startedAt: toInstant(start),
-    endedAt: toInstant(start + elapsedSec * SECOND_MS),
+    startedAt: toInstant(startMs),
+    endedAt: toInstant(startMs + elapsedSec * SECOND_MS),
     movingSec: figures.moving_time || elapsedSec,
     distanceM: figures.distance ?? 0,
     elevGainM: figures.total_elevation_gain,
     polyline: figures.map?.summary_polyline || null,
     deviceName: figures.device_name ?? null,
   };
-  return { id, walk, entry: { key, activity } };
+  return { id, walk, start, entry: { key, activity } };
+}
+
+/** Reads Strava's activities. One with no id is known by its content, since two pages may both show it. */
+export function readRows(rows: unknown[], includeWalks: boolean): Listed[] {
+  const copies = new Map<string, number>();
+  function keyWithoutId(row: unknown): string {
+    const digest = hash('sha256', JSON.stringify(row));
+    copies.set(digest, (copies.get(digest) ?? 0) + 1);
+    return `${digest} ${copies.get(digest)}`;
+  }
+  return rows.map(row => readRow(row, keyWithoutId, includeWalks));
 }

@@ -1,4 +1,5 @@
 import type { ImportRequest } from '@eqt/core/api/imports';
+import type { Span } from '@eqt/core/duplicates/spans';
 import { DAY_MS, MINUTE_MS, toInstant } from '@eqt/core/time';
 import { eq, sql } from 'drizzle-orm';
 import { stravaLinks, stravaTasks } from '../db/schema/strava';
@@ -14,7 +15,15 @@ export const TASK_QUEUE = 'strava-task';
 const LOOK_BACK_MS = 14 * DAY_MS;
 const BETWEEN_LOOKS_MS = MINUTE_MS;
 
-export type Task = typeof stravaTasks.$inferSelect;
+/** The starts that a task lists, and how far it has got through them. */
+export interface Listing extends Span {
+  /** Whatever started at this time or later has been read. */
+  before?: number;
+  /** The replies are not newest first, or ignore `before`, so only page numbers are left. */
+  byNumber?: boolean;
+}
+
+export type Task = typeof stravaTasks.$inferSelect & { range: Listing | null };
 
 type NewTask = Pick<Task, 'kind' | 'includeWalks'> &
   Partial<Pick<Task, 'subject' | 'importId' | 'range' | 'page'>>;

@@ -92,7 +92,8 @@ async function readRow(
         reason: `${damage} Its activity is taken from activities.csv alone, with no route.`,
       });
     const track = wholeFile(outings);
-    const outing = mergeRow(row, totals, startOf(row, starts, track), track);
+    const { startMs, hiddenStart } = startOf(row, starts, track);
+    const outing = mergeRow(row, totals, startMs, track);
     step.push(
       entryFor(outing, named ?? kindInTrack(track), {
         key,
@@ -100,6 +101,7 @@ async function readRow(
         includeWalks,
         origin: 'archive',
         externalId,
+        hiddenStart,
         note: missing
           ? `No route: ${row.file} is not in the upload.`
           : undefined,

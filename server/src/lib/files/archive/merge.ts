@@ -1,4 +1,5 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@eqt/core/time';
+import { behindHiddenStart, looksHidden } from '../../strava/hiddenStart';
 import { emptyOuting, extendTo, type Outing } from '../outing';
 import { quoted, Unreadable } from '../problems';
 import type { CsvRow } from './csv';
@@ -26,7 +27,7 @@ export function wholeFile(outings: Outing[]): Outing {
 }
 
 /** The row's own date where that is clear, and otherwise its track's start. */
-export function startOf(row: CsvRow, starts: number[], track: Outing): number {
+function statedStart(row: CsvRow, starts: number[], track: Outing): number {
   const [only, other] = starts;
   if (only !== undefined && other === undefined) return only;
   const trackStart = track.startMs;
@@ -39,6 +40,21 @@ export function startOf(row: CsvRow, starts: number[], track: Outing): number {
       ? `Its date, ${quoted(row.date)}, is not a date and time that can be read. Write it like 2026-07-04 06:00:00.`
       : `Its date, ${quoted(row.date)}, could have the day or the month first. Write it like 2026-07-04 06:00:00.`,
   );
+}
+
+/** A row may hide its start as the API does. Its track, if that is of the same day, then tells it. */
+export function startOf(
+  row: CsvRow,
+  starts: number[],
+  track: Outing,
+): { startMs: number; hiddenStart: boolean } {
+  const stated = statedStart(row, starts, track);
+  if (!looksHidden(stated)) return { startMs: stated, hiddenStart: false };
+  const { from, to } = behindHiddenStart(stated);
+  const { startMs } = track;
+  return startMs !== null && startMs >= from && startMs <= to
+    ? { startMs, hiddenStart: false }
+    : { startMs: stated, hiddenStart: true };
 }
 
 /** Strava's totals over the track's. A row that was cropped or split on Strava takes only its part of the track. */
