@@ -1,6 +1,9 @@
 import type { Activity } from '@eqt/core/api/activities';
 
-/** A run or ride as a source states it. The batch checks it, so it needs no checking before. */
+/** Later times don't sort as text. */
+export const LAST_INSTANT = Date.UTC(9999, 0);
+
+/** A run or ride as a source states it, with times from `toInstant`. The batch checks its values. */
 export type ImportedActivity = Pick<
   Activity,
   | 'sport'

@@ -1,7 +1,8 @@
 import type { Import } from '@eqt/core/api/imports';
 import { Refusal } from '@eqt/core/refusal';
 import { DAY_MS, toInstant } from '@eqt/core/time';
-import { and, eq, isNull, lt } from 'drizzle-orm';
+import { and, eq, isNull, lt, sql } from 'drizzle-orm';
+import { prepared } from '../db/prepared';
 import { imports } from '../db/schema/imports';
 import { stravaTasks } from '../db/schema/strava';
 import type { Db } from '../db/types';
@@ -16,16 +17,19 @@ export type StoredImport = typeof imports.$inferSelect;
 
 const unfinished = isNull(imports.finishedAt);
 
-export async function findUnfinished(
-  db: Db,
-  id: string,
-): Promise<StoredImport | undefined> {
-  const [row] = await db
+const unfinishedById = prepared(db =>
+  db
     .select()
     .from(imports)
-    .where(and(eq(imports.id, id), unfinished));
-  return row;
-}
+    .where(and(eq(imports.id, sql.placeholder('id')), unfinished))
+    .prepare('unfinished_import'),
+);
+
+export const findUnfinished = async (
+  db: Db,
+  id: string,
+): Promise<StoredImport | undefined> =>
+  (await unfinishedById(db).execute({ id }))[0];
 
 export async function beginImport(
   tx: Db,

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import { prepared } from '../db/prepared';
 import { stravaBudget, stravaLinks } from '../db/schema/strava';
 import type { Db } from '../db/types';
 import type { Services } from '../services';
@@ -13,21 +14,35 @@ import {
 } from './allowance';
 import type { Reply } from './client';
 import { StravaFailure } from './failure';
-import { findLink } from './link';
+
+// Makes the row or locks it.
+const lockBudget = prepared(db =>
+  db
+    .insert(stravaBudget)
+    .values({ budget: UNKNOWN_BUDGET })
+    .onConflictDoUpdate({ target: stravaBudget.id, set: { id: true } })
+    .returning({
+      budget: stravaBudget.budget,
+      // Strava's next reply would mend a count that a power cut lost, so it need not wait for the disk.
+      unflushed: sql`set_config('synchronous_commit', 'off', true)`,
+    })
+    .prepare('lock_strava_budget'),
+);
+
+const readsOf = prepared(db =>
+  db
+    .select({ reads: stravaLinks.reads })
+    .from(stravaLinks)
+    .where(eq(stravaLinks.userId, sql.placeholder('userId')))
+    .prepare('strava_reads'),
+);
 
 async function changeBudget(
   { transaction }: Services,
   change: (budget: Budget, tx: Db) => Budget | Promise<Budget>,
 ): Promise<Budget> {
   return transaction(async tx => {
-    // Strava's next reply would mend a count that a power cut lost, so it need not wait for the disk.
-    await tx.execute('set local synchronous_commit = off');
-    // Makes the row or locks it.
-    const [row] = await tx
-      .insert(stravaBudget)
-      .values({ budget: UNKNOWN_BUDGET })
-      .onConflictDoUpdate({ target: stravaBudget.id, set: { id: true } })
-      .returning();
+    const [row] = await lockBudget(tx).execute();
     const budget = await change(row!.budget, tx);
     await tx.update(stravaBudget).set({ budget });
     return budget;
@@ -43,7 +58,7 @@ export async function spendRead(
   const now = services.clock.now();
   const { limits, used } = await changeBudget(services, async (stored, tx) => {
     const budget = budgetAt(stored, now);
-    const own = (await findLink(tx, userId))?.reads ?? null;
+    const own = (await readsOf(tx).execute({ userId }))[0]?.reads ?? null;
     const until = nextTurn(budget, own, now);
     if (until) throw new StravaFailure('limit', { until });
     await tx

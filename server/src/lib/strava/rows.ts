@@ -3,17 +3,10 @@ import type { Span } from '@eqt/core/duplicates/spans';
 import { isWalk, sportFromStrava } from '@eqt/core/strava/sports';
 import { SECOND_MS, toInstant } from '@eqt/core/time';
 import { z } from 'zod';
-import type { ImportEntry } from '../imports/entry';
+import { type ImportEntry, LAST_INSTANT } from '../imports/entry';
 import { behindHiddenStart, looksHidden } from './hiddenStart';
 
-/** In epoch milliseconds. */
-const optionalTime = z.iso
-  .datetime({ offset: true })
-  .transform(text => Date.parse(text))
-  .refine(ms => ms >= 0 && ms < Date.UTC(9999, 0))
-  .nullish()
-  .catch(null);
-
+const optionalTime = z.iso.datetime({ offset: true }).nullish().catch(null);
 const optionalText = z.string().nullish().catch(null);
 
 /** What a row is. These decide where it goes in the report. */
@@ -21,7 +14,6 @@ const headSchema = z
   .object({
     id: z
       .union([z.int().positive(), z.string().regex(/^\d{1,20}$/)])
-      .transform(String)
       .nullish()
       .catch(null),
     name: optionalText,
@@ -58,14 +50,20 @@ export interface Listed {
   start: Span | null;
 }
 
+function timeOf(text?: string | null): number | null {
+  const ms = Date.parse(text ?? '');
+  return ms >= 0 && ms < LAST_INSTANT ? ms : null;
+}
+
 function readRow(
   row: unknown,
   keyWithoutId: (row: unknown) => string,
   includeWalks: boolean,
 ): Listed {
   const head = headSchema.parse(row);
-  const { id = null, name, start_date: stated = null } = head;
-  const local = head.start_date_local ?? stated;
+  const id = head.id ? String(head.id) : null;
+  const stated = timeOf(head.start_date);
+  const local = timeOf(head.start_date_local) ?? stated;
   const hiddenStart = local !== null && looksHidden(local);
   const start =
     stated === null
@@ -76,7 +74,7 @@ function readRow(
   const sportType = head.sport_type ?? head.type;
   const walk = isWalk(sportType ?? '');
   const key = id ?? keyWithoutId(row);
-  const title = name?.trim() || (sportType ?? 'Untitled');
+  const title = head.name?.trim() || (sportType ?? 'Untitled');
   const leaveOut = (
     outcome: 'unsupported' | 'unreadable',
     reason: string,
