@@ -34,13 +34,14 @@ const stretchesOf = (rows: StoredActivity[]): Span[] =>
 
 async function settleAround(
   tx: Db,
+  { bulk }: Turn,
   reader: OutlineReader,
   touched: StoredActivity[],
 ): Promise<Outline[]> {
   const resettled: Outline[] = [];
   for (const stretch of stretchesOf(touched)) {
-    // Reads what the quests' tallies will need too.
-    const periods = periodsAround(stretch);
+    // Reads what the quests' tallies will need too. Most of an import is older than any quest.
+    const periods = bulk ? stretch : periodsAround(stretch);
     const rows = await resettle(stretch, ({ from, to }) =>
       reader.load({
         from: Math.min(from, periods.from),
@@ -68,11 +69,11 @@ export async function applyChanges(
   const touched = changes
     .flatMap(({ before, after }) => (before ? [before, after] : [after]))
     .filter(row => !row.deletedAt);
-  const reader = outlineReader(tx, turn.userId);
-  const [, open, resettled] = await together(
+  const reader = outlineReader(tx, turn.userId, stored);
+  const [resettled, , open] = await together(
+    () => settleAround(tx, turn, reader, touched),
     () => writeActivities(tx, [...stored.values()]),
     () => openEnrollments(tx, turn.userId),
-    () => settleAround(tx, reader, touched),
   );
   for (const { id, duplicateOf } of resettled) {
     const row = stored.get(id);

@@ -9,13 +9,31 @@ export type OutlineReader = {
   forget(): void;
 };
 
-/** Remembers its last read, so that duplicates and quests are usually settled from one query. */
-export function outlineReader(tx: Db, userId: string): OutlineReader {
+/**
+ * Remembers its last read, so that duplicates and quests are usually settled from one query. The first
+ * read may go ahead of the write of `changed`, which spares an import from reading its own page back.
+ */
+export function outlineReader(
+  tx: Db,
+  userId: string,
+  changed: ReadonlyMap<string, Outline>,
+): OutlineReader {
+  let isFirst = true;
+  async function read(span: Span): Promise<Outline[]> {
+    const rows = await loadOutlines(tx, userId, span);
+    if (!isFirst) return rows;
+    isFirst = false;
+    return [
+      ...rows.filter(({ id }) => !changed.has(id)),
+      ...[...changed.values()].filter(row => !row.deletedAt),
+    ];
+  }
+
   let last: (Span & { rows: Outline[] }) | undefined;
   return {
     async load(span) {
       if (!last || span.from < last.from || span.to > last.to) {
-        last = { ...span, rows: await loadOutlines(tx, userId, span) };
+        last = { ...span, rows: await read(span) };
       }
       return last.rows;
     },
