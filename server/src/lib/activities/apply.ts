@@ -33,7 +33,6 @@ const stretchesOf = (rows: StoredActivity[]): Span[] =>
   ).map(({ from, to }) => ({ from, to: to - NEARBY_MS }));
 
 async function settleAround(
-  tx: Db,
   { bulk }: Turn,
   reader: OutlineReader,
   touched: StoredActivity[],
@@ -48,9 +47,7 @@ async function settleAround(
         to: Math.max(to, periods.to),
       }),
     );
-    if (rows.length === 0) continue;
-    await writeDuplicateOf(tx, rows);
-    reader.forget();
+    reader.assume(rows);
     resettled.push(...rows);
   }
   return resettled;
@@ -69,24 +66,34 @@ export async function applyChanges(
   const touched = changes
     .flatMap(({ before, after }) => (before ? [before, after] : [after]))
     .filter(row => !row.deletedAt);
-  const reader = outlineReader(tx, turn.userId, stored);
-  const [resettled, , open] = await together(
-    () => settleAround(tx, turn, reader, touched),
-    () => writeActivities(tx, [...stored.values()]),
+  // Settling comes before the write, so that each row is written once and never read back.
+  const reader = outlineReader(tx, turn.userId);
+  reader.assume([...stored.values()]);
+  const [resettled, open] = await together(
+    () => settleAround(turn, reader, touched),
     () => openEnrollments(tx, turn.userId),
   );
   for (const { id, duplicateOf } of resettled) {
     const row = stored.get(id);
     if (row) stored.set(id, { ...row, duplicateOf });
   }
+  const neighbours = resettled.filter(({ id }) => !stored.has(id));
+  if (neighbours.length > 0) await writeDuplicateOf(tx, neighbours);
 
-  const moves = await findMoves(tx, turn, {
-    open,
-    reader,
-    touched: [...touched, ...resettled],
-  });
-  const added = changes
-    .filter(({ before, after }) => !before && !after.deletedAt)
-    .map(({ after }) => stored.get(after.id)!);
-  return { ...(await storeMoves(tx, turn, moves, added)), stored, resettled };
+  async function moveQuests(): Promise<QuestNews> {
+    const moves = await findMoves(tx, turn, {
+      open,
+      reader,
+      touched: [...touched, ...resettled],
+    });
+    const added = changes
+      .filter(({ before, after }) => !before && !after.deletedAt)
+      .map(({ after }) => stored.get(after.id)!);
+    return storeMoves(tx, turn, moves, added);
+  }
+  const [, news] = await together(
+    () => writeActivities(tx, [...stored.values()]),
+    moveQuests,
+  );
+  return { ...news, stored, resettled };
 }
