@@ -5,19 +5,30 @@ import { ROOT, run } from './shell.mjs';
 
 // npm runs this for a pack and for an install from git, but also after an install in a checkout.
 const { INIT_CWD = '', npm_command } = process.env;
-if (['install', 'ci'].includes(npm_command) && resolve(INIT_CWD).startsWith(resolve(ROOT))) process.exit();
+if (
+  ['install', 'ci'].includes(npm_command) &&
+  resolve(INIT_CWD).startsWith(resolve(ROOT))
+)
+  process.exit();
 
-run('node scripts/install.mjs && node scripts/buildWeb.mjs', { stdio: ['ignore', 2, 2] });
+run('node scripts/install.mjs && node scripts/buildWeb.mjs', {
+  stdio: ['ignore', 2, 2],
+});
 
 const { build } = await import('esbuild');
-const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
+const { dependencies } = JSON.parse(
+  readFileSync(join(ROOT, 'package.json'), 'utf8'),
+);
 // As deep as server/src/lib, so that the paths there hold in the bundle too.
 const outdir = join(ROOT, 'server/dist/bin');
 
 rmSync(outdir, { recursive: true, force: true });
 await build({
   absWorkingDir: ROOT,
-  entryPoints: { index: 'server/src/index.ts', worker: 'server/src/lib/files/worker.ts' },
+  entryPoints: {
+    index: 'server/src/index.ts',
+    worker: 'server/src/lib/files/worker.ts',
+  },
   outdir,
   bundle: true,
   splitting: true,

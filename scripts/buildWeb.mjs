@@ -10,7 +10,7 @@ import {
 import { join } from 'node:path';
 import { EXPO_ENV, ROOT, run } from './shell.mjs';
 
-const FOLDERS = ['app/src', 'app/assets', 'core/src'];
+const FOLDERS = ['app/src', 'app/assets', 'app/public', 'core/src'];
 const FILES = [
   'app/index.ts',
   'app/app.config.ts',

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { startRecording } from '~/lib/recorder/controls';
 import {
   choose,
   openApp,
@@ -47,6 +48,15 @@ test('the token is in the keychain, readable while locked, and nowhere else', as
     },
   ]);
   expect([...storage.values.values()].join()).not.toContain(token);
+});
+
+test('signing out asks first while a recording is open, then leads to sign-in', async () => {
+  const { profile } = await signUp();
+  await openApp('Settings');
+  await act(() => startRecording(profile.id, 'run'));
+  await press(/Sign out/);
+  await choose('Sign out anyway');
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeVisible();
 });
 
 test('deleting the account asks first, then leads to sign-in', async () => {

@@ -52,6 +52,8 @@ test.each([
   ],
   [{ startedAt: '2026-02-30T10:00:00Z' }, 'startedAt: must be an ISO time'],
   [runAt(clock.at(DAY_MS + 1)), 'startedAt is more than a day ahead'],
+  [{ endedAt: '2062-01-01T00:00:00Z' }, 'endedAt is more than a week ahead'],
+  [{ status: 'recording' }, 'status: must be finished'],
   [
     { sets: [{ exercise: 'squat', reps: 1.5 }] },
     'sets[0].reps: must be a whole number',
@@ -78,6 +80,7 @@ test('the extremes that the schema allows are stored as they are', async () => {
     ann,
     run({
       title,
+      source: 'file',
       startedAt: '1970-01-01T00:00:00.000Z',
       endedAt: '9998-12-31T00:00:00.000Z',
       distanceM: 1e-300,
@@ -258,4 +261,13 @@ test('a deleted import stays deleted until it is restored; a removed one can be 
   expect(await progressOf(ann)).toBe(0);
   expect((await importRows(ann, body)).rows[0].isNew).toBe(true);
   expect(await progressOf(ann)).toBe(10_000);
+});
+
+test('a body that is not sent as JSON is refused for that', async () => {
+  const reply = await fetch(`${server.url}/auth/email`, {
+    method: 'POST',
+    body: '{"mode":"signIn"}',
+  });
+  expect(reply.status).toBe(415);
+  expect((await reply.json()).error.message).toContain('Content-Type');
 });

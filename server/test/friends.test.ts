@@ -106,16 +106,14 @@ describe('friendships', () => {
       createdAt: server.clock.at(),
     }));
     await server.services.db.insert(athletes).values(club);
-    await server.services.db
-      .insert(friendships)
-      .values(
-        club.map(({ id }) => ({
-          id,
-          requesterId: id,
-          addresseeId: bea.id,
-          state: 'accepted',
-        })),
-      );
+    await server.services.db.insert(friendships).values(
+      club.map(({ id }) => ({
+        id,
+        requesterId: id,
+        addresseeId: bea.id,
+        state: 'accepted',
+      })),
+    );
     await expect(ask(ann, bea)).rejects.toThrow(/409.*limit/);
   });
 });

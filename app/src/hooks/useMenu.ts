@@ -44,7 +44,11 @@ export function useMenu(): <Value>(
             fontWeight: '700',
           },
           messageTextStyle: { color: colors.muted, fontSize: 15 },
-          textStyle: { color: colors.text },
+          textStyle: { fontWeight: '700' },
+          tintColor: colors.accent,
+          cancelButtonTintColor: colors.muted,
+          showSeparators: true,
+          separatorStyle: { backgroundColor: colors.border },
           destructiveColor: colors.bad,
         },
         index =>

@@ -5,6 +5,8 @@ export interface SessionState {
   profile: Profile | null;
   /** Whose session the server refused, until someone signs in. */
   expired: { email: string | null } | null;
+  /** How the last athlete chose to leave, until someone signs in. */
+  left?: 'signedOut' | 'deleted';
 }
 
 const initialState: SessionState = { profile: null, expired: null };
@@ -24,7 +26,10 @@ export const sessionSlice = createSlice({
       state.profile
         ? { profile: null, expired: { email: state.profile.email } }
         : state,
-    signedOut: () => initialState,
+    signedOut: (_state, { payload }: PayloadAction<SessionState['left']>) => ({
+      ...initialState,
+      left: payload,
+    }),
   },
 });
 

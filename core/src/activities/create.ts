@@ -32,6 +32,14 @@ export function newActivity({
     );
   }
   const origin = ORIGIN_OF_SOURCE[input.source];
+  // An import may come from a watch whose clock jumped, which the duplicate rules allow for.
+  if (!origin && Date.parse(input.endedAt) > now + 7 * DAY_MS) {
+    throw new Refusal(
+      400,
+      'ends_in_future',
+      'endedAt is more than a week ahead. Check the date and the clock.',
+    );
+  }
   return {
     ...input,
     id,

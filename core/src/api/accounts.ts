@@ -12,7 +12,7 @@ export const emailSchema = z
   .trim()
   .toLowerCase()
   .max(254)
-  .check(z.email('must be an email address'));
+  .check(z.email('must look like name@example.com'));
 
 const newPasswordSchema = z
   .string()

@@ -76,6 +76,7 @@ export const activityInputSchema = z
     sport: sportSchema,
     source: sourceSchema,
     externalId: textSchema(1, 100).nullable().default(null),
+    status: z.literal('finished', 'must be finished').optional(),
     title: titleSchema,
     startedAt: instantSchema,
     endedAt: instantSchema,

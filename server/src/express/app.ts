@@ -8,6 +8,7 @@ import { attachRouting, createConfig, Documentation } from 'express-zod-api';
 import type { Logger } from '../lib/logger';
 import { VERSION } from '../lib/paths';
 import type { Services } from '../lib/services';
+import { requireJsonBody } from '../middleware/json';
 import { BODY_LIMIT_MB, sendError } from './errors';
 import { plainJson } from './factories';
 import { securityHeaders } from './headers';
@@ -66,7 +67,7 @@ export function createApp(
   app.use(express.json({ limit: `${BODY_LIMIT_MB}mb` }));
   if (router) app.use(router);
   if (webDir) app.use(webApp(webDir));
-  app.use(neverCache);
+  app.use(neverCache, requireJsonBody);
 
   const config = createConfig({
     app,

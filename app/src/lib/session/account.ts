@@ -3,7 +3,7 @@ import { emptySchema } from '@eqt/core/api/common';
 import { persistor, store } from '~/store';
 import { troubleChanged } from '~/store/connection';
 import { queueCleared } from '~/store/queue';
-import { signedIn, signedOut } from '~/store/session';
+import { signedIn, signedOut, type SessionState } from '~/store/session';
 import { request, requestAs } from '../api/client';
 import { acceptRows } from '../data/originals';
 import { getSingle } from '../data/records';
@@ -31,9 +31,9 @@ export async function beginSession({ token, profile }: Session): Promise<void> {
   await persistor.flush();
 }
 
-async function endSession(): Promise<void> {
+async function endSession(how: SessionState['left']): Promise<void> {
   await clearCredentials();
-  store.dispatch(signedOut());
+  store.dispatch(signedOut(how));
   store.dispatch(queueCleared());
   await persistor.flush();
   removeExport();
@@ -43,7 +43,7 @@ async function endSession(): Promise<void> {
 export async function signOut(): Promise<void> {
   const credentials = await readCredentials();
   await pauseRecording();
-  await endSession();
+  await endSession('signedOut');
   // With no network the token can't be withdrawn, and is left to expire.
   requestAs(credentials)(
     { method: 'POST', path: '/auth/sign-out' },
@@ -54,10 +54,10 @@ export async function signOut(): Promise<void> {
 export async function deleteAccount(accountId: string): Promise<void> {
   await request({ method: 'DELETE', path: '/account' }, emptySchema);
   // First, so that no pull fills the tables again.
-  store.dispatch(signedOut());
+  store.dispatch(signedOut('deleted'));
   await transact(async sql => {
     await eraseRows(sql, accountId);
     await eraseRecordings(sql, accountId);
   });
-  await endSession();
+  await endSession('deleted');
 }

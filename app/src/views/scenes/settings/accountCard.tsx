@@ -5,6 +5,7 @@ import { useAction } from '~/hooks/useAction';
 import { useConfirm } from '~/hooks/useConfirm';
 import { useProfile } from '~/hooks/useProfile';
 import { exportAccount } from '~/lib/export';
+import { getLive } from '~/lib/recorder/live';
 import { deleteAccount, signOut } from '~/lib/session/account';
 import { useAppState } from '~/store';
 import { Card } from '~/views/components/card';
@@ -24,14 +25,24 @@ export function AccountCard(): ReactElement {
 
   const share = useAction(() => exportAccount(id));
   const leave = useAction(async () => {
-    const question = {
-      title: waiting,
-      message: t(
-        'Unsent work stays on this phone, and is sent when you sign in here again.',
-      ),
-      confirm: t('Sign out anyway'),
-    };
-    if (!unsent || (await confirm(question))) await signOut();
+    const question = getLive()
+      ? {
+          title: t('A recording is open'),
+          message: t(
+            'It is paused, and waits on this phone until you sign in here again.',
+          ),
+        }
+      : unsent > 0 && {
+          title: waiting,
+          message: t(
+            'Unsent work stays on this phone, and is sent when you sign in here again.',
+          ),
+        };
+    if (
+      !question ||
+      (await confirm({ ...question, confirm: t('Sign out anyway') }))
+    )
+      await signOut();
   });
   const erase = useAction(async () => {
     const sure = await confirm({

@@ -30,11 +30,11 @@ export function SignInScene({
   navigation,
 }: SceneProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
-  const expired = useAppState(state => state.session.expired);
+  const { expired, left } = useAppState(state => state.session);
   const { control, handleSubmit, setValue } = useForm<EmailAuth>({
     resolver: zodResolver(emailAuthSchema),
     defaultValues: {
-      mode: expired ? 'signIn' : 'signUp',
+      mode: expired || left === 'signedOut' ? 'signIn' : 'signUp',
       email: expired?.email ?? '',
       password: '',
     },
@@ -61,6 +61,9 @@ export function SignInScene({
         />
       ) : (
         <Welcome />
+      )}
+      {left === 'deleted' && (
+        <Notice tone="good" message={t('Your account has been deleted.')} />
       )}
       <Card>
         <Choices
