@@ -113,4 +113,11 @@ test('the drive home can be trimmed off after saving', async ({
       Math.round((await ada.get('/sync')).body.activities[0]?.distanceM / 100),
     )
     .toBe(40);
+
+  await button(page, /Trim the end/).click();
+  await expect(button(page, 'Save trim')).toBeVisible();
+  await expect(page.getByLabel('Map of the route')).toBeInViewport({
+    ratio: 0.9,
+  });
+  await inspect(page, 'activity-trim-again');
 });

@@ -105,6 +105,8 @@ test('a recorded run passes a distance window', async ({
   await expect.poll(() => attemptOf(ada)).toMatchObject({ windowsDone: 1 });
 
   await finishRecording(page);
+  await expect(text(page, /^Window 1 passed$/)).toBeVisible();
+  await inspect(page, 'challenge-summary');
   await button(page, 'Back').click();
   await expect(text(page, 'Done in this window')).toBeVisible();
   await inspect(page, 'challenge-distance');

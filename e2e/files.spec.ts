@@ -118,3 +118,15 @@ test('an upload shows its progress, can be cancelled, and says why it failed', a
   await expect(text(page, /This zip is damaged or cut short/)).toBeVisible();
   await inspect(page, 'files-import-failed');
 });
+
+test('a file with no run or ride in it is not called a success', async ({
+  page,
+  server,
+}) => {
+  await signIn(page, await server.signUp('Ada'));
+  await button(page, /^Import/).click();
+  await choose(page, 'notes.txt', 'Not an activity');
+  await expect(text(page, /^Nothing imported$/)).toBeVisible();
+  await expect(text(page, 'Import finished')).toBeHidden();
+  await inspect(page, 'files-nothing');
+});

@@ -68,6 +68,7 @@ test('Check 9: importing the last 30 days twice skips every activity the second 
   await consent(page, 'Connect with Strava');
 
   await expect(page.getByRole('radio', { name: '30 days' })).toBeChecked();
+  await expect(text(page, 'Strava is connected')).toBeVisible();
   await inspect(page, 'import-range');
   await button(page, 'Import').click();
   await expect(text(page, /^Import finished$/)).toBeVisible();

@@ -96,4 +96,17 @@ test('a treadmill run typed by hand counts toward a quest', async ({
   await inspect(page, 'activity-manual');
   await button(page, 'Done').click();
   await expect(text(page, '12.5/100 km')).toBeVisible();
+  await text(page, 'Added by hand').scrollIntoViewIfNeeded();
+  await inspect(page, 'manual-row');
+
+  await button(page, 'Add by hand').click();
+  await field(page, 'Distance (km)').fill('10');
+  await field(page, 'Time').fill('50:00');
+  await button(page, 'Save').click();
+  await expect(text(page, /This overlaps “\w+ run”/)).toBeVisible();
+  await expect(button(page, 'Cancel')).toBeInViewport({ ratio: 1 });
+  await inspect(page, 'manual-overlap');
+  await button(page, 'Cancel').click();
+  await expect(field(page, 'Time')).toHaveValue('50:00');
+  expect((await ada.pull()).activities).toHaveLength(1);
 });

@@ -3,7 +3,7 @@ import { toInstant } from '@eqt/core/time';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { line, path, summary } from '../../core/test/track/paths';
-import { getActivity } from '~/lib/data/activities';
+import { getActivity, recentActivities } from '~/lib/data/activities';
 import { storeActivity } from '~/lib/data/activityWrites';
 import { commit } from '~/lib/data/commit';
 import { choose, openApp, press, signUp, sync, user } from './support/app';
@@ -156,4 +156,36 @@ test('a ride typed by hand is saved', async () => {
   await press('Save');
   await screen.findByText('No route');
   screen.getByText('30.5 km/h');
+});
+
+test('an entry by hand over a counting run asks first, and is marked', async () => {
+  await signUp();
+  await store(
+    line(600, 4).map((fix, second) => ({
+      ...fix,
+      t: Date.now() - (1200 - second) * 1000,
+    })),
+  );
+  await openApp('ManualActivity');
+  await type('Distance (km)', '10');
+  await type('Time', '1h');
+  await press('Save');
+  expect(await commit(recentActivities, 9)).toHaveLength(1);
+  await choose('Save and count both');
+  await screen.findByText('No route');
+  screen.getByText('Added by hand');
+  expect(await commit(recentActivities, 9)).toHaveLength(2);
+});
+
+test('the only split has the pace of the whole run', async () => {
+  await signUp();
+  const id = await store(
+    line(34, 5).map((fix, second) => ({ ...fix, t: fix.t - second * 12 })),
+  );
+  await openApp('Activity', { id });
+  await screen.findByText('Splits per km');
+  const paces = screen
+    .getAllByText(/^\d:\d\d \/km$/)
+    .map(pace => pace.props.children);
+  expect(paces).toEqual([paces[0], paces[0]]);
 });

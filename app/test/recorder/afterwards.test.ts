@@ -53,6 +53,35 @@ describe('the distance between two instants', () => {
   });
 });
 
+describe('silence before Finish', () => {
+  test.each([
+    [430, 0],
+    [462, 62],
+  ])('at second %i is %i s without GPS', async (second, noGpsSec) => {
+    phone.at(second);
+    expect(await phone.finish()).toMatchObject({
+      endedAt: toInstant(at(400)),
+      detail: { noGpsSec },
+    });
+  });
+
+  test('leaves pauses out', async () => {
+    phone.at(440);
+    await app().pauseRecording();
+    phone.at(600);
+    await app().resumeRecording();
+    phone.at(650);
+    await app().pauseRecording();
+    phone.at(900);
+    expect((await phone.finish()).detail.noGpsSec).toBe(90);
+  });
+
+  test('goes with a trimmed end', async () => {
+    phone.at(900);
+    expect((await phone.finish(at(300))).detail.noGpsSec).toBe(0);
+  });
+});
+
 describe('a forgotten Finish', () => {
   beforeEach(() =>
     phone.move(line({ from: 401, fromM: 1015, seconds: 300, speed: 15 }), 50),

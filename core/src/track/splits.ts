@@ -43,3 +43,13 @@ export function finishSplits(splits: Split[]): Split[] {
     elevGainM: toTenths(split.elevGainM),
   }));
 }
+
+/** A split that is the whole activity takes its totals, whose time is rounded otherwise, so that both show one pace. */
+export function shownSplits(splits: Split[], whole: Split): Split[] {
+  const [first, second] = splits;
+  const isWhole =
+    first &&
+    !second &&
+    Math.abs(first.distanceM - whole.distanceM) < SHORTEST_SPLIT_M;
+  return isWhole ? [whole] : splits;
+}

@@ -1,5 +1,7 @@
+import { noGpsSecUntil } from '@eqt/core/track/silence';
 import { summariseTrack } from '@eqt/core/track/track';
 import { t } from 'i18next';
+import { deviceNow } from '../clock';
 import { transact } from '../db';
 import { current, inTurn, stopUnneededUpdates } from './current';
 import { deleteRecording } from './erase';
@@ -32,8 +34,11 @@ export const finishRecording = (trimAt?: number): Promise<string> =>
         trimAt === undefined
           ? replay.track
           : await trackUntil(sql, recording, trimAt);
+      const summary = summariseTrack(track);
+      if (trimAt === undefined)
+        summary.detail.noGpsSec = noGpsSecUntil(track, deviceNow());
       await dropSnapshotsFrom(sql, recording.key, 0);
-      await saveActivity(sql, recording, summariseTrack(track), {
+      await saveActivity(sql, recording, summary, {
         title: defaultTitle(recording),
         sport: recording.sport,
       });

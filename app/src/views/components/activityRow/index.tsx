@@ -14,6 +14,7 @@ import { SPORT_ICONS } from '~/util/sports';
 import { ListRow } from '../list/row';
 import { SyncChip } from '../sync/chip';
 import { AppText } from '../text';
+import { ByHandChip } from './byHandChip';
 
 interface Props {
   activity: ActivitySummary;
@@ -69,6 +70,7 @@ export function ActivityRow({
       }
       onPress={() => navigation.navigate('Activity', { id })}
     >
+      <ByHandChip activity={activity} />
       <SyncChip subject={id} />
     </ListRow>
   );

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDay, formatMoment } from '~/util/dates';
 import { SPORT_ICONS, sportName } from '~/util/sports';
+import { ByHandChip } from '~/views/components/activityRow/byHandChip';
 import { IconButton } from '~/views/components/button/iconButton';
 import { Chip } from '~/views/components/chip';
 import { Column, Inline } from '~/views/components/layout';
@@ -39,6 +40,7 @@ export function Heading({ activity }: { activity: Activity }): ReactElement {
       </Inline>
       <Inline wrap>
         <Chip icon={SPORT_ICONS[sport]} label={sportName(sport)} />
+        <ByHandChip activity={activity} />
         <SyncChip subject={id} />
       </Inline>
     </Column>

@@ -12,6 +12,7 @@ import { Screen } from '~/views/components/screen';
 import { Actions } from './actions';
 import { Elevation } from './elevation';
 import { Heading } from './heading';
+import { PassedWindows } from './passedWindows';
 import { Quality } from './quality';
 import { Route } from './route';
 import { Sets } from './sets';
@@ -34,8 +35,10 @@ export function ActivityPage({ activity, justFinished }: Props): ReactElement {
   /** The end that the trim panel opens on; null while it is closed. */
   const [trimAt, setTrimAt] = useState<number | null>(null);
 
+  const isTrimming = trimAt !== null;
+
   const footer =
-    span && trimAt !== null ? (
+    span && isTrimming ? (
       <TrimPanel {...{ activity, span }} endMs={trimAt} onChange={setTrimAt} />
     ) : (
       justFinished && (
@@ -44,8 +47,14 @@ export function ActivityPage({ activity, justFinished }: Props): ReactElement {
     );
 
   return (
-    <Screen footer={footer}>
-      {span && <TooFastNotice {...{ activity, span }} onTrim={setTrimAt} />}
+    // The key takes the page back to its top, where the map is, when the trim panel opens or closes.
+    <Screen key={String(isTrimming)} footer={footer}>
+      {justFinished && span && sport === 'run' && (
+        <PassedWindows activity={activity} />
+      )}
+      {span && !isTrimming && (
+        <TooFastNotice {...{ activity, span }} onTrim={setTrimAt} />
+      )}
       {sport !== 'strength' && <Route activity={activity} />}
       <Card>
         <Heading activity={activity} />
@@ -57,7 +66,7 @@ export function ActivityPage({ activity, justFinished }: Props): ReactElement {
       {sport !== 'strength' && detail && (
         <>
           <Elevation heights={detail.heights} />
-          <Splits {...{ sport, detail }} />
+          <Splits {...{ sport, detail }} whole={activity} />
           <Quality detail={detail} isFromPhone={activity.source === 'gps'} />
         </>
       )}

@@ -1,5 +1,6 @@
 import type { Split, TrackDetail } from '@eqt/core/api/activities';
 import type { DistanceSport } from '@eqt/core/api/common';
+import { shownSplits } from '@eqt/core/track/splits';
 import {
   formatDistance,
   formatHeight,
@@ -21,6 +22,8 @@ import { AppText } from '~/views/components/text';
 interface Props {
   sport: DistanceSport;
   detail: TrackDetail;
+  /** The activity's own totals. */
+  whole: Split;
 }
 
 /** Only the first few are drawn at once, so that a 300 km race opens as fast as a morning run. */
@@ -31,12 +34,15 @@ const NEARLY = 0.995;
 const speedOf = ({ distanceM, movingSec }: Split): number =>
   movingSec ? distanceM / movingSec : 0;
 
-export function Splits({ sport, detail }: Props): ReactElement | null {
+export function Splits({ sport, detail, whole }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const units = useUnits();
   const [shown, setShown] = useState(SHOWN.first);
-  const splits = units === 'km' ? detail.kmSplits : detail.mileSplits;
+  const splits = shownSplits(
+    units === 'km' ? detail.kmSplits : detail.mileSplits,
+    whole,
+  );
   if (!splits.length) return null;
 
   const isFull = (split: Split): boolean =>

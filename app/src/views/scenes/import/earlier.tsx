@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatMoment } from '~/util/dates';
 import { ListRow } from '~/views/components/list/row';
-import { useHeadline } from './status';
+import { isFruitless, useHeadline } from './status';
 
 export function EarlierImport({
   report,
@@ -14,16 +14,21 @@ export function EarlierImport({
   onPress: () => void;
 }): ReactElement {
   const { t } = useTranslation();
+  const state = useHeadline(report);
   return (
     <ListRow
       icon={
         report.kind === 'file' ? 'document-outline' : 'cloud-download-outline'
       }
       title={formatMoment(report.createdAt)}
-      subtitle={t('{{state}} · {{number}} imported', {
-        state: useHeadline(report),
-        number: formatNumber(report.imported),
-      })}
+      subtitle={
+        isFruitless(report)
+          ? state
+          : t('{{state}} · {{number}} imported', {
+              state,
+              number: formatNumber(report.imported),
+            })
+      }
       onPress={onPress}
     />
   );

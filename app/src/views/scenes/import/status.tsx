@@ -20,10 +20,19 @@ const MARKS = {
   waiting: { name: 'time', color: 'info' },
   done: { name: 'checkmark-circle', color: 'good' },
   failed: { name: 'alert-circle', color: 'bad' },
+  fruitless: { name: 'warning', color: 'accent' },
 } as const;
 
-export function useHeadline({ state, waiting, cancelled }: Import): string {
+/** It ran to its end and found no run or ride, new or known. */
+export const isFruitless = (report: Import): boolean =>
+  report.state === 'done' &&
+  !report.cancelled &&
+  report.imported + report.duplicates === 0;
+
+export function useHeadline(report: Import): string {
   const { t } = useTranslation();
+  const { state, waiting, cancelled } = report;
+  if (isFruitless(report)) return t('Nothing imported');
   if (waiting?.cause === 'limit') {
     const format = isSameDay(waiting.until, serverNow())
       ? formatClock
@@ -64,7 +73,8 @@ export function Status({
     number: formatNumber(count),
     defaultValue_one: '1 activity read',
   });
-  const empty = state === 'done' && !report.cancelled && tallyOf(report) === 0;
+  const fruitless = isFruitless(report);
+  const empty = fruitless && tallyOf(report) === 0;
 
   return (
     <Column padded>
@@ -72,12 +82,13 @@ export function Status({
         {state === 'running' ? (
           <ActivityIndicator size={28} color={colors.brand} aria-hidden />
         ) : (
-          <Icon size={28} {...MARKS[state]} />
+          <Icon size={28} {...MARKS[fruitless ? 'fruitless' : state]} />
         )}
         <Column gap="none" grow>
           <AppText variant="heading">{useHeadline(report)}</AppText>
           <AppText variant="small" color="muted">
-            {read} · {formatMoment(report.createdAt)}
+            {!fruitless && `${read} · `}
+            {formatMoment(report.createdAt)}
           </AppText>
         </Column>
       </Inline>

@@ -7,6 +7,7 @@ import { serverNow } from '~/lib/clock';
 import { syncNow } from '~/lib/sync/scheduler';
 import { formatDay } from '~/util/dates';
 import { Button } from '~/views/components/button';
+import { Chip } from '~/views/components/chip';
 import { Choices } from '~/views/components/chip/choices';
 import { Calendar } from '~/views/components/field/calendar';
 import { Notice } from '~/views/components/notice';
@@ -50,6 +51,11 @@ export function StravaForm({
 
   return (
     <>
+      <Chip
+        icon="checkmark-circle"
+        color="good"
+        label={t('Strava is connected')}
+      />
       <Choices<Preset>
         segmented
         label={t('Dates to import')}

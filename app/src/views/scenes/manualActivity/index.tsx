@@ -21,6 +21,7 @@ import { DateField } from '~/views/components/field/dateField';
 import { FormField } from '~/views/components/field/formField';
 import { Screen } from '~/views/components/screen';
 import { RatePreview } from './ratePreview';
+import { useOverlapCheck } from './useOverlapCheck';
 
 export function ManualActivityScene(): ReactElement {
   const { t } = useTranslation();
@@ -43,18 +44,20 @@ export function ManualActivityScene(): ReactElement {
     },
   });
   const saveTyped = useSaveTyped(formState.isDirty);
+  const mayAdd = useOverlapCheck();
   const save = useAction(
-    handleSubmit(({ title, ...activity }) =>
-      saveTyped({
+    handleSubmit(async activity => {
+      if (!(await mayAdd(activity))) return;
+      await saveTyped({
         ...activity,
         title:
-          title ||
+          activity.title ||
           defaultTitle({
             sport: activity.sport,
             startedAt: Date.parse(activity.startedAt),
           }),
-      }),
-    ),
+      });
+    }),
   );
 
   return (
