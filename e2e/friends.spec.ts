@@ -74,7 +74,7 @@ test('Check 11: A finishes a quest, and B gets the notification and sees the ent
   await inspect(b, 'add-friend');
 
   await tab(a, 'Profile').click();
-  await button(a, 'Accept Bea').scrollIntoViewIfNeeded();
+  await expect(button(a, 'Accept Bea')).toBeInViewport();
   await inspect(a, 'friend-request');
   await button(a, 'Accept Bea').click();
   await expect(button(b, 'Remove Ann Ødegård').last()).toBeVisible();

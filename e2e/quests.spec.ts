@@ -35,6 +35,8 @@ test('a quest from Join, through its checkpoints, to the badge', async ({
   await inspect(page, 'join');
   await page.getByRole('radio', { name: 'An earlier date' }).click();
   await button(page, /^Start date/).click();
+  await expect(text(page, /^28$/)).toBeInViewport();
+  await expect(text(page, /All of today's activities/)).toBeInViewport();
   await inspect(page, 'join-earlier');
   await page.getByRole('radio', { name: 'Now' }).click();
   await button(page, 'Join').click();

@@ -1,12 +1,12 @@
 import type { Units } from '@eqt/core/api/common';
 import type { Enrollment } from '@eqt/core/api/quests';
 import { findCatalogueQuest } from '@eqt/core/catalogue/quests';
-import { formatAmount } from '@eqt/core/quests/format';
+import { formatAmount, formatLeft } from '@eqt/core/quests/format';
 import type { Reason } from '@eqt/core/quests/ledger';
 import { courseOf, type Course } from '@eqt/core/quests/milestones';
 import { nextStop } from '@eqt/core/quests/stops';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@eqt/core/time';
-
+import { formatDistance } from '@eqt/core/units/format';
 import { t } from 'i18next';
 
 /** Only catalogue quests have checkpoints, so this needs no query. */
@@ -42,11 +42,21 @@ export function nextStopText(
 ): string | null {
   const stop = nextStop(courseFor(enrollment), enrollment.progress);
   if (!stop) return null;
-  const amount = formatAmount(enrollment.kind, stop.left, units);
+  const amount = formatLeft(enrollment, stop.amount, units);
   return stop.name
     ? t('{{amount}} to {{place}}', { amount, place: stop.name })
     : t('{{amount}} to go', { amount });
 }
+
+/** Finer than a quest's headline, so that it can be checked against the activities. */
+export const exactAmount = (
+  kind: Enrollment['kind'],
+  amount: number,
+  units: Units,
+): string =>
+  kind === 'distance'
+    ? formatDistance(amount, units)
+    : formatAmount(kind, amount, units);
 
 export const reasonText = (reason: Reason): string =>
   ({

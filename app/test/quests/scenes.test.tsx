@@ -1,5 +1,6 @@
 import { HOUR_MS } from '@eqt/core/time';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { notificationAsync } from 'expo-haptics';
 import { deleteActivity, storeActivity } from '~/lib/data/activityWrites';
 import { commit } from '~/lib/data/commit';
@@ -85,6 +86,7 @@ test('a time limit shows the days left and the daily need, and runs out with no 
   await openApp('Quest', { enrollmentId });
   await shows('4 days left');
   expect(screen.getByText('Needed each day')).toBeOnTheScreen();
+  await shows('Progress');
   await shows('Behind an even pace');
   await shows('150 km');
 
@@ -183,10 +185,48 @@ test('an earlier start previews what counts, and can earn the badge at once', as
   await openApp('Join', { questId: questNamed(HUNDRED).id });
   await shows('Forecast finish');
   expect(screen.queryByText('Already counts')).toBeNull();
+  await shows(/Only activities from now on count/);
   await press('An earlier date', 'radio');
+  await shows(/All of today's activities count/);
   await shows(/Joining earns the badge at once/);
   await press('Join');
   await shows('Quest complete');
+});
+
+test('an activity names only the quests that it could have moved, and how to make it count', async () => {
+  const account = await signUp();
+  await joined(account, 'Pistoia-Abetone', 10);
+  await covered(account, 60.16, 6);
+  await joined(account, 'Pistoia-Abetone', 1);
+  await joined(account, HUNDRED, 10);
+  await joined(account, 'The Thousand Month', 10);
+  await joined(account, 'JFK 50 Mile', 1);
+  const id = await covered(account, 0.07, 5);
+  const sets = [{ exercise: 'squat', reps: 10, loadKg: 60 }];
+  const squats = await covered(account, 0, 2, { sport: 'strength', sets });
+  await openApp('Activity', { id });
+
+  await shows('+0.07 km');
+  await shows('Now at 60.2/100 km (60%)');
+  await shows(/^Not counted toward .*JFK 50 Mile/);
+  await shows(/abandon the quest and join again from an earlier date/);
+  expect(screen.queryByText(/Thousand Month|After the quest/)).toBeNull();
+
+  await open('Activity', { id: squats });
+  await shows('Your active quests are for other sports.');
+});
+
+test('Home adds up the running and riding since Monday', async () => {
+  const account = await signUp();
+  const monday = startOfISOWeek(Date.now()).getTime();
+  for (const fields of [
+    activity(7, monday - 2 * HOUR_MS),
+    activity(12.5, monday),
+    activity(30, monday + 2 * HOUR_MS, { sport: 'ride' }),
+  ])
+    await putElsewhere(account, 'activities', fields);
+  await openApp();
+  await shows('Run 12.5 km · Ride 30 km');
 });
 
 test('History lists activities newest first, and Home only the latest', async () => {

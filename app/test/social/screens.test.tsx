@@ -89,10 +89,14 @@ test('a request is accepted on Profile, and removing the friend asks first', asy
   await waitFor(() => expect(account.friendships).toEqual([]));
 });
 
-test('a declined request leaves the list', async () => {
+test('a request is counted on the Profile tab until it is declined', async () => {
   beaAsked('pending');
-  await openApp('Tabs', { screen: 'Profile' });
+  await openApp();
+  await user.press(await screen.findByLabelText('Profile, 1 friend request'));
+  expect(await screen.findByText('Friend requests')).toBeVisible();
   await press('Decline Bea');
+  await waitFor(() => expect(screen.queryByText('Friend requests')).toBeNull());
+  expect(screen.queryByLabelText(/friend request/)).toBeNull();
   expect(await screen.findByText(/No friends yet/)).toBeVisible();
   await waitFor(() => expect(sent).toEqual([{ state: 'declined' }]));
 });

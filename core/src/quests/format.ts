@@ -35,19 +35,23 @@ export const formatAmount = (
     units,
   );
 
-/** The figures of "10/100 km". The value reaches the target only when the quest does, and stops there. */
+/** Reaches the target only when the quest does, and stops there. */
+function ticksDone({ kind, target, progress }: Standing, units: Units): number {
+  const goal = toTicks(kind, target, units);
+  return progress >= target
+    ? goal
+    : Math.min(toTicks(kind, progress, units), goal - 1);
+}
+
+/** The figures of "10/100 km". */
 export function progressParts(
-  { kind, target, progress }: Standing,
+  standing: Standing,
   units: Units,
 ): { value: string; target: string; unit: string } {
-  const goal = toTicks(kind, target, units);
-  const done =
-    progress >= target
-      ? goal
-      : Math.min(toTicks(kind, progress, units), goal - 1);
+  const { kind, target } = standing;
   return {
-    value: formatTicks(kind, done),
-    target: formatTicks(kind, goal),
+    value: formatTicks(kind, ticksDone(standing, units)),
+    target: formatTicks(kind, toTicks(kind, target, units)),
     unit: unitOf(kind, units),
   };
 }
@@ -55,6 +59,29 @@ export function progressParts(
 export function formatProgress(standing: Standing, units: Units): string {
   const { value, target, unit } = progressParts(standing, units);
   return `${value}/${target} ${unit}`;
+}
+
+/** What is left to a mark ahead, taken between the figures as shown so that they add up. */
+export function formatLeft(
+  standing: Standing,
+  mark: number,
+  units: Units,
+): string {
+  const ticks =
+    toTicks(standing.kind, mark, units) - ticksDone(standing, units);
+  return withUnit(standing.kind, Math.max(1, ticks), units);
+}
+
+/** How far the figure as shown has moved since `before`, or null if it reads the same. */
+export function formatGain(
+  standing: Standing,
+  before: number,
+  units: Units,
+): string | null {
+  const ticks =
+    ticksDone(standing, units) -
+    ticksDone({ ...standing, progress: before }, units);
+  return ticks > 0 ? withUnit(standing.kind, ticks, units) : null;
 }
 
 /** To the nearest whole percent, but never 100 early. */

@@ -4,6 +4,8 @@ import { catalogueQuests } from '../../src/catalogue/quests';
 import { dailyRate, forecast } from '../../src/quests/forecast';
 import {
   formatAmount,
+  formatGain,
+  formatLeft,
   formatProgress,
   percentDone,
   progressParts,
@@ -28,6 +30,30 @@ describe('display', () => {
     expect(formatAmount('distance', 3, 'km')).toBe('0.1 km');
     expect(formatAmount('reps', 1, 'km')).toBe('1 rep');
     expect(formatAmount('volume', 100_000, 'mi')).toBe('100,000 kg');
+  });
+
+  test('what was done, what is added and what is left add up as shown', () => {
+    const tenths = text =>
+      Math.round(10 * parseFloat((text ?? '0').replaceAll(',', '')));
+    fc.assert(
+      fc.property(
+        fc.integer({ min: 20_000, max: 2_000_000 }),
+        fc.nat(19_999),
+        fc.oneof(fc.nat(200), fc.nat(30_000)),
+        fc.constantFrom('km', 'mi'),
+        (target, before, added, units) => {
+          const at = progress => ({ ...hundred, target, progress });
+          const was = progressParts(at(before), units);
+          const after = at(before + added);
+          expect(
+            tenths(was.value) + tenths(formatLeft(at(before), target, units)),
+          ).toBe(tenths(was.target));
+          expect(
+            tenths(was.value) + tenths(formatGain(after, before, units)),
+          ).toBe(tenths(progressParts(after, units).value));
+        },
+      ),
+    );
   });
 
   test('nothing reads as complete early', () => {

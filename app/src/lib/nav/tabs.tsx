@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '~/hooks/useTheme';
 import { IconButton } from '~/views/components/button/iconButton';
+import { useFriendRequests } from '~/views/components/friendList/requests';
 import { Icon } from '~/views/components/icon';
 import { AppText } from '~/views/components/text';
 import { HomeScene } from '~/views/scenes/home';
@@ -32,6 +33,19 @@ export function Tabs({ navigation }: SceneProps<'Tabs'>): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const count = useFriendRequests().length;
+  const waiting: BottomTabNavigationOptions = {
+    tabBarBadge: count,
+    tabBarBadgeStyle: {
+      backgroundColor: colors.onFill,
+      color: colors.fill,
+      fontWeight: 'bold',
+    },
+    tabBarAccessibilityLabel: t('Profile, {{count}} friend requests', {
+      count,
+      defaultValue_one: 'Profile, {{count}} friend request',
+    }),
+  };
   const settings = (
     <IconButton
       icon="settings-outline"
@@ -81,7 +95,7 @@ export function Tabs({ navigation }: SceneProps<'Tabs'>): ReactElement {
       <Tab.Screen
         name="Profile"
         component={ProfileScene}
-        options={tab(t('Profile'), 'person')}
+        options={{ ...tab(t('Profile'), 'person'), ...(count > 0 && waiting) }}
       />
     </Tab.Navigator>
   );

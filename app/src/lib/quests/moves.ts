@@ -1,5 +1,6 @@
 import type { ActivitySummary } from '@eqt/core/api/activities';
 import type { Enrollment } from '@eqt/core/api/quests';
+import { earliestStart } from '@eqt/core/quests/join';
 import { ledgerOf, type Reason } from '@eqt/core/quests/ledger';
 import type { Step } from '@eqt/core/quests/steps';
 import { DAY_MS } from '@eqt/core/time';
@@ -12,18 +13,34 @@ import { activitiesOfSport, ledgerSpan } from './queries';
 export interface Moves {
   counted: { enrollment: Enrollment; step: Step<ActivitySummary> }[];
   skipped: { enrollment: Enrollment; reason: Reason }[];
+  /** Whether the athlete is on a quest of another sport. */
+  otherSports: boolean;
 }
 
-/** Every active quest, and those of the activity's sport that were running at about its time. */
+/** The quests of the activity's sport that are active, or were running at about its time. */
 function concerns(enrollment: Enrollment, activity: ActivitySummary): boolean {
+  if (enrollment.sport !== activity.sport) return false;
   if (enrollment.state === 'active') return true;
   const { from, to } = ledgerSpan(enrollment);
   const start = Date.parse(activity.startedAt);
   return (
     enrollment.state !== 'abandoned' &&
-    enrollment.sport === activity.sport &&
     start >= from &&
-    start <= to + NEARBY_MS
+    start <= to + (enrollment.completedAt ? 0 : NEARBY_MS)
+  );
+}
+
+/** A finished quest is left out unless the activity's twin counted, and a repeat says nothing of the tries before it. */
+function isWorthTelling(
+  { enrollment, reason }: Moves['skipped'][number],
+  activity: ActivitySummary,
+  all: Enrollment[],
+): boolean {
+  if (enrollment.completedAt) return reason === 'duplicate';
+  return (
+    reason !== 'beforeStart' ||
+    Date.parse(activity.startedAt) >=
+      (earliestStart(enrollment.questId, all) ?? 0)
   );
 }
 
@@ -33,7 +50,7 @@ export async function questMoves(
   accountId: string,
   activityId: string,
 ): Promise<Moves> {
-  const moves: Moves = { counted: [], skipped: [] };
+  const moves: Moves = { counted: [], skipped: [], otherSports: false };
   const [activity] = await selectActivities(
     sql,
     accountId,
@@ -41,15 +58,15 @@ export async function questMoves(
     activityId,
   );
   if (!activity) return moves;
-  const enrollments = (await listEnrollments(sql, accountId)).filter(
-    enrollment => concerns(enrollment, activity),
+  const all = await listEnrollments(sql, accountId);
+  moves.otherSports = all.some(
+    ({ state, sport }) => state === 'active' && sport !== activity.sport,
   );
+  const enrollments = all.filter(enrollment => concerns(enrollment, activity));
   const to = Date.parse(activity.endedAt) + DAY_MS;
   const from = Math.min(
     to,
-    ...enrollments
-      .filter(({ sport }) => sport === activity.sport)
-      .map(enrollment => ledgerSpan(enrollment).from),
+    ...enrollments.map(enrollment => ledgerSpan(enrollment).from),
   );
   const others = await activitiesOfSport(sql, accountId, activity.sport, {
     from,
@@ -67,5 +84,8 @@ export async function questMoves(
     if (step) moves.counted.push({ enrollment, step });
     if (skip) moves.skipped.push({ enrollment, reason: skip.reason });
   }
-  return moves;
+  return {
+    ...moves,
+    skipped: moves.skipped.filter(skip => isWorthTelling(skip, activity, all)),
+  };
 }

@@ -1,4 +1,5 @@
 import type { Sport } from '@eqt/core/api/common';
+import { toInstant } from '@eqt/core/time';
 import type { Sql } from '../db/database';
 
 export interface Totals {
@@ -31,4 +32,20 @@ export async function lifetimeTotals(
   );
   // Aggregates give exactly one row.
   return totals!;
+}
+
+export type Distances = Pick<Totals, 'runM' | 'rideM'>;
+
+export async function distancesSince(
+  sql: Sql,
+  accountId: string,
+  since: number,
+): Promise<Distances> {
+  const [distances] = await sql.getAllAsync<Distances>(
+    `SELECT ${distanceOf('run')} AS runM, ${distanceOf('ride')} AS rideM
+     FROM activities INDEXED BY activities_by_start WHERE ${COUNTING} AND started_at >= ?`,
+    accountId,
+    toInstant(since),
+  );
+  return distances!;
 }

@@ -12,7 +12,8 @@ import { Column } from '../layout';
 import { Loaded } from '../loaded';
 import { AppText } from '../text';
 
-const ORDER: Standing[] = ['asksMe', 'askedByMe', 'friend'];
+// Requests to the athlete have a card of their own.
+const ORDER: Standing[] = ['askedByMe', 'friend'];
 const ROWS_AT_A_TIME = 20;
 
 const requestsFirst = (friendships: Friendship[]): Friendship[] =>
@@ -25,7 +26,7 @@ export function FriendList(): ReactElement {
   const navigation = useNavigation();
   const friendships = useLocal(listFriendships);
   const [shown, setShown] = useState(ROWS_AT_A_TIME);
-  const count = friendships.data?.length;
+  const count = friendships.data && requestsFirst(friendships.data).length;
 
   return (
     <Card flush title={t('Friends')}>

@@ -10,7 +10,7 @@ import { Skeleton } from '../skeleton';
 import { AppText } from '../text';
 import { Move } from './move';
 
-/** One line a reason, so that ten quests of other sports take little room. */
+/** One line a reason, so that ten quests take little room. */
 function Skipped({ skipped }: Pick<Moves, 'skipped'>): ReactElement[] {
   const { t } = useTranslation();
   return [...new Set(skipped.map(entry => entry.reason))].map(reason => (
@@ -26,6 +26,17 @@ function Skipped({ skipped }: Pick<Moves, 'skipped'>): ReactElement[] {
       <AppText variant="small" color="muted" italic>
         {reasonText(reason)}
       </AppText>
+      {reason === 'beforeStart' &&
+        skipped.some(
+          entry =>
+            entry.reason === reason && entry.enrollment.state === 'active',
+        ) && (
+          <AppText variant="small" color="muted" italic>
+            {t(
+              'To count it, abandon the quest and join again from an earlier date. Your activities stay.',
+            )}
+          </AppText>
+        )}
     </Column>
   ));
 }
@@ -40,7 +51,7 @@ export function QuestMoves({
   return (
     <Card title={t('Quests')}>
       <Loaded from={moves} skeleton={<Skeleton rows={1} />}>
-        {({ counted, skipped }) => (
+        {({ counted, skipped, otherSports }) => (
           <>
             {counted.map(move => (
               <Move key={move.enrollment.id} {...move} />
@@ -48,9 +59,11 @@ export function QuestMoves({
             <Skipped skipped={skipped} />
             {counted.length + skipped.length === 0 && (
               <AppText color="muted">
-                {t(
-                  'You were on no quest. Join one with an earlier start date, and this can still count.',
-                )}
+                {otherSports
+                  ? t('Your active quests are for other sports.')
+                  : t(
+                      'You were on no quest. Join one with an earlier start date, and this can still count.',
+                    )}
               </AppText>
             )}
           </>

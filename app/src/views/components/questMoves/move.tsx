@@ -1,6 +1,6 @@
 import { fullAmount } from '@eqt/core/quests/contribution';
 import {
-  formatAmount,
+  formatGain,
   formatProgress,
   percentDone,
   progressParts,
@@ -13,7 +13,7 @@ import { StyleSheet, View } from 'react-native';
 import { useUnits } from '~/hooks/useProfile';
 import { useTheme } from '~/hooks/useTheme';
 import type { Moves } from '~/lib/quests/moves';
-import { courseFor, nextStopText } from '~/util/questWords';
+import { courseFor, exactAmount, nextStopText } from '~/util/questWords';
 import { QuestArt } from '../badgeArt';
 import { Chip } from '../chip';
 import { Column, Inline } from '../layout';
@@ -64,6 +64,11 @@ export function Move({
     step.after,
   );
   const next = nextStopText(after, units);
+  const gain = formatGain(after, step.before, units);
+  const standing = {
+    after: formatProgress(after, units),
+    percent: percentDone(after),
+  };
   return (
     <Tappable
       onPress={() => navigation.navigate('Quest', { enrollmentId: id })}
@@ -77,18 +82,19 @@ export function Move({
               color="accent"
               bold
               style={styles.whole}
-            >{`+${formatAmount(kind, step.amount, units)}`}</AppText>
+            >{`+${gain ?? exactAmount(kind, step.amount, units)}`}</AppText>
           </Inline>
           <MoveBar before={step.before / target} after={step.after / target} />
           <AppText variant="small">
-            {t('From {{before}} to {{after}} ({{percent}}%)', {
-              before: progressParts(
-                { ...enrollment, progress: step.before },
-                units,
-              ).value,
-              after: formatProgress(after, units),
-              percent: percentDone(after),
-            })}
+            {gain
+              ? t('From {{before}} to {{after}} ({{percent}}%)', {
+                  before: progressParts(
+                    { ...enrollment, progress: step.before },
+                    units,
+                  ).value,
+                  ...standing,
+                })
+              : t('Now at {{after}} ({{percent}}%)', standing)}
           </AppText>
           {step.amount < fullAmount(enrollment, step.activity) && (
             <AppText variant="small" color="muted" italic>

@@ -1,10 +1,15 @@
+import { MINUTE_MS } from '@eqt/core/time';
 import { useNavigation } from '@react-navigation/native';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocal } from '~/hooks/useLocal';
+import { useNow } from '~/hooks/useNow';
+import { deviceNow } from '~/lib/clock';
 import { recentActivities } from '~/lib/data/activities';
 import type { Sql } from '~/lib/db/database';
 import { activeEnrollments } from '~/lib/quests/queries';
+import { distancesSince } from '~/lib/quests/totals';
 import { dayItemKey, withDayHeaders } from '~/util/daySections';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
@@ -20,10 +25,12 @@ import { StartButton } from '~/views/components/startButton';
 import { StravaNotice } from '~/views/components/stravaNotice';
 import { QuestInvitation } from './invitation';
 import { Shortcuts } from './shortcuts';
+import { ThisWeek } from './week';
 
 const RECENT_COUNT = 8;
 
-const homeData = async (sql: Sql, accountId: string) => ({
+const homeData = async (sql: Sql, accountId: string, monday: number) => ({
+  week: await distancesSince(sql, accountId, monday),
   enrollments: await activeEnrollments(sql, accountId),
   activities: await recentActivities(sql, accountId, RECENT_COUNT),
 });
@@ -31,7 +38,8 @@ const homeData = async (sql: Sql, accountId: string) => ({
 export function HomeScene(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const home = useLocal(homeData);
+  const monday = startOfISOWeek(useNow(MINUTE_MS, deviceNow)).getTime();
+  const home = useLocal(homeData, monday);
   const empty = home.data?.activities.length === 0;
   return (
     <Screen
@@ -41,10 +49,11 @@ export function HomeScene(): ReactElement {
       footer={!empty && (home.data ?? home.error) && <StartButton />}
     >
       <Loaded from={home}>
-        {({ enrollments, activities }) => (
+        {({ week, enrollments, activities }) => (
           <>
             <Column padded>
               <StravaNotice />
+              {!empty && <ThisWeek {...week} />}
               {empty && (
                 <Card flush>
                   <EmptyState

@@ -1,9 +1,11 @@
 import { earliestStart } from '@eqt/core/quests/join';
 import { DAY_MS, MINUTE_MS, toInstant } from '@eqt/core/time';
+import { isSameDay } from 'date-fns/isSameDay';
 import { startOfDay } from 'date-fns/startOfDay';
 import { randomUUID } from 'expo-crypto';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { useAction } from '~/hooks/useAction';
 import { useLocal } from '~/hooks/useLocal';
 import { useNow } from '~/hooks/useNow';
@@ -11,6 +13,7 @@ import { deviceNow } from '~/lib/clock';
 import { commit } from '~/lib/data/commit';
 import type { SceneProps } from '~/lib/nav/params';
 import { formatMoment } from '~/util/dates';
+import { SPACE } from '~/util/theme';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
 import { Choices } from '~/views/components/chip/choices';
@@ -40,6 +43,13 @@ function JoinForm({
   const start =
     day || earliest > now ? Math.max(day?.getTime() ?? 0, earliest) : null;
   const tooSoon = earliest > now + DAY_MS;
+
+  // The choice of a date sits low on the page, so it moves to the top as it unfolds.
+  const page = useRef<ScrollView>(null);
+  const choiceTop = useRef(0);
+  const showChoice = (): void => {
+    if (day) page.current?.scrollTo({ y: choiceTop.current - SPACE.m });
+  };
 
   const join = useAction(async () => {
     const id = randomUUID();
@@ -71,58 +81,81 @@ function JoinForm({
   );
 
   return (
-    <Screen flush footer={footer}>
-      <QuestMap quest={quest} />
-      <Column padded>
-        <Card>
-          <QuestFacts quest={quest} joined={!!active} />
-          {!!quest.description && (
-            <AppText variant="small">{quest.description}</AppText>
-          )}
-          <RouteNote quest={quest} />
-        </Card>
-        {!active && (
-          <Card title={t('Count activities from')}>
-            <Choices
-              segmented
-              label={t('Count activities from')}
-              value={day ? 'earlier' : 'now'}
-              onSelect={choice =>
-                setDay(choice === 'now' ? null : (day ?? startOfDay(now)))
-              }
-              options={[
-                { value: 'now', label: t('Now') },
-                { value: 'earlier', label: t('An earlier date') },
-              ]}
-            />
-            {day && (
-              <DateField
-                label={t('Start date')}
-                value={day}
-                onChange={setDay}
-                minDate={startOfDay(Math.max(earliest, DAY_MS))}
-                maxDate={new Date(now)}
-              />
+    <Screen fixed footer={footer}>
+      <ScrollView ref={page} tabIndex={0} onContentSizeChange={showChoice}>
+        <QuestMap quest={quest} />
+        <Column padded>
+          <Card>
+            <QuestFacts quest={quest} joined={!!active} />
+            {!!quest.description && (
+              <AppText variant="small">{quest.description}</AppText>
             )}
-            {start === earliest && (
-              <Notice
-                message={t(
-                  'A repeat starts after your last finish, {{moment}}.',
-                  { moment: formatMoment(earliest) },
-                )}
-              />
-            )}
-            {!tooSoon && (
-              <Preview
-                quest={quest}
-                existing={existing}
-                start={start}
-                now={now}
-              />
-            )}
+            <RouteNote quest={quest} />
           </Card>
+        </Column>
+        {!active && (
+          <Column
+            padded
+            style={{ paddingTop: 0 }}
+            onLayout={({ nativeEvent }) => {
+              choiceTop.current = nativeEvent.layout.y;
+            }}
+          >
+            <Card title={t('Count activities from')}>
+              <Choices
+                segmented
+                label={t('Count activities from')}
+                value={day ? 'earlier' : 'now'}
+                onSelect={choice =>
+                  setDay(choice === 'now' ? null : (day ?? startOfDay(now)))
+                }
+                options={[
+                  { value: 'now', label: t('Now') },
+                  { value: 'earlier', label: t('An earlier date') },
+                ]}
+              />
+              {day && (
+                <DateField
+                  label={t('Start date')}
+                  value={day}
+                  onChange={setDay}
+                  minDate={startOfDay(Math.max(earliest, DAY_MS))}
+                  maxDate={new Date(now)}
+                />
+              )}
+              {start !== earliest && (
+                <AppText variant="small" color="muted">
+                  {!day
+                    ? t(
+                        "Only activities from now on count. An earlier date counts today's too.",
+                      )
+                    : isSameDay(day, now)
+                      ? t(
+                          "All of today's activities count. Tap the date to go further back.",
+                        )
+                      : t('Every activity from the start of that day counts.')}
+                </AppText>
+              )}
+              {start === earliest && (
+                <Notice
+                  message={t(
+                    'A repeat starts after your last finish, {{moment}}.',
+                    { moment: formatMoment(earliest) },
+                  )}
+                />
+              )}
+              {!tooSoon && (
+                <Preview
+                  quest={quest}
+                  existing={existing}
+                  start={start}
+                  now={now}
+                />
+              )}
+            </Card>
+          </Column>
         )}
-      </Column>
+      </ScrollView>
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { formatAmount, formatProgress } from '@eqt/core/quests/format';
+import { formatLeft, formatProgress } from '@eqt/core/quests/format';
 import { previewJoin, type JoinPreview } from '@eqt/core/quests/preview';
 import { toInstant } from '@eqt/core/time';
 import type { ReactElement } from 'react';
@@ -70,7 +70,7 @@ function Figures({
           tone="warning"
           message={t(
             'From this date, time has already run out, {{amount}} short.',
-            { amount: formatAmount(enrollment.kind, forecast.left, units) },
+            { amount: formatLeft(enrollment, enrollment.target, units) },
           )}
         />
       )}

@@ -6,6 +6,7 @@ import { useProfile } from '~/hooks/useProfile';
 import { Card } from '~/views/components/card';
 import { ChallengeRecord } from '~/views/components/challengeRecord';
 import { FriendList } from '~/views/components/friendList';
+import { FriendRequests } from '~/views/components/friendList/requests';
 import { Column } from '~/views/components/layout';
 import { ListRow } from '~/views/components/list/row';
 import { Screen } from '~/views/components/screen';
@@ -29,6 +30,7 @@ export function ProfileScene(): ReactElement {
           })}
         </AppText>
       </Column>
+      <FriendRequests />
       <BadgeGrid />
       <LifetimeTotals />
       <FinishedRecord />

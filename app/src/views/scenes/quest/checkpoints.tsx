@@ -1,4 +1,4 @@
-import { formatAmount } from '@eqt/core/quests/format';
+import { formatAmount, formatLeft } from '@eqt/core/quests/format';
 import { stepReaching, stopsOf } from '@eqt/core/quests/stops';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
@@ -46,7 +46,7 @@ export function Checkpoints({
           const step = stepReaching(ledger.steps, amount);
           const toGo = next
             ? t('Next, in {{amount}}', {
-                amount: formatAmount(kind, amount - progress, units),
+                amount: formatLeft(enrollment, amount, units),
               })
             : undefined;
           return (

@@ -1,13 +1,11 @@
 import { fullAmount } from '@eqt/core/quests/contribution';
-import { formatAmount } from '@eqt/core/quests/format';
 import { isOpen } from '@eqt/core/quests/progress';
-import { formatDistance } from '@eqt/core/units/format';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUnits } from '~/hooks/useProfile';
 import type { QuestDetail } from '~/lib/quests/detail';
 import { formatDay } from '~/util/dates';
-import { reasonText } from '~/util/questWords';
+import { exactAmount, reasonText } from '~/util/questWords';
 import { ActivityRow } from '~/views/components/activityRow';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
@@ -49,11 +47,7 @@ export function CountedActivities({
   const { t } = useTranslation();
   const units = useUnits();
   const { kind, state } = enrollment;
-  // Finer than the headline, so that the rows can be checked against the activities.
-  const exact = (amount: number): string =>
-    kind === 'distance'
-      ? formatDistance(amount, units)
-      : formatAmount(kind, amount, units);
+  const exact = (amount: number): string => exactAmount(kind, amount, units);
   return (
     <Card flush title={t('Activities that count')}>
       <Paged

@@ -29,7 +29,7 @@ export function Pace({
   if (state === 'abandoned' && !charted) return null;
 
   return (
-    <Card title={t('Pace')}>
+    <Card title={t('Progress')}>
       {charted && (
         <ProgressChart
           enrollment={enrollment}
