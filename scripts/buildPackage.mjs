@@ -35,7 +35,7 @@ await build({
   format: 'esm',
   platform: 'node',
   target: 'node20',
-  // These bring native code or data files, so npm installs them.
+  // These bring native code or data files, or are loaded by name at run time, so npm installs them.
   external: Object.keys(dependencies),
   banner: {
     js: "#!/usr/bin/env node\nimport { createRequire as makeRequire } from 'node:module'; const require = makeRequire(import.meta.url);",
