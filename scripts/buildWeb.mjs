@@ -33,10 +33,13 @@ const sources = hash.digest('hex');
 
 if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== sources) {
   console.error('Building the app…');
-  run('npx expo export --platform web --output-dir dist', {
-    cwd: join(ROOT, 'app'),
-    env: { ...EXPO_ENV, EXPO_PUBLIC_SERVER_URL: '' },
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
+  run(
+    'node ../node_modules/expo/bin/cli export --platform web --output-dir dist',
+    {
+      cwd: join(ROOT, 'app'),
+      env: { ...EXPO_ENV, EXPO_PUBLIC_SERVER_URL: '' },
+      stdio: ['ignore', 'ignore', 'inherit'],
+    },
+  );
   writeFileSync(STAMP, sources);
 }

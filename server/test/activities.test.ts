@@ -5,7 +5,7 @@ import { DAY_MS, HOUR_MS } from '@eqt/core/time';
 import { afterAll, expect, test } from 'vitest';
 import { removeActivities } from '../src/lib/activities/amend';
 import { takeInActivities } from '../src/lib/activities/intake';
-import { takeTurn } from '../src/lib/db/with-athlete';
+import { takeTurn } from '../src/lib/db/withAthlete';
 import { ok } from './support/client';
 import { join, RUN_100_KM, runAt, save } from './support/fixtures';
 import { startTestServer } from './support/server';

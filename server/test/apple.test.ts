@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@eqt/core/time';
-import { startAppleStandIn } from '@eqt/utils/apple/stand-in';
+import { startAppleStandIn } from '@eqt/utils/apple/standIn';
 import { generateKeyPair, SignJWT, UnsecuredJWT, decodeJwt } from 'jose';
 import { afterAll, expect, test } from 'vitest';
 import { athleteOf, ok } from './support/client';

@@ -4,7 +4,7 @@ import { activityInputSchema } from '@eqt/core/api/activities';
 import { DAY_MS } from '@eqt/core/time';
 import { afterAll, expect, test } from 'vitest';
 import { takeInActivities } from '../src/lib/activities/intake';
-import { takeTurn } from '../src/lib/db/with-athlete';
+import { takeTurn } from '../src/lib/db/withAthlete';
 import { ok } from './support/client';
 import { runAt, save } from './support/fixtures';
 import { startTestServer } from './support/server';

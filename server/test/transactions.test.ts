@@ -4,7 +4,7 @@ import { eq, sql } from 'drizzle-orm';
 import { afterAll, expect, test } from 'vitest';
 import { athletes } from '../src/lib/db/schema/athletes';
 import { together } from '../src/lib/db/together';
-import { withAthlete } from '../src/lib/db/with-athlete';
+import { withAthlete } from '../src/lib/db/withAthlete';
 import { runAt, save } from './support/fixtures';
 import { startTestServer } from './support/server';
 

@@ -13,7 +13,7 @@ import {
   applyRestore,
 } from '../lib/activities/amend';
 import { takeInActivities } from '../lib/activities/intake';
-import { takeTurn } from '../lib/db/with-athlete';
+import { takeTurn } from '../lib/db/withAthlete';
 
 export const putActivity = signedInEndpoints.build({
   shortDescription: 'Save an activity',

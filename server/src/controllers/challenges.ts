@@ -7,7 +7,7 @@ import {
 import { byIdSchema } from '@eqt/core/api/common';
 import { signedInEndpoints } from '../express/factories';
 import { cancel, prove, start } from '../lib/challenges/attempts';
-import { takeTurn } from '../lib/db/with-athlete';
+import { takeTurn } from '../lib/db/withAthlete';
 
 export const putAttempt = signedInEndpoints.build({
   shortDescription: 'Start or schedule a challenge',

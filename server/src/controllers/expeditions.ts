@@ -4,7 +4,7 @@ import {
   expeditionSchema,
 } from '@eqt/core/api/expeditions';
 import { signedInEndpoints } from '../express/factories';
-import { takeTurn } from '../lib/db/with-athlete';
+import { takeTurn } from '../lib/db/withAthlete';
 import { saveExpedition } from '../lib/quests/expeditions';
 
 export const putExpedition = signedInEndpoints.build({

@@ -7,7 +7,7 @@ import {
   importSchema,
 } from '@eqt/core/api/imports';
 import { signedInEndpoints } from '../express/factories';
-import { takeTurn } from '../lib/db/with-athlete';
+import { takeTurn } from '../lib/db/withAthlete';
 import { endImport } from '../lib/imports/lifecycle';
 import { latestImports, readImport, readRows } from '../lib/imports/report';
 import { startImport } from '../lib/strava/tasks';

@@ -6,7 +6,7 @@ import {
   receiptSchema,
 } from '@eqt/core/api/notifications';
 import { signedInEndpoints } from '../express/factories';
-import { withAthlete } from '../lib/db/with-athlete';
+import { withAthlete } from '../lib/db/withAthlete';
 import { markReceived, readOutbox } from '../lib/notifications/outbox';
 import { changePrefs } from '../lib/notifications/prefs';
 import { savePushToken } from '../lib/notifications/tokens';

@@ -8,7 +8,7 @@ import { challengeTemplates } from '@eqt/core/catalogue/challenges';
 import { catalogueQuests } from '@eqt/core/catalogue/quests';
 import { Refusal } from '@eqt/core/refusal';
 import { signedInEndpoints } from '../express/factories';
-import { takeTurn } from '../lib/db/with-athlete';
+import { takeTurn } from '../lib/db/withAthlete';
 import { enrol, giveUp } from '../lib/quests/enrol';
 import { findQuest, ownQuests } from '../lib/quests/store';
 

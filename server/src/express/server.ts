@@ -9,7 +9,7 @@ import { ensureEpoch, generatedKey } from '../lib/installation';
 import { startJobs } from '../lib/jobs';
 import { openLive } from '../lib/live';
 import { createLogger, type Logger } from '../lib/logger';
-import { createRateLimits } from '../lib/rate-limits';
+import { createRateLimits } from '../lib/rateLimits';
 import { createSecrets } from '../lib/secrets';
 import type { Services } from '../lib/services';
 import type { Settings } from '../lib/settings';

@@ -3,7 +3,7 @@ import type { Database, Db } from './db/types';
 import type { Jobs } from './jobs';
 import type { Live } from './live';
 import type { Logger } from './logger';
-import type { RateLimits } from './rate-limits';
+import type { RateLimits } from './rateLimits';
 import type { Secrets } from './secrets';
 import type { Settings } from './settings';
 

@@ -1,6 +1,6 @@
 import { MINUTE_MS, toInstant } from '@eqt/core/time';
 import { lt } from 'drizzle-orm';
-import { revokeToken } from '../../lib/accounts/apple-client';
+import { revokeToken } from '../../lib/accounts/appleClient';
 import {
   APPLE_REVOKE_QUEUE,
   type AppleRevokeJob,
@@ -10,8 +10,8 @@ import {
   RESET_MAIL_QUEUE,
   type ResetMailJob,
 } from '../../lib/accounts/reset';
-import { appleNonces } from '../../lib/db/schema/apple-nonces';
-import { resetCodes } from '../../lib/db/schema/reset-codes';
+import { appleNonces } from '../../lib/db/schema/appleNonces';
+import { resetCodes } from '../../lib/db/schema/resetCodes';
 import { sessions } from '../../lib/db/schema/sessions';
 import type { Services } from '../../lib/services';
 

@@ -4,7 +4,7 @@ import { MINUTE_MS, SECOND_MS, toInstant } from '@eqt/core/time';
 import { eq } from 'drizzle-orm';
 import { imports } from '../../lib/db/schema/imports';
 import { stravaTasks } from '../../lib/db/schema/strava';
-import { ATHLETE_GONE } from '../../lib/db/with-athlete';
+import { ATHLETE_GONE } from '../../lib/db/withAthlete';
 import { endImport } from '../../lib/imports/lifecycle';
 import type { Services } from '../../lib/services';
 import { limitLiftsAt, safelyAfter } from '../../lib/strava/allowance';

@@ -4,7 +4,7 @@ import { takeInActivities } from '../../lib/activities/intake';
 import { imports } from '../../lib/db/schema/imports';
 import { stravaTasks } from '../../lib/db/schema/strava';
 import type { Db } from '../../lib/db/types';
-import { takeTurn, type Turn } from '../../lib/db/with-athlete';
+import { takeTurn, type Turn } from '../../lib/db/withAthlete';
 import { admit } from '../../lib/imports/admit';
 import { tallyBatch, withMoves } from '../../lib/imports/batch';
 import { findUnfinished } from '../../lib/imports/lifecycle';

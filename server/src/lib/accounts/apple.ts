@@ -3,11 +3,11 @@ import { Refusal } from '@eqt/core/refusal';
 import { MINUTE_MS, toInstant } from '@eqt/core/time';
 import { and, eq, gt } from 'drizzle-orm';
 import type { z } from 'zod';
-import { appleNonces } from '../db/schema/apple-nonces';
+import { appleNonces } from '../db/schema/appleNonces';
 import { athletes } from '../db/schema/athletes';
 import { digest, randomToken } from '../secrets';
 import type { Services } from '../services';
-import { tradeCode, verifyIdentity } from './apple-client';
+import { tradeCode, verifyIdentity } from './appleClient';
 import { newAthlete } from './profile';
 import { beginSession } from './sessions';
 

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { athletes } from '../db/schema/athletes';
-import { withAthlete } from '../db/with-athlete';
+import { withAthlete } from '../db/withAthlete';
 import type { Services } from '../services';
 import { revokeStrava } from '../strava/revoke';
 

@@ -2,9 +2,9 @@ import { Refusal } from '@eqt/core/refusal';
 import { hash, verify } from '@node-rs/argon2';
 import { eq } from 'drizzle-orm';
 import { athletes } from '../db/schema/athletes';
-import { resetCodes } from '../db/schema/reset-codes';
+import { resetCodes } from '../db/schema/resetCodes';
 import type { Db } from '../db/types';
-import { withAthlete } from '../db/with-athlete';
+import { withAthlete } from '../db/withAthlete';
 import type { Services } from '../services';
 import { endSessionsOf } from './sessions';
 

@@ -4,7 +4,7 @@ import { searchKey } from '@eqt/core/friends/search';
 import { toInstant } from '@eqt/core/time';
 import { eq } from 'drizzle-orm';
 import { athletes } from '../db/schema/athletes';
-import { withAthlete } from '../db/with-athlete';
+import { withAthlete } from '../db/withAthlete';
 import type { Services } from '../services';
 
 /** No vowels, so that a tag spells nothing, and no look-alikes. */

@@ -4,7 +4,7 @@ import { Refusal } from '@eqt/core/refusal';
 import { MINUTE_MS, toInstant } from '@eqt/core/time';
 import { and, eq, gt } from 'drizzle-orm';
 import { createTransport } from 'nodemailer';
-import { resetCodes } from '../db/schema/reset-codes';
+import { resetCodes } from '../db/schema/resetCodes';
 import { digest } from '../secrets';
 import type { Services } from '../services';
 import { findByEmail } from './email';

@@ -14,7 +14,7 @@ import type { Activity, ActivityEdit } from '@eqt/core/api/activities';
 import { applyChoice } from '@eqt/core/duplicates/choice';
 import { ownRow } from '../db/ownership';
 import type { Db } from '../db/types';
-import type { Turn } from '../db/with-athlete';
+import type { Turn } from '../db/withAthlete';
 import { type Applied, applyChanges, type Change } from './apply';
 import { findActivities, findDuplicatesOf, loadOutlines } from './store';
 

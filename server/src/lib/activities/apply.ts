@@ -4,7 +4,7 @@ import { groupByOverlap, type Span } from '@eqt/core/duplicates/spans';
 import { DAY_MS } from '@eqt/core/time';
 import { together } from '../db/together';
 import type { Db } from '../db/types';
-import type { Turn } from '../db/with-athlete';
+import type { Turn } from '../db/withAthlete';
 import { findMoves, type QuestNews, storeMoves } from '../quests/progress';
 import { openEnrollments } from '../quests/store';
 import { periodsAround } from '../quests/tally';

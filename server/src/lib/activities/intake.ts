@@ -7,7 +7,7 @@ import {
 import type { Activity } from '@eqt/core/api/activities';
 import { notYours } from '../db/ownership';
 import type { Db } from '../db/types';
-import type { Turn } from '../db/with-athlete';
+import type { Turn } from '../db/withAthlete';
 import { type Applied, applyChanges } from './apply';
 import { findActivities, findImported } from './store';
 

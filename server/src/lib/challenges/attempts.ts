@@ -9,7 +9,7 @@ import { Refusal } from '@eqt/core/refusal';
 import { DAY_MS } from '@eqt/core/time';
 import { ownRow } from '../db/ownership';
 import type { Db } from '../db/types';
-import type { Turn } from '../db/with-athlete';
+import type { Turn } from '../db/withAthlete';
 import { findAttempt, judgeAttempts, storeAttempt } from './store';
 
 /** A repeat gives back the attempt as it now stands. */

@@ -2,7 +2,7 @@ import { toInstant } from '@eqt/core/time';
 import { and, eq, lte, sql } from 'drizzle-orm';
 import { prepared } from '../db/prepared';
 import { attempts } from '../db/schema/attempts';
-import { takeTurn } from '../db/with-athlete';
+import { takeTurn } from '../db/withAthlete';
 import type { Services } from '../services';
 import { judgeAttempts } from './store';
 

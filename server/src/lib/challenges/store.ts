@@ -10,7 +10,7 @@ import { eq, getTableColumns } from 'drizzle-orm';
 import { attempts } from '../db/schema/attempts';
 import type { Db } from '../db/types';
 import { rowWriter } from '../db/upsert';
-import type { Turn } from '../db/with-athlete';
+import type { Turn } from '../db/withAthlete';
 import { notify } from '../notifications/notify';
 import { awardBadges } from '../quests/badges';
 

@@ -2,7 +2,7 @@ import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { PgDialect } from 'drizzle-orm/pg-core';
 import type { Logger } from '../logger';
 import { MIGRATIONS_DIR } from '../paths';
-import { RATE_LIMITS_DDL } from '../rate-limits';
+import { RATE_LIMITS_DDL } from '../rateLimits';
 import type { Settings } from '../settings';
 import { openEmbedded } from './embedded';
 import { openPostgres } from './postgres';

@@ -9,7 +9,7 @@ import { and, eq, ne, or, type SQL } from 'drizzle-orm';
 import { notYours } from '../db/ownership';
 import { friendships } from '../db/schema/friendships';
 import type { Db } from '../db/types';
-import { withAthlete } from '../db/with-athlete';
+import { withAthlete } from '../db/withAthlete';
 import { notifyFriendship } from '../notifications/notify';
 import type { Services } from '../services';
 import { involves, tieColumns } from './list';

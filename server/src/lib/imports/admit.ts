@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { startsTooFarAhead } from '@eqt/core/activities/create';
 import { activityInputSchema, type Activity } from '@eqt/core/api/activities';
 import { z } from 'zod';
-import type { Turn } from '../db/with-athlete';
+import type { Turn } from '../db/withAthlete';
 import {
   type ImportedActivity,
   type ImportEntry,

@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { takeInActivities } from '../activities/intake';
 import { imports } from '../db/schema/imports';
 import type { Db } from '../db/types';
-import type { Turn } from '../db/with-athlete';
+import type { Turn } from '../db/withAthlete';
 import type { QuestNews } from '../quests/progress';
 import type { Services } from '../services';
 import { admit } from './admit';

@@ -6,7 +6,7 @@ import { prepared } from '../db/prepared';
 import { imports } from '../db/schema/imports';
 import { stravaTasks } from '../db/schema/strava';
 import type { Db } from '../db/types';
-import { takeTurn, type Turn } from '../db/with-athlete';
+import { takeTurn, type Turn } from '../db/withAthlete';
 import { notifyImportFinished } from '../notifications/notify';
 import type { Services } from '../services';
 

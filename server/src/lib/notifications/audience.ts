@@ -2,7 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { prepared } from '../db/prepared';
 import { athletes } from '../db/schema/athletes';
 import { friendships } from '../db/schema/friendships';
-import { notificationPrefs } from '../db/schema/notification-prefs';
+import { notificationPrefs } from '../db/schema/notificationPrefs';
 import type { Db } from '../db/types';
 import { involves, otherThan } from '../friends/list';
 import { addToOutbox, type Entry } from './outbox';

@@ -3,7 +3,7 @@ import type { Enrollment } from '@eqt/core/api/quests';
 import { findCatalogueQuest } from '@eqt/core/catalogue/quests';
 import { courseOf, furthestMilestone } from '@eqt/core/quests/milestones';
 import { lt } from 'drizzle-orm';
-import { announcedMilestones } from '../db/schema/announced-milestones';
+import { announcedMilestones } from '../db/schema/announcedMilestones';
 import type { Db } from '../db/types';
 
 export type Move = { before: Enrollment; after: Enrollment };

@@ -5,9 +5,9 @@ import { prepared } from '../db/prepared';
 import { activities } from '../db/schema/activities';
 import { athletes } from '../db/schema/athletes';
 import { friendships } from '../db/schema/friendships';
-import { notificationPrefs } from '../db/schema/notification-prefs';
+import { notificationPrefs } from '../db/schema/notificationPrefs';
 import { outbox } from '../db/schema/outbox';
-import { pushTokens } from '../db/schema/push-tokens';
+import { pushTokens } from '../db/schema/pushTokens';
 import type { Db } from '../db/types';
 import { broadcastWake } from '../live';
 

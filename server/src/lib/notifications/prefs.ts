@@ -1,7 +1,7 @@
 import { ALL_OFF, type NotificationPrefs } from '@eqt/core/api/notifications';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { prepared } from '../db/prepared';
-import { notificationPrefs } from '../db/schema/notification-prefs';
+import { notificationPrefs } from '../db/schema/notificationPrefs';
 import type { Db } from '../db/types';
 
 const { userId, ...toggles } = getTableColumns(notificationPrefs);

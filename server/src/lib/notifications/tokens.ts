@@ -1,6 +1,6 @@
 import { toInstant } from '@eqt/core/time';
 import { and, desc, eq, inArray, ne } from 'drizzle-orm';
-import { pushTokens } from '../db/schema/push-tokens';
+import { pushTokens } from '../db/schema/pushTokens';
 import type { Db } from '../db/types';
 
 const MAX_TOKENS = 20;

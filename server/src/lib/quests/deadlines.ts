@@ -2,7 +2,7 @@ import { toInstant } from '@eqt/core/time';
 import { and, eq, lte, sql } from 'drizzle-orm';
 import { prepared } from '../db/prepared';
 import { enrollments } from '../db/schema/enrollments';
-import { takeTurn } from '../db/with-athlete';
+import { takeTurn } from '../db/withAthlete';
 import type { Services } from '../services';
 
 const overdue = and(

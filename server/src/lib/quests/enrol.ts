@@ -2,7 +2,7 @@ import type { Enrollment, Quest } from '@eqt/core/api/quests';
 import { abandon, closeEarlierTries, joinQuest } from '@eqt/core/quests/join';
 import { ownRow } from '../db/ownership';
 import type { Db } from '../db/types';
-import type { Turn } from '../db/with-athlete';
+import type { Turn } from '../db/withAthlete';
 import { evaluateAfresh, storeMoves } from './progress';
 import { allEnrollments, findEnrollment, writeEnrollments } from './store';
 

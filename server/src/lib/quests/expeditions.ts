@@ -5,7 +5,7 @@ import { Refusal } from '@eqt/core/refusal';
 import { quests } from '../db/schema/quests';
 import type { Db } from '../db/types';
 import { rowWriter } from '../db/upsert';
-import type { Turn } from '../db/with-athlete';
+import type { Turn } from '../db/withAthlete';
 import { enrol } from './enrol';
 import { findQuest } from './store';
 

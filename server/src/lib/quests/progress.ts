@@ -12,7 +12,7 @@ import type { OutlineReader } from '../activities/reader';
 import { loadOutlines } from '../activities/store';
 import { together } from '../db/together';
 import type { Db } from '../db/types';
-import type { Turn } from '../db/with-athlete';
+import type { Turn } from '../db/withAthlete';
 import { notify } from '../notifications/notify';
 import { awardBadges } from './badges';
 import { type StoredEnrollment, writeEnrollments } from './store';

@@ -3,7 +3,7 @@ import { Refusal } from '@eqt/core/refusal';
 import { DAY_MS, toInstant } from '@eqt/core/time';
 import { and, eq, gte, lt } from 'drizzle-orm';
 import { stravaLinks, stravaStates } from '../db/schema/strava';
-import { takeTurn } from '../db/with-athlete';
+import { takeTurn } from '../db/withAthlete';
 import { digest, randomToken } from '../secrets';
 import type { Services } from '../services';
 import { stravaClient } from './client';
@@ -29,13 +29,11 @@ export async function beginConnect(
   await db
     .delete(stravaStates)
     .where(lt(stravaStates.createdAt, toInstant(clock.now() - STATE_LIFE_MS)));
-  await db
-    .insert(stravaStates)
-    .values({
-      digest: digest(state),
-      userId,
-      createdAt: toInstant(clock.now()),
-    });
+  await db.insert(stravaStates).values({
+    digest: digest(state),
+    userId,
+    createdAt: toInstant(clock.now()),
+  });
   return client.authorizeUrl({
     state,
     redirectUri: `${origin}/strava/callback`,

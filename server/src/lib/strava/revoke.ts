@@ -4,7 +4,7 @@ import { removeActivities } from '../activities/amend';
 import { activities } from '../db/schema/activities';
 import { imports } from '../db/schema/imports';
 import { stravaLinks, stravaSightings } from '../db/schema/strava';
-import { takeTurn } from '../db/with-athlete';
+import { takeTurn } from '../db/withAthlete';
 import type { Services } from '../services';
 import { stravaClient } from './client';
 import { failedWith } from './failure';

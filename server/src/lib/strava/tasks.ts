@@ -4,7 +4,7 @@ import { DAY_MS, MINUTE_MS, toInstant } from '@eqt/core/time';
 import { eq, sql } from 'drizzle-orm';
 import { stravaLinks, stravaTasks } from '../db/schema/strava';
 import type { Db } from '../db/types';
-import { takeTurn, type Turn } from '../db/with-athlete';
+import { takeTurn, type Turn } from '../db/withAthlete';
 import { beginImport, endImport } from '../imports/lifecycle';
 import type { Services } from '../services';
 import { requireStravaKeys } from './client';

@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readFile, writeFile } from 'node:fs/promises';
 import { expect, onTestFinished, test } from 'vitest';
-import { lockFolder } from '../src/lib/db/folder-lock';
+import { lockFolder } from '../src/lib/db/folderLock';
 import { removeFolder, tempFolder } from './support/storage';
 
 /** A folder whose holder has no heartbeat. */
