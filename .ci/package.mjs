@@ -73,6 +73,7 @@ async function check(name, source) {
     [
       'install',
       '--global',
+      '--install-links',
       '--prefix',
       prefix,
       '--no-audit',
