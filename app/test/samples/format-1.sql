@@ -12,16 +12,16 @@ CREATE TABLE activities (
     summary TEXT NOT NULL,
     PRIMARY KEY (account_id, id)
   );
-INSERT INTO "activities" VALUES('11111111-1111-4111-8111-111111111111','0274534a-68a3-4d57-88f7-e0325df59561','run','2026-04-29T04:00:00.000Z','2026-04-29T10:00:00.000Z',NULL,50000.0,20000.0,1800.0,'{"sport":"run","source":"manual","externalId":null,"title":"Fifty","startedAt":"2026-04-29T04:00:00.000Z","endedAt":"2026-04-29T10:00:00.000Z","movingSec":20000,"distanceM":50000,"elevGainM":1800,"pauses":[],"sets":[],"id":"0274534a-68a3-4d57-88f7-e0325df59561","userId":"11111111-1111-4111-8111-111111111111","status":"finished","origin":null,"deviceName":null,"hiddenStart":false,"duplicateOf":null,"choice":null,"deletedAt":null}');
-INSERT INTO "activities" VALUES('11111111-1111-4111-8111-111111111111','d722cf7e-8f71-4815-bbee-c0ab7839408c','run','2026-05-01T06:00:00.000Z','2026-05-01T06:01:20.000Z',NULL,1.99999993965023975311e+02,80.0,0.0,'{"sport":"run","source":"gps","externalId":null,"title":"Morning run","startedAt":"2026-05-01T06:00:00.000Z","endedAt":"2026-05-01T06:01:20.000Z","movingSec":80,"distanceM":199.99999396502398,"elevGainM":0,"pauses":[],"sets":[],"id":"d722cf7e-8f71-4815-bbee-c0ab7839408c","userId":"11111111-1111-4111-8111-111111111111","origin":null,"status":"finished","deviceName":null,"hiddenStart":false,"duplicateOf":null,"choice":null,"deletedAt":null}');
+INSERT INTO "activities" VALUES('11111111-1111-4111-8111-111111111111','3933cd4b-c2f1-451e-b351-eb6bebeaf63d','run','2026-04-29T04:00:00.000Z','2026-04-29T10:00:00.000Z',NULL,50000.0,20000.0,1800.0,'{"sport":"run","source":"manual","externalId":null,"status":"finished","title":"Fifty","startedAt":"2026-04-29T04:00:00.000Z","endedAt":"2026-04-29T10:00:00.000Z","movingSec":20000,"distanceM":50000,"elevGainM":1800,"pauses":[],"sets":[],"id":"3933cd4b-c2f1-451e-b351-eb6bebeaf63d","userId":"11111111-1111-4111-8111-111111111111","origin":null,"deviceName":null,"hiddenStart":false,"duplicateOf":null,"choice":null,"deletedAt":null}');
+INSERT INTO "activities" VALUES('11111111-1111-4111-8111-111111111111','6e7d4493-c641-429b-afab-29187eaa7d25','run','2026-05-01T06:00:00.000Z','2026-05-01T06:01:20.000Z',NULL,1.99999993965023975311e+02,80.0,0.0,'{"sport":"run","source":"gps","externalId":null,"title":"Morning run","startedAt":"2026-05-01T06:00:00.000Z","endedAt":"2026-05-01T06:01:20.000Z","movingSec":80,"distanceM":199.99999396502398,"elevGainM":0,"pauses":[],"sets":[],"id":"6e7d4493-c641-429b-afab-29187eaa7d25","userId":"11111111-1111-4111-8111-111111111111","origin":null,"status":"finished","deviceName":null,"hiddenStart":false,"duplicateOf":null,"choice":null,"deletedAt":null}');
 CREATE TABLE activity_tracks (
     account_id TEXT NOT NULL,
     id TEXT NOT NULL,
     track TEXT NOT NULL,
     PRIMARY KEY (account_id, id)
   );
-INSERT INTO "activity_tracks" VALUES('11111111-1111-4111-8111-111111111111','0274534a-68a3-4d57-88f7-e0325df59561','{"polyline":null,"detail":null}');
-INSERT INTO "activity_tracks" VALUES('11111111-1111-4111-8111-111111111111','d722cf7e-8f71-4815-bbee-c0ab7839408c','{"polyline":"_kwwG_evi@gJ?","detail":{"segmentStarts":[],"bridgeEnds":[],"kmSplits":[{"distanceM":200,"movingSec":80,"elevGainM":0}],"mileSplits":[{"distanceM":200,"movingSec":80,"elevGainM":0}],"heights":[[0,500],[14,500],[24,500],[34,500],[44,500],[54,500],[64,500],[74,500],[84,500],[94,500],[104,500],[114,500],[124,500],[134,500],[144,500],[154,500],[164,500],[174,500],[184,500],[194,500],[200,500]],"noGpsSec":0,"bridgedM":0}}');
+INSERT INTO "activity_tracks" VALUES('11111111-1111-4111-8111-111111111111','3933cd4b-c2f1-451e-b351-eb6bebeaf63d','{"polyline":null,"detail":null}');
+INSERT INTO "activity_tracks" VALUES('11111111-1111-4111-8111-111111111111','6e7d4493-c641-429b-afab-29187eaa7d25','{"polyline":"_kwwG_evi@gJ?","detail":{"segmentStarts":[],"bridgeEnds":[],"kmSplits":[{"distanceM":200,"movingSec":80,"elevGainM":0}],"mileSplits":[{"distanceM":200,"movingSec":80,"elevGainM":0}],"heights":[[0,500],[14,500],[24,500],[34,500],[44,500],[54,500],[64,500],[74,500],[84,500],[94,500],[104,500],[114,500],[124,500],[134,500],[144,500],[154,500],[164,500],[174,500],[184,500],[194,500],[200,500]],"noGpsSec":0,"bridgedM":0}}');
 CREATE TABLE originals (
     account_id TEXT NOT NULL,
     kind TEXT NOT NULL,
@@ -30,8 +30,8 @@ CREATE TABLE originals (
     json TEXT,
     PRIMARY KEY (account_id, kind, id)
   );
-INSERT INTO "originals" VALUES('11111111-1111-4111-8111-111111111111','activity','d722cf7e-8f71-4815-bbee-c0ab7839408c','d722cf7e-8f71-4815-bbee-c0ab7839408c',NULL);
-INSERT INTO "originals" VALUES('11111111-1111-4111-8111-111111111111','enrollment','83cbff53-99f7-4466-a2cd-606900ea5772',NULL,'{"title":"The First Hundred","kind":"distance","sport":"run","target":100000,"exercise":null,"questId":"9c1df08c-6e60-5824-a315-694d6870657a","startedAt":"2026-04-27T02:00:00.000Z","id":"83cbff53-99f7-4466-a2cd-606900ea5772","userId":"11111111-1111-4111-8111-111111111111","deadline":null,"previousEndAt":null,"progress":50000,"state":"active","completedAt":null}');
+INSERT INTO "originals" VALUES('11111111-1111-4111-8111-111111111111','activity','6e7d4493-c641-429b-afab-29187eaa7d25','6e7d4493-c641-429b-afab-29187eaa7d25',NULL);
+INSERT INTO "originals" VALUES('11111111-1111-4111-8111-111111111111','enrollment','bf932a0d-394c-4dd8-929b-0142eb0ab4c4',NULL,'{"title":"The First Hundred","kind":"distance","sport":"run","target":100000,"exercise":null,"questId":"9c1df08c-6e60-5824-a315-694d6870657a","startedAt":"2026-04-27T02:00:00.000Z","id":"bf932a0d-394c-4dd8-929b-0142eb0ab4c4","userId":"11111111-1111-4111-8111-111111111111","deadline":null,"previousEndAt":null,"progress":50000,"state":"active","completedAt":null}');
 CREATE TABLE recording_fixes (
     recording INTEGER NOT NULL REFERENCES recordings (key) ON DELETE CASCADE,
     t INTEGER NOT NULL,
@@ -189,8 +189,8 @@ CREATE TABLE recordings (
     too_fast_from INTEGER,
     pauses TEXT NOT NULL DEFAULT '[]'
   );
-INSERT INTO "recordings" VALUES(1,'d722cf7e-8f71-4815-bbee-c0ab7839408c','11111111-1111-4111-8111-111111111111','run',1777615200000,1777615280000,NULL,'[]');
-INSERT INTO "recordings" VALUES(2,'ac558f47-8824-457e-ac86-65c2b3de842e','11111111-1111-4111-8111-111111111111','run',1777616200000,NULL,NULL,'[]');
+INSERT INTO "recordings" VALUES(1,'6e7d4493-c641-429b-afab-29187eaa7d25','11111111-1111-4111-8111-111111111111','run',1777615200000,1777615280000,NULL,'[]');
+INSERT INTO "recordings" VALUES(2,'6f4fe6d5-1fce-48ab-acfa-846c6e969cdb','11111111-1111-4111-8111-111111111111','run',1777616200000,NULL,NULL,'[]');
 CREATE TABLE records (
     account_id TEXT NOT NULL,
     kind TEXT NOT NULL,
@@ -198,12 +198,12 @@ CREATE TABLE records (
     json TEXT NOT NULL,
     PRIMARY KEY (account_id, kind, id)
   );
-INSERT INTO "records" VALUES('11111111-1111-4111-8111-111111111111','enrollment','978ba410-b6eb-4097-b331-e8fda5323573','{"title":"Pistoia-Abetone","kind":"distance","sport":"run","target":50000,"exercise":null,"questId":"f9b168c1-8788-544d-9471-fd93046ef09f","startedAt":"2026-04-27T02:00:00.000Z","id":"978ba410-b6eb-4097-b331-e8fda5323573","userId":"11111111-1111-4111-8111-111111111111","deadline":null,"previousEndAt":null,"progress":50000,"state":"completed","completedAt":"2026-04-29T10:00:00.000Z"}');
-INSERT INTO "records" VALUES('11111111-1111-4111-8111-111111111111','badge','978ba410-b6eb-4097-b331-e8fda5323573','{"id":"978ba410-b6eb-4097-b331-e8fda5323573","userId":"11111111-1111-4111-8111-111111111111","sourceType":"quest","sourceId":"978ba410-b6eb-4097-b331-e8fda5323573","designId":"f9b168c1-8788-544d-9471-fd93046ef09f","title":"Pistoia-Abetone","earnedAt":"2026-04-29T10:00:00.000Z"}');
-INSERT INTO "records" VALUES('11111111-1111-4111-8111-111111111111','profile','profile','{"id":"11111111-1111-4111-8111-111111111111","authUserId":"11111111-1111-4111-8111-111111111111","displayName":"Ada","tag":"7b5f","email":"ada@example.com","units":"km","sports":["run"],"onboarded":true,"createdAt":"2026-05-01T06:00:00.000Z"}');
+INSERT INTO "records" VALUES('11111111-1111-4111-8111-111111111111','enrollment','adacfce7-c791-4b87-8e1a-e4e96dcb6eb7','{"title":"Pistoia-Abetone","kind":"distance","sport":"run","target":50000,"exercise":null,"questId":"f9b168c1-8788-544d-9471-fd93046ef09f","startedAt":"2026-04-27T02:00:00.000Z","id":"adacfce7-c791-4b87-8e1a-e4e96dcb6eb7","userId":"11111111-1111-4111-8111-111111111111","deadline":null,"previousEndAt":null,"progress":50000,"state":"completed","completedAt":"2026-04-29T10:00:00.000Z"}');
+INSERT INTO "records" VALUES('11111111-1111-4111-8111-111111111111','badge','adacfce7-c791-4b87-8e1a-e4e96dcb6eb7','{"id":"adacfce7-c791-4b87-8e1a-e4e96dcb6eb7","userId":"11111111-1111-4111-8111-111111111111","sourceType":"quest","sourceId":"adacfce7-c791-4b87-8e1a-e4e96dcb6eb7","designId":"f9b168c1-8788-544d-9471-fd93046ef09f","title":"Pistoia-Abetone","earnedAt":"2026-04-29T10:00:00.000Z"}');
+INSERT INTO "records" VALUES('11111111-1111-4111-8111-111111111111','profile','profile','{"id":"11111111-1111-4111-8111-111111111111","authUserId":"11111111-1111-4111-8111-111111111111","displayName":"Ada","tag":"4ff6","email":"ada@example.com","units":"km","sports":["run"],"onboarded":true,"createdAt":"2026-05-01T06:00:00.000Z"}');
 INSERT INTO "records" VALUES('11111111-1111-4111-8111-111111111111','notificationPrefs','notificationPrefs','{"friends":false,"milestones":false,"reminders":false,"windows":false}');
 INSERT INTO "records" VALUES('11111111-1111-4111-8111-111111111111','position','position','{"cursor":"6","epoch":"memory","more":false}');
-INSERT INTO "records" VALUES('11111111-1111-4111-8111-111111111111','enrollment','83cbff53-99f7-4466-a2cd-606900ea5772','{"title":"The First Hundred","kind":"distance","sport":"run","target":100000,"exercise":null,"questId":"9c1df08c-6e60-5824-a315-694d6870657a","startedAt":"2026-04-27T02:00:00.000Z","id":"83cbff53-99f7-4466-a2cd-606900ea5772","userId":"11111111-1111-4111-8111-111111111111","deadline":null,"previousEndAt":null,"progress":50200,"state":"active","completedAt":null}');
+INSERT INTO "records" VALUES('11111111-1111-4111-8111-111111111111','enrollment','bf932a0d-394c-4dd8-929b-0142eb0ab4c4','{"title":"The First Hundred","kind":"distance","sport":"run","target":100000,"exercise":null,"questId":"9c1df08c-6e60-5824-a315-694d6870657a","startedAt":"2026-04-27T02:00:00.000Z","id":"bf932a0d-394c-4dd8-929b-0142eb0ab4c4","userId":"11111111-1111-4111-8111-111111111111","deadline":null,"previousEndAt":null,"progress":50200,"state":"active","completedAt":null}');
 CREATE TABLE writes (
     seq INTEGER PRIMARY KEY AUTOINCREMENT,
     account_id TEXT NOT NULL,
@@ -212,10 +212,13 @@ CREATE TABLE writes (
     refusal TEXT,
     call TEXT NOT NULL
   );
-INSERT INTO "writes" VALUES(4,'11111111-1111-4111-8111-111111111111','d722cf7e-8f71-4815-bbee-c0ab7839408c','Morning run',NULL,'{"method":"PUT","path":"/activities/d722cf7e-8f71-4815-bbee-c0ab7839408c","body":{"sport":"run","source":"gps","externalId":null,"title":"Morning run","startedAt":"2026-05-01T06:00:00.000Z","endedAt":"2026-05-01T06:01:20.000Z","movingSec":80,"distanceM":199.99999396502398,"elevGainM":0,"polyline":"_kwwG_evi@gJ?","detail":{"segmentStarts":[],"bridgeEnds":[],"kmSplits":[{"distanceM":200,"movingSec":80,"elevGainM":0}],"mileSplits":[{"distanceM":200,"movingSec":80,"elevGainM":0}],"heights":[[0,500],[14,500],[24,500],[34,500],[44,500],[54,500],[64,500],[74,500],[84,500],[94,500],[104,500],[114,500],[124,500],[134,500],[144,500],[154,500],[164,500],[174,500],[184,500],[194,500],[200,500]],"noGpsSec":0,"bridgedM":0},"pauses":[],"sets":[]}}');
+INSERT INTO "writes" VALUES(4,'11111111-1111-4111-8111-111111111111','6e7d4493-c641-429b-afab-29187eaa7d25','Morning run',NULL,'{"method":"PUT","path":"/activities/6e7d4493-c641-429b-afab-29187eaa7d25","body":{"sport":"run","source":"gps","externalId":null,"title":"Morning run","startedAt":"2026-05-01T06:00:00.000Z","endedAt":"2026-05-01T06:01:20.000Z","movingSec":80,"distanceM":199.99999396502398,"elevGainM":0,"polyline":"_kwwG_evi@gJ?","detail":{"segmentStarts":[],"bridgeEnds":[],"kmSplits":[{"distanceM":200,"movingSec":80,"elevGainM":0}],"mileSplits":[{"distanceM":200,"movingSec":80,"elevGainM":0}],"heights":[[0,500],[14,500],[24,500],[34,500],[44,500],[54,500],[64,500],[74,500],[84,500],[94,500],[104,500],[114,500],[124,500],[134,500],[144,500],[154,500],[164,500],[174,500],[184,500],[194,500],[200,500]],"noGpsSec":0,"bridgedM":0},"pauses":[],"sets":[]}}');
 CREATE INDEX activities_by_start ON activities (account_id, started_at, id);
 CREATE INDEX activities_by_end ON activities (account_id, ended_at);
 CREATE INDEX activities_by_twin ON activities (account_id, duplicate_of) WHERE duplicate_of IS NOT NULL;
+CREATE INDEX activities_counting
+    ON activities (account_id, sport, started_at, distance_m, moving_sec, elev_gain_m, duplicate_of)
+    WHERE duplicate_of IS NULL;
 CREATE INDEX writes_by_subject ON writes (account_id, subject)
 ;
 CREATE INDEX recordings_by_end ON recordings (account_id, ended_at);

@@ -16,6 +16,11 @@ export const dataTables = `
   CREATE INDEX activities_by_end ON activities (account_id, ended_at);
   CREATE INDEX activities_by_twin ON activities (account_id, duplicate_of) WHERE duplicate_of IS NOT NULL;
 
+  -- Holds all that lifetime totals need, so that they never read a whole row.
+  CREATE INDEX activities_counting
+    ON activities (account_id, sport, started_at, distance_m, moving_sec, elev_gain_m, duplicate_of)
+    WHERE duplicate_of IS NULL;
+
   -- Apart from the activities, so that lists and sums never read a route.
   CREATE TABLE activity_tracks (
     account_id TEXT NOT NULL,

@@ -24,9 +24,9 @@ export async function lifetimeTotals(
     `SELECT * FROM
        (SELECT count(*) AS activities, ${distanceOf('run')} AS runM, ${distanceOf('ride')} AS rideM,
           total(moving_sec) AS movingSec, total(elev_gain_m) AS elevGainM
-        FROM activities WHERE ${COUNTING}),
+        FROM activities INDEXED BY activities_counting WHERE ${COUNTING}),
        (SELECT total(value ->> 'reps') AS reps, total((value ->> 'reps') * (value ->> 'loadKg')) AS volumeKg
-        FROM activities, json_each(summary, '$.sets') WHERE ${COUNTING} AND sport = 'strength')`,
+        FROM activities INDEXED BY activities_counting, json_each(summary, '$.sets') WHERE ${COUNTING} AND sport = 'strength')`,
     accountId,
     accountId,
   );
