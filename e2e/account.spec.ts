@@ -169,3 +169,37 @@ test('a second tab explains itself, and opens once the first is closed', async (
   await button(second, 'Try again').click();
   await expect(tab(second, 'Home')).toBeVisible();
 });
+
+test('the app opens by itself once the last page lets go of the database', async ({
+  page,
+  context,
+  server,
+}) => {
+  await signIn(page, await server.signUp('Ada'));
+  await page.goto('/health');
+  // As the worker of a page that was reloaded in the middle of a long query does.
+  await page.evaluate(async () => {
+    async function holdFiles() {
+      const folder = await (
+        await navigator.storage.getDirectory()
+      ).getDirectoryHandle('expo-sqlite');
+      const { value: file } = await folder.values().next();
+      while (
+        !(globalThis.held = await file
+          .createSyncAccessHandle()
+          .catch(() => null))
+      );
+      postMessage('held');
+    }
+    globalThis.holder = new Worker(
+      URL.createObjectURL(new Blob([`(${holdFiles})()`])),
+    );
+    await new Promise(resolve => (globalThis.holder.onmessage = resolve));
+  });
+
+  const second = await context.newPage();
+  await second.goto('/');
+  await second.waitForEvent('load');
+  await page.close();
+  await expect(tab(second, 'Home')).toBeVisible();
+});
