@@ -3,8 +3,8 @@
 import assert from 'node:assert/strict';
 import { createReadStream, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { readActivityFile } from '../server/src/lib/files/activityFile.ts';
-import { readUpload } from '../server/src/lib/files/readUpload.ts';
+import { readActivityFile } from '../server/src/lib/imports/files/activityFile.ts';
+import { readUpload } from '../server/src/lib/imports/files/readUpload.ts';
 
 const folder = join(process.argv[2], 'files');
 const SPORTS = { running: 'run', cycling: 'ride' };

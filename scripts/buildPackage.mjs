@@ -27,7 +27,7 @@ await build({
   absWorkingDir: ROOT,
   entryPoints: {
     index: 'server/src/index.ts',
-    worker: 'server/src/lib/files/worker.ts',
+    worker: 'server/src/lib/imports/files/worker.ts',
   },
   outdir,
   bundle: true,

@@ -11,7 +11,7 @@ import { beginNewEpoch } from '../lib/installation';
 import { createLogger } from '../lib/logger';
 import { randomToken } from '../lib/secrets';
 import type { Settings } from '../lib/settings';
-import { manageWebhook } from '../lib/strava/webhook';
+import { manageWebhook } from '../lib/imports/strava/webhook';
 
 type Command = {
   operand?: string;

@@ -2,13 +2,13 @@ import { byIdSchema } from '@eqt/core/api/common';
 import { uploadFieldsSchema } from '@eqt/core/api/uploads';
 import { InputValidationError } from 'express-zod-api';
 import { signedInEndpoints } from '../express/factories';
-import { startUpload } from '../jobs/files/work';
+import { startUpload } from '../lib/imports/uploads/work';
 import { type UploadRow, uploads } from '../lib/db/schema/uploads';
-import { createImport } from '../lib/imports/lifecycle';
+import { createImport } from '../lib/imports/report/lifecycle';
 import type { Services } from '../lib/services';
-import { deleteFile } from '../lib/uploads/folder';
-import { FRESH_HOLD } from '../lib/uploads/hold';
-import { type Received, receiveUpload } from '../lib/uploads/receive';
+import { deleteFile } from '../lib/imports/uploads/folder';
+import { FRESH_HOLD } from '../lib/imports/uploads/hold';
+import { type Received, receiveUpload } from '../lib/imports/uploads/receive';
 
 const UPLOADS = { name: 'uploads', points: 1000, seconds: 3600 };
 

@@ -8,9 +8,13 @@ import {
 } from '@eqt/core/api/imports';
 import { signedInEndpoints } from '../express/factories';
 import { takeTurn } from '../lib/db/withAthlete';
-import { endImport } from '../lib/imports/lifecycle';
-import { latestImports, readImport, readRows } from '../lib/imports/report';
-import { startImport } from '../lib/strava/tasks';
+import { endImport } from '../lib/imports/report/lifecycle';
+import {
+  latestImports,
+  readImport,
+  readRows,
+} from '../lib/imports/report/read';
+import { startImport } from '../lib/imports/strava/tasks';
 
 export const postImport = signedInEndpoints.build({
   shortDescription: 'Import a range of time from Strava',

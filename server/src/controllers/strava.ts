@@ -12,11 +12,11 @@ import {
   beginConnect,
   completeLink,
   returnAddress,
-} from '../lib/strava/connect';
-import { readStravaLink } from '../lib/strava/link';
-import { removeApiImports, revokeStrava } from '../lib/strava/revoke';
-import { startLookBack } from '../lib/strava/tasks';
-import { checkHandshake, takeHint } from '../lib/strava/webhook';
+} from '../lib/imports/strava/connect';
+import { readStravaLink } from '../lib/imports/strava/link';
+import { removeApiImports, revokeStrava } from '../lib/imports/strava/revoke';
+import { startLookBack } from '../lib/imports/strava/tasks';
+import { checkHandshake, takeHint } from '../lib/imports/strava/webhook';
 
 export const postConnect = signedInEndpoints.build({
   shortDescription: 'Begin connecting Strava',

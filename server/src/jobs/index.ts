@@ -1,8 +1,8 @@
 import type { Services } from '../lib/services';
 import { registerAccountJobs } from './accounts';
 import { registerChallengeJobs } from './challenges';
-import { registerFileJobs } from './files';
-import { registerImportJobs } from './imports';
+import { registerFileJobs } from '../lib/imports/uploads/tend';
+import { registerImportJobs } from '../lib/imports/jobs';
 import { registerNotificationJobs } from './notifications';
 import { registerQuestJobs } from './quests';
 

@@ -9,7 +9,7 @@ export const MIGRATIONS_DIR = fromRoot('server/drizzle');
 export const FILE_READER_PATH = fromRoot(
   import.meta.url.endsWith('.js')
     ? 'server/dist/bin/worker.js'
-    : 'server/src/lib/files/workerFromSource.mjs',
+    : 'server/src/lib/imports/files/workerFromSource.mjs',
 );
 export const WEB_DIR = fromRoot('app/dist');
 

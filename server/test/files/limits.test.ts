@@ -9,8 +9,8 @@ import {
 import { fitFile } from '@eqt/utils/files/fitFile';
 import { gpxFile } from '@eqt/utils/files/xmlFiles';
 import { describe, expect, test } from 'vitest';
-import { FILE_LIMITS } from '../../src/lib/files/limits';
-import { readInWorker } from '../../src/lib/files/readInWorker';
+import { FILE_LIMITS } from '../../src/lib/imports/files/limits';
+import { readInWorker } from '../../src/lib/imports/files/readInWorker';
 import { collect, line, read, row, upload } from './support';
 
 const GPX = gpxFile({ sport: 'running', segments: [line()] });

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { northward } from '@eqt/utils/files/course';
 import { afterAll } from 'vitest';
-import { readUpload } from '../../src/lib/files/readUpload';
+import { readUpload } from '../../src/lib/imports/files/readUpload';
 
 const folder = mkdtempSync(join(tmpdir(), 'eqt-files-'));
 afterAll(() => rmSync(folder, { recursive: true }));

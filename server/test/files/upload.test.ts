@@ -22,8 +22,8 @@ import {
   vi,
 } from 'vitest';
 import { uploads } from '../../src/lib/db/schema/uploads';
-import { createImport } from '../../src/lib/imports/lifecycle';
-import { checkRoom } from '../../src/lib/uploads/folder';
+import { createImport } from '../../src/lib/imports/report/lifecycle';
+import { checkRoom } from '../../src/lib/imports/uploads/folder';
 import { athleteOf, ok } from '../support/client';
 import { join, RUN_100_KM } from '../support/fixtures';
 import { startTestServer, testClock } from '../support/server';

@@ -1,5 +1,5 @@
 import { describe, expect, test, beforeAll } from 'vitest';
-import { manageWebhook } from '../../src/lib/strava/webhook';
+import { manageWebhook } from '../../src/lib/imports/strava/webhook';
 import { ok } from '../support/client';
 import { join, RUN_100_KM, runAt, save } from '../support/fixtures';
 import { DAY, HOUR, useStrava } from './support';

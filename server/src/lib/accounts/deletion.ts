@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { athletes } from '../db/schema/athletes';
 import { withAthlete } from '../db/withAthlete';
 import type { Services } from '../services';
-import { revokeStrava } from '../strava/revoke';
+import { revokeStrava } from '../imports/strava/revoke';
 
 export const APPLE_REVOKE_QUEUE = 'apple-revoke';
 export type AppleRevokeJob = { sealedToken: string };

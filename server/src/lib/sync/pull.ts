@@ -9,7 +9,7 @@ import { readEpoch } from '../installation';
 import { readPrefs } from '../notifications/prefs';
 import { failOverdueQuests } from '../quests/deadlines';
 import type { Services } from '../services';
-import { readStravaLink } from '../strava/link';
+import { readStravaLink } from '../imports/strava/link';
 import { readPage } from './page';
 
 /** A cursor is `epoch.revision`. One from another epoch starts again from the beginning. */

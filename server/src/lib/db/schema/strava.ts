@@ -11,7 +11,7 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import type { Budget, Reads } from '../../strava/allowance';
+import type { Budget, Reads } from '../../imports/strava/allowance';
 import { instant } from '../columns';
 import { owned } from './athletes';
 import { imports } from './imports';

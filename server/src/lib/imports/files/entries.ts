@@ -1,0 +1,69 @@
+import { isWalk, sportFromStrava } from '@eqt/core/strava/sports';
+import { toInstant } from '@eqt/core/time';
+import type { ImportedActivity, ImportEntry, LeftOut } from '../report/entry';
+import { measure } from './measure';
+import type { Outing } from './outing';
+import { quoted, Unreadable } from './problems';
+import { statesSport, stravaTypeOf, typeFromSpeed } from './sports';
+
+export const TOO_BIG_TO_READ =
+  'It needs more memory to read than one file may use.';
+
+/** A sport as Strava's English type, with the name that the athlete will know it by. */
+export interface Kind {
+  type: string;
+  name: string;
+  guessed?: boolean;
+}
+
+export function kindOf(outing: Outing): Kind {
+  const name = outing.sportName;
+  if (statesSport(name)) return { type: stravaTypeOf(name) ?? 'Other', name };
+  const type = typeFromSpeed(outing);
+  return { type, name: type, guessed: true };
+}
+
+export function otherSport(
+  { type, name }: Kind,
+  title: string,
+  startMs: number | null,
+): LeftOut {
+  const walk = isWalk(type);
+  return {
+    outcome: 'unsupported',
+    title,
+    reason: walk ? 'A walk or hike.' : `Another sport: ${quoted(name)}.`,
+    startedAt: startMs === null ? undefined : toInstant(startMs),
+    walk,
+  };
+}
+
+export function unreadable(title: string, error: unknown): LeftOut {
+  if (!(error instanceof Unreadable)) throw error;
+  return { outcome: 'unreadable', title, reason: error.message };
+}
+
+export function entryFor(
+  outing: Outing,
+  kind: Kind,
+  context: Pick<ImportedActivity, 'origin' | 'externalId' | 'hiddenStart'> & {
+    key: string;
+    /** What the report calls it if it is left out. */
+    label: string;
+    includeWalks: boolean;
+    note?: string;
+  },
+): ImportEntry {
+  const { key, label, includeWalks, note, ...identity } = context;
+  const { startMs } = outing;
+  const sport = sportFromStrava(kind.type, includeWalks);
+  if (!sport) return { key, ...otherSport(kind, label, startMs) };
+  if (startMs === null) throw new Unreadable('It has no start time.');
+  return {
+    key,
+    activity: { ...measure({ ...outing, startMs }, sport), ...identity },
+    note: kind.guessed
+      ? `The file names no sport, so it came in as a ${sport} from its speed. You can change that on the activity.`
+      : note,
+  };
+}

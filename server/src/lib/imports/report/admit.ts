@@ -1,0 +1,92 @@
+import { randomUUID } from 'node:crypto';
+import { startsTooFarAhead } from '@eqt/core/activities/create';
+import { activityInputSchema, type Activity } from '@eqt/core/api/activities';
+import { z } from 'zod';
+import type { Turn } from '../../db/withAthlete';
+import {
+  type ImportedActivity,
+  type ImportEntry,
+  LAST_INSTANT,
+  type LeftOut,
+} from './entry';
+
+type Admitted = { key: string } & (
+  { activity: Activity; note?: string } | LeftOut
+);
+
+/** Cuts text to length, and drops what PostgreSQL can't store. */
+export const tidy = (text: string, length = 255): string =>
+  text
+    .slice(0, length)
+    .replace(/[\0\p{Surrogate}]/gu, '')
+    .trim();
+
+const { shape } = activityInputSchema;
+
+/** What a source can get wrong. The readers themselves write the ids and the form of the times. */
+const figuresSchema = z.object({
+  movingSec: shape.movingSec,
+  distanceM: shape.distanceM,
+  elevGainM: shape.elevGainM,
+  // A damaged route costs no kilometres.
+  polyline: shape.polyline.catch(null),
+  detail: shape.detail,
+  pauses: shape.pauses,
+});
+
+function faultInTimes(
+  { startedAt, endedAt }: ImportedActivity,
+  now: number,
+): string | null {
+  const [from, to] = [Date.parse(startedAt), Date.parse(endedAt)];
+  if (from < 0) return 'It starts before 1970.';
+  if (startsTooFarAhead(startedAt, now)) return 'It starts in the future.';
+  if (to < from) return 'It ends before it starts.';
+  return to < LAST_INSTANT ? null : 'It ends after the year 9998.';
+}
+
+function check(
+  imported: ImportedActivity,
+  { userId, now }: Turn,
+): Activity | string {
+  const { data: figures, error } = figuresSchema.safeParse(imported);
+  if (!figures) {
+    const { path, message } = error.issues[0]!;
+    return `Its ${path.join('.')} ${message}.`;
+  }
+  return (
+    faultInTimes(imported, now) ?? {
+      id: randomUUID(),
+      userId,
+      sport: imported.sport,
+      source: imported.origin === 'file' ? 'file' : 'strava',
+      origin: imported.origin,
+      status: 'finished',
+      externalId: imported.externalId,
+      title: tidy(imported.title) || 'Untitled',
+      deviceName: tidy(imported.deviceName ?? '') || null,
+      startedAt: imported.startedAt,
+      endedAt: imported.endedAt,
+      hiddenStart: imported.hiddenStart ?? false,
+      sets: [],
+      duplicateOf: null,
+      choice: null,
+      deletedAt: null,
+      ...figures,
+    }
+  );
+}
+
+/** Makes an activity of what a source stated, or says why it can't be one. */
+export function admit(entry: ImportEntry, turn: Turn): Admitted {
+  if (!('activity' in entry)) return entry;
+  const checked = check(entry.activity, turn);
+  return typeof checked === 'string'
+    ? {
+        key: entry.key,
+        outcome: 'unreadable',
+        title: entry.activity.title,
+        reason: checked,
+      }
+    : { ...entry, activity: checked };
+}

@@ -1,0 +1,108 @@
+import { instantSchema } from '@eqt/core/api/common';
+import type { ImportRow } from '@eqt/core/api/imports';
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import type { Intake } from '../../activities/intake';
+import { importRows } from '../../db/schema/imports';
+import type { Db } from '../../db/types';
+import { tidy } from './admit';
+import type { LeftOut } from './entry';
+
+export type Line = Omit<ImportRow, 'position'> & { key: string };
+
+const REASON_LENGTH = 500;
+
+export const leftOutLine = (key: string, entry: LeftOut): Line => ({
+  key,
+  outcome: entry.outcome,
+  activityId: null,
+  title: tidy(entry.title),
+  startedAt: instantSchema.safeParse(entry.startedAt).data ?? null,
+  distanceM: null,
+  match: null,
+  reason: tidy(entry.reason, REASON_LENGTH),
+});
+
+function matchOf({ activity, isNew }: Intake['rows'][number]): Line['match'] {
+  if (activity.deletedAt) return 'deleted';
+  if (!isNew) return 'known';
+  return activity.duplicateOf ? 'covered' : null;
+}
+
+export function storedLine(
+  key: string,
+  row: Intake['rows'][number],
+  note?: string,
+): Line {
+  const { id, title, startedAt, distanceM } = row.activity;
+  const match = matchOf(row);
+  return {
+    key,
+    outcome: match ? 'duplicates' : 'imported',
+    activityId: id,
+    title,
+    startedAt,
+    distanceM,
+    match,
+    reason: note ? tidy(note, REASON_LENGTH) : null,
+  };
+}
+
+export async function seenKeys(
+  tx: Db,
+  importId: string,
+  keys: string[],
+): Promise<Set<string>> {
+  const { rows } = await tx.execute<{ key: string }>(sql`
+    select key from unnest(${sql.param(keys)}::text[]) as given(key)
+    where (select true from ${importRows} as line where line.import_id = ${importId} and line.key = given.key)`);
+  return new Set(rows.map(({ key }) => key));
+}
+
+/** One JSON parameter costs far less than a parameter for each cell. */
+export async function writeLines(
+  tx: Db,
+  importId: string,
+  before: number,
+  lines: Line[],
+): Promise<void> {
+  const rows = lines.map((line, index) => ({
+    ...line,
+    position: before + index + 1,
+  }));
+  await tx.insert(importRows).select(sql`
+    select ${importId}::uuid, * from json_to_recordset(${JSON.stringify(rows)}::text::json)
+    as given(key text, position int, outcome text, "activityId" uuid, title text,
+      "startedAt" timestamptz, "distanceM" float8, match text, reason text)`);
+}
+
+/** A later batch can cover what an earlier one brought, or free it. Gives the change in `imported`. */
+export async function reviseLines(
+  tx: Db,
+  importId: string,
+  resettled: Intake['resettled'],
+): Promise<number> {
+  async function move(covered: boolean): Promise<number> {
+    const ids = resettled.flatMap(row =>
+      Boolean(row.duplicateOf) === covered ? row.id : [],
+    );
+    if (ids.length === 0) return 0;
+    const moved = await tx
+      .update(importRows)
+      .set(
+        covered
+          ? { outcome: 'duplicates', match: 'covered' }
+          : { outcome: 'imported', match: null },
+      )
+      .where(
+        and(
+          sql`${importRows.activityId} = any(${sql.param(ids)}::uuid[])`,
+          eq(importRows.importId, importId),
+          eq(importRows.outcome, covered ? 'imported' : 'duplicates'),
+          covered ? isNull(importRows.match) : eq(importRows.match, 'covered'),
+        ),
+      )
+      .returning({ key: importRows.key });
+    return moved.length;
+  }
+  return (await move(false)) - (await move(true));
+}

@@ -1,0 +1,105 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { and, eq } from 'drizzle-orm';
+import { removeActivities } from '../../activities/amend';
+import { activities } from '../../db/schema/activities';
+import { imports } from '../../db/schema/imports';
+import { stravaLinks, stravaSightings } from '../../db/schema/strava';
+import { takeTurn } from '../../db/withAthlete';
+import type { Services } from '../../services';
+import { stravaClient } from './client';
+import { failedWith } from './failure';
+import { isFree } from './lease';
+import { findLink, type StoredLink } from './link';
+import { apiImportsOf } from './sightings';
+import { dropTasks } from './tasks';
+import { openTokens, TOKEN_POLL_MS } from './tokens';
+
+export const REVOKE_QUEUE = 'strava-revoke';
+const REMOVALS_AT_ONCE = 500;
+
+export type RevokeJob = { athleteId: number; tokens: string };
+
+async function revoke(services: Services, sealed: string): Promise<void> {
+  const tokens = await openTokens(services, sealed);
+  if (tokens)
+    await stravaClient(services.settings).revoke(tokens.refresh_token);
+}
+
+/** Does nothing if the athlete has connected again, since revoking would end that connection too. */
+export async function revokeLater(
+  services: Services,
+  { athleteId, tokens }: RevokeJob,
+): Promise<void> {
+  const links = await services.db.$count(
+    stravaLinks,
+    eq(stravaLinks.athleteId, athleteId),
+  );
+  if (links === 0) await revoke(services, tokens);
+}
+
+/** If Strava is down, a job keeps trying. */
+export async function revokeTokens(
+  services: Services,
+  { athleteId, tokens }: StoredLink,
+): Promise<void> {
+  if (!tokens) return;
+  try {
+    await revoke(services, tokens);
+  } catch (error) {
+    if (!failedWith(error, 'outage', 'limit')) {
+      return services.logger.warn(
+        { err: error },
+        'A Strava token could not be revoked',
+      );
+    }
+    await services.jobs.send(REVOKE_QUEUE, {
+      athleteId,
+      tokens,
+    } satisfies RevokeJob);
+  }
+}
+
+/** Ends the athlete's link and its imports. A refresh under way is waited for, as its token is the one to revoke. */
+export async function revokeStrava(
+  services: Services,
+  userId: string,
+): Promise<void> {
+  while (await findLink(services.db, userId)) {
+    const link = await takeTurn(services, userId, async (tx, turn) => {
+      await dropTasks(tx, turn);
+      const [deleted] = await tx
+        .delete(stravaLinks)
+        .where(
+          and(eq(stravaLinks.userId, userId), isFree(stravaLinks.heldUntil)),
+        )
+        .returning();
+      return deleted;
+    });
+    if (link) return revokeTokens(services, link);
+    await sleep(TOKEN_POLL_MS);
+  }
+}
+
+/** Takes back all that the API brought, with its reports, in turns short enough to let others in. */
+export async function removeApiImports(
+  services: Services,
+  userId: string,
+): Promise<void> {
+  const { db } = services;
+  const rows = await db
+    .select({ id: activities.id })
+    .from(activities)
+    .where(apiImportsOf(userId))
+    .orderBy(activities.startedAt);
+  for (let first = 0; first < rows.length; first += REMOVALS_AT_ONCE) {
+    const ids = rows.slice(first, first + REMOVALS_AT_ONCE).map(({ id }) => id);
+    await takeTurn(services, userId, (tx, turn) =>
+      removeActivities(tx, { ...turn, bulk: true }, ids),
+    );
+    await sleep(0);
+  }
+  await db
+    .delete(imports)
+    .where(and(eq(imports.userId, userId), eq(imports.kind, 'strava')));
+  await db.delete(stravaSightings).where(eq(stravaSightings.userId, userId));
+}
