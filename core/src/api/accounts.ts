@@ -2,6 +2,7 @@ import { z } from 'zod';
 import {
   idSchema,
   instantSchema,
+  readableRows,
   sportSchema,
   textSchema,
   unitsSchema,
@@ -38,7 +39,7 @@ export const profileSchema = z.object({
   /** Null for an Apple account. */
   email: z.string().nullable(),
   units: unitsSchema,
-  sports: z.array(sportSchema),
+  sports: readableRows(sportSchema),
   onboarded: z.boolean(),
   createdAt: instantSchema,
 });

@@ -50,3 +50,17 @@ export const emptySchema = z.object({});
 export const errorBodySchema = z.object({
   error: z.object({ code: z.string(), message: z.string() }),
 });
+
+/** A list that skips the rows it can't read, such as one of a sport that a newer server has added. */
+export function readableRows<Row extends z.ZodType>(
+  row: Row,
+): z.ZodType<z.output<Row>[]> {
+  const whole = z.array(row);
+  const sifted = z
+    .array(z.unknown())
+    .transform((rows): unknown =>
+      rows.filter(each => row.safeParse(each).success),
+    );
+  // Nearly every list is whole, and is then parsed only once.
+  return whole.or(sifted.pipe(whole));
+}

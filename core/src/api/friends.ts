@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, sportSchema, textSchema } from './common';
+import {
+  idSchema,
+  instantSchema,
+  readableRows,
+  sportSchema,
+  textSchema,
+} from './common';
 import { badgeSchema } from './quests';
 
 export const athleteSchema = z.object({
@@ -77,7 +83,7 @@ export type FeedEntry = z.infer<typeof feedEntrySchema>;
 
 /** `GET /feed`, newest first. `cursor` leads to the next page, and is null on the last. */
 export const feedSchema = z.object({
-  entries: z.array(feedEntrySchema),
+  entries: readableRows(feedEntrySchema),
   cursor: z.string().nullable(),
 });
 export type Feed = z.infer<typeof feedSchema>;

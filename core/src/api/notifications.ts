@@ -67,7 +67,10 @@ export const outboxQuerySchema = z.object({
 });
 
 export const outboxSchema = z.object({
-  entries: z.array(z.object({ id: idSchema, news: newsSchema })),
+  /** News that this app can't read is null. It still needs its receipt, or the server would send it for ever. */
+  entries: z.array(
+    z.object({ id: idSchema, news: newsSchema.nullable().catch(null) }),
+  ),
   /** Differs whenever the athlete's data has changed on the server. */
   changes: z.string(),
 });

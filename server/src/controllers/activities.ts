@@ -1,12 +1,5 @@
 import { newActivity } from '@eqt/core/activities/create';
-import {
-  activityDeletionSchema,
-  activityEditSchema,
-  activityInputSchema,
-  activitySchema,
-} from '@eqt/core/api/activities';
-import { byIdSchema } from '@eqt/core/api/common';
-import { signedInEndpoints } from '../express/factories';
+import type { activityCalls } from '@eqt/core/api/contract/activities';
 import {
   applyDeletion,
   applyEdit,
@@ -14,43 +7,26 @@ import {
 } from '../lib/activities/amend';
 import { takeInActivities } from '../lib/activities/intake';
 import { takeTurn } from '../lib/db/withAthlete';
+import type { Handlers } from './types';
 
-export const putActivity = signedInEndpoints.build({
-  shortDescription: 'Save an activity',
-  input: activityInputSchema.safeExtend(byIdSchema.shape),
-  output: activitySchema,
-  handler: ({ input: { id, ...input }, ctx: { services, athlete } }) =>
+export const activityHandlers: Handlers<typeof activityCalls> = {
+  saveActivity: ({ input: { id, ...input }, services, athlete }) =>
     takeTurn(services, athlete.id, async (tx, turn) => {
       const activity = newActivity({ id, input, ...turn });
       const { rows } = await takeInActivities(tx, turn, [activity]);
       return rows[0]!.activity;
     }),
-});
 
-export const patchActivity = signedInEndpoints.build({
-  shortDescription: 'Edit the title or sport, or rule on a duplicate',
-  input: activityEditSchema.extend(byIdSchema.shape),
-  output: activitySchema,
-  handler: ({ input: { id, ...edit }, ctx: { services, athlete } }) =>
+  editActivity: ({ input: { id, ...edit }, services, athlete }) =>
     takeTurn(services, athlete.id, (tx, turn) => applyEdit(tx, turn, id, edit)),
-});
 
-export const deleteActivity = signedInEndpoints.build({
-  shortDescription: 'Delete an activity with its duplicates',
-  input: activityDeletionSchema,
-  output: activitySchema,
-  handler: ({ input, ctx: { services, athlete } }) =>
+  deleteActivity: ({ input, services, athlete }) =>
     takeTurn(services, athlete.id, (tx, turn) =>
       applyDeletion(tx, turn, input),
     ),
-});
 
-export const postRestore = signedInEndpoints.build({
-  shortDescription: 'Bring back a deleted import',
-  input: byIdSchema,
-  output: activitySchema,
-  handler: ({ input, ctx: { services, athlete } }) =>
+  restoreActivity: ({ input, services, athlete }) =>
     takeTurn(services, athlete.id, (tx, turn) =>
       applyRestore(tx, turn, input.id),
     ),
-});
+};

@@ -1,64 +1,87 @@
-import { byIdSchema } from '@eqt/core/api/common';
-import {
-  importListSchema,
-  importRequestSchema,
-  importRowsQuerySchema,
-  importRowsSchema,
-  importSchema,
-} from '@eqt/core/api/imports';
-import { signedInEndpoints } from '../express/factories';
+import type { importCalls } from '@eqt/core/api/contract/imports';
+import { uploadFieldsSchema } from '@eqt/core/api/uploads';
+import { InputValidationError } from 'express-zod-api';
+import { type UploadRow, uploads } from '../lib/db/schema/uploads';
 import { takeTurn } from '../lib/db/withAthlete';
-import { endImport } from '../lib/imports/report/lifecycle';
+import { createImport, endImport } from '../lib/imports/report/lifecycle';
 import {
   latestImports,
   readImport,
   readRows,
 } from '../lib/imports/report/read';
 import { startImport } from '../lib/imports/strava/tasks';
+import { deleteFile } from '../lib/imports/uploads/folder';
+import { FRESH_HOLD } from '../lib/imports/uploads/hold';
+import { type Received, receiveUpload } from '../lib/imports/uploads/receive';
+import { startUpload } from '../lib/imports/uploads/work';
+import type { Services } from '../lib/services';
+import type { Handlers } from './types';
 
-export const postImport = signedInEndpoints.build({
-  shortDescription: 'Import a range of time from Strava',
-  input: importRequestSchema,
-  output: byIdSchema,
-  handler: async ({ input, ctx: { services, athlete } }) => ({
+const UPLOADS = { name: 'uploads', points: 1000, seconds: 3600 };
+
+async function register(
+  services: Services,
+  athleteId: string,
+  { id, fileName, fields }: Received,
+): Promise<UploadRow> {
+  const form = uploadFieldsSchema.safeParse(fields);
+  if (!form.success) throw new InputValidationError(form.error);
+  const { includeWalks, name = fileName } = form.data;
+  let upload: UploadRow | undefined;
+  await createImport(
+    services,
+    { athleteId, kind: 'file' },
+    async (tx, importId) => {
+      [upload] = await tx
+        .insert(uploads)
+        .values({
+          id,
+          importId,
+          userId: athleteId,
+          name: name.replaceAll('\0', '') || 'Upload',
+          includeWalks,
+          heldUntil: FRESH_HOLD,
+        })
+        .returning();
+    },
+  );
+  return upload!;
+}
+
+export const importHandlers: Handlers<typeof importCalls> = {
+  importFile: async ({ services, athlete, request }) => {
+    await services.limits.consume(UPLOADS, athlete.id);
+    const received = await receiveUpload(services.settings, request);
+    try {
+      const upload = await register(services, athlete.id, received);
+      startUpload(services, upload);
+      return { id: upload.importId };
+    } catch (error) {
+      await deleteFile(services.settings, received.id);
+      throw error;
+    }
+  },
+
+  importFromStrava: async ({ input, services, athlete }) => ({
     id: await startImport(services, athlete.id, input),
   }),
-});
 
-export const getImports = signedInEndpoints.build({
-  shortDescription: 'List the latest imports',
-  output: importListSchema,
-  handler: async ({ ctx: { services, athlete } }) => ({
+  getImports: async ({ services, athlete }) => ({
     imports: await latestImports(services.db, athlete.id),
   }),
-});
 
-export const getImport = signedInEndpoints.build({
-  shortDescription: "Read an import's progress",
-  input: byIdSchema,
-  output: importSchema,
-  handler: ({ input, ctx: { services, athlete } }) =>
+  getImport: ({ input, services, athlete }) =>
     readImport(services.db, athlete.id, input.id),
-});
 
-export const getImportRows = signedInEndpoints.build({
-  shortDescription: "Read a page of an import's report",
-  input: importRowsQuerySchema,
-  output: importRowsSchema,
-  handler: async ({ input, ctx: { services, athlete } }) => {
+  getImportRows: async ({ input, services, athlete }) => {
     await readImport(services.db, athlete.id, input.id);
     return readRows(services.db, input);
   },
-});
 
-export const postCancel = signedInEndpoints.build({
-  shortDescription: 'Cancel an import, keeping what it has fetched',
-  input: byIdSchema,
-  output: importSchema,
-  handler: ({ input: { id }, ctx: { services, athlete } }) =>
+  cancelImport: ({ input: { id }, services, athlete }) =>
     takeTurn(services, athlete.id, async (tx, turn) => {
       await readImport(tx, athlete.id, id);
       await endImport(tx, turn, id, { cancelled: true });
       return readImport(tx, athlete.id, id);
     }),
-});
+};

@@ -1,36 +1,18 @@
-import {
-  notificationPrefsSchema,
-  outboxQuerySchema,
-  outboxSchema,
-  pushTokenSchema,
-  receiptSchema,
-} from '@eqt/core/api/notifications';
-import { signedInEndpoints } from '../express/factories';
+import type { notificationCalls } from '@eqt/core/api/contract/notifications';
 import { withAthlete } from '../lib/db/withAthlete';
 import { markReceived, readOutbox } from '../lib/notifications/outbox';
 import { changePrefs } from '../lib/notifications/prefs';
 import { savePushToken } from '../lib/notifications/tokens';
+import type { Handlers } from './types';
 
-export const patchNotificationPrefs = signedInEndpoints.build({
-  shortDescription: 'Turn kinds of notification on or off',
-  input: notificationPrefsSchema.partial(),
-  output: notificationPrefsSchema,
-  handler: ({ input, ctx: { services, athlete } }) =>
+export const notificationHandlers: Handlers<typeof notificationCalls> = {
+  editNotificationPrefs: ({ input, services, athlete }) =>
     withAthlete(services, athlete.id, tx => changePrefs(tx, athlete.id, input)),
-});
 
-export const putPushToken = signedInEndpoints.buildVoid({
-  shortDescription: 'Register an installation for notifications',
-  input: pushTokenSchema,
-  handler: ({ input, ctx: { services, athlete } }) =>
+  savePushToken: ({ input, services, athlete }) =>
     savePushToken(services.db, athlete.id, input, services.clock.now()),
-});
 
-export const getNotifications = signedInEndpoints.build({
-  shortDescription: 'Collect notifications, or wait for news',
-  input: outboxQuerySchema,
-  output: outboxSchema,
-  handler: async ({ input, ctx: { services, athlete, response } }) => {
+  getNotifications: async ({ input, services, athlete, response }) => {
     // The wait begins before the first look, so that nothing can fall between the two.
     const over = new AbortController();
     response.once('close', () => over.abort());
@@ -44,11 +26,7 @@ export const getNotifications = signedInEndpoints.build({
       ? outbox
       : readOutbox(services.db, athlete.id, input.token);
   },
-});
 
-export const postReceipt = signedInEndpoints.buildVoid({
-  shortDescription: 'Confirm that notifications were raised',
-  input: receiptSchema,
-  handler: ({ input, ctx: { services, athlete } }) =>
+  confirmNotifications: ({ input, services, athlete }) =>
     markReceived(services.db, athlete.id, input.token, input.ids),
-});
+};

@@ -1,43 +1,39 @@
-import { byIdSchema } from '@eqt/core/api/common';
-import {
-  enrollmentInputSchema,
-  enrollmentSchema,
-  questListSchema,
-} from '@eqt/core/api/quests';
+import type { questCalls } from '@eqt/core/api/contract/quests';
 import { challengeTemplates } from '@eqt/core/catalogue/challenges';
 import { catalogueQuests } from '@eqt/core/catalogue/quests';
 import { Refusal } from '@eqt/core/refusal';
-import { signedInEndpoints } from '../express/factories';
 import { takeTurn } from '../lib/db/withAthlete';
+import { ATTRIBUTION } from '../lib/places/gazetteer';
+import { searchPlaces } from '../lib/places/search';
 import { enrol, giveUp } from '../lib/quests/enrol';
+import { saveExpedition } from '../lib/quests/expeditions';
 import { findQuest, ownQuests } from '../lib/quests/store';
+import type { Handlers } from './types';
 
-export const getQuests = signedInEndpoints.build({
-  shortDescription: "The catalogue and the athlete's own quests",
-  output: questListSchema,
-  handler: async ({ ctx: { services, athlete } }) => ({
+export const questHandlers: Handlers<typeof questCalls> = {
+  getQuests: async ({ services, athlete }) => ({
     quests: [...catalogueQuests, ...(await ownQuests(services.db, athlete.id))],
     challengeTemplates,
   }),
-});
 
-export const putEnrollment = signedInEndpoints.build({
-  shortDescription: 'Join a quest',
-  input: enrollmentInputSchema.extend(byIdSchema.shape),
-  output: enrollmentSchema,
-  handler: ({ input, ctx: { services, athlete } }) =>
+  joinQuest: ({ input, services, athlete }) =>
     takeTurn(services, athlete.id, async (tx, turn) => {
       const quest = await findQuest(tx, athlete.id, input.questId);
       if (!quest)
         throw new Refusal(404, 'not_found', 'There is no such quest.');
       return enrol(tx, turn, { ...input, quest });
     }),
-});
 
-export const postAbandon = signedInEndpoints.build({
-  shortDescription: 'Give up a quest',
-  input: byIdSchema,
-  output: enrollmentSchema,
-  handler: ({ input, ctx: { services, athlete } }) =>
+  abandonQuest: ({ input, services, athlete }) =>
     takeTurn(services, athlete.id, (tx, turn) => giveUp(tx, turn, input.id)),
-});
+
+  searchPlaces: async ({ input }) => ({
+    places: await searchPlaces(input.q),
+    attribution: ATTRIBUTION,
+  }),
+
+  saveExpedition: ({ input, services, athlete }) =>
+    takeTurn(services, athlete.id, (tx, turn) =>
+      saveExpedition(tx, turn, input),
+    ),
+};

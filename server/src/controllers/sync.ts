@@ -1,11 +1,8 @@
-import { changesSchema, syncQuerySchema } from '@eqt/core/api/sync';
-import { signedInEndpoints } from '../express/factories';
+import type { syncCalls } from '@eqt/core/api/contract/sync';
 import { pullChanges } from '../lib/sync/pull';
+import type { Handlers } from './types';
 
-export const getChanges = signedInEndpoints.build({
-  shortDescription: 'What has changed since the cursor',
-  input: syncQuerySchema,
-  output: changesSchema,
-  handler: ({ input, ctx }) =>
-    pullChanges(ctx.services, ctx.athlete, input.cursor),
-});
+export const syncHandlers: Handlers<typeof syncCalls> = {
+  getChanges: ({ input, services, athlete }) =>
+    pullChanges(services, athlete, input.cursor),
+};

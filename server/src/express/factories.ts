@@ -17,10 +17,8 @@ export const plainJson = new ResultHandler({
   },
 });
 
-/** Handlers get `ctx.services`, `ctx.request` and `ctx.response`. */
 export const publicEndpoints = new EndpointsFactory(plainJson).addMiddleware(
   withServices,
 );
 
-/** Handlers also get the profile as `ctx.athlete`, and `ctx.token`. */
 export const signedInEndpoints = publicEndpoints.addMiddleware(requireAthlete);

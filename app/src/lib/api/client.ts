@@ -4,6 +4,7 @@ import { sessionExpired } from '~/store/session';
 import { readCredentials, type Credentials } from '../session/credentials';
 import { ApiError } from './call';
 import { createSend, type Send } from './send';
+import { createApi } from './typed';
 
 /** Empty in the browser, which talks to the server that served it. */
 export const SERVER_URL = (process.env.EXPO_PUBLIC_SERVER_URL ?? '').replace(
@@ -33,3 +34,6 @@ export function requestAs(credentials: Credentials | null): Send {
 /** Calls as the signed-in athlete. It needs no screen, so background tasks can use it. */
 export const request: Send = async (call, schema, options) =>
   requestAs(await readCredentials())(call, schema, options);
+
+/** Makes a call of the contract, as in `api('getImport', { id })`. */
+export const api = createApi(request, publicRequest);

@@ -1,13 +1,11 @@
-import { emptySchema } from '@eqt/core/api/common';
 import {
   LIVE_WAIT_MS,
   OUTBOX_PAGE,
-  outboxSchema,
   type Outbox,
 } from '@eqt/core/api/notifications';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
-import { request } from '../api/client';
+import { api } from '../api/client';
 import { gateway } from './gateway';
 import { signedInProfile } from './signedIn';
 import { inTurn } from './turns';
@@ -22,6 +20,7 @@ const raiseOnce = inTurn(
     accountId: string,
     { id, news }: Outbox['entries'][number],
   ): Promise<void> => {
+    if (!news) return;
     const raised: string[] = JSON.parse(
       (await AsyncStorage.getItem(RAISED_KEY)) ?? '[]',
     );
@@ -52,36 +51,21 @@ export function createCollector(
     if (registered) return registered;
     const token = await gateway.register();
     if (!token) return undefined;
-    await request(
-      {
-        method: 'PUT',
-        path: '/push-token',
-        body: { token, platform: Platform.OS },
-      },
-      emptySchema,
-      { signal },
-    );
+    await api('savePushToken', { token, platform: Platform.OS }, { signal });
     return (registered = token);
   }
 
   return async changes => {
     const token = await currentToken();
-    const outbox = await request(
-      { method: 'GET', path: '/notifications', query: { token, changes } },
-      outboxSchema,
-      {
-        signal,
-        timeout: LIVE_WAIT_MS * 1.5,
-      },
+    const outbox = await api(
+      'getNotifications',
+      { token, changes },
+      { signal, timeout: LIVE_WAIT_MS * 1.5 },
     );
     for (const entry of outbox.entries) await raiseOnce(accountId, entry);
-    if (outbox.entries.length) {
-      const body = { token, ids: outbox.entries.map(({ id }) => id) };
-      await request(
-        { method: 'POST', path: '/notifications/received', body },
-        emptySchema,
-        { signal },
-      );
+    if (token && outbox.entries.length) {
+      const ids = outbox.entries.map(({ id }) => id);
+      await api('confirmNotifications', { token, ids }, { signal });
     }
     return outbox.changes;
   };

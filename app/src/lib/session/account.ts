@@ -1,10 +1,10 @@
 import type { Session } from '@eqt/core/api/accounts';
-import { emptySchema } from '@eqt/core/api/common';
 import { persistor, store } from '~/store';
 import { troubleChanged } from '~/store/connection';
 import { queueCleared } from '~/store/queue';
 import { signedIn, signedOut, type SessionState } from '~/store/session';
-import { request, requestAs } from '../api/client';
+import { api, requestAs } from '../api/client';
+import { createApi } from '../api/typed';
 import { acceptRows } from '../data/originals';
 import { getSingle } from '../data/records';
 import { eraseRows } from '../data/storage';
@@ -45,14 +45,11 @@ export async function signOut(): Promise<void> {
   await pauseRecording();
   await endSession('signedOut');
   // With no network the token can't be withdrawn, and is left to expire.
-  requestAs(credentials)(
-    { method: 'POST', path: '/auth/sign-out' },
-    emptySchema,
-  ).catch(() => {});
+  createApi(requestAs(credentials))('signOut').catch(() => {});
 }
 
 export async function deleteAccount(accountId: string): Promise<void> {
-  await request({ method: 'DELETE', path: '/account' }, emptySchema);
+  await api('deleteAccount');
   // First, so that no pull fills the tables again.
   store.dispatch(signedOut('deleted'));
   await transact(async sql => {

@@ -1,7 +1,6 @@
-import { connectReplySchema, stravaLinkSchema } from '@eqt/core/api/strava';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { t } from 'i18next';
-import { request } from '~/lib/api/client';
+import { api } from '~/lib/api/client';
 import type { StackParams } from '~/lib/nav/params';
 import { syncNow } from '~/lib/sync/scheduler';
 import { returnPlace } from './returnPlace';
@@ -9,14 +8,6 @@ import { returnPlace } from './returnPlace';
 type Answer = NonNullable<StackParams['StravaReturn']>;
 
 let latest: { state: string; done: Promise<void> } | undefined;
-
-async function link(body: Answer): Promise<void> {
-  await request(
-    { method: 'POST', path: '/strava/link', body },
-    stravaLinkSchema,
-  );
-  await syncNow();
-}
 
 /** Android delivers an answer twice, to the waiting call and as a link, and it can be used only once. */
 export async function finishConnecting({
@@ -30,17 +21,17 @@ export async function finishConnecting({
     );
   }
   if (latest?.state !== state)
-    latest = { state, done: link({ code, state, scope }) };
+    latest = {
+      state,
+      done: api('linkStrava', { code, state, scope }).then(syncNow),
+    };
   await latest.done;
 }
 
 /** Opens Strava's consent page. Closing it changes nothing. */
 export async function connectStrava(): Promise<void> {
   const { returnTo, url: returnUrl } = returnPlace();
-  const { url } = await request(
-    { method: 'POST', path: '/strava/connect', body: { returnTo } },
-    connectReplySchema,
-  );
+  const { url } = await api('connectStrava', { returnTo });
   const result = await openAuthSessionAsync(url, returnUrl).catch(
     (error: { code?: string }) => {
       throw error.code === 'ERR_WEB_BROWSER_BLOCKED'

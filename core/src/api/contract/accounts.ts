@@ -1,0 +1,74 @@
+import {
+  appleAuthSchema,
+  appleNonceSchema,
+  emailAuthSchema,
+  healthSchema,
+  passwordChangeSchema,
+  profileFieldsSchema,
+  profileSchema,
+  resetRequestSchema,
+  resetSchema,
+  sessionSchema,
+} from '../accounts';
+import type { Calls } from './types';
+
+export const accountCalls = {
+  getHealth: {
+    route: 'get /health',
+    summary: "Whether the server is ready, its clock and what it's set up for",
+    public: true,
+    output: healthSchema,
+  },
+  enterByEmail: {
+    route: 'post /auth/email',
+    summary: 'Sign up or sign in with a password',
+    public: true,
+    input: emailAuthSchema,
+    output: sessionSchema,
+  },
+  issueAppleNonce: {
+    route: 'post /auth/apple/nonce',
+    summary: 'Get a one-use nonce for Sign in with Apple',
+    public: true,
+    output: appleNonceSchema,
+  },
+  enterByApple: {
+    route: 'post /auth/apple',
+    summary: 'Sign up or sign in with Apple',
+    public: true,
+    input: appleAuthSchema,
+    output: sessionSchema,
+  },
+  mailResetCode: {
+    route: 'post /auth/reset-code',
+    summary: 'Mail a reset code, if the address has an account',
+    public: true,
+    input: resetRequestSchema,
+  },
+  resetPassword: {
+    route: 'post /auth/reset',
+    summary: 'Set a new password with a mailed code',
+    public: true,
+    input: resetSchema,
+    output: sessionSchema,
+  },
+  signOut: {
+    route: 'post /auth/sign-out',
+    summary: 'End this session',
+  },
+  changePassword: {
+    route: 'put /password',
+    summary: 'Change the password, and end the other sessions',
+    input: passwordChangeSchema,
+  },
+  editProfile: {
+    route: 'patch /profile',
+    summary: 'Change the name, units or sports',
+    input: profileFieldsSchema.partial(),
+    output: profileSchema,
+  },
+  deleteAccount: {
+    route: 'delete /account',
+    summary: 'Delete the account and all that it holds',
+  },
+} satisfies Calls;

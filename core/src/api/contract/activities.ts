@@ -1,0 +1,35 @@
+import {
+  activityDeletionSchema,
+  activityEditSchema,
+  activityInputSchema,
+  activitySchema,
+} from '../activities';
+import { byIdSchema } from '../common';
+import type { Calls } from './types';
+
+export const activityCalls = {
+  saveActivity: {
+    route: 'put /activities/:id',
+    summary: 'Save an activity',
+    input: activityInputSchema.safeExtend(byIdSchema.shape),
+    output: activitySchema,
+  },
+  editActivity: {
+    route: 'patch /activities/:id',
+    summary: 'Edit the title or sport, or rule on a duplicate',
+    input: activityEditSchema.extend(byIdSchema.shape),
+    output: activitySchema,
+  },
+  deleteActivity: {
+    route: 'delete /activities/:id',
+    summary: 'Delete an activity with its duplicates',
+    input: activityDeletionSchema,
+    output: activitySchema,
+  },
+  restoreActivity: {
+    route: 'post /activities/:id/restore',
+    summary: 'Bring back a deleted import',
+    input: byIdSchema,
+    output: activitySchema,
+  },
+} satisfies Calls;

@@ -1,0 +1,48 @@
+import { byIdSchema } from '../common';
+import {
+  importListSchema,
+  importRequestSchema,
+  importRowsQuerySchema,
+  importRowsSchema,
+  importSchema,
+} from '../imports';
+import type { Calls } from './types';
+
+export const importCalls = {
+  importFile: {
+    route: 'post /imports/file',
+    summary: 'Import a Strava archive or an activity file',
+    description:
+      'Takes multipart/form-data: `file`, and optionally `includeWalks` (true or false) and `name` for the report.',
+    output: byIdSchema,
+  },
+  importFromStrava: {
+    route: 'post /imports',
+    summary: 'Import a range of time from Strava',
+    input: importRequestSchema,
+    output: byIdSchema,
+  },
+  getImports: {
+    route: 'get /imports',
+    summary: 'List the latest imports',
+    output: importListSchema,
+  },
+  getImport: {
+    route: 'get /imports/:id',
+    summary: "Read an import's progress",
+    input: byIdSchema,
+    output: importSchema,
+  },
+  getImportRows: {
+    route: 'get /imports/:id/rows',
+    summary: "Read a page of an import's report",
+    input: importRowsQuerySchema,
+    output: importRowsSchema,
+  },
+  cancelImport: {
+    route: 'post /imports/:id/cancel',
+    summary: 'Cancel an import, keeping what it has fetched',
+    input: byIdSchema,
+    output: importSchema,
+  },
+} satisfies Calls;

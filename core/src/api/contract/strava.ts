@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import {
+  connectReplySchema,
+  connectRequestSchema,
+  disconnectRequestSchema,
+  linkRequestSchema,
+  stravaLinkSchema,
+} from '../strava';
+import type { Calls } from './types';
+
+const passedOn = z.string().max(500).optional();
+const challengeSchema = z.object({ 'hub.challenge': z.string().max(500) });
+
+export const stravaCalls = {
+  connectStrava: {
+    route: 'post /strava/connect',
+    summary: 'Begin connecting Strava',
+    input: connectRequestSchema,
+    output: connectReplySchema,
+  },
+  returnFromStrava: {
+    route: 'get /strava/callback',
+    summary: "Pass Strava's answer on to the app",
+    public: true,
+    input: z.object({
+      state: passedOn,
+      code: passedOn,
+      scope: passedOn,
+      error: passedOn,
+    }),
+  },
+  linkStrava: {
+    route: 'post /strava/link',
+    summary: 'Finish connecting Strava',
+    input: linkRequestSchema,
+    output: stravaLinkSchema,
+  },
+  disconnectStrava: {
+    route: 'post /strava/disconnect',
+    summary: 'Disconnect Strava',
+    input: disconnectRequestSchema,
+  },
+  lookBackOnStrava: {
+    route: 'post /strava/look-back',
+    summary: 'Look for late uploads to Strava',
+  },
+  answerStravaHandshake: {
+    route: 'get /strava/webhook',
+    summary: "Answer Strava's webhook handshake",
+    public: true,
+    input: challengeSchema.extend({ 'hub.verify_token': z.string() }),
+    output: challengeSchema,
+  },
+  takeStravaEvent: {
+    route: 'post /strava/webhook',
+    summary: 'Take an event from Strava',
+    public: true,
+    // Strava repeats whatever is not answered with 200, so an unknown event is no error.
+    input: z.looseObject({}),
+  },
+} satisfies Calls;
