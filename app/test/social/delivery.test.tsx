@@ -109,6 +109,15 @@ describe('the outbox', () => {
     expect(navigationRef.getCurrentRoute().name).toBe('Feed');
   });
 
+  test('news from a newer server is confirmed unraised, and holds up nothing', async () => {
+    await turnOn({ friends: true });
+    outbox.add({ type: 'friendKudos', name: 'Bea' });
+    outbox.add(BADGE);
+    await wake();
+    expect(centre.titles()).toEqual(['Bea earned a badge']);
+    expect(outbox.entries).toEqual([]);
+  });
+
   test('a notification that launches the app opens its screen, once', async () => {
     await turnOn({ friends: true });
     outbox.add(BADGE);

@@ -10,7 +10,7 @@ import { ApiError, type Call } from './call';
 
 export type CallOptions = Pick<
   AxiosRequestConfig,
-  'timeout' | 'signal' | 'onUploadProgress'
+  'data' | 'timeout' | 'signal' | 'onUploadProgress'
 >;
 
 export type Send = <Schema extends z.ZodType>(

@@ -1,10 +1,11 @@
-import { byIdSchema } from '@eqt/core/api/common';
+import { contract } from '@eqt/core/api/contract/index';
 import type { DocumentPickerAsset } from 'expo-document-picker';
 import { File, UploadType } from 'expo-file-system';
 import { SERVER_URL } from '../api/client';
 import { errorFrom } from '../api/send';
+import { toCall } from '../api/typed';
 import { readCredentials } from '../session/credentials';
-import { UPLOAD_PATH, type Transfer } from './transfer';
+import type { Transfer } from './transfer';
 
 /** The native task streams from disk. React Native's own FormData would hold a whole archive in memory on iOS. */
 export async function sendFile({
@@ -15,7 +16,7 @@ export async function sendFile({
 }: Transfer): Promise<string> {
   const credentials = await readCredentials();
   const reply = await new File(asset.uri)
-    .upload(SERVER_URL + UPLOAD_PATH, {
+    .upload(SERVER_URL + toCall('importFile').path, {
       uploadType: UploadType.MULTIPART,
       fieldName: 'file',
       parameters: fields,
@@ -26,7 +27,7 @@ export async function sendFile({
     })
     .then(({ status, body }) => ({ status, body: JSON.parse(body) as unknown }))
     .catch(() => undefined);
-  const started = byIdSchema.safeParse(reply?.body);
+  const started = contract.importFile.output.safeParse(reply?.body);
   if (!started.success) throw errorFrom(reply?.status, reply?.body);
   return started.data.id;
 }

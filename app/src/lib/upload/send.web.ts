@@ -1,7 +1,6 @@
-import { byIdSchema } from '@eqt/core/api/common';
 import type { DocumentPickerAsset } from 'expo-document-picker';
-import { request } from '../api/client';
-import { UPLOAD_PATH, type Transfer } from './transfer';
+import { api } from '../api/client';
+import type { Transfer } from './transfer';
 
 /** The browser streams a form's file from disk. */
 export async function sendFile({
@@ -13,15 +12,12 @@ export async function sendFile({
   const body = new FormData();
   for (const [name, value] of Object.entries(fields)) body.append(name, value);
   if (asset.file) body.append('file', asset.file);
-  const { id } = await request(
-    { method: 'POST', path: UPLOAD_PATH, body },
-    byIdSchema,
-    {
-      timeout: 0,
-      signal,
-      onUploadProgress: ({ progress }) => onProgress(progress ?? 0),
-    },
-  );
+  const { id } = await api('importFile', undefined, {
+    data: body,
+    timeout: 0,
+    signal,
+    onUploadProgress: ({ progress }) => onProgress(progress ?? 0),
+  });
   return id;
 }
 

@@ -1,7 +1,5 @@
 import type { DocumentPickerAsset } from 'expo-document-picker';
 
-export const UPLOAD_PATH = '/imports/file';
-
 /** One file on its way to the server. */
 export interface Transfer {
   asset: DocumentPickerAsset;
