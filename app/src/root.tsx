@@ -7,10 +7,12 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 import { Router } from '~/lib/nav/router';
+import { useQueryFocus } from '~/lib/query/useQueryFocus';
 import { persistor, store } from '~/store';
 import { DatabaseGate } from '~/views/components/databaseGate';
 
 export function Root(): ReactElement {
+  useQueryFocus();
   return (
     <GestureHandlerRootView style={styles.root}>
       <StatusBar style="light" />

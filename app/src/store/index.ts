@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { SECOND_MS } from '@eqt/core/time';
 import { configureStore } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
 import {
@@ -9,7 +10,9 @@ import {
   type MigrationManifest,
 } from 'redux-persist';
 import { setServerOffset } from '~/lib/clock';
+import { database } from '~/lib/db';
 import type { ConnectionState } from './connection';
+import { queries, rereadAll } from './queries';
 import type { QueueState } from './queue';
 import { rootReducer, type RootState } from './reducer';
 
@@ -44,16 +47,33 @@ export const store = configureStore({
       storage: AsyncStorage,
       migrate: createMigrate(MIGRATIONS),
       transforms,
+      blacklist: [queries.reducerPath],
       timeout: 0,
     },
     rootReducer,
   ),
   // redux-persist's own actions carry functions, and walking a long queue on each action is slow.
   middleware: defaults =>
-    defaults({ serializableCheck: false, immutableCheck: false }),
+    defaults({
+      serializableCheck: false,
+      immutableCheck: false,
+      thunk: { extraArgument: database },
+    }).concat(queries.middleware),
+  // The default waits for a frame, and none is drawn in the background.
+  enhancers: defaults => defaults({ autoBatch: { type: 'tick' } }),
 });
 
-store.subscribe(() => setServerOffset(store.getState().connection.offsetMs));
+database.onChange(topics => store.dispatch(rereadAll(topics)));
+
+let offsetReadBy = 0;
+store.subscribe(() => {
+  const { offsetMs } = store.getState().connection;
+  setServerOffset(offsetMs);
+  // Any reply can nudge the offset, and a nudge changes nothing on screen.
+  if (Math.abs(offsetMs - offsetReadBy) < SECOND_MS) return;
+  offsetReadBy = offsetMs;
+  store.dispatch(rereadAll(['clock']));
+});
 
 export const persistor = persistStore(store);
 

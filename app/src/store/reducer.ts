@@ -1,5 +1,6 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { connectionSlice } from './connection';
+import { queries } from './queries';
 import { queueSlice } from './queue';
 import { sessionSlice } from './session';
 
@@ -7,6 +8,7 @@ export const rootReducer = combineSlices(
   sessionSlice,
   queueSlice,
   connectionSlice,
+  queries,
 );
 
 export type RootState = ReturnType<typeof rootReducer>;

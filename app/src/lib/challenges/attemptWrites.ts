@@ -14,6 +14,7 @@ import { serverNow } from '../clock';
 import { writeQueued } from '../data/events';
 import { listRecords } from '../data/records';
 import { applyWrite, type Write } from '../data/writes';
+import { markChanged } from '../db/changes';
 import type { Sql } from '../db/database';
 import { listStandings } from './attempts';
 
@@ -78,7 +79,9 @@ export async function withdrawMisdated(
     accountId,
     toInstant(serverNow()),
   );
-  if (withdrawn.length > 0) writeQueued.emit();
+  if (!withdrawn.length) return;
+  markChanged(sql, 'write');
+  writeQueued.emit();
 }
 
 export async function beginAttempt(

@@ -2,6 +2,7 @@ import type { ActivitySummary } from '@eqt/core/api/activities';
 import { windowOf } from '@eqt/core/challenges/windows';
 import { deviceNow, serverNow } from '../clock';
 import type { Sql } from '../db/database';
+import { localQuery } from '../query';
 import { listStandings } from './attempts';
 
 /** The numbers of the distance windows that a recorded run passed. One that was passed before it began is not among them. */
@@ -27,3 +28,8 @@ export async function windowsPassedBy(
       .map(({ index }) => index),
   );
 }
+
+export const useWindowsPassedBy = localQuery(
+  ['attempt', 'activity'],
+  windowsPassedBy,
+);

@@ -6,12 +6,9 @@ import {
   type ChallengeWindow,
 } from '@eqt/core/challenges/windows';
 import { SECOND_MS } from '@eqt/core/time';
-import { useEffect } from 'react';
-import { AppState } from 'react-native';
-import type { Loading } from '~/hooks/useLoading';
-import { useLocal } from '~/hooks/useLocal';
 import { serverNow } from '../clock';
 import type { Sql } from '../db/database';
+import { localQuery } from '../query';
 import { distanceInWindow, listStandings } from './attempts';
 
 export interface OpenAttempt {
@@ -30,6 +27,8 @@ interface Challenges {
   /** More than one only if another phone began one while this phone was offline. */
   open: OpenAttempt[];
   unreported: boolean;
+  /** Makes each reading new, so that a report that failed is tried again. */
+  readAt: number;
 }
 
 async function readChallenges(
@@ -51,22 +50,15 @@ async function readChallenges(
       leftMs: (attempt.state === 'scheduled' ? window.from : window.to) - now,
     });
   }
-  return { attempts, unreported, open };
+  return { attempts, unreported, open, readAt: now };
 }
 
 /** The athlete's attempts, read again every second while one is open. */
-export function useChallenges(): Loading<Challenges> {
-  const challenges = useLocal(readChallenges);
-  const { reload } = challenges;
-  const ticking = !!challenges.data?.open.length;
-
-  useEffect(() => {
-    if (!ticking) return;
-    const timer = setInterval(() => {
-      if (AppState.currentState !== 'background') reload();
-    }, SECOND_MS);
-    return () => clearInterval(timer);
-  }, [ticking, reload]);
-
-  return challenges;
-}
+export const useChallenges = localQuery(
+  ['attempt', 'activity'],
+  readChallenges,
+  {
+    pollMs: ({ data }) =>
+      data?.open.length || data?.unreported ? SECOND_MS : 0,
+  },
+);

@@ -1,17 +1,30 @@
 import { store } from '~/store';
-import { transact } from '../db';
+import { read, transact } from '../db';
 import type { Sql } from '../db/database';
 import { applyWrite, type LocalChange, type Write } from './writes';
 
-/** Runs a write of the data layer for the signed-in athlete: `commit(deleteActivity, id)`. */
-export async function commit<Args extends unknown[], Result>(
-  work: (sql: Sql, accountId: string, ...args: Args) => Promise<Result>,
+type Work<Args extends unknown[], Result> = (
+  sql: Sql,
+  accountId: string,
   ...args: Args
-): Promise<Result> {
-  const { profile } = store.getState().session;
-  if (!profile) throw new Error('Nobody is signed in.');
-  return transact(sql => work(sql, profile.id, ...args));
-}
+) => Promise<Result>;
+
+const asAthlete =
+  (run: typeof transact) =>
+  async <Args extends unknown[], Result>(
+    work: Work<Args, Result>,
+    ...args: Args
+  ): Promise<Result> => {
+    const { profile } = store.getState().session;
+    if (!profile) throw new Error('Nobody is signed in.');
+    return run(sql => work(sql, profile.id, ...args));
+  };
+
+/** Runs a write of the data layer for the signed-in athlete: `commit(deleteActivity, id)`. */
+export const commit = asAthlete(transact);
+
+/** Runs a read in the same way, for an answer that a tap needs once. */
+export const readOnce = asAthlete(read);
 
 export const commitWrite = (
   write: Write,

@@ -15,6 +15,5 @@ function createSignal(): Signal {
   };
 }
 
-// Both may be emitted inside a transaction: the listeners' reads wait their turn behind it.
-export const dataChanged = createSignal();
+// It may be emitted inside a transaction: the listeners' reads wait their turn behind it.
 export const writeQueued = createSignal();

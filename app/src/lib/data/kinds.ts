@@ -45,3 +45,6 @@ export const idOf = <K extends Kind>(kind: K, row: Rows[K]): string =>
   SINGLE_KINDS.some(single => single === kind)
     ? kind
     : (row as { id: string }).id;
+
+/** What a query can depend on: a kind of row, or the queue of unsent writes. */
+export type Topic = Kind | 'write';

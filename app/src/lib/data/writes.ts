@@ -1,8 +1,9 @@
 import type { Call } from '../api/call';
+import { markChanged } from '../db/changes';
 import type { Sql } from '../db/database';
 import { derive } from './derive';
 import { createEditor, type Editor } from './editor';
-import { dataChanged, writeQueued } from './events';
+import { writeQueued } from './events';
 
 export interface Write extends Call {
   /** The id of the row that it is about, or the kind's name for a single row such as the profile. */
@@ -25,6 +26,7 @@ export async function queueWrite(
     label,
     JSON.stringify(call),
   );
+  markChanged(sql, 'write');
 }
 
 /** Inside a transaction: changes the rows, works out what follows from them, and queues the call. */
@@ -38,7 +40,6 @@ export async function applyWrite(
   await change?.(editor);
   await queueWrite(sql, accountId, write);
   await derive(sql, accountId, [write.subject], editor.replaced);
-  dataChanged.emit();
   writeQueued.emit();
 }
 
@@ -84,6 +85,7 @@ export async function parkWrite(
     refusal,
     seq,
   );
+  markChanged(sql, 'write');
 }
 
 export interface ParkedWrite {
@@ -113,7 +115,7 @@ export async function retryParked(
     accountId,
     subject,
   );
-  dataChanged.emit();
+  markChanged(sql, 'write');
   writeQueued.emit();
 }
 
@@ -128,6 +130,6 @@ export async function discardParked(
     accountId,
     subject,
   );
-  dataChanged.emit();
+  markChanged(sql, 'write');
   writeQueued.emit();
 }

@@ -1,3 +1,6 @@
+import type { Topic } from '../data/kinds';
+import { takeChanges } from './changes';
+
 export type SqlValue = string | number | null | Uint8Array;
 
 /** The part of expo-sqlite's connection that the app uses. */
@@ -20,6 +23,8 @@ type Work<Result> = (sql: Sql) => Promise<Result>;
 export interface Database {
   read<Result>(work: Work<Result>): Promise<Result>;
   transact<Result>(work: Work<Result>): Promise<Result>;
+  /** Hears what each committed transaction changed. Returns the function that stops listening. */
+  onChange(listener: (topics: Topic[]) => void): () => void;
 }
 
 async function inTransaction<Result>(
@@ -67,6 +72,7 @@ export function createDatabase(
   let connection: Sql | undefined;
   let prepared = false;
   let lastTurn: Promise<unknown> = Promise.resolve();
+  const listeners = new Set<(topics: Topic[]) => void>();
 
   function read<Result>(work: Work<Result>): Promise<Result> {
     const turn = lastTurn.then(async () => {
@@ -79,5 +85,22 @@ export function createDatabase(
     return turn;
   }
 
-  return { read, transact: work => read(sql => inTransaction(sql, work)) };
+  const transact: Database['transact'] = work =>
+    read(async sql => {
+      let topics: Topic[] = [];
+      const result = await inTransaction(sql, work).finally(() => {
+        topics = takeChanges(sql);
+      });
+      if (topics.length) listeners.forEach(listener => listener(topics));
+      return result;
+    });
+
+  return {
+    read,
+    transact,
+    onChange(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
 }

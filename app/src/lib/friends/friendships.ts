@@ -5,6 +5,7 @@ import { t } from 'i18next';
 import { listRecords } from '../data/records';
 import { applyWrite, type Write } from '../data/writes';
 import type { Sql } from '../db/database';
+import { localQuery } from '../query';
 
 /** By name, and one for each athlete: an unsent request can cross one that a pull has brought. */
 export async function listFriendships(
@@ -72,3 +73,5 @@ export const endFriendship = (
   applyWrite(sql, accountId, writeTo(friendship, 'DELETE'), editor =>
     editor.remove('friendship', friendship.id),
   );
+
+export const useFriendships = localQuery(['friendship'], listFriendships);

@@ -7,6 +7,7 @@ import { t } from 'i18next';
 import { getSingle } from '../data/records';
 import { applyWrite } from '../data/writes';
 import type { Sql } from '../db/database';
+import { localQuery } from '../query';
 
 export const getPrefs = async (
   sql: Sql,
@@ -36,3 +37,5 @@ export async function setPref(
     editor => editor.put('notificationPrefs', prefs),
   );
 }
+
+export const usePrefs = localQuery(['notificationPrefs'], getPrefs);

@@ -1,14 +1,13 @@
 import { MINUTE_MS } from '@eqt/core/time';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
-import { useLocal } from '~/hooks/useLocal';
 import { useProfile } from '~/hooks/useProfile';
 import { useAppState } from '~/store';
-import { dataChanged } from '../data/events';
+import { database } from '../db';
 import { gateway } from './gateway';
 import { openLiveConnection } from './live';
 import { openPush } from './open';
-import { getPrefs } from './prefs';
+import { usePrefs } from './prefs';
 import { updateSchedule } from './schedule';
 import { signedInProfile } from './signedIn';
 import { wakeInBackground } from './task';
@@ -26,7 +25,7 @@ export function useNotifications(): void {
   const reachable = useAppState(
     state => state.connection.trouble?.reachable ?? true,
   );
-  const prefs = useLocal(getPrefs).data;
+  const prefs = usePrefs().data;
   const anyOn = prefs && Object.values(prefs).includes(true);
 
   useEffect(() => gateway.onOpen(openPush), []);
@@ -42,7 +41,7 @@ export function useNotifications(): void {
   useEffect(() => {
     reschedule();
     const timer = setInterval(reschedule, MINUTE_MS);
-    const stop = dataChanged.listen(reschedule);
+    const stop = database.onChange(reschedule);
     return () => {
       clearInterval(timer);
       stop();

@@ -1,6 +1,7 @@
 import type { Badge } from '@eqt/core/api/quests';
 import { listRecords } from '../data/records';
 import type { Sql } from '../db/database';
+import { localQuery } from '../query';
 
 /** Newest first. */
 export const listBadges = async (
@@ -14,3 +15,5 @@ export const listBadges = async (
 /** Every time that the same quest or challenge was finished. */
 export const repeatsOf = (badge: Badge, badges: readonly Badge[]): Badge[] =>
   badges.filter(other => other.designId === badge.designId);
+
+export const useBadges = localQuery(['badge'], listBadges);

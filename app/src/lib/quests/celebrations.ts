@@ -1,8 +1,8 @@
 import type { Badge } from '@eqt/core/api/quests';
-import { dataChanged } from '../data/events';
 import { getNote, setNote } from '../data/notes';
 import { listRecords } from '../data/records';
 import type { Sql } from '../db/database';
+import { localQuery } from '../query';
 
 /**
  * A badge is celebrated only if this phone saw its quest or attempt unfinished.
@@ -36,7 +36,6 @@ export async function markShown(
     ...(await readStages(sql, accountId)),
     ...Object.fromEntries(badges.map(badge => [badge.sourceId, 'shown'])),
   });
-  dataChanged.emit();
 }
 
 export async function celebrations(
@@ -61,3 +60,8 @@ export async function celebrations(
       .map(({ id }) => id),
   };
 }
+
+export const useCelebrations = localQuery(
+  ['note', 'enrollment', 'attempt', 'badge'],
+  celebrations,
+);

@@ -8,6 +8,7 @@ import { serverNow } from '../clock';
 import { selectActivities } from '../data/activities';
 import { getEnrollment, getQuest } from '../data/enrollments';
 import type { Sql } from '../db/database';
+import { localQuery } from '../query';
 import { activitiesOfSport, ledgerSpan, rateHistory } from './queries';
 
 /** An activity this close to a quest might be expected to count, so it gets a reason. */
@@ -62,3 +63,8 @@ export async function questDetail(
         : 0,
   };
 }
+
+export const useQuestDetail = localQuery(
+  ['activity', 'enrollment', 'quest'],
+  questDetail,
+);

@@ -7,6 +7,7 @@ import { DAY_MS } from '@eqt/core/time';
 import { selectActivities } from '../data/activities';
 import { listEnrollments } from '../data/enrollments';
 import type { Sql } from '../db/database';
+import { localQuery } from '../query';
 import { NEARBY_MS } from './detail';
 import { activitiesOfSport, ledgerSpan } from './queries';
 
@@ -89,3 +90,5 @@ export async function questMoves(
     skipped: moves.skipped.filter(skip => isWorthTelling(skip, activity, all)),
   };
 }
+
+export const useQuestMoves = localQuery(['activity', 'enrollment'], questMoves);

@@ -7,6 +7,7 @@ import { toInstant } from '@eqt/core/time';
 import { selectActivities } from '../data/activities';
 import { listEnrollments } from '../data/enrollments';
 import type { Sql } from '../db/database';
+import { localQuery } from '../query';
 
 export type Span = ReturnType<typeof relevantSpan>;
 
@@ -66,3 +67,8 @@ export async function rateHistory(
   );
   return [...older, ...recent];
 }
+
+export const useActiveEnrollments = localQuery(
+  ['enrollment'],
+  activeEnrollments,
+);

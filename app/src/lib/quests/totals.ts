@@ -1,6 +1,7 @@
 import type { Sport } from '@eqt/core/api/common';
 import { toInstant } from '@eqt/core/time';
 import type { Sql } from '../db/database';
+import { localQuery } from '../query';
 
 export interface Totals {
   activities: number;
@@ -49,3 +50,5 @@ export async function distancesSince(
   );
   return distances!;
 }
+
+export const useLifetimeTotals = localQuery(['activity'], lifetimeTotals);

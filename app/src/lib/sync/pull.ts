@@ -1,7 +1,6 @@
 import { changesSchema } from '@eqt/core/api/sync';
 import { offsetBounded } from '~/store/connection';
 import { deviceNow } from '../clock';
-import { dataChanged } from '../data/events';
 import { getSingle } from '../data/records';
 import { storeRows } from '../data/storage';
 import { acceptChanges } from './accept';
@@ -45,7 +44,6 @@ export async function pullChanges({
     }
 
     await database.transact(sql => acceptChanges(sql, accountId, changes));
-    dataChanged.emit();
     if (!changes.more) return 'done';
   }
 }

@@ -7,7 +7,6 @@ import {
   type QueueEntry,
 } from '~/store/queue';
 import { ApiError } from '../api/call';
-import { dataChanged } from '../data/events';
 import { dropWrite, getCall, listWriteRefs, parkWrite } from '../data/writes';
 import type { SyncContext } from './context';
 
@@ -37,10 +36,8 @@ async function sendWrite(
     if (call) await send(call, emptySchema);
   } catch (error) {
     if (!(error instanceof ApiError) || !isRefusal(error)) throw error;
-    if (error.code !== WINDOW_TOO_LATE) {
-      await database.transact(sql => parkWrite(sql, seq, error.message));
-      return dataChanged.emit();
-    }
+    if (error.code !== WINDOW_TOO_LATE)
+      return database.transact(sql => parkWrite(sql, seq, error.message));
   }
   await database.transact(sql => dropWrite(sql, seq));
   store.dispatch(writeSent(seq));

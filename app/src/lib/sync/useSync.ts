@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { store } from '~/store';
 import { profileChanged } from '~/store/session';
-import { dataChanged, writeQueued } from '../data/events';
+import { writeQueued } from '../data/events';
 import { getSingle } from '../data/records';
 import { database } from '../db';
 import { reloadQueue } from './push';
@@ -32,7 +32,9 @@ export function useSync(accountId: string): void {
       state => state === 'active' && syncNow(),
     );
     const stops = [
-      dataChanged.listen(mirror),
+      database.onChange(topics => {
+        if (topics.includes('write') || topics.includes('profile')) mirror();
+      }),
       writeQueued.listen(syncNow),
       NetInfo.addEventListener(() => void syncNow()),
       () => foreground.remove(),

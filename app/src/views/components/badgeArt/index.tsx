@@ -2,9 +2,8 @@ import type { Quest } from '@eqt/core/api/quests';
 import { findCatalogueQuest } from '@eqt/core/catalogue/quests';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useLocal } from '~/hooks/useLocal';
 import { useUnits } from '~/hooks/useProfile';
-import { getQuest } from '~/lib/data/enrollments';
+import { useQuest } from '~/hooks/useRows';
 import { designOf, type BadgeIdentity } from './design';
 import { Medal } from './medal';
 
@@ -19,7 +18,7 @@ const Drawing = memo(function Drawing({
 });
 
 function ExpeditionDrawing(props: Props): ReactElement | null {
-  const { data: quest } = useLocal(getQuest, props.designId);
+  const { data: quest } = useQuest(props.designId);
   return quest === undefined ? null : <Drawing {...props} quest={quest} />;
 }
 

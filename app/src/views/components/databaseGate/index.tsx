@@ -1,12 +1,13 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLoading } from '~/hooks/useLoading';
 import { useTheme } from '~/hooks/useTheme';
-import { read } from '~/lib/db';
+import { localQuery } from '~/lib/query';
 import { Button } from '../button';
 import { EmptyState } from '../emptyState';
 import { Column } from '../layout';
+
+const useOpen = localQuery([], async () => true);
 
 /** Nothing works without the database, so its failure is told once, here. */
 export function DatabaseGate({
@@ -16,11 +17,7 @@ export function DatabaseGate({
 }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const {
-    data: open,
-    error,
-    reload,
-  } = useLoading('database', () => read(async () => true));
+  const { data: open, error, reload } = useOpen();
   if (open) return <>{children}</>;
   return (
     <Column grow justify="center" style={{ backgroundColor: colors.page }}>

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLocal } from '~/hooks/useLocal';
+import { usePairs } from '~/lib/activities/pairs';
 import { Card } from '~/views/components/card';
 import { TwinPair } from './pair';
-import { pairsOf } from './pairs';
 
 /** Draws nothing for an activity that has no twin. */
 export function DuplicateTwins({
@@ -12,7 +11,7 @@ export function DuplicateTwins({
   activityId: string;
 }): ReactElement | null {
   const { t } = useTranslation();
-  const { data: pairs } = useLocal(pairsOf, activityId);
+  const { data: pairs } = usePairs(activityId);
   if (!pairs?.length) return null;
   return (
     <Card title={t('Recorded more than once')}>

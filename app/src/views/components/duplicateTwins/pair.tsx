@@ -6,13 +6,13 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '~/hooks/useAction';
+import type { Pair } from '~/lib/activities/pairs';
 import { changeActivity } from '~/lib/data/activityWrites';
 import { commit } from '~/lib/data/commit';
 import { Button } from '~/views/components/button';
 import { Column, Inline } from '~/views/components/layout';
 import { Notice } from '~/views/components/notice';
 import { AppText } from '~/views/components/text';
-import type { Pair } from './pairs';
 import { Side } from './side';
 
 interface Props extends Pair {

@@ -6,11 +6,10 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useLocal } from '~/hooks/useLocal';
 import { useUnits } from '~/hooks/useProfile';
 import { useTheme } from '~/hooks/useTheme';
 import { navigationRef } from '~/lib/nav/ref';
-import { questDetail } from '~/lib/quests/detail';
+import { useQuestDetail } from '~/lib/quests/detail';
 import { formatDay } from '~/util/dates';
 import { activitiesText, daysTakenText } from '~/util/questWords';
 import { Button } from '../button';
@@ -22,7 +21,7 @@ import { Cover } from './cover';
 /** "161.3 km · 14 activities · 23 days", or the date for a challenge. */
 function Summary({ badge }: { badge: Badge }): ReactElement {
   const units = useUnits();
-  const { data } = useLocal(questDetail, badge.sourceId);
+  const { data } = useQuestDetail(badge.sourceId);
   return (
     <AppText color="muted" center>
       {data

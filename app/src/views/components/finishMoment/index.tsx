@@ -5,13 +5,12 @@ import {
   useSyncExternalStore,
   type ReactElement,
 } from 'react';
-import { useLocal } from '~/hooks/useLocal';
 import { commit } from '~/lib/data/commit';
 import { navigationRef } from '~/lib/nav/ref';
 import {
   awaitBadges,
-  celebrations,
   markShown,
+  useCelebrations,
 } from '~/lib/quests/celebrations';
 import { Celebration } from './celebration';
 
@@ -22,7 +21,7 @@ const isRecordOpen = (): boolean =>
 
 /** Celebrates each new badge once, and waits while Record is open. */
 export function FinishMoment(): ReactElement | null {
-  const { data } = useLocal(celebrations);
+  const { data } = useCelebrations();
   const recordOpen = useSyncExternalStore(onNavigation, isRecordOpen);
   const [dismissed, setDismissed] = useState<string[]>([]);
 

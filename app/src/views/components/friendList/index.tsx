@@ -3,8 +3,7 @@ import { standingOf, type Standing } from '@eqt/core/friends/friendship';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLocal } from '~/hooks/useLocal';
-import { listFriendships } from '~/lib/friends/friendships';
+import { useFriendships } from '~/lib/friends/friendships';
 import { AthleteRow } from '../athleteRow';
 import { Button } from '../button';
 import { Card } from '../card';
@@ -24,7 +23,7 @@ const requestsFirst = (friendships: Friendship[]): Friendship[] =>
 export function FriendList(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const friendships = useLocal(listFriendships);
+  const friendships = useFriendships();
   const [shown, setShown] = useState(ROWS_AT_A_TIME);
   const count = friendships.data && requestsFirst(friendships.data).length;
 

@@ -2,14 +2,13 @@ import type { Friendship } from '@eqt/core/api/friends';
 import { standingOf } from '@eqt/core/friends/friendship';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLocal } from '~/hooks/useLocal';
-import { listFriendships } from '~/lib/friends/friendships';
+import { useFriendships } from '~/lib/friends/friendships';
 import { AthleteRow } from '../athleteRow';
 import { Card } from '../card';
 
 /** The requests that wait for the athlete's answer. */
 export const useFriendRequests = (): Friendship[] =>
-  useLocal(listFriendships).data?.filter(
+  useFriendships().data?.filter(
     friendship => standingOf(friendship) === 'asksMe',
   ) ?? [];
 

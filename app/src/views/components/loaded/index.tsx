@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Loading } from '~/hooks/useLoading';
+import type { Loading } from '~/lib/query';
 import { Column } from '../layout';
 import { Notice } from '../notice';
 import { Skeleton } from '../skeleton';

@@ -4,11 +4,10 @@ import { nextStop } from '@eqt/core/quests/stops';
 import { MINUTE_MS } from '@eqt/core/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLocal } from '~/hooks/useLocal';
 import { useNow } from '~/hooks/useNow';
 import { useUnits } from '~/hooks/useProfile';
 import { deviceNow } from '~/lib/clock';
-import { activeEnrollments } from '~/lib/quests/queries';
+import { useActiveEnrollments } from '~/lib/quests/queries';
 import { courseFor, nextStopText } from '~/util/questWords';
 import { Icon } from '../icon';
 import { Column, Inline } from '../layout';
@@ -29,7 +28,7 @@ export function NextCheckpoint({
 }: Props): ReactElement | null {
   const { t } = useTranslation();
   const units = useUnits();
-  const { data: enrollments = [] } = useLocal(activeEnrollments);
+  const { data: enrollments = [] } = useActiveEnrollments();
   const now = useNow(MINUTE_MS / 4, deviceNow);
   const moved = withRecording(
     enrollments,

@@ -2,13 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 import { useAction } from '~/hooks/useAction';
-import { useLoading } from '~/hooks/useLoading';
-import { useLocal } from '~/hooks/useLocal';
 import { gateway } from '~/lib/notifications/gateway';
 import { KINDS } from '~/lib/notifications/kinds';
-import { getPrefs } from '~/lib/notifications/prefs';
+import { usePrefs } from '~/lib/notifications/prefs';
 import { updateSchedule } from '~/lib/notifications/schedule';
-import { useInFront } from '~/lib/notifications/useInFront';
+import { query } from '~/lib/query';
 import { Card } from '../card';
 import { Column } from '../layout';
 import { Loaded } from '../loaded';
@@ -16,15 +14,12 @@ import { Notice } from '../notice';
 import { ExactAlarmRow } from './exactAlarmRow';
 import { KindToggle } from './toggle';
 
+const usePermission = query(() => gateway.permission());
+
 export function NotificationSettings(): ReactElement {
   const { t } = useTranslation();
-  const prefs = useLocal(getPrefs);
-  // Looked at again on coming back from the phone's own settings.
-  const permission = useLoading(
-    'permission',
-    gateway.permission,
-    Number(useInFront()),
-  );
+  const prefs = usePrefs();
+  const permission = usePermission();
   // After one refusal Android would ask again, but the answer stands while this screen is open.
   const [declined, setDeclined] = useState(false);
   const refused =

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLocal } from '~/hooks/useLocal';
-import { questMoves, type Moves } from '~/lib/quests/moves';
+import { useQuestMoves, type Moves } from '~/lib/quests/moves';
 import { reasonText } from '~/util/questWords';
 import { Card } from '../card';
 import { Column } from '../layout';
@@ -47,7 +46,7 @@ export function QuestMoves({
   activityId: string;
 }): ReactElement {
   const { t } = useTranslation();
-  const moves = useLocal(questMoves, activityId);
+  const moves = useQuestMoves(activityId);
   return (
     <Card title={t('Quests')}>
       <Loaded from={moves} skeleton={<Skeleton rows={1} />}>

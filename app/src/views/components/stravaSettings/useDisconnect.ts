@@ -3,15 +3,14 @@ import { formatAmount } from '@eqt/core/quests/format';
 import { useTranslation } from 'react-i18next';
 import { useAction, type Action } from '~/hooks/useAction';
 import { useMenu } from '~/hooks/useMenu';
-import { useProfile, useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/hooks/useProfile';
 import { request } from '~/lib/api/client';
-import { read } from '~/lib/db';
+import { readOnce } from '~/lib/data/commit';
 import { stakesOfRemoval, type Stakes } from '~/lib/strava/stakes';
 import { syncNow } from '~/lib/sync/scheduler';
 
 export function useDisconnect(): Action<[]> {
   const { t } = useTranslation();
-  const { id } = useProfile();
   const units = useUnits();
   const ask = useMenu();
 
@@ -36,7 +35,7 @@ export function useDisconnect(): Action<[]> {
     ].join('\n');
 
   return useAction(async () => {
-    const stakes = await read(sql => stakesOfRemoval(sql, id));
+    const stakes = await readOnce(stakesOfRemoval);
     const removeImports = await ask({
       title: t('Disconnect Strava?'),
       message: stakes.imports ? describe(stakes) : undefined,

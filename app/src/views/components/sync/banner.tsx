@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLocal } from '~/hooks/useLocal';
 import { getSingle } from '~/lib/data/records';
+import { localQuery } from '~/lib/query';
 import { useAppState } from '~/store';
 import { ListRow } from '../list/row';
+
+const useSingle = localQuery(['position'], getSingle<'position'>);
 
 function Status(): ReactElement | null {
   const { t } = useTranslation();
@@ -13,7 +15,7 @@ function Status(): ReactElement | null {
   const refused = useAppState(state =>
     state.queue.entries.some(entry => entry.refusal !== null),
   );
-  const { data: position } = useLocal(getSingle<'position'>, 'position');
+  const { data: position } = useSingle('position');
   const incomplete = position === null || position?.more;
   const open = (): void => navigation.navigate('Sync');
 

@@ -1,7 +1,6 @@
 import { useLayoutEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLocal } from '~/hooks/useLocal';
-import { getActivity } from '~/lib/data/activities';
+import { useActivity } from '~/hooks/useRows';
 import type { SceneProps } from '~/lib/nav/params';
 import { EmptyState } from '~/views/components/emptyState';
 import { Loaded } from '~/views/components/loaded';
@@ -15,7 +14,7 @@ export function ActivityScene({
 }: SceneProps<'Activity'>): ReactElement {
   const { t } = useTranslation();
   const { id, justFinished } = route.params;
-  const activity = useLocal(getActivity, id);
+  const activity = useActivity(id);
 
   useLayoutEffect(() => {
     if (justFinished) navigation.setOptions({ title: t('Summary') });

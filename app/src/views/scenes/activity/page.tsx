@@ -2,7 +2,7 @@ import type { Activity } from '@eqt/core/api/activities';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLocal } from '~/hooks/useLocal';
+import { localQuery } from '~/lib/query';
 import { recordedSpan } from '~/lib/recorder/trim';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
@@ -22,6 +22,8 @@ import { TooFastNotice } from './tooFastNotice';
 import { Totals } from './totals';
 import { TrimPanel } from './trimPanel';
 
+const useRecordedSpan = localQuery(['activity'], recordedSpan);
+
 interface Props {
   activity: Activity;
   justFinished?: boolean;
@@ -31,7 +33,7 @@ export function ActivityPage({ activity, justFinished }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, sport, detail } = activity;
-  const span = useLocal(recordedSpan, id).data;
+  const span = useRecordedSpan(id).data;
   /** The end that the trim panel opens on; null while it is closed. */
   const [trimAt, setTrimAt] = useState<number | null>(null);
 

@@ -1,8 +1,7 @@
 import type { Activity } from '@eqt/core/api/activities';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLocal } from '~/hooks/useLocal';
-import { windowsPassedBy } from '~/lib/challenges/passedBy';
+import { useWindowsPassedBy } from '~/lib/challenges/passedBy';
 import { Notice } from '~/views/components/notice';
 
 export function PassedWindows({
@@ -11,7 +10,7 @@ export function PassedWindows({
   activity: Activity;
 }): ReactElement | null {
   const { t } = useTranslation();
-  const passed = useLocal(windowsPassedBy, { startedAt, endedAt }).data;
+  const passed = useWindowsPassedBy({ startedAt, endedAt }).data;
   if (!passed?.length) return null;
   return (
     <Notice

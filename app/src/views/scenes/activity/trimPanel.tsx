@@ -5,9 +5,9 @@ import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '~/hooks/useAction';
-import { useLocal } from '~/hooks/useLocal';
 import { useUnits } from '~/hooks/useProfile';
 import { commit } from '~/lib/data/commit';
+import { localQuery } from '~/lib/query';
 import {
   previewTrim,
   trimRecording,
@@ -19,6 +19,8 @@ import { Inline } from '~/views/components/layout';
 import { Notice } from '~/views/components/notice';
 import { StatRow } from '~/views/components/stat';
 import { AppText } from '~/views/components/text';
+
+const useTrimPreview = localQuery(['activity'], previewTrim);
 
 interface Props {
   activity: Activity;
@@ -36,7 +38,7 @@ export function TrimPanel({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
-  const kept = useLocal(previewTrim, activity.id, endMs);
+  const kept = useTrimPreview(activity.id, endMs);
   const save = useAction(async () => {
     await commit(trimRecording, activity.id, endMs);
     onChange(null);

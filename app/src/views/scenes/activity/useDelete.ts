@@ -7,18 +7,17 @@ import { useMenu } from '~/hooks/useMenu';
 import { useUnits } from '~/hooks/useProfile';
 import { duplicatesOf } from '~/lib/data/activities';
 import { deleteActivity } from '~/lib/data/activityWrites';
-import { commit } from '~/lib/data/commit';
-import { read } from '~/lib/db';
+import { commit, readOnce } from '~/lib/data/commit';
 
 /** Asks, naming any duplicates that would go too, then deletes and leaves the screen. */
-export function useDelete({ id, userId, title }: Activity): Action<[]> {
+export function useDelete({ id, title }: Activity): Action<[]> {
   const { t } = useTranslation();
   const units = useUnits();
   const navigation = useNavigation();
   const ask = useMenu();
 
   return useAction(async () => {
-    const duplicates = await read(sql => duplicatesOf(sql, userId, id));
+    const duplicates = await readOnce(duplicatesOf, id);
     const count = duplicates.length;
     const answer = await ask<{ keep?: string }>({
       title: t('Delete “{{title}}”?', { title }),

@@ -2,10 +2,10 @@ import { athleteListSchema, SEARCH_LIMITS } from '@eqt/core/api/friends';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
-import { useLocal } from '~/hooks/useLocal';
 import { useProfile } from '~/hooks/useProfile';
-import { useRemote } from '~/hooks/useRemote';
-import { listFriendships } from '~/lib/friends/friendships';
+import { request } from '~/lib/api/client';
+import { useFriendships } from '~/lib/friends/friendships';
+import { query, skipToken } from '~/lib/query';
 import { AthleteRow } from '~/views/components/athleteRow';
 import { EmptyState } from '~/views/components/emptyState';
 import { Field } from '~/views/components/field';
@@ -14,16 +14,21 @@ import { Loaded } from '~/views/components/loaded';
 import { Notice } from '~/views/components/notice';
 import { Screen } from '~/views/components/screen';
 
+const useAthletes = query((q: string) =>
+  request(
+    { method: 'GET', path: '/athletes', query: { q } },
+    athleteListSchema,
+  ),
+);
+
 export function AddFriendScene(): ReactElement {
   const { t } = useTranslation();
   const { displayName, tag } = useProfile();
   const [text, setText] = useState('');
   const [q] = useDebounce(text.trim(), 250);
   const searching = q.length >= SEARCH_LIMITS.minChars;
-  const found = useRemote(searching ? '/athletes' : null, athleteListSchema, {
-    q,
-  });
-  const friendships = useLocal(listFriendships).data;
+  const found = useAthletes(searching ? q : skipToken);
+  const friendships = useFriendships().data;
 
   const search = (
     <Column padded>

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLocal } from '~/hooks/useLocal';
 import type { SceneProps } from '~/lib/nav/params';
-import { listBadges, repeatsOf } from '~/lib/quests/badges';
+import { repeatsOf, useBadges } from '~/lib/quests/badges';
 import { formatDay } from '~/util/dates';
 import { BadgeArt } from '~/views/components/badgeArt';
 import { Button } from '~/views/components/button';
@@ -22,7 +21,7 @@ export function BadgeScene({
   navigation,
 }: SceneProps<'Badge'>): ReactElement {
   const { t } = useTranslation();
-  const loading = useLocal(listBadges);
+  const loading = useBadges();
   return (
     <Screen>
       <Loaded from={loading}>

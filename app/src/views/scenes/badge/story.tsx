@@ -8,9 +8,8 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLocal } from '~/hooks/useLocal';
 import { useUnits } from '~/hooks/useProfile';
-import { questDetail } from '~/lib/quests/detail';
+import { useQuestDetail } from '~/lib/quests/detail';
 import { affiliationNote, daysTakenText } from '~/util/questWords';
 import { SPORT_ICONS } from '~/util/sports';
 import { Button } from '~/views/components/button';
@@ -23,7 +22,7 @@ export function QuestStory({ badge }: { badge: Badge }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const units = useUnits();
-  const { data } = useLocal(questDetail, badge.sourceId);
+  const { data } = useQuestDetail(badge.sourceId);
   if (!data) return null;
   const { id, kind, sport, target, startedAt } = data.enrollment;
   const { steps } = data.ledger;

@@ -5,11 +5,10 @@ import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '~/hooks/useAction';
-import { useLocal } from '~/hooks/useLocal';
 import { useNow } from '~/hooks/useNow';
 import { useUnits } from '~/hooks/useProfile';
-import { getOpenAttempt } from '~/lib/challenges/attempts';
 import { beginAttempt } from '~/lib/challenges/attemptWrites';
+import { useChallenges } from '~/lib/challenges/useChallenges';
 import { hoursOf, ruleOf } from '~/lib/challenges/wording';
 import { serverNow } from '~/lib/clock';
 import { commit } from '~/lib/data/commit';
@@ -47,7 +46,7 @@ export function Confirmation({
   const { t } = useTranslation();
   const units = useUnits();
   const now = useNow();
-  const taken = !!useLocal(getOpenAttempt).data;
+  const taken = !!useChallenges().data?.open.length;
   const [when, setWhen] = useState<'now' | 'hour'>('now');
   const inputAt = (time: number): AttemptInput => ({
     templateId: template.id,

@@ -4,7 +4,8 @@ import { t } from 'i18next';
 import type { ReactElement, ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
-import { useRemote } from '~/hooks/useRemote';
+import { request } from '~/lib/api/client';
+import { query, skipToken } from '~/lib/query';
 import { EmptyState } from '~/views/components/emptyState';
 import { Field } from '~/views/components/field';
 import { Column } from '~/views/components/layout';
@@ -12,6 +13,10 @@ import { ListRow } from '~/views/components/list/row';
 import { Loaded } from '~/views/components/loaded';
 import { Button } from '~/views/components/button';
 import { AppText } from '~/views/components/text';
+
+const usePlaces = query((q: string) =>
+  request({ method: 'GET', path: '/places', query: { q } }, placeListSchema),
+);
 
 const TYPING_PAUSE_MS = 200;
 
@@ -41,7 +46,7 @@ export function PlaceSearch({
 }: Props): ReactElement {
   const searching = !!query.trim();
   const [q] = useDebounce(query.trim(), TYPING_PAUSE_MS);
-  const found = useRemote(q ? '/places' : null, placeListSchema, { q });
+  const found = usePlaces(q || skipToken);
 
   function close(): void {
     Keyboard.dismiss();

@@ -28,13 +28,11 @@ const withDayHeaders = (entries: FeedEntry[]): (FeedEntry | string)[] =>
 
 export function FeedScene({ navigation }: SceneProps<'Feed'>): ReactElement {
   const { t } = useTranslation();
-  const { feed, older, hasFriends } = useFeed();
+  const { feed, hasFriends } = useFeed();
+  const older = feed.more;
   const refreshControl = useRefresh(feed.reload);
   // FlashList reports the end anew for each new array.
-  const items = useMemo(
-    () => withDayHeaders(feed.data?.entries ?? []),
-    [feed.data],
-  );
+  const items = useMemo(() => withDayHeaders(feed.data ?? []), [feed.data]);
 
   const empty = (
     <EmptyState
@@ -65,7 +63,7 @@ export function FeedScene({ navigation }: SceneProps<'Feed'>): ReactElement {
       />
     </Column>
   ) : null;
-  const more = (
+  const more = older && (
     <Column padded>
       <Notice tone="error" message={older.error} />
       <Button
@@ -80,7 +78,7 @@ export function FeedScene({ navigation }: SceneProps<'Feed'>): ReactElement {
   return (
     <Screen fixed quiet>
       <Loaded from={feed}>
-        {({ cursor }) => (
+        {() => (
           <FlashList
             tabIndex={0}
             data={items}
@@ -97,10 +95,10 @@ export function FeedScene({ navigation }: SceneProps<'Feed'>): ReactElement {
             }
             maintainVisibleContentPosition={{ disabled: true }}
             refreshControl={refreshControl}
-            onEndReached={cursor && !older.error ? older.run : undefined}
+            onEndReached={older?.error ? undefined : older?.run}
             ListHeaderComponent={stale}
             ListEmptyComponent={empty}
-            ListFooterComponent={cursor ? more : null}
+            ListFooterComponent={more}
           />
         )}
       </Loaded>

@@ -1,45 +1,33 @@
-import { feedSchema, type Feed } from '@eqt/core/api/friends';
-import { useEffect, useState } from 'react';
-import { useAction, type Action } from '~/hooks/useAction';
-import { useLoading, type Loading } from '~/hooks/useLoading';
-import { useLocal } from '~/hooks/useLocal';
+import { feedSchema, type FeedEntry } from '@eqt/core/api/friends';
+import { useEffect } from 'react';
 import { request } from '~/lib/api/client';
-import { listFriendships } from '~/lib/friends/friendships';
+import { useFriendships } from '~/lib/friends/friendships';
 import { gateway } from '~/lib/notifications/gateway';
+import { skipToken } from '~/lib/query';
+import { pagedQuery, type Paged } from '~/lib/query/paged';
 
-const readPage = (cursor?: string): Promise<Feed> =>
-  request({ method: 'GET', path: '/feed', query: { cursor } }, feedSchema);
+/** The friends are in the key alone: other friends make another feed. */
+const useEntries = pagedQuery(
+  async (after: string | null, _friendIds: string[]) => {
+    const { entries, cursor } = await request(
+      { method: 'GET', path: '/feed', query: { cursor: after ?? undefined } },
+      feedSchema,
+    );
+    return { items: entries, next: cursor };
+  },
+);
 
-/** The newest page and those loaded below it. Reloading starts again from the newest. */
-export function useFeed(): {
-  feed: Loading<Feed>;
-  older: Action<[]>;
-  hasFriends: boolean;
-} {
-  const friendIds = useLocal(listFriendships)
+export function useFeed(): { feed: Paged<FeedEntry>; hasFriends: boolean } {
+  const friendIds = useFriendships()
     .data?.filter(({ state }) => state === 'accepted')
     .map(({ other }) => other.id);
-  const newest = useLoading(friendIds ? friendIds.join() : null, () =>
-    readPage(),
-  );
-  const [extended, setExtended] = useState<{ from: Feed; whole: Feed }>();
-  const data =
-    extended && extended.from === newest.data ? extended.whole : newest.data;
+  const feed = useEntries(friendIds ?? skipToken);
 
-  const older = useAction(async () => {
-    if (!newest.data || !data?.cursor) return;
-    const { entries, cursor } = await readPage(data.cursor);
-    setExtended({
-      from: newest.data,
-      whole: { entries: [...data.entries, ...entries], cursor },
-    });
-  });
-
-  const { reload } = newest;
+  const { reload } = feed;
   useEffect(
     () => gateway.onReceive(({ kind }) => kind === 'friends' && reload()),
     [reload],
   );
 
-  return { feed: { ...newest, data }, older, hasFriends: !!friendIds?.length };
+  return { feed, hasFriends: !!friendIds?.length };
 }

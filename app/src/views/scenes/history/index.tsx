@@ -4,6 +4,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRefresh } from '~/hooks/useRefresh';
+import { useHistory } from '~/lib/activities/history';
 import { dayItemKey, withDayHeaders } from '~/util/daySections';
 import { Button } from '~/views/components/button';
 import { DayRow } from '~/views/components/dayRow';
@@ -11,14 +12,13 @@ import { EmptyState } from '~/views/components/emptyState';
 import { Loaded } from '~/views/components/loaded';
 import { Screen } from '~/views/components/screen';
 import { Skeleton } from '~/views/components/skeleton';
-import { useHistory } from './useHistory';
 
 function DayList({
   activities,
   onEndReached,
 }: {
   activities: ActivitySummary[];
-  onEndReached: () => void;
+  onEndReached?: () => void;
 }): ReactElement {
   const refreshControl = useRefresh();
   const items = useMemo(() => withDayHeaders(activities), [activities]);
@@ -51,7 +51,7 @@ export function HistoryScene(): ReactElement {
       <Loaded from={history} skeleton={<Skeleton rows={8} />}>
         {activities =>
           activities.length ? (
-            <DayList activities={activities} onEndReached={history.loadMore} />
+            <DayList activities={activities} onEndReached={history.more?.run} />
           ) : (
             <EmptyState
               icon="footsteps"

@@ -3,13 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLocal } from '~/hooks/useLocal';
 import { useNow } from '~/hooks/useNow';
 import { deviceNow } from '~/lib/clock';
-import { recentActivities } from '~/lib/data/activities';
-import type { Sql } from '~/lib/db/database';
-import { activeEnrollments } from '~/lib/quests/queries';
-import { distancesSince } from '~/lib/quests/totals';
+import { useHome } from '~/lib/quests/home';
 import { dayItemKey, withDayHeaders } from '~/util/daySections';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
@@ -27,19 +23,11 @@ import { QuestInvitation } from './invitation';
 import { Shortcuts } from './shortcuts';
 import { ThisWeek } from './week';
 
-const RECENT_COUNT = 8;
-
-const homeData = async (sql: Sql, accountId: string, monday: number) => ({
-  week: await distancesSince(sql, accountId, monday),
-  enrollments: await activeEnrollments(sql, accountId),
-  activities: await recentActivities(sql, accountId, RECENT_COUNT),
-});
-
 export function HomeScene(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const monday = startOfISOWeek(useNow(MINUTE_MS, deviceNow)).getTime();
-  const home = useLocal(homeData, monday);
+  const home = useHome(monday);
   const empty = home.data?.activities.length === 0;
   return (
     <Screen

@@ -5,14 +5,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '~/hooks/useAction';
-import { useLocal } from '~/hooks/useLocal';
 import { useUnits } from '~/hooks/useProfile';
+import { usePairs } from '~/lib/activities/pairs';
 import { request } from '~/lib/api/client';
 import { syncNow } from '~/lib/sync/scheduler';
 import { formatDay } from '~/util/dates';
 import { Button } from '~/views/components/button';
 import { TwinPair } from '~/views/components/duplicateTwins/pair';
-import { pairsOf } from '~/views/components/duplicateTwins/pairs';
 import { ListRow } from '~/views/components/list/row';
 import { Notice } from '~/views/components/notice';
 import { AppText } from '~/views/components/text';
@@ -57,7 +56,7 @@ function DuplicateLine({
   open: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const { data: pairs } = useLocal(pairsOf, id);
+  const { data: pairs } = usePairs(id);
   const restore = useAction(async () => {
     await request(
       { method: 'POST', path: `/activities/${id}/restore` },

@@ -1,52 +1,63 @@
 import { importRowsSchema, type Outcome } from '@eqt/core/api/imports';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLoading } from '~/hooks/useLoading';
 import { request } from '~/lib/api/client';
+import { pagedQuery } from '~/lib/query/paged';
 import { Button } from '~/views/components/button';
 import { Loaded } from '~/views/components/loaded';
+import { Notice } from '~/views/components/notice';
 import { ReportRow } from './reportRow';
+
+const useRows = pagedQuery(
+  async (after: number | null, importId: string, outcome: Outcome) => {
+    const { rows, next } = await request(
+      {
+        method: 'GET',
+        path: `/imports/${importId}/rows`,
+        query: { outcome, after: String(after ?? 0) },
+      },
+      importRowsSchema,
+    );
+    return { items: rows, next };
+  },
+);
 
 interface Props {
   importId: string;
   outcome: Outcome;
   /** Changes when the import adds rows. */
   version: number;
-  after?: number;
 }
 
-/** One page of rows, which ends in the next page once that is asked for. */
-export function ReportRows(props: Props): ReactElement {
-  const { importId, outcome, version, after = 0 } = props;
+export function ReportRows({
+  importId,
+  outcome,
+  version,
+}: Props): ReactElement {
   const { t } = useTranslation();
-  const [more, setMore] = useState(false);
-  const path = `/imports/${importId}/rows`;
-  const page = useLoading(
-    [path, outcome, after].join(),
-    () =>
-      request(
-        { method: 'GET', path, query: { outcome, after: String(after) } },
-        importRowsSchema,
-      ),
-    version,
-  );
+  const list = useRows(importId, outcome);
+  const { more, reload } = list;
+  const firstVersion = useRef(version);
+  useEffect(() => {
+    if (version !== firstVersion.current) reload();
+  }, [version, reload]);
+
   return (
-    <Loaded from={page}>
-      {({ rows, next }) => (
+    <Loaded from={list}>
+      {rows => (
         <>
           {rows.map(row => (
             <ReportRow key={row.position} row={row} />
           ))}
-          {next !== null &&
-            (more ? (
-              <ReportRows {...props} after={next} />
-            ) : (
-              <Button
-                kind="link"
-                label={t('Show more')}
-                onPress={() => setMore(true)}
-              />
-            ))}
+          <Notice tone="error" message={more?.error} />
+          {more && (
+            <Button
+              kind="link"
+              label={t('Show more')}
+              busy={more.busy}
+              onPress={() => more.run()}
+            />
+          )}
         </>
       )}
     </Loaded>

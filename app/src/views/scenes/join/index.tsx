@@ -7,11 +7,11 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useAction } from '~/hooks/useAction';
-import { useLocal } from '~/hooks/useLocal';
 import { useNow } from '~/hooks/useNow';
 import { deviceNow } from '~/lib/clock';
 import { commit } from '~/lib/data/commit';
 import type { SceneProps } from '~/lib/nav/params';
+import { acceptOffer, useOffer, type Offer } from '~/lib/quests/offer';
 import { formatMoment } from '~/util/dates';
 import { SPACE } from '~/util/theme';
 import { Button } from '~/views/components/button';
@@ -26,7 +26,6 @@ import { QuestMap } from '~/views/components/questMap';
 import { Screen } from '~/views/components/screen';
 import { AppText } from '~/views/components/text';
 import { Column } from '~/views/components/layout';
-import { acceptOffer, questOffer, type Offer } from './offer';
 import { Preview } from './preview';
 
 function JoinForm({
@@ -164,7 +163,7 @@ export function JoinScene({
   route,
   navigation,
 }: SceneProps<'Join'>): ReactElement {
-  const offer = useLocal(questOffer, route.params.questId);
+  const offer = useOffer(route.params.questId);
   if (offer.data)
     return (
       <JoinForm

@@ -3,8 +3,8 @@ import { previewJoin, type JoinPreview } from '@eqt/core/quests/preview';
 import { toInstant } from '@eqt/core/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLocal } from '~/hooks/useLocal';
 import { useProfile, useUnits } from '~/hooks/useProfile';
+import { usePreviewHistory, type Offer } from '~/lib/quests/offer';
 import { formatMoment } from '~/util/dates';
 import { activitiesText } from '~/util/questWords';
 import { ForecastRows } from '~/views/components/forecastRows';
@@ -14,7 +14,6 @@ import { QuestBar } from '~/views/components/questCard/bar';
 import { Skeleton } from '~/views/components/skeleton';
 import { StatRow } from '~/views/components/stat';
 import { AppText } from '~/views/components/text';
-import { previewHistory, type Offer } from './offer';
 
 function Figures({
   enrollment,
@@ -93,7 +92,7 @@ interface Props extends Offer {
 
 export function Preview({ quest, existing, start, now }: Props): ReactElement {
   const { id: userId } = useProfile();
-  const history = useLocal(previewHistory, quest.sport, start);
+  const history = usePreviewHistory(quest.sport, start);
   const startedAt = toInstant(start ?? now);
   return (
     <Loaded from={history} skeleton={<Skeleton rows={1} />}>

@@ -3,8 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useLocal } from '~/hooks/useLocal';
-import { listBadges, repeatsOf } from '~/lib/quests/badges';
+import { repeatsOf, useBadges } from '~/lib/quests/badges';
 import { SPACE } from '~/util/theme';
 import { BadgeArt } from '~/views/components/badgeArt';
 import { Card } from '~/views/components/card';
@@ -46,7 +45,7 @@ function Tile({ badge, times }: { badge: Badge; times: number }): ReactElement {
 
 export function BadgeGrid(): ReactElement {
   const { t } = useTranslation();
-  const loading = useLocal(listBadges);
+  const loading = useBadges();
   return (
     <Card title={t('Badges')}>
       <Loaded from={loading} skeleton={<Skeleton rows={1} />}>

@@ -2,9 +2,8 @@ import { formatAmount } from '@eqt/core/quests/format';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLocal } from '~/hooks/useLocal';
 import { useUnits } from '~/hooks/useProfile';
-import { listEnrollments } from '~/lib/data/enrollments';
+import { useEnrollments } from '~/hooks/useRows';
 import { formatDay } from '~/util/dates';
 import { daysTakenText } from '~/util/questWords';
 import { SPORT_ICONS } from '~/util/sports';
@@ -16,7 +15,7 @@ export function FinishedRecord(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const units = useUnits();
-  const { data: enrollments = [] } = useLocal(listEnrollments);
+  const { data: enrollments = [] } = useEnrollments();
   const finished = enrollments
     .flatMap(({ completedAt, ...rest }) =>
       completedAt ? [{ ...rest, completedAt }] : [],

@@ -6,9 +6,8 @@ import {
 } from '@eqt/core/units/format';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLocal } from '~/hooks/useLocal';
 import { useUnits } from '~/hooks/useProfile';
-import { lifetimeTotals } from '~/lib/quests/totals';
+import { useLifetimeTotals } from '~/lib/quests/totals';
 import { SPORT_ICONS } from '~/util/sports';
 import { Card } from '~/views/components/card';
 import { Loaded } from '~/views/components/loaded';
@@ -17,7 +16,7 @@ import { StatRow } from '~/views/components/stat';
 export function LifetimeTotals(): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
-  const loading = useLocal(lifetimeTotals);
+  const loading = useLifetimeTotals();
   return (
     <Card title={t('Lifetime totals')}>
       <Loaded from={loading}>

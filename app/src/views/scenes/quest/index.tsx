@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { useLocal } from '~/hooks/useLocal';
 import type { SceneProps } from '~/lib/nav/params';
-import { questDetail } from '~/lib/quests/detail';
+import { useQuestDetail } from '~/lib/quests/detail';
 import { Column } from '~/views/components/layout';
 import { Loaded } from '~/views/components/loaded';
 import { QuestNotFound } from '~/views/components/questFacts/notes';
@@ -14,7 +13,7 @@ import { Pace } from './pace';
 import { Standing } from './standing';
 
 export function QuestScene({ route }: SceneProps<'Quest'>): ReactElement {
-  const loading = useLocal(questDetail, route.params.enrollmentId);
+  const loading = useQuestDetail(route.params.enrollmentId);
   return (
     <Screen flush refreshable>
       <Loaded from={loading}>

@@ -2,8 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useLocal } from '~/hooks/useLocal';
-import { listEnrollments } from '~/lib/data/enrollments';
+import { useEnrollments } from '~/hooks/useRows';
 import type { TabParams } from '~/lib/nav/params';
 import { SPACE } from '~/util/theme';
 import { Choices } from '~/views/components/chip/choices';
@@ -23,7 +22,7 @@ export function QuestsScene({
   navigation,
 }: BottomTabScreenProps<TabParams, 'Quests'>): ReactElement {
   const { t } = useTranslation();
-  const enrollments = useLocal(listEnrollments);
+  const enrollments = useEnrollments();
   const segment = route.params?.segment ?? 'catalogue';
   const Segment = SEGMENTS[segment] ?? Catalogue;
   return (

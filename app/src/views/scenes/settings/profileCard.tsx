@@ -19,19 +19,27 @@ import { SyncChip } from '~/views/components/sync/chip';
 export function ProfileCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const profile = useProfile();
-  const { displayName, units, sports } = profile;
-  const { control, trigger, getValues, setError, formState } = useForm({
-    resolver: zodResolver(profileFieldsSchema),
-    defaultValues: { displayName, units, sports },
-  });
+  const { displayName, units, sports } = useProfile();
+  // A field follows the profile until the athlete edits it, and only an edited one is saved.
+  const { control, trigger, getValues, resetField, setError, formState } =
+    useForm({
+      resolver: zodResolver(profileFieldsSchema),
+      values: { displayName, units, sports },
+      resetOptions: { keepDirtyValues: true, keepErrors: true },
+    });
+  const nameEdited = formState.dirtyFields.displayName;
 
   async function save(field: keyof ProfileFields): Promise<void> {
+    if (field === 'displayName' && !nameEdited) return;
+    if (!(await trigger(field))) return;
     const value = getValues(field);
-    if (value === profile[field] || !(await trigger(field))) return;
-    await commit(changeProfile, { [field]: value }).catch((error: unknown) =>
-      setError('root', { message: messageOf(error) }),
-    );
+    try {
+      const saved = await commit(changeProfile, { [field]: value });
+      if (getValues(field) === value)
+        resetField(field, { defaultValue: saved[field] });
+    } catch (error) {
+      setError('root', { message: messageOf(error) });
+    }
   }
 
   // Going back doesn't blur the name's field on a phone.

@@ -1,8 +1,8 @@
 import { dismissAuthSession } from 'expo-web-browser';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { useLoading } from '~/hooks/useLoading';
+import { useAction } from '~/hooks/useAction';
 import type { SceneProps } from '~/lib/nav/params';
 import { finishConnecting } from '~/lib/strava/connect';
 import { Notice } from '~/views/components/notice';
@@ -15,17 +15,16 @@ export function StravaReturnScene({
   route,
 }: SceneProps<'StravaReturn'>): ReactElement {
   const { t } = useTranslation();
-  const answer = route.params ?? {};
-  const { data: linked, error } = useLoading(JSON.stringify(answer), () =>
-    finishConnecting(answer).then(() => true),
-  );
+  const { run, error } = useAction(async () => {
+    await finishConnecting(route.params ?? {});
+    if (navigation.isFocused()) navigation.popTo('Import');
+  });
+  const finish = useEffectEvent(run);
+  useEffect(() => void finish(), [route.params]);
   useEffect(() => {
     // When Strava's own app answers, iOS leaves the consent sheet open.
     if (Platform.OS === 'ios') dismissAuthSession();
   }, []);
-  useEffect(() => {
-    if (linked) navigation.popTo('Import');
-  }, [linked, navigation]);
 
   return (
     <Screen>

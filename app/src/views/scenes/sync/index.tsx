@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '~/hooks/useAction';
-import { useLocal } from '~/hooks/useLocal';
 import { listParked } from '~/lib/data/writes';
+import { localQuery } from '~/lib/query';
 import { syncNow } from '~/lib/sync/scheduler';
 import { useAppState } from '~/store';
 import { Button } from '~/views/components/button';
@@ -14,13 +14,15 @@ import { StatRow } from '~/views/components/stat';
 import { AppText } from '~/views/components/text';
 import { ParkedCard } from './parkedCard';
 
+const useParked = localQuery(['write'], listParked);
+
 export function SyncScene(): ReactElement {
   const { t } = useTranslation();
   const trouble = useAppState(state => state.connection.trouble);
   const waiting = useAppState(
     state => state.queue.entries.filter(entry => entry.refusal === null).length,
   );
-  const parked = useLocal(listParked);
+  const parked = useParked();
   const sync = useAction(syncNow);
 
   return (

@@ -5,8 +5,9 @@ import {
   activitiesStarting,
   duplicatesOf,
   selectActivities,
-} from '~/lib/data/activities';
-import type { Sql } from '~/lib/db/database';
+} from '../data/activities';
+import type { Sql } from '../db/database';
+import { localQuery } from '../query';
 
 /** `duplicate` is set aside for `twin`, or would be had the athlete not said that both count. */
 export interface Pair {
@@ -42,7 +43,7 @@ const countedTogether = (nearby: ActivitySummary[]): Pair[] =>
     });
 
 /** Every pair that the activity is part of; null if it is not on this phone. */
-export async function pairsOf(
+async function pairsOf(
   sql: Sql,
   accountId: string,
   id: string,
@@ -63,3 +64,5 @@ export async function pairsOf(
     ),
   ];
 }
+
+export const usePairs = localQuery(['activity'], pairsOf);

@@ -2,12 +2,13 @@ import type { Enrollment, Quest } from '@eqt/core/api/quests';
 import type { Effort } from '@eqt/core/quests/contribution';
 import { relevantSpan } from '@eqt/core/quests/progress';
 import { toInstant } from '@eqt/core/time';
-import { deviceNow } from '~/lib/clock';
-import { getQuest, listEnrollments } from '~/lib/data/enrollments';
-import { storeEnrollment } from '~/lib/data/enrollmentWrites';
-import type { Sql } from '~/lib/db/database';
-import { awaitBadges } from '~/lib/quests/celebrations';
-import { rateHistory } from '~/lib/quests/queries';
+import { deviceNow } from '../clock';
+import { getQuest, listEnrollments } from '../data/enrollments';
+import { storeEnrollment } from '../data/enrollmentWrites';
+import type { Sql } from '../db/database';
+import { localQuery } from '../query';
+import { awaitBadges } from './celebrations';
+import { rateHistory } from './queries';
 
 export interface Offer {
   quest: Quest;
@@ -15,7 +16,7 @@ export interface Offer {
   existing: Enrollment[];
 }
 
-export async function questOffer(
+async function questOffer(
   sql: Sql,
   accountId: string,
   questId: string,
@@ -31,7 +32,7 @@ export async function questOffer(
 }
 
 /** The activities that a preview needs. A null start is now. */
-export function previewHistory(
+function previewHistory(
   sql: Sql,
   accountId: string,
   sport: Quest['sport'],
@@ -56,3 +57,7 @@ export async function acceptOffer(
   await awaitBadges(sql, accountId, [request.id]);
   await storeEnrollment(sql, accountId, request);
 }
+
+export const useOffer = localQuery(['quest', 'enrollment'], questOffer);
+
+export const usePreviewHistory = localQuery(['activity'], previewHistory);
