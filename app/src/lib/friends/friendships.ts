@@ -1,5 +1,9 @@
 import type { Answer, Athlete, Friendship } from '@eqt/core/api/friends';
-import { answerFriend, askFriend } from '@eqt/core/friends/friendship';
+import {
+  answerFriend,
+  askFriend,
+  standingOf,
+} from '@eqt/core/friends/friendship';
 import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
 import { listRecords } from '../data/records';
@@ -75,3 +79,9 @@ export const endFriendship = (
   );
 
 export const useFriendships = localQuery(['friendship'], listFriendships);
+
+/** The requests that wait for the athlete's answer. */
+export const useFriendRequests = (): Friendship[] =>
+  useFriendships().data?.filter(
+    friendship => standingOf(friendship) === 'asksMe',
+  ) ?? [];

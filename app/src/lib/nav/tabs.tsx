@@ -7,12 +7,12 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '~/hooks/useTheme';
 import { IconButton } from '~/views/components/button/iconButton';
-import { useFriendRequests } from '~/views/components/friendList/requests';
 import { Icon } from '~/views/components/icon';
 import { AppText } from '~/views/components/text';
 import { HomeScene } from '~/views/scenes/home';
 import { ProfileScene } from '~/views/scenes/profile';
 import { QuestsScene } from '~/views/scenes/quests';
+import { useFriendRequests } from '../friends/friendships';
 import { Header } from './header';
 import type { SceneProps, TabParams } from './params';
 

@@ -17,10 +17,10 @@ import { ListRow } from '~/views/components/list/row';
 import { Loaded } from '~/views/components/loaded';
 import { QuestCard } from '~/views/components/questCard';
 import { Screen } from '~/views/components/screen';
-import { StartButton } from '~/views/components/startButton';
-import { StravaNotice } from '~/views/components/stravaNotice';
 import { QuestInvitation } from './invitation';
 import { Shortcuts } from './shortcuts';
+import { StartButton } from './startButton';
+import { StravaNotice } from './stravaNotice';
 import { ThisWeek } from './week';
 
 export function HomeScene(): ReactElement {

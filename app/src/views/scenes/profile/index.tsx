@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { useProfile } from '~/hooks/useProfile';
 import { Card } from '~/views/components/card';
 import { ChallengeRecord } from '~/views/components/challengeRecord';
-import { FriendList } from '~/views/components/friendList';
-import { FriendRequests } from '~/views/components/friendList/requests';
 import { Column } from '~/views/components/layout';
 import { ListRow } from '~/views/components/list/row';
 import { Screen } from '~/views/components/screen';
 import { AppText } from '~/views/components/text';
 import { BadgeGrid } from './badgeGrid';
+import { FriendList } from './friendList';
+import { FriendRequests } from './friendRequests';
 import { FinishedRecord } from './record';
 import { LifetimeTotals } from './totals';
 

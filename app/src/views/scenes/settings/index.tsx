@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '~/views/components/layout';
-import { NotificationSettings } from '~/views/components/notificationSettings';
 import { Screen } from '~/views/components/screen';
-import { StravaSettings } from '~/views/components/stravaSettings';
 import { AppText } from '~/views/components/text';
 import { version } from '../../../../package.json';
 import { AccountCard } from './accountCard';
+import { NotificationSettings } from './notifications';
 import { ProfileCard } from './profileCard';
+import { StravaSettings } from './strava';
 
 export function SettingsScene(): ReactElement {
   const { t } = useTranslation();

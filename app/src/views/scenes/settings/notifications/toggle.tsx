@@ -4,8 +4,8 @@ import { useAction } from '~/hooks/useAction';
 import { commit } from '~/lib/data/commit';
 import { describeKind } from '~/lib/notifications/kinds';
 import { setPref } from '~/lib/notifications/prefs';
-import { ToggleRow } from '../list/toggleRow';
-import { Notice } from '../notice';
+import { ToggleRow } from '~/views/components/list/toggleRow';
+import { Notice } from '~/views/components/notice';
 
 interface Props {
   kind: NotificationKind;

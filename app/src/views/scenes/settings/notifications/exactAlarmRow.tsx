@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
-import { ListRow } from '../list/row';
+import { ListRow } from '~/views/components/list/row';
 
 const ANDROID_12 = 31;
 

@@ -7,10 +7,10 @@ import { KINDS } from '~/lib/notifications/kinds';
 import { usePrefs } from '~/lib/notifications/prefs';
 import { updateSchedule } from '~/lib/notifications/schedule';
 import { query } from '~/lib/query';
-import { Card } from '../card';
-import { Column } from '../layout';
-import { Loaded } from '../loaded';
-import { Notice } from '../notice';
+import { Card } from '~/views/components/card';
+import { Column } from '~/views/components/layout';
+import { Loaded } from '~/views/components/loaded';
+import { Notice } from '~/views/components/notice';
 import { ExactAlarmRow } from './exactAlarmRow';
 import { KindToggle } from './toggle';
 

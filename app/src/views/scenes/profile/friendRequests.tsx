@@ -1,16 +1,8 @@
-import type { Friendship } from '@eqt/core/api/friends';
-import { standingOf } from '@eqt/core/friends/friendship';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFriendships } from '~/lib/friends/friendships';
-import { AthleteRow } from '../athleteRow';
-import { Card } from '../card';
-
-/** The requests that wait for the athlete's answer. */
-export const useFriendRequests = (): Friendship[] =>
-  useFriendships().data?.filter(
-    friendship => standingOf(friendship) === 'asksMe',
-  ) ?? [];
+import { useFriendRequests } from '~/lib/friends/friendships';
+import { AthleteRow } from '~/views/components/athleteRow';
+import { Card } from '~/views/components/card';
 
 export function FriendRequests(): ReactElement | null {
   const { t } = useTranslation();

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUnits } from '~/hooks/useProfile';
 import { useLiveRecording } from '~/lib/recorder/useLiveRecording';
-import { Button } from '../button';
-import { Notice } from '../notice';
+import { Button } from '~/views/components/button';
+import { Notice } from '~/views/components/notice';
 
 /** Leads to Record: to start, or back to the recording that is open. */
 export function StartButton(): ReactElement {

@@ -4,12 +4,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFriendships } from '~/lib/friends/friendships';
-import { AthleteRow } from '../athleteRow';
-import { Button } from '../button';
-import { Card } from '../card';
-import { Column } from '../layout';
-import { Loaded } from '../loaded';
-import { AppText } from '../text';
+import { AthleteRow } from '~/views/components/athleteRow';
+import { Button } from '~/views/components/button';
+import { Card } from '~/views/components/card';
+import { Column } from '~/views/components/layout';
+import { Loaded } from '~/views/components/loaded';
+import { AppText } from '~/views/components/text';
 
 // Requests to the athlete have a card of their own.
 const ORDER: Standing[] = ['askedByMe', 'friend'];
