@@ -1,6 +1,6 @@
-import { healthSchema, type Health } from '@eqt/core/api/accounts';
+import { type Health } from '@eqt/core/api/accounts';
 import { useEffect } from 'react';
-import { publicRequest } from '~/lib/api/client';
+import { api } from '~/lib/api/client';
 import { store, useAppState } from '~/store';
 import { featuresLearned } from '~/store/connection';
 
@@ -8,7 +8,7 @@ import { featuresLearned } from '~/store/connection';
 export function useFeatures(): Health['features'] | null {
   const reachable = useAppState(state => state.connection.trouble === null);
   useEffect(() => {
-    publicRequest({ method: 'GET', path: '/health' }, healthSchema).then(
+    api('getHealth').then(
       ({ features }) => store.dispatch(featuresLearned(features)),
       () => {},
     );

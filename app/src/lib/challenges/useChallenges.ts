@@ -27,8 +27,6 @@ interface Challenges {
   /** More than one only if another phone began one while this phone was offline. */
   open: OpenAttempt[];
   unreported: boolean;
-  /** Makes each reading new, so that a report that failed is tried again. */
-  readAt: number;
 }
 
 async function readChallenges(
@@ -50,7 +48,7 @@ async function readChallenges(
       leftMs: (attempt.state === 'scheduled' ? window.from : window.to) - now,
     });
   }
-  return { attempts, unreported, open, readAt: now };
+  return { attempts, unreported, open };
 }
 
 /** The athlete's attempts, read again every second while one is open. */

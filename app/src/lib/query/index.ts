@@ -39,6 +39,8 @@ function hookOf<Args extends unknown[], Data>(
       [name]: build.query<Data, Key<Args>>({
         queryFn: (key, { extra }) => answer(key, extra),
         providesTags: tagsOf(topics),
+        // Sharing would walk each route, and split an object that an answer holds twice.
+        structuralSharing: false,
       }),
     }),
   }).endpoints[name]!;

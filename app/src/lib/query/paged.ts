@@ -49,6 +49,7 @@ function hookOf<Cursor, Args extends unknown[], Item>({
           queryFn: ({ queryArg: { accountId, args }, pageParam }, { extra }) =>
             answer({ accountId, args: [pageParam, ...args] }, extra),
           providesTags: tagsOf(topics),
+          structuralSharing: false,
         },
       ),
     }),

@@ -1,9 +1,9 @@
-import { athleteListSchema, SEARCH_LIMITS } from '@eqt/core/api/friends';
+import { SEARCH_LIMITS } from '@eqt/core/api/friends';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
 import { useProfile } from '~/hooks/useProfile';
-import { request } from '~/lib/api/client';
+import { api } from '~/lib/api/client';
 import { useFriendships } from '~/lib/friends/friendships';
 import { query, skipToken } from '~/lib/query';
 import { AthleteRow } from '~/views/components/athleteRow';
@@ -14,12 +14,7 @@ import { Loaded } from '~/views/components/loaded';
 import { Notice } from '~/views/components/notice';
 import { Screen } from '~/views/components/screen';
 
-const useAthletes = query((q: string) =>
-  request(
-    { method: 'GET', path: '/athletes', query: { q } },
-    athleteListSchema,
-  ),
-);
+const useAthletes = query((q: string) => api('searchAthletes', { q }));
 
 export function AddFriendScene(): ReactElement {
   const { t } = useTranslation();

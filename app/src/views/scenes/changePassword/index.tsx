@@ -1,11 +1,10 @@
 import { passwordChangeSchema } from '@eqt/core/api/accounts';
-import { emptySchema } from '@eqt/core/api/common';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '~/hooks/useAction';
-import { request } from '~/lib/api/client';
+import { api } from '~/lib/api/client';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
 import { FormField } from '~/views/components/field/formField';
@@ -25,7 +24,7 @@ export function ChangePasswordScene(): ReactElement {
   });
   const change = useAction(() =>
     handleSubmit(async body => {
-      await request({ method: 'PUT', path: '/password', body }, emptySchema);
+      await api('changePassword', body);
       setChanged(true);
     })(),
   );

@@ -1,10 +1,10 @@
-import { placeListSchema, type Place } from '@eqt/core/api/places';
+import { type Place } from '@eqt/core/api/places';
 import { formatNumber } from '@eqt/core/units/format';
 import { t } from 'i18next';
 import type { ReactElement, ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
-import { request } from '~/lib/api/client';
+import { api } from '~/lib/api/client';
 import { query, skipToken } from '~/lib/query';
 import { EmptyState } from '~/views/components/emptyState';
 import { Field } from '~/views/components/field';
@@ -14,9 +14,7 @@ import { Loaded } from '~/views/components/loaded';
 import { Button } from '~/views/components/button';
 import { AppText } from '~/views/components/text';
 
-const usePlaces = query((q: string) =>
-  request({ method: 'GET', path: '/places', query: { q } }, placeListSchema),
-);
+const usePlaces = query((q: string) => api('searchPlaces', { q }));
 
 const TYPING_PAUSE_MS = 200;
 

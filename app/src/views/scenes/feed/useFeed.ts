@@ -1,6 +1,6 @@
-import { feedSchema, type FeedEntry } from '@eqt/core/api/friends';
+import { type FeedEntry } from '@eqt/core/api/friends';
 import { useEffect } from 'react';
-import { request } from '~/lib/api/client';
+import { api } from '~/lib/api/client';
 import { useFriendships } from '~/lib/friends/friendships';
 import { gateway } from '~/lib/notifications/gateway';
 import { skipToken } from '~/lib/query';
@@ -9,10 +9,9 @@ import { pagedQuery, type Paged } from '~/lib/query/paged';
 /** The friends are in the key alone: other friends make another feed. */
 const useEntries = pagedQuery(
   async (after: string | null, _friendIds: string[]) => {
-    const { entries, cursor } = await request(
-      { method: 'GET', path: '/feed', query: { cursor: after ?? undefined } },
-      feedSchema,
-    );
+    const { entries, cursor } = await api('getFeed', {
+      cursor: after ?? undefined,
+    });
     return { items: entries, next: cursor };
   },
 );

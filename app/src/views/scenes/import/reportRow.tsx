@@ -1,4 +1,3 @@
-import { activitySchema } from '@eqt/core/api/activities';
 import type { ImportRow } from '@eqt/core/api/imports';
 import { formatDistance } from '@eqt/core/units/format';
 import { useNavigation } from '@react-navigation/native';
@@ -7,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '~/hooks/useAction';
 import { useUnits } from '~/hooks/useProfile';
 import { usePairs } from '~/lib/activities/pairs';
-import { request } from '~/lib/api/client';
+import { api } from '~/lib/api/client';
 import { syncNow } from '~/lib/sync/scheduler';
 import { formatDay } from '~/util/dates';
 import { Button } from '~/views/components/button';
@@ -58,10 +57,7 @@ function DuplicateLine({
   const { t } = useTranslation();
   const { data: pairs } = usePairs(id);
   const restore = useAction(async () => {
-    await request(
-      { method: 'POST', path: `/activities/${id}/restore` },
-      activitySchema,
-    );
+    await api('restoreActivity', { id });
     await syncNow();
   });
 

@@ -1,7 +1,7 @@
-import { importRowsSchema, type Outcome } from '@eqt/core/api/imports';
+import { type Outcome } from '@eqt/core/api/imports';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { request } from '~/lib/api/client';
+import { api } from '~/lib/api/client';
 import { pagedQuery } from '~/lib/query/paged';
 import { Button } from '~/views/components/button';
 import { Loaded } from '~/views/components/loaded';
@@ -10,14 +10,11 @@ import { ReportRow } from './reportRow';
 
 const useRows = pagedQuery(
   async (after: number | null, importId: string, outcome: Outcome) => {
-    const { rows, next } = await request(
-      {
-        method: 'GET',
-        path: `/imports/${importId}/rows`,
-        query: { outcome, after: String(after ?? 0) },
-      },
-      importRowsSchema,
-    );
+    const { rows, next } = await api('getImportRows', {
+      id: importId,
+      outcome,
+      after: after ?? 0,
+    });
     return { items: rows, next };
   },
 );

@@ -1,4 +1,4 @@
-import { importSchema, type Import } from '@eqt/core/api/imports';
+import { type Import } from '@eqt/core/api/imports';
 import { formatNumber } from '@eqt/core/units/format';
 import { isSameDay } from 'date-fns';
 import type { ReactElement } from 'react';
@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useAction } from '~/hooks/useAction';
 import { useTheme } from '~/hooks/useTheme';
-import { request } from '~/lib/api/client';
+import { api } from '~/lib/api/client';
 import { serverNow } from '~/lib/clock';
 import { formatClock, formatMoment } from '~/util/dates';
 import { Button } from '~/views/components/button';
@@ -60,12 +60,7 @@ export function Status({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { id, state, error } = report;
-  const cancel = useAction(() =>
-    request(
-      { method: 'POST', path: `/imports/${id}/cancel` },
-      importSchema,
-    ).then(onChanged),
-  );
+  const cancel = useAction(() => api('cancelImport', { id }).then(onChanged));
   // An archive's damaged track has a line of its own, beside its activity's.
   const count = tallyOf(report) - report.unreadable;
   const read = t('{{number}} activities read', {

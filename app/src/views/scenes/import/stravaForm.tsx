@@ -1,8 +1,7 @@
-import { byIdSchema } from '@eqt/core/api/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '~/hooks/useAction';
-import { request } from '~/lib/api/client';
+import { api } from '~/lib/api/client';
 import { serverNow } from '~/lib/clock';
 import { syncNow } from '~/lib/sync/scheduler';
 import { formatDay } from '~/util/dates';
@@ -43,10 +42,7 @@ export function StravaForm({
     };
     // Recordings that are still on the phone must be there first, for the report to be true.
     await syncNow();
-    onStarted(
-      (await request({ method: 'POST', path: '/imports', body }, byIdSchema))
-        .id,
-    );
+    onStarted((await api('importFromStrava', body)).id);
   });
 
   return (

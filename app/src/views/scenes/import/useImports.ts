@@ -1,6 +1,6 @@
-import { importListSchema, type Import } from '@eqt/core/api/imports';
+import { type Import } from '@eqt/core/api/imports';
 import { useEffect } from 'react';
-import { request } from '~/lib/api/client';
+import { api } from '~/lib/api/client';
 import { query, type Loading } from '~/lib/query';
 import { syncNow } from '~/lib/sync/scheduler';
 
@@ -13,18 +13,13 @@ export const isUnfinished = ({ state }: Import): boolean =>
 export const tallyOf = (report: Import): number =>
   report.imported + report.duplicates + report.unsupported + report.unreadable;
 
-const useImportList = query(
-  async () =>
-    (await request({ method: 'GET', path: '/imports' }, importListSchema))
-      .imports,
-  {
-    pollMs({ data = [], error }) {
-      if (!error && data.some(({ state }) => state === 'running'))
-        return RUNNING_POLL_MS;
-      return error || data.some(isUnfinished) ? IDLE_POLL_MS : 0;
-    },
+const useImportList = query(async () => (await api('getImports')).imports, {
+  pollMs({ data = [], error }) {
+    if (!error && data.some(({ state }) => state === 'running'))
+      return RUNNING_POLL_MS;
+    return error || data.some(isUnfinished) ? IDLE_POLL_MS : 0;
   },
-);
+});
 
 /** The latest imports, read again for as long as one is under way. */
 export function useImports(): Loading<Import[]> {

@@ -1,16 +1,11 @@
-import {
-  resetRequestSchema,
-  resetSchema,
-  sessionSchema,
-} from '@eqt/core/api/accounts';
-import { emptySchema } from '@eqt/core/api/common';
+import { resetRequestSchema, resetSchema } from '@eqt/core/api/accounts';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '~/hooks/useAction';
 import { useFeatures } from '~/hooks/useFeatures';
-import { publicRequest } from '~/lib/api/client';
+import { api } from '~/lib/api/client';
 import { beginSession } from '~/lib/session/account';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
@@ -33,24 +28,12 @@ export function ResetPasswordScene(): ReactElement {
 
   const mail = useAction(async () => {
     if (!(await trigger('email'))) return;
-    await publicRequest(
-      {
-        method: 'POST',
-        path: '/auth/reset-code',
-        body: resetRequestSchema.parse(getValues()),
-      },
-      emptySchema,
-    );
+    await api('mailResetCode', resetRequestSchema.parse(getValues()));
     setHasCode(true);
   });
   const reset = useAction(() =>
     handleSubmit(async body =>
-      beginSession(
-        await publicRequest(
-          { method: 'POST', path: '/auth/reset', body },
-          sessionSchema,
-        ),
-      ),
+      beginSession(await api('resetPassword', body)),
     )(),
   );
 

@@ -1,4 +1,3 @@
-import { appleNonceSchema, sessionSchema } from '@eqt/core/api/accounts';
 import {
   AppleAuthenticationButton,
   AppleAuthenticationButtonStyle,
@@ -11,16 +10,13 @@ import { Platform } from 'react-native';
 import { useAction } from '~/hooks/useAction';
 import { useFeatures } from '~/hooks/useFeatures';
 import { useTheme } from '~/hooks/useTheme';
-import { publicRequest } from '~/lib/api/client';
+import { api } from '~/lib/api/client';
 import { beginSession } from '~/lib/session/account';
 import { RADIUS } from '~/util/theme';
 import { Notice } from '~/views/components/notice';
 
 async function signInWithApple(): Promise<void> {
-  const { nonce } = await publicRequest(
-    { method: 'POST', path: '/auth/apple/nonce' },
-    appleNonceSchema,
-  );
+  const { nonce } = await api('issueAppleNonce');
   const credential = await signInAsync({ nonce }).catch(
     (error: Error & { code?: string }) => {
       if (error.code !== 'ERR_REQUEST_CANCELED') throw error;
@@ -29,15 +25,10 @@ async function signInWithApple(): Promise<void> {
   if (!credential) return;
   const body = {
     nonce,
-    identityToken: credential.identityToken,
+    identityToken: credential.identityToken ?? '',
     authorizationCode: credential.authorizationCode,
   };
-  await beginSession(
-    await publicRequest(
-      { method: 'POST', path: '/auth/apple', body },
-      sessionSchema,
-    ),
-  );
+  await beginSession(await api('enterByApple', body));
 }
 
 export function AppleButton(): ReactElement | null {

@@ -1,14 +1,10 @@
-import {
-  emailAuthSchema,
-  sessionSchema,
-  type EmailAuth,
-} from '@eqt/core/api/accounts';
+import { emailAuthSchema, type EmailAuth } from '@eqt/core/api/accounts';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '~/hooks/useAction';
-import { publicRequest } from '~/lib/api/client';
+import { api } from '~/lib/api/client';
 import type { SceneProps } from '~/lib/nav/params';
 import { beginSession } from '~/lib/session/account';
 import { useAppState } from '~/store';
@@ -41,12 +37,7 @@ export function SignInScene({
   });
   const mode = useWatch({ control, name: 'mode' });
   const enter = useAction(async (body: EmailAuth) =>
-    beginSession(
-      await publicRequest(
-        { method: 'POST', path: '/auth/email', body },
-        sessionSchema,
-      ),
-    ),
+    beginSession(await api('enterByEmail', body)),
   );
   const submit = handleSubmit(body => enter.run(body));
   const isNew = mode === 'signUp';

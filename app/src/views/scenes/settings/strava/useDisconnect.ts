@@ -1,10 +1,9 @@
-import { emptySchema } from '@eqt/core/api/common';
 import { formatAmount } from '@eqt/core/quests/format';
 import { useTranslation } from 'react-i18next';
 import { useAction, type Action } from '~/hooks/useAction';
 import { useMenu } from '~/hooks/useMenu';
 import { useUnits } from '~/hooks/useProfile';
-import { request } from '~/lib/api/client';
+import { api } from '~/lib/api/client';
 import { readOnce } from '~/lib/data/commit';
 import { stakesOfRemoval, type Stakes } from '~/lib/strava/stakes';
 import { syncNow } from '~/lib/sync/scheduler';
@@ -51,10 +50,7 @@ export function useDisconnect(): Action<[]> {
         : [{ value: false, label: t('Disconnect'), destructive: true }],
     });
     if (removeImports === undefined) return;
-    await request(
-      { method: 'POST', path: '/strava/disconnect', body: { removeImports } },
-      emptySchema,
-    );
+    await api('disconnectStrava', { removeImports });
     await syncNow();
   });
 }
