@@ -6,6 +6,7 @@ import { deleteActivity, storeActivity } from '~/lib/data/activityWrites';
 import { commit } from '~/lib/data/commit';
 import { navigationRef } from '~/lib/nav/ref';
 import { choose, openApp, press, signUp, sync, user } from '../support/app';
+import { clock } from '../support/clock';
 import { network } from '../support/network';
 import {
   activity,
@@ -91,13 +92,12 @@ test('a time limit shows the days left and the daily need, and runs out with no 
   await shows('150 km');
 
   network.online = false;
-  const later = daysAgo(-5);
-  globalThis.simulator = { now: () => later };
+  clock.at = daysAgo(-5);
   try {
     await open('Tabs', { screen: 'Quests', params: { segment: 'mine' } });
     await shows('Out of time');
   } finally {
-    delete globalThis.simulator;
+    clock.at = null;
   }
 });
 

@@ -15,7 +15,8 @@ const runBetween = (from, to) =>
 const rowsLeft = () =>
   app().read(sql =>
     sql.getAllAsync(`SELECT 1 FROM recordings UNION ALL SELECT 1 FROM recording_fixes
-      UNION ALL SELECT 1 FROM recording_legs UNION ALL SELECT 1 FROM recording_snapshots`),
+      UNION ALL SELECT 1 FROM recording_legs UNION ALL SELECT 1 FROM recording_snapshots
+      UNION ALL SELECT 1 FROM recording_log`),
   );
 
 beforeEach(async () => {

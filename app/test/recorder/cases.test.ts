@@ -20,12 +20,11 @@ test('Check 2: a kilometre walked with the phone locked has its distance, route 
     accuracy: 6,
     timeInterval: 1000,
     distanceInterval: 0,
-    deferredUpdatesInterval: 0,
     pausesUpdatesAutomatically: false,
     foregroundService: { killServiceOnDestroy: false },
   });
   phone.lock();
-  await phone.move(line({ seconds: 625, speed: 1.6 }), 1);
+  await phone.carry(line({ seconds: 625, speed: 1.6 }));
   await phone.open();
   const activity = await phone.finish();
 

@@ -1,4 +1,5 @@
 // A phone with no screens, whose app process can be killed and started again.
+import { clock } from '../support/clock';
 import { gps } from '../support/location';
 import { disk } from '../support/sqlite';
 import { START } from './fixes';
@@ -39,6 +40,13 @@ export function app() {
   });
 }
 
+function endRuntime() {
+  disk.kill();
+  gps.endRuntime();
+  jest.resetModules();
+  modules = undefined;
+}
+
 export const phone = {
   /** Moves the clock to so many seconds after START. */
   at(second) {
@@ -46,15 +54,14 @@ export const phone = {
   },
   /** The process ends with no warning. */
   kill() {
-    disk.kill();
     gps.kill();
-    jest.resetModules();
-    modules = undefined;
+    endRuntime();
   },
   install() {
     phone.kill();
     disk.wipe();
     gps.wipe();
+    clock.errorMs = 0;
     phone.at(0);
     phone.unlock();
     Date.now = () => now;
@@ -68,6 +75,7 @@ export const phone = {
   /** The athlete brings the app to the front. */
   open(accountId = ATHLETE) {
     phone.unlock();
+    gps.set({ headless: false });
     return app().reconcileRecording(accountId);
   },
   start: (sport = 'run', accountId = ATHLETE) =>
@@ -81,6 +89,23 @@ export const phone = {
   async move(fixes, batchSize = 5) {
     for (let i = 0; i < fixes.length; i += batchSize)
       await phone.deliver(fixes.slice(i, i + batchSize));
+  },
+  /**
+   * Fixes one by one, through the system's own batching. With no screen, Android ends the runtime
+   * after a delivery. With `datedByPhone`, fixes carry the phone's time instead of the satellites'.
+   */
+  async carry(fixes, { datedByPhone = false } = {}) {
+    for (const fix of fixes) {
+      now = fix.t;
+      const batch = gps.sense({
+        ...fix,
+        t: fix.t + (datedByPhone ? clock.errorMs : 0),
+      });
+      if (!batch.length) continue;
+      app();
+      await gps.deliver(batch);
+      if (gps.isHeadless()) endRuntime();
+    }
   },
   live: () => app().getLive(),
   query: (work, ...args) => app().transact(sql => work(sql, ATHLETE, ...args)),

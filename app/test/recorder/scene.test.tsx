@@ -8,12 +8,12 @@ import { beginSession } from '~/lib/session/account';
 import { store } from '~/store';
 import { sessionExpired } from '~/store/session';
 import { choose, openApp, press, signUp, sync } from '../support/app';
+import { clock } from '../support/clock';
 import { gps } from '../support/location';
 import { centre } from '../support/notifications';
 import { disk } from '../support/sqlite';
 import { expectWithin, fixAt, line, START } from './fixes';
 
-let now;
 let account;
 const listeners = new Set<(state: string) => void>();
 
@@ -24,7 +24,7 @@ const appGoes = state =>
   });
 
 function move(fixes) {
-  now = fixes.at(-1).t;
+  clock.at = fixes.at(-1).t;
   return act(() => gps.deliver(fixes));
 }
 
@@ -55,8 +55,7 @@ async function savedActivity() {
 }
 
 beforeEach(async () => {
-  now = START;
-  globalThis.simulator = { now: () => now };
+  clock.at = START;
   gps.set({
     permission: 'always',
     answer: 'always',
@@ -100,7 +99,7 @@ test('Check 3: the app opens on a recording that an earlier process left, paused
   await move(line({ seconds: 400 }));
   screen.unmount();
   current.session = null;
-  now += 600_000;
+  clock.at += 600_000;
 
   await openApp();
   await screen.findByText('Recording recovered');

@@ -16,6 +16,17 @@ const freshState = () => ({
   watchListeners: new Set(),
   running: new Map(),
   events: 0,
+  /** Fixes that the task's native consumer has deferred. They die with the process. */
+  deferred: [],
+  lastReportedAt: null,
+  /** Android started this process with no screen, so its consumer believes that it is in front. */
+  headless: false,
+  /** Android's notification: false, 'bound' to the consumer, or 'orphaned' by a restart. */
+  service: false,
+  /** Android 16 silently refuses background jobs once their quota is spent. */
+  jobsLeft: Infinity,
+  /** Android reports a permission that was refused once as `denied`, and will ask again. */
+  asksAgain: false,
 });
 
 // The system outlives `jest.resetModules()`, which is how tests restart the app.
@@ -33,7 +44,7 @@ const reply = isGranted => ({
       ? 'undetermined'
       : 'denied',
   granted: isGranted,
-  canAskAgain: state.permission !== 'denied',
+  canAskAgain: state.permission !== 'denied' || state.asksAgain,
   expires: 'never',
 });
 
@@ -71,8 +82,9 @@ const mockLocation = {
   getBackgroundPermissionsAsync: async () =>
     reply(state.permission === 'always'),
   async requestForegroundPermissionsAsync() {
-    if (state.permission === 'undetermined')
+    if (state.permission === 'undetermined' || state.asksAgain)
       state.permission = state.answer === 'denied' ? 'denied' : 'whileInUse';
+    state.asksAgain = false;
     return foregroundReply();
   },
   async requestBackgroundPermissionsAsync() {
@@ -97,9 +109,12 @@ const mockLocation = {
       throw new Error('Not authorized to use background location services');
     state.tasks.set(name, options);
     state.silenced = false;
+    if (onAndroid() && options.foregroundService) state.service = 'bound';
   },
   async stopLocationUpdatesAsync(name) {
     if (!state.tasks.delete(name)) throw new Error(`Task '${name}' not found`);
+    if (state.service === 'bound') state.service = false;
+    Object.assign(state, { deferred: [], lastReportedAt: null });
   },
 };
 
@@ -109,6 +124,7 @@ const mockTaskManager = {
   addListener: (_event, listener) => listen(state.taskListeners, listener),
   isAvailableAsync: async () => true,
   isTaskRegisteredAsync: async name => state.tasks.has(name),
+  getTaskOptionsAsync: async name => state.tasks.get(name) ?? null,
   unregisterTaskAsync: async name => void state.tasks.delete(name),
   async notifyTaskFinishedAsync(_name, { eventId }) {
     state.running.get(eventId)?.();
@@ -143,12 +159,40 @@ function toLocation({ t, lat, lon, altM, accuracyM }) {
   };
 }
 
+/** What the native consumer passes on when the receiver gives it a fix. */
+function consume(fix, { timeInterval, deferredUpdatesInterval }) {
+  const previousAt = state.deferred.at(-1)?.t ?? state.lastReportedAt;
+  if (onAndroid() && previousAt !== null)
+    if (Math.abs(fix.t - previousAt) < timeInterval) return [];
+  state.deferred.push(fix);
+  const waitedMs = fix.t - (state.lastReportedAt ?? state.deferred[0].t);
+  const defers = !inForeground() && !state.headless;
+  if (defers && waitedMs < deferredUpdatesInterval) return [];
+
+  // Android drops whatever is not newer than the last fix that it passed on.
+  let newest = state.lastReportedAt ?? 0;
+  const batch = state.deferred
+    .splice(0)
+    .filter(({ t }) => !onAndroid() || (t > newest && (newest = t)));
+  if (!batch.length) return [];
+  state.lastReportedAt = batch.at(-1).t;
+  return onAndroid() && !inForeground() && state.jobsLeft-- <= 0 ? [] : batch;
+}
+
 const gps = {
-  /** Changes `permission`, `answer`, `precise`, `servicesOn` or `silenced`. */
+  /** Changes anything in `freshState`. */
   set: settings => void Object.assign(state, settings),
   /** The options of the registered location task, if there is one. */
   taskOptions: () => [...state.tasks.values()][0],
   isWatched: () => state.watches.size > 0,
+  deliveries: () => state.events,
+  showsNotification: () => state.service !== false,
+  isHeadless: () => state.headless,
+  /** One fix from the receiver. Returns the batch that is now due to the task, if any. */
+  sense(fix) {
+    const options = gps.taskOptions();
+    return options ? consume(fix, options) : [];
+  },
   /** One batch of fixes, to whatever is listening. Resolves when the task has finished. */
   async deliver(fixes) {
     if (!granted() || !state.servicesOn || state.silenced) return;
@@ -163,8 +207,18 @@ const gps = {
   async fail(error) {
     for (const name of [...state.tasks.keys()]) await runTask(name, { error });
   },
-  /** The process dies. Its listeners go, and the task's registration stays. */
+  /** The process dies. The task's registration stays, and Android starts its service again. */
   kill() {
+    gps.endRuntime();
+    Object.assign(state, {
+      deferred: [],
+      lastReportedAt: null,
+      headless: onAndroid(),
+      service: state.service && 'orphaned',
+    });
+  },
+  /** The JavaScript goes, and the process stays. */
+  endRuntime() {
     state.taskListeners.clear();
     state.watchListeners.clear();
     state.watches.clear();

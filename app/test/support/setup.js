@@ -1,6 +1,8 @@
 // Stand-ins for the phone's own services. What is stored outlives `jest.resetModules()`, a restart.
 require('react-native-gesture-handler/jestSetup');
 require('./sqlite');
+require('./battery');
+require('./clock');
 require('./location');
 require('./notifications');
 require('./storage');

@@ -25,6 +25,7 @@ function createState() {
     connections: new Set(),
     full: false,
     fuse: null,
+    commits: 0,
   };
 }
 
@@ -42,6 +43,16 @@ const disk = {
     state.connections.clear();
     state.fuse = null;
   },
+  /** Android closes the connections under JavaScript that goes on running. */
+  closeUnderApp() {
+    state.connections.forEach(connection => {
+      connection.close();
+      connection.closedUnderApp = true;
+    });
+    state.connections.clear();
+  },
+  /** Those that wrote something. Each is a flush on a phone, whose SQLite is fully synchronous. */
+  commits: () => state.commits,
   /** Lets `calls` more native calls through, and resolves when the next one kills the process. */
   killAfter: calls =>
     new Promise(resolve => {
@@ -79,6 +90,8 @@ class NativeDatabase {
       state.fuse.resolve();
       disk.kill();
     }
+    if (this.connection.closedUnderApp)
+      throw new Error('Access to closed resource');
     if (!this.connection.open) return new Promise(() => {});
     try {
       return work(this.connection);
@@ -88,8 +101,11 @@ class NativeDatabase {
     }
   }
 
-  refuseIfFull(source) {
-    if (!state.full || !WRITE.test(source)) return;
+  admit(source) {
+    if (source === 'COMMIT' && this.wrote) state.commits++;
+    const writes = WRITE.test(source);
+    this.wrote = writes || (this.wrote && this.connection.inTransaction);
+    if (!state.full || !writes) return;
     if (this.connection.inTransaction) this.connection.exec('ROLLBACK');
     throw new Error('Error code 13: database or disk is full');
   }
@@ -108,7 +124,7 @@ class NativeDatabase {
 
   execAsync = source =>
     this.call(connection => {
-      this.refuseIfFull(source);
+      this.admit(source);
       connection.exec(source);
     });
 
@@ -138,7 +154,7 @@ class NativeStatement {
   runAsync = (database, primitives, blobs, positional) =>
     database.call(() => {
       const { prepared } = this;
-      database.refuseIfFull(prepared.source);
+      database.admit(prepared.source);
       const values = bindings(
         prepared.source,
         { ...primitives, ...blobs },

@@ -4,4 +4,10 @@ import { recorderTables } from '../recorder/tables';
 /** One entry per released format, in order. Add an entry; never change one. */
 export const MIGRATIONS: readonly string[] = [
   `${dataTables}; ${recorderTables}`,
+  `ALTER TABLE recordings ADD COLUMN memory TEXT;
+   CREATE TABLE recording_log (
+     recording INTEGER NOT NULL REFERENCES recordings (key) ON DELETE CASCADE,
+     entry TEXT NOT NULL
+   );
+   CREATE INDEX recording_log_by_recording ON recording_log (recording)`,
 ];

@@ -1,5 +1,6 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 import type { Sql } from './database';
 
+/** Without `useNewConnection`, the library hands back the one that it has, even if that is dead. */
 export const openConnection = (name: string): Promise<Sql> =>
-  openDatabaseAsync(name);
+  openDatabaseAsync(name, { useNewConnection: true });

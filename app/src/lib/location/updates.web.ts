@@ -14,6 +14,9 @@ export async function startUpdates(): Promise<void> {
   stopWatching = watchFixes(receiver);
 }
 
+/** A page is never restarted without its screen. */
+export async function thinUpdates(): Promise<void> {}
+
 export async function stopUpdates(): Promise<void> {
   stopWatching?.();
   stopWatching = undefined;

@@ -4,7 +4,7 @@ import { FinishMoment } from '~/views/components/finishMoment';
 import { NotificationBanner } from '~/views/components/notificationBanner';
 import { useChallengeReporter } from '../challenges/useChallengeReporter';
 import { useNotifications } from '../notifications/useNotifications';
-import { useRecordingRecovery } from '../recorder/useRecordingRecovery';
+import { useRecordingRecovery } from './useRecordingRecovery';
 import { useStravaLookBack } from '../strava/useStravaLookBack';
 import { useSync } from '../sync/useSync';
 

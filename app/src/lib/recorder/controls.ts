@@ -4,10 +4,12 @@ import { deviceNow } from '../clock';
 import { transact } from '../db';
 import { startUpdates } from '../location/updates';
 import { current, inTurn, stopUnneededUpdates } from './current';
+import { logStart } from './logging';
 import { insertRecording, openPause } from './recording';
-import { takeInHand } from './recovery';
+import { adopt, takeInHand } from './recovery';
 import {
   beginPause,
+  nowIn,
   saveSession,
   setPauses,
   startSession,
@@ -24,9 +26,12 @@ export function startRecording(
     if (await takeInHand(accountId)) return;
     try {
       await startUpdates();
-      current.session = startSession(
+      const session = startSession(
         await transact(sql => insertRecording(sql, fields)),
       );
+      current.session = session;
+      await logStart(session);
+      await saveSession(session);
     } finally {
       await stopUnneededUpdates();
     }
@@ -37,11 +42,12 @@ export function startRecording(
 function change(
   work: (session: Session, now: number) => Promise<void> | void,
 ): Promise<void> {
-  const now = deviceNow();
+  const tappedAt = current.session && nowIn(current.session);
   return inTurn(async () => {
     const { session } = current;
     if (!session) return;
-    await work(session, now);
+    adopt(session);
+    await work(session, tappedAt ?? nowIn(session));
     await saveSession(session);
   });
 }
@@ -63,6 +69,8 @@ export const resumeRecording = ({ keptMoving = false } = {}): Promise<void> =>
     else setPauses(session, [...earlier, { from: pause.from, to }], to);
     session.recovered = false;
     session.heardAt = Date.now();
+    session.memory.deliveredAt = to;
+    session.memory.unusableSince = null;
   });
 
 export const retrySaving = (): Promise<void> => change(() => {});

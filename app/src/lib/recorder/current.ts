@@ -1,10 +1,9 @@
 import { MINUTE_MS } from '@eqt/core/time';
 import { liveFigures, trackLine } from '@eqt/core/track/track';
-import { deviceNow } from '../clock';
 import { stopUpdates } from '../location/updates';
 import { publishLive, type LiveRecording } from './live';
 import { openPause } from './recording';
-import type { Session } from './session';
+import { nowIn, type Session } from './session';
 
 /** GPS stays on for the start of a pause: late batches still arrive, and Resume loses no metres. */
 const WARM_PAUSE_MS = 10 * MINUTE_MS;
@@ -17,17 +16,20 @@ let lastTurn: Promise<unknown> = Promise.resolve();
 function describe(session: Session): LiveRecording {
   const { id, accountId, sport, startedAt } = session.recording;
   const { track } = session.replay;
+  const { timeline, unusableSince } = session.memory;
   const pause = openPause(session.recording);
   return {
     id,
     accountId,
     sport,
     startedAt,
+    clockShiftMs: timeline.clockShiftMs,
     pausedAt: pause?.from ?? null,
     recovered: session.recovered,
     cutOff: pause?.forced ?? false,
     unsaved: session.saveFailed,
     heardAt: session.heardAt,
+    weakSignal: unusableSince !== null,
     figures: liveFigures(track),
     impossiblePace: track.ledger.pace.found,
     line: () => trackLine(track),
@@ -49,7 +51,8 @@ export function needsUpdates(): boolean {
   const pause = openPause(session.recording);
   // A delivery is also what retries a failed write.
   if (!pause || session.saveFailed) return true;
-  return !session.recovered && deviceNow() - pause.from < WARM_PAUSE_MS;
+  if (session.recovered || pause.forced) return false;
+  return nowIn(session) - pause.from < WARM_PAUSE_MS;
 }
 
 /** A failure is left alone: the next delivery, if one comes, ends here again. */

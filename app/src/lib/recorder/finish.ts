@@ -1,13 +1,13 @@
 import { noGpsSecUntil } from '@eqt/core/track/silence';
 import { summariseTrack } from '@eqt/core/track/track';
 import { t } from 'i18next';
-import { deviceNow } from '../clock';
 import { transact } from '../db';
 import { current, inTurn, stopUnneededUpdates } from './current';
 import { deleteRecording } from './erase';
+import { logConditions } from './logging';
 import { trackUntil } from './replay';
 import { saveActivity } from './saveActivity';
-import { saveSession, type Session } from './session';
+import { nowIn, saveSession, type Session } from './session';
 import { dropSnapshotsFrom } from './snapshots';
 import { defaultTitle } from './title';
 
@@ -25,9 +25,10 @@ const close = (work: (session: Session) => Promise<void>): Promise<string> =>
 /** Resolves to the activity's id. What follows `trimAt` is left out of it, but stays on the phone. */
 export const finishRecording = (trimAt?: number): Promise<string> =>
   close(async session => {
-    if (session.saveFailed) await saveSession(session);
+    await logConditions(session);
+    await saveSession(session);
     if (session.saveFailed)
-      throw new Error(t('Free up some storage, then finish again.'));
+      throw new Error(t('The phone may be full. Free up some storage, then finish again.'));
     const { recording, replay } = session;
     await transact(async sql => {
       const track =
@@ -36,7 +37,7 @@ export const finishRecording = (trimAt?: number): Promise<string> =>
           : await trackUntil(sql, recording, trimAt);
       const summary = summariseTrack(track);
       if (trimAt === undefined)
-        summary.detail.noGpsSec = noGpsSecUntil(track, deviceNow());
+        summary.detail.noGpsSec = noGpsSecUntil(track, nowIn(session));
       await dropSnapshotsFrom(sql, recording.key, 0);
       await saveActivity(sql, recording, summary, {
         title: defaultTitle(recording),

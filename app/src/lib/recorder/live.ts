@@ -9,6 +9,8 @@ export interface LiveRecording {
   accountId: string;
   sport: DistanceSport;
   startedAt: number;
+  /** Added to the phone's clock, it gives the recording's own time, which all these times are in. */
+  clockShiftMs: number;
   pausedAt: number | null;
   /** The app was closed on it, and it has not been resumed since. */
   recovered: boolean;
@@ -18,6 +20,8 @@ export interface LiveRecording {
   unsaved: boolean;
   /** `Date.now()` at the last usable fix, or at Start or Resume if that is later. */
   heardAt: number;
+  /** Fixes arrive, and none of late was usable. */
+  weakSignal: boolean;
   figures: LiveFigures;
   impossiblePace: ImpossiblePace | null;
   /** Worked out on demand, since nothing is drawn while the phone is locked. */

@@ -1,11 +1,13 @@
-import { DAY_MS, HOUR_MS } from '@eqt/core/time';
+import { HOUR_MS } from '@eqt/core/time';
 import { isUsableFix, type Fix } from '@eqt/core/track/fix';
-import { deviceNow } from '../clock';
 import { read } from '../db';
-import { current, inTurn, stopUnneededUpdates } from './current';
+import { thinUpdates } from '../location/updates';
+import { current, inTurn, needsUpdates, stopUnneededUpdates } from './current';
+import { logDelivery, logEvent } from './logging';
 import { isRecorded, loadOpenRecordings, openPause } from './recording';
-import { cutOff } from './recovery';
-import { inheritSession, saveSession, type Session } from './session';
+import { cutOff, inherit, keptRunning } from './recovery';
+import { nowIn, saveSession, type Session } from './session';
+import { placeFixes } from './timeline';
 
 /** A task that comes back later than this was not restarted: the phone was off, or the run is over. */
 const LONGEST_RESTART_MS = HOUR_MS;
@@ -18,24 +20,48 @@ async function inheritRunning(): Promise<Session | null> {
   const running = (await read(loadOpenRecordings)).find(
     recording => !openPause(recording),
   );
-  return running ? inheritSession(running) : null;
+  return running ? inherit(running) : null;
+}
+
+/** Notes the first delivery to a runtime that the athlete has not opened. */
+async function noteBoot(session: Session, now: number): Promise<void> {
+  const { inherited, memory } = session;
+  if (!inherited || inherited.hasDelivered) return;
+  inherited.hasDelivered = true;
+  memory.tally.boots++;
+  if (memory.revival) return;
+  memory.revival = { since: now, lastFixAt: inherited.lastFixAt };
+  logEvent(session, 'task restarted');
+  if (now - memory.deliveredAt > LONGEST_RESTART_MS) await cutOff(session);
 }
 
 async function take(session: Session, fixes: Fix[]): Promise<void> {
-  const now = deviceNow();
-  const usable = fixes.filter(fix => isUsableFix(fix) && fix.t < now + DAY_MS);
-  if (usable.length) session.heardAt = Date.now();
+  const { memory, recording } = session;
+  const before = { ...memory.timeline };
+  nowIn(session);
+  const usable = fixes.filter(isUsableFix);
+  const pause = recording.pauses.at(-1);
+  const placed = placeFixes(
+    memory.timeline,
+    usable,
+    pause ? (pause.to ?? pause.from) : recording.startedAt,
+  );
   session.unsavedFixes = session.unsavedFixes.concat(
-    usable.filter(fix => isRecorded(session.recording, fix.t)),
+    placed.filter(fix => isRecorded(recording, fix.t)),
   );
 
-  const { inherited } = session;
-  if (inherited?.firstDeliveryAt === null) {
-    inherited.firstDeliveryAt = now;
-    if (now - inherited.lastFixAt > LONGEST_RESTART_MS) await cutOff(session);
-  }
-  if (session.unsavedFixes.length || session.saveFailed)
-    await saveSession(session);
+  const now = memory.timeline.seenAt;
+  if (usable.length) {
+    session.heardAt = Date.now();
+    memory.unusableSince = null;
+  } else if (fixes.length) memory.unusableSince ??= now;
+  await noteBoot(session, now);
+  await logDelivery(session, fixes, before);
+  memory.deliveredAt = now;
+  await saveSession(session);
+  // Without the permission for it, deliveries simply stay as they are.
+  if (keptRunning(session) && needsUpdates())
+    await thinUpdates().catch(() => {});
 }
 
 /** One batch from the platform: in any order, with repeats, and possibly late. */

@@ -1,10 +1,13 @@
 import type { DistanceSport } from '@eqt/core/api/common';
+import { DAY_MS } from '@eqt/core/time';
 import type { Sql } from '../db/database';
 import { distanceAt } from './legs';
 
+const CLOCK_SHIFT = "memory ->> '$.timeline.clockShiftMs'";
+
 interface Span {
   sport: DistanceSport;
-  /** Epoch ms on the device's clock. */
+  /** Epoch ms on the phone's clock, as it is now set. */
   from: number;
   to: number;
 }
@@ -16,20 +19,26 @@ export async function recordedDistanceM(
   { sport, from, to }: Span,
 ): Promise<number> {
   // A finished recording goes by its activity, whose sport can be changed.
-  const recordings = await sql.getAllAsync<{ key: number; until: number }>(
-    `SELECT key, ?4 AS until FROM recordings
+  const recordings = await sql.getAllAsync<{
+    key: number;
+    shiftMs: number | null;
+    endedAt: number | null;
+  }>(
+    `SELECT key, ${CLOCK_SHIFT} AS shiftMs, ended_at AS endedAt FROM recordings
      WHERE account_id = ?1 AND ended_at IS NULL AND sport = ?2
      UNION ALL
-     SELECT key, min(r.ended_at, ?4) FROM recordings r CROSS JOIN activities a USING (account_id, id)
+     SELECT key, ${CLOCK_SHIFT}, r.ended_at FROM recordings r CROSS JOIN activities a USING (account_id, id)
      WHERE r.account_id = ?1 AND r.ended_at > ?3 AND r.started_at < ?4 AND a.sport = ?2`,
     accountId,
     sport,
-    from,
-    to,
+    from - DAY_MS,
+    to + DAY_MS,
   );
   let metres = 0;
-  for (const { key, until } of recordings)
-    metres +=
-      (await distanceAt(sql, key, until)) - (await distanceAt(sql, key, from));
+  for (const { key, shiftMs, endedAt } of recordings) {
+    const at = (t: number): Promise<number> =>
+      distanceAt(sql, key, Math.min(t + (shiftMs ?? 0), endedAt ?? Infinity));
+    metres += (await at(to)) - (await at(from));
+  }
   return metres;
 }

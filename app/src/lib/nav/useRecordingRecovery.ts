@@ -1,7 +1,7 @@
 import { useOnForeground } from '~/hooks/useOnForeground';
 import { useProfile } from '~/hooks/useProfile';
-import { navigationRef } from '../nav/ref';
-import { reconcileRecording } from './recovery';
+import { navigationRef } from './ref';
+import { reconcileRecording } from '../recorder/recovery';
 
 /** Opens the app on a recording that an earlier process left open. */
 export function useRecordingRecovery(): void {
