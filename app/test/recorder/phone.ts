@@ -43,7 +43,9 @@ export function app() {
 function endRuntime() {
   disk.kill();
   gps.endRuntime();
+  const { currentState } = require('react-native').AppState;
   jest.resetModules();
+  require('react-native').AppState.currentState = currentState;
   modules = undefined;
 }
 

@@ -3,9 +3,10 @@ import type { LocationAccess } from './access';
 
 export async function getLocationAccess(): Promise<LocationAccess> {
   if (!(await Location.hasServicesEnabledAsync())) return 'servicesOff';
-  const { granted, status, ios, android } =
+  const { granted, canAskAgain, ios, android } =
     await Location.getForegroundPermissionsAsync();
-  if (!granted) return status === 'denied' ? 'refused' : 'unasked';
+  // Android reports `denied` also where it will ask again, as after "Only this time".
+  if (!granted) return canAskAgain ? 'unasked' : 'refused';
   if (ios?.accuracy === 'reduced' || android?.accuracy === 'coarse')
     return 'approximate';
   const background = await Location.getBackgroundPermissionsAsync();

@@ -52,7 +52,8 @@ export const startUpdates = (): Promise<void> =>
  */
 export async function thinUpdates(): Promise<void> {
   if (Platform.OS !== 'android' || AppState.currentState === 'active') return;
-  const options = await getTaskOptionsAsync<Location.LocationTaskOptions | null>(TASK);
+  const options =
+    await getTaskOptionsAsync<Location.LocationTaskOptions | null>(TASK);
   if (options && options.timeInterval !== BATCH_MS)
     await Location.startLocationUpdatesAsync(TASK, {
       ...OPTIONS,

@@ -28,7 +28,9 @@ export const finishRecording = (trimAt?: number): Promise<string> =>
     await logConditions(session);
     await saveSession(session);
     if (session.saveFailed)
-      throw new Error(t('The phone may be full. Free up some storage, then finish again.'));
+      throw new Error(
+        t('The phone may be full. Free up some storage, then finish again.'),
+      );
     const { recording, replay } = session;
     await transact(async sql => {
       const track =

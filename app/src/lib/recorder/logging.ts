@@ -55,7 +55,8 @@ export async function logDelivery(
   tally.longestWaitSec = Math.max(tally.longestWaitSec, waitSec);
 
   const isGap = waitSec > LOST_SIGNAL_SEC;
-  if (isGap) logEvent(session, 'gap', { seconds: waitSec, fixes: fixes.length });
+  if (isGap)
+    logEvent(session, 'gap', { seconds: waitSec, fixes: fixes.length });
   const shifts = {
     phoneSec: toSeconds(timeline.clockShiftMs - before.clockShiftMs),
     fixesSec: toSeconds(timeline.fixShiftMs - before.fixShiftMs),

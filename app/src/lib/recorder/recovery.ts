@@ -77,10 +77,8 @@ export async function takeInHand(accountId: string): Promise<Session | null> {
 
   let own: Session | null = null;
   for (const recording of await read(loadOpenRecordings)) {
-    if (recording.accountId === accountId)
-      own = await inherit(recording);
-    else if (!openPause(recording))
-      await setAside(await inherit(recording));
+    if (recording.accountId === accountId) own = await inherit(recording);
+    else if (!openPause(recording)) await setAside(await inherit(recording));
   }
   return (current.session = own);
 }

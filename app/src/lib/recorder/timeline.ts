@@ -162,7 +162,8 @@ export function placeFixes(
     timeline.held = timeline.held.slice(-MAX_HELD);
     return placed;
   }
-  if (isAhead || !follows) return [...placed, ...release(timeline, lagMs, from)];
+  if (isAhead || !follows)
+    return [...placed, ...release(timeline, lagMs, from)];
   // The fixes run on unbroken, so it is the phone's clock that has moved.
   moveClock(timeline, -lagMs);
   timeline.lag = null;
