@@ -5,6 +5,7 @@ import {
   zipOf,
 } from '@eqt/utils/files/archive';
 import { fitFile } from '@eqt/utils/files/fitFile';
+import { LANGUAGES } from '@eqt/utils/files/languages';
 import { gpxFile, tcxFile } from '@eqt/utils/files/xmlFiles';
 import { expect, test } from 'vitest';
 import { HOUR, line, read, row, START } from './support';
@@ -61,7 +62,7 @@ test.each(
   },
 );
 
-test.each(['en', 'de', 'fr', 'es'])(
+test.each(Object.keys(LANGUAGES).filter(language => language !== 'fi'))(
   'every month and hour is read in %s, with no track to help',
   async language => {
     const rows = Array.from({ length: 24 }, (_, n) =>
@@ -240,9 +241,9 @@ test('rows that Strava split from one multisport file each take their own part o
 
 test.each([
   [
-    'with no activities.csv',
-    zipOf({ 'run.fit': HISTORY[0].file.content }),
-    /no activities\.csv/,
+    'with no activity',
+    zipOf({ 'photo.jpg': 'a photo' }),
+    /holds no FIT, GPX or TCX file/,
   ],
   [
     'with two',

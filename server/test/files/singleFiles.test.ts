@@ -171,6 +171,17 @@ test.each([
   ['horseback_riding', undefined],
   ['cross_country_skiing', undefined],
   ['kayaking', undefined],
+  ['16', undefined],
+  ['17', 'ride'],
+  ['Hardlopen', 'run'],
+  ['Fietsrit', 'ride'],
+  ['Zwemmen', undefined],
+  ['Corsa', 'run'],
+  ['Pedalada', 'ride'],
+  ['Забег', 'run'],
+  ['ライド', 'ride'],
+  ['骑行', 'ride'],
+  ['游泳', undefined],
 ])('the sport "%s" counts as %s', async (sport, expected) => {
   expect((await activityIn('a', gpxFile(run({ sport }))))?.sport).toBe(
     expected,
@@ -255,10 +266,17 @@ test.each([
   ['', /empty/],
   ['<html><body>Sign in</body></html>', /not a FIT, GPX or TCX/],
   ['\xFF\xD8\xFF a photo', /not a FIT, GPX or TCX/],
-  [gpxFile(run()).replace('lat="45.', 'lat="45,'), /latitude "45,0000000"/],
   [
-    gpxFile(run()).replace('2026-07-04T06:00:00Z', '04/07/2026 06:00'),
-    /"04\/07\/2026 06:00" is not a time/,
+    gpxFile(run()).replaceAll('lat="45.', 'lat="N45.'),
+    /latitude "N45.0000000"/,
+  ],
+  [
+    gpxFile(run()).replaceAll('2026-07-04T', '04/07/2026 '),
+    /"04\/07\/2026 06:00:00Z" is not a time/,
+  ],
+  [
+    gpxFile(run()).replaceAll('2026-07-04T', '1970-01-01T'),
+    /clock was not set/,
   ],
 ])(
   'a bad file gets a message that names the cause (%#)',

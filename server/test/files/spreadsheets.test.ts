@@ -185,7 +185,12 @@ test.each([
   [
     'of something else',
     'Name,Email,City,Age\nA,a@example.com,B,3\n',
-    /no column for Activity ID/,
+    /not the list of activities from a Strava archive: it has no column for Activity ID/,
+  ],
+  [
+    'of something else with ten columns',
+    'a,b,c,d,e,f,g,h,i,j\n1,2,3,4,5,6,7,8,9,10\n',
+    /not the list of activities from a Strava archive/,
   ],
   ['with nothing in it', '', /no header row/],
 ])('a CSV %s is refused with its cause', async (_, csv, cause) => {

@@ -39,6 +39,7 @@ export interface Session {
   sport?: string;
   segments: Fix[][];
   distanceM?: number;
+  elapsedSec?: number;
   timerSec?: number;
   ascentM?: number;
 }

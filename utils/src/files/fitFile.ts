@@ -54,7 +54,7 @@ function writeSession(file: FitEncoder, session: Session): void {
     ...time(2, from),
     ...choice(5, getFitSportId(sport)),
     ...choice(6, getFitSubSportId(subSport)),
-    ...uint32(7, to - from),
+    ...uint32(7, session.elapsedSec ?? (to - from) / 1000, 1000),
     ...uint32(8, session.timerSec, 1000),
     ...uint32(9, session.distanceM, 100),
     ...uint16(22, session.ascentM),

@@ -49,6 +49,28 @@ export const LANGUAGES = {
       'E-Bike Ride': 'Bicicleta eléctrica',
     },
   },
+  nl: {
+    locale: 'nl-NL',
+    headings:
+      'Activiteits-ID|Datum van activiteit|Naam activiteit|Activiteitstype|Beschrijving van activiteit|Verstreken tijd|Afstand|Bestandsnaam|Beweegtijd|Totale stijging',
+    types: {
+      Run: 'Hardloopsessie',
+      Ride: 'Fietsrit',
+      Hike: 'Wandeling',
+      Swim: 'Zwemmen',
+    },
+  },
+  ja: {
+    locale: 'ja-JP',
+    headings:
+      'アクティビティID|アクティビティ実行日|アクティビティ名|アクティビティタイプ|説明|経過時間|距離|ファイル名|移動時間|獲得標高',
+    types: {
+      Run: 'ランニング',
+      Ride: 'ライド',
+      Hike: 'ハイキング',
+      Swim: '水泳',
+    },
+  },
   fi: {
     locale: 'fi-FI',
     headings:

@@ -13,14 +13,18 @@ export const TOO_BIG_TO_READ =
 export interface Kind {
   type: string;
   name: string;
-  guessed?: boolean;
+  /** Set where the speed had to tell: it is either clear, or could be that of a run or a ride. */
+  bySpeed?: 'clear' | 'unclear';
 }
 
 export function kindOf(outing: Outing): Kind {
   const name = outing.sportName;
-  if (statesSport(name)) return { type: stravaTypeOf(name) ?? 'Other', name };
-  const type = typeFromSpeed(outing);
-  return { type, name: type, guessed: true };
+  if (statesSport(name)) {
+    const type = stravaTypeOf(name) ?? (outing.namesFixedSport && 'Other');
+    if (type) return { type, name };
+  }
+  const { type, isClear } = typeFromSpeed(outing);
+  return { type, name: type, bySpeed: isClear ? 'clear' : 'unclear' };
 }
 
 export function otherSport(
@@ -62,8 +66,8 @@ export function entryFor(
   return {
     key,
     activity: { ...measure({ ...outing, startMs }, sport), ...identity },
-    note: kind.guessed
-      ? `The file names no sport, so it came in as a ${sport} from its speed. You can change that on the activity.`
+    note: kind.bySpeed
+      ? `The file names no sport that we know, so it came in as a ${sport} from its speed. You can change that on the activity.`
       : note,
   };
 }

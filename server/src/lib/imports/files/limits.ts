@@ -4,6 +4,7 @@ const GB = 1e9;
 /** docs/files.md lists these for operators. */
 export const FILE_LIMITS = {
   entries: 200_000,
+  innerZipBytes: 256 * MB,
   csvBytes: 64 * MB,
   csvRowBytes: MB,
   rows: 50_000,

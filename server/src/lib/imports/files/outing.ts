@@ -15,6 +15,8 @@ export interface Stated {
 
 /** One activity of a file, whatever its format. */
 export interface Outing extends Stated {
+  /** The format has a fixed list of sports, so a name that we don't know is another sport. */
+  namesFixedSport?: boolean;
   deviceName: string | null;
   /** One list of fixes for each stretch between pauses. */
   segments: Fix[][];
@@ -24,6 +26,8 @@ export interface FileContents {
   outings: Outing[];
   /** It holds a planned route, or a track with no times. */
   hasRoute: boolean;
+  /** For the report. */
+  note?: string;
 }
 
 export const emptyOuting = (): Outing => ({
@@ -38,11 +42,9 @@ export const emptyOuting = (): Outing => ({
   segments: [],
 });
 
-/** Widens the outing's span to take in a moment. */
-export function extendTo(outing: Outing, t: number): void {
-  outing.startMs = Math.min(outing.startMs ?? t, t);
-  outing.endMs = Math.max(outing.endMs ?? t, t);
-}
+/** Whether a device's own odometer went clearly further than its summary says. */
+export const outrunsSummary = (recordedM: number, statedM: number): boolean =>
+  recordedM > 1.05 * statedM + 100;
 
 export function checkCount(count: number, of: 'points' | 'outings'): void {
   if (count <= FILE_LIMITS[of]) return;

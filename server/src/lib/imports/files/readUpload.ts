@@ -1,33 +1,39 @@
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
-import { readArchive } from './archive/archive';
-import { openZip } from './archive/zip';
+import { archiveParts } from './archive/archive';
 import { allowanceFor } from './bytes';
-import { readSingleFile } from './singleFile';
-import type { Progress, Step, Upload } from './upload';
+import { Unreadable, UploadRefused } from './problems';
+import { singleFilePart } from './singleFile';
+import type { Parts, Progress, Step, Upload } from './upload';
+import { zipParts } from './zipParts';
 
-/** Reads an archive row by row, its `activities.csv` alone, or one activity file. */
+async function* partsOf({ path, name, includeWalks }: Upload): Parts {
+  const allowance = allowanceFor((await stat(path)).size);
+  const reading = { includeWalks, allowance };
+  const file = { name, open: () => createReadStream(path) };
+  const signature = await buffer(createReadStream(path, { end: 1 }));
+
+  if (signature.toString('latin1') === 'PK') yield* zipParts(path, reading);
+  else if (/\.csv$/i.test(name))
+    yield* archiveParts(file, () => undefined, reading);
+  else yield singleFilePart(file, reading);
+}
+
+/** Reads an upload of any kind, one row or one file at a time. */
 export async function* readUpload(
   upload: Upload,
-  progress: Progress = { from: 0, oversized: null },
+  { from, oversized }: Progress = { from: 0, oversized: null },
 ): AsyncGenerator<Step> {
-  const { path, name, includeWalks } = upload;
-  const allowance = allowanceFor((await stat(path)).size);
-  const signature = await buffer(createReadStream(path, { end: 1 }));
-  const options = { includeWalks, allowance, progress };
-
-  if (signature.toString('latin1') === 'PK') {
-    const zip = await openZip(path);
-    try {
-      yield* readArchive(zip, options);
-    } finally {
-      zip.close();
+  let index = 0;
+  try {
+    for await (const part of partsOf(upload)) {
+      if (index >= from) yield await part(index === oversized);
+      index++;
     }
-  } else if (/\.csv$/i.test(name)) {
-    const csv = createReadStream(path);
-    yield* readArchive({ csv, open: () => null }, options);
-  } else if (progress.from === 0) {
-    yield await readSingleFile(upload, allowance, progress.oversized === 0);
+  } catch (error) {
+    throw error instanceof Unreadable
+      ? new UploadRefused(error.message)
+      : error;
   }
 }

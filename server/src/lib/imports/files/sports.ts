@@ -4,23 +4,49 @@ import { type Fix, isUsableFix, secondsBetween } from '@eqt/core/track/fix';
 import anyAscii from 'any-ascii';
 import type { Outing } from './outing';
 
-/** Devices and translations word sports freely, so words decide. The first match wins. */
-const WORDS: [RegExp, string][] = [
+/**
+ * Devices and translations word sports freely, so words decide. The first match wins.
+ * Each list runs through English, German, French, Spanish, Portuguese, Italian, Dutch, Indonesian, Russian, Japanese and Chinese.
+ */
+const WORDS: [string, RegExp[]][] = [
   [
-    /\be ?(bike|mtb|mountain|bik)|elect|elek|elet|motor|hand ?(cycl|bike)|velomobil|wheelchair|horse|ski\b|skiing|skilauf|langlauf|eislauf|schuh|nordi(c|que) ?ski|raquet|silla|fauteuil/,
     'Other',
+    [
+      /\be ?(bike|mtb|mountain|bik|fiets)|elect|elek|elet|listrik|электро|e ?バイク|[电電][动動助]/,
+      /motor|hand ?(cycl|bike)|velomobi|wheelchair|silla|fauteuil|cadeira|rolstoel|horse/,
+      /ski\b|skiing|skilauf|langlauf|eislauf|schuh|nordi(c|que) ?ski|raquet|sneeuwschoen|лыж|スキー|滑雪/,
+    ],
   ],
   [
-    /cycl|bik|ride\b|\bmtb\b|radfahr|rennrad|fahrt$|\bvelo\b|\bvtt\b|gravel|bici|cicl/,
     'Ride',
+    [
+      /cycl|bik|ride\b|\bmtb\b|radfahr|rennrad|fahrt$|\bvelo\b|\b[vb]tt\b|gravel|bici|cicl|pedal|fiets|wielren|sepeda/,
+      /вело|заезд|ライド|サイクリング|[骑騎][行乘]|自行[车車]/,
+    ],
   ],
   [
-    /walk|hik|spazier|wander|\bgehen|\bmarche|randonnee$|caminata|senderismo|excursion/,
     'Walk',
+    [
+      /walk|hik|spazier|wander|\bgehen|\bmarche|randonnee$|caminata|senderismo|excursion/,
+      /caminhada|^trilha$|camminata|passeggiata|escursion|wandel|jalan|mendaki/,
+      /ходьба|прогулка|поход|хайкинг|ウォー[キク]|ハイキング|[步健][行走]|徒步|[远遠]足/,
+    ],
   ],
   [
-    /run|jog|treadmill|lauf|course a pied|course virtuelle|^course$|^trail$|carrera|correr/,
     'Run',
+    [
+      /run|jog|treadmill|lauf|course a pied|course virtuelle|^course$|^trail$|carrera|correr/,
+      /corrida|corsa|hardlo|\b(ber)?lari\b|бег|ラン(ニング)?$|跑/,
+    ],
+  ],
+  [
+    'Other',
+    [
+      /swim|schwimm|natat|natac|nuoto|zwem|renang|плав|水泳|スイム|游泳/,
+      /ka[yj]ak|canoe|kanu|\brow|ruder|paddl|surf|sail|segel|boat|skat|snow|climbing|golf|tennis|ball|soccer/,
+      /yoga|pilates|weight|strength|workout|crossfit|cardio|elliptical|stair|transition/,
+      /driv|\b(car|bus|train|other)\b|flying|flight|plane|glid|^\d+$/,
+    ],
   ],
 ];
 
@@ -32,15 +58,17 @@ export const plainWords = (name: string): string =>
 
 /** Strava's English type for a sport's name in a file or a translated export; null if no word is known. */
 export function stravaTypeOf(name: string): string | null {
-  const words = plainWords(name);
-  return WORDS.find(([pattern]) => pattern.test(words))?.[1] ?? null;
+  const spellings = [plainWords(name), name.trim().toLowerCase()];
+  const isNamedBy = (pattern: RegExp): boolean =>
+    spellings.some(words => pattern.test(words));
+  return WORDS.find(([, patterns]) => patterns.some(isNamedBy))?.[0] ?? null;
 }
 
 export const statesSport = (name: string | null): name is string =>
   !/^(|generic|unknown|undefined|null)$/i.test(name?.trim() ?? '');
 
-/** In m/s. Few runners hold 3:00 /km for a fifth of an outing, and few riders stay under it. */
-const RIDING_SPEED = 5.5;
+/** In m/s, for the fastest fifth of an outing. Between the outer two it could be a quick run or a slow ride. */
+const SPEED = { clearlyRun: 3.2, likelierRide: 4.9, clearlyRide: 6.5 };
 const STANDING_SPEED = 0.5;
 
 function minuteSpeeds(fixes: Fix[]): number[] {
@@ -56,7 +84,10 @@ function minuteSpeeds(fixes: Fix[]): number[] {
 }
 
 /** Judged by the faster minutes, since climbs and stops bring a rider's average down to a runner's. */
-export function typeFromSpeed(outing: Outing): 'Run' | 'Ride' {
+export function typeFromSpeed(outing: Outing): {
+  type: 'Run' | 'Ride';
+  isClear: boolean;
+} {
   const speeds = outing.segments
     .flatMap(minuteSpeeds)
     .filter(speed => speed > STANDING_SPEED)
@@ -64,5 +95,8 @@ export function typeFromSpeed(outing: Outing): 'Run' | 'Ride' {
   const speed =
     speeds[Math.floor(speeds.length * 0.8)] ??
     (outing.distanceM ?? 0) / (outing.movingSec || Infinity);
-  return speed > RIDING_SPEED ? 'Ride' : 'Run';
+  return {
+    type: speed > SPEED.likelierRide ? 'Ride' : 'Run',
+    isClear: speed < SPEED.clearlyRun || speed > SPEED.clearlyRide,
+  };
 }

@@ -1,4 +1,5 @@
 import type { ImportEntry } from '../report/entry';
+import type { Allowance } from './bytes';
 
 /** A file that an athlete sent, waiting on this server's disk. */
 export interface Upload {
@@ -18,6 +19,18 @@ export interface Progress {
 
 /** The report's lines for one row of an archive, or for a whole single file. */
 export type Step = ImportEntry[];
+
+/** Reads one step. Steps that were read before are skipped by never calling it. */
+export type Part = (oversized: boolean) => Promise<Step>;
+export type Parts = AsyncIterable<Part>;
+
+/** What the readers of one upload share. */
+export interface Reading {
+  includeWalks: boolean;
+  allowance: Allowance;
+  /** Inside a zip that lay in the upload's own. */
+  nested?: boolean;
+}
 
 export interface ReaderTask {
   upload: Upload;

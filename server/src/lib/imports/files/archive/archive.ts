@@ -1,6 +1,5 @@
 import { sportFromStrava } from '@eqt/core/strava/sports';
 import { readActivityFile } from '../activityFile';
-import type { Allowance } from '../bytes';
 import {
   entryFor,
   type Kind,
@@ -12,19 +11,17 @@ import {
 import type { Outing } from '../outing';
 import { Unreadable } from '../problems';
 import { plainWords, stravaTypeOf } from '../sports';
-import type { Progress, Step } from '../upload';
+import type { Parts, Reading, Step } from '../upload';
+import type { NamedFile } from '../zip';
 import { type CsvRow, readTable, type Table } from './csv';
 import { mergeRow, startOf, wholeFile } from './merge';
 import { type RowReader, rowReader, stravaIdOf } from './rows';
-import type { ArchiveFiles } from './zip';
 
-interface Options {
-  includeWalks: boolean;
-  allowance: Allowance;
-  progress: Progress;
-}
+/** A file as the CSV names it, if it is there. */
+type FindFile = (name: string) => NamedFile | undefined;
 
-type Archive = Options & ArchiveFiles & Table & { reader: RowReader };
+type Archive = Reading &
+  Table & { listName: string; find: FindFile; reader: RowReader };
 
 interface RowTrack {
   outings: Outing[];
@@ -33,16 +30,16 @@ interface RowTrack {
 }
 
 async function trackOf(
-  { open, allowance }: Archive,
+  { find, allowance }: Archive,
   { file }: CsvRow,
   oversized: boolean,
 ): Promise<RowTrack> {
   if (file === '' || file === '#error#') return { outings: [] };
   if (oversized) return { outings: [], damage: TOO_BIG_TO_READ };
-  const chunks = open(file);
-  if (!chunks) return { outings: [], missing: true };
+  const track = find(file);
+  if (!track) return { outings: [], missing: true };
   try {
-    return await readActivityFile(chunks, allowance);
+    return await readActivityFile(track.open(), allowance);
   } catch (error) {
     return { outings: [], damage: unreadable(file, error).reason };
   }
@@ -59,7 +56,7 @@ function kindInRow({ language }: Archive, { type: name }: CsvRow): Kind | null {
 function kindInTrack(track: Outing): Kind {
   if (track.startMs !== null) return kindOf(track);
   throw new Unreadable(
-    "Its sport can't be read, and it has no track to tell it. An archive in English, German, French or Spanish can be read in full.",
+    "Its sport can't be read, and it has no track to tell it. Set Strava to English and request the archive again.",
   );
 }
 
@@ -68,9 +65,9 @@ async function readRow(
   row: CsvRow,
   oversized: boolean,
 ): Promise<Step> {
-  const { includeWalks, reader } = archive;
+  const { includeWalks, reader, listName } = archive;
   const key = String(row.number);
-  const label = row.title || row.file || 'activities.csv';
+  const label = row.title || row.file || listName;
   const step: Step = [];
   try {
     if (row.overflows)
@@ -109,25 +106,26 @@ async function readRow(
     );
   } catch (error) {
     const leftOut = unreadable(label, error);
-    const reason = `Row ${row.number} of activities.csv: ${leftOut.reason}`;
+    const reason = `Row ${row.number} of ${listName}: ${leftOut.reason}`;
     step.push({ key, ...leftOut, reason });
   }
   return step;
 }
 
 /** Reads `activities.csv` and, one at a time, the files that its runs and rides name. */
-export async function* readArchive(
-  files: ArchiveFiles,
-  options: Options,
-): AsyncGenerator<Step> {
-  const table = await readTable(files.csv);
+export async function* archiveParts(
+  list: NamedFile,
+  find: FindFile,
+  reading: Reading,
+): Parts {
+  const table = await readTable(list);
   const archive = {
-    ...options,
-    ...files,
+    ...reading,
     ...table,
+    listName: list.name,
+    find,
     reader: rowReader(table.rows),
   };
-  const { from, oversized } = options.progress;
-  for (const [index, row] of table.rows.entries())
-    if (index >= from) yield await readRow(archive, row, index === oversized);
+  for (const row of table.rows)
+    yield oversized => readRow(archive, row, oversized);
 }

@@ -1,20 +1,58 @@
 import anyAscii from 'any-ascii';
-import { UploadRefused } from '../problems';
+import { Unreadable } from '../problems';
 
-/** The headings in English, German, French and Spanish, without accents, spaces or punctuation. */
+/** Without accents, spaces or punctuation, which differ between exports. */
+const plain = (heading: string): string =>
+  anyAscii(heading)
+    .toLowerCase()
+    .replace(/[^a-z0-9]/g, '');
+
+const anyOf = (headings: string): Set<string> =>
+  new Set(headings.split('|').map(plain));
+
 const HEADINGS = {
-  id: /^(activityid|aktivitatsid|iddelactivite|idde(la)?actividad)$/,
-  date: /^(activitydate|aktivitatsdatum|datedelactivite|fechade(la)?actividad)$/,
-  title:
-    /^(activityname|namederaktivitat|aktivitatsname|nomdelactivite|nombrede(la)?actividad)$/,
-  type: /^(activitytype|aktivitats(art|typ)|typed(el)?activite|tipode(la)?actividad)$/,
-  file: /^(filename|dateiname|nomd[ue]fichier|nombredel?archivo)$/,
-  elapsed: /^(elapsedtime|verstrichenezeit|tempsecoule|tiempotranscurrido)$/,
-  moving:
-    /^(movingtime|bewegungszeit|dureededeplacement|tiempo(en|de)movimiento)$/,
-  distance: /^(distance|distanz|distancia)$/,
-  gain: /^(elevationgain|hohenzunahme|denivelepositif|desnivelpositivo)$/,
+  id: anyOf(
+    "Activity ID|Aktivitäts-ID|ID de l'activité|ID de actividad|ID de la actividad|Activiteits-ID|ID attività|ID da atividade|アクティビティID|活动 ID",
+  ),
+  date: anyOf(
+    "Activity Date|Aktivitätsdatum|Date de l'activité|Fecha de actividad|Fecha de la actividad|Datum van activiteit|Data dell'attività|Data da atividade|アクティビティ実行日|活动日期",
+  ),
+  title: anyOf(
+    "Activity Name|Name der Aktivität|Aktivitätsname|Nom de l'activité|Nombre de actividad|Nombre de la actividad|Naam activiteit|Nome attività|Nome da atividade|アクティビティ名|活动名称",
+  ),
+  type: anyOf(
+    "Activity Type|Aktivitätsart|Aktivitätstyp|Type d'activité|Type de l'activité|Tipo de actividad|Tipo de la actividad|Activiteitstype|Tipo attività|Tipo de atividade|アクティビティタイプ|活动类型",
+  ),
+  file: anyOf(
+    'Filename|Dateiname|Nom du fichier|Nom de fichier|Nombre de archivo|Nombre del archivo|Bestandsnaam|Nome del file|Nome do arquivo|ファイル名|文件名',
+  ),
+  elapsed: anyOf(
+    'Elapsed Time|Verstrichene Zeit|Temps écoulé|Tiempo transcurrido|Verstreken tijd|Tempo trascorso|Tempo decorrido|経過時間|全程耗时',
+  ),
+  moving: anyOf(
+    'Moving Time|Bewegungszeit|Durée de déplacement|Tiempo en movimiento|Tiempo de movimiento|Beweegtijd|Tempo in movimento|移動時間',
+  ),
+  distance: anyOf('Distance|Distanz|Distancia|Afstand|Distanza|距離|距离'),
+  gain: anyOf(
+    'Elevation Gain|Höhenzunahme|Dénivelé positif|Desnivel positivo|Totale stijging|獲得標高',
+  ),
 };
+
+/** Exports from before July 2019 have these in every language, and their one distance is in metres. */
+const EARLY_HEADINGS = {
+  id: 'id',
+  date: 'date',
+  title: 'name',
+  type: 'type',
+  file: 'filename',
+  elapsed: 'elapsedtime',
+  metres: 'distance',
+};
+
+export const notStravas = (sign: string): Unreadable =>
+  new Unreadable(
+    `It is not the list of activities from a Strava archive: ${sign}. From a watch or another service, import FIT, GPX or TCX files.`,
+  );
 
 const FIELDS = [
   'id',
@@ -57,7 +95,7 @@ function byPosition(headings: string[]): Positions {
 
 function byName(headings: string[]): Positions {
   const find = (name: keyof typeof HEADINGS, nth = 0): number | undefined =>
-    headings.flatMap((text, at) => (HEADINGS[name].test(text) ? at : []))[nth];
+    headings.flatMap((text, at) => (HEADINGS[name].has(text) ? at : []))[nth];
   return {
     id: find('id'),
     date: find('date'),
@@ -73,42 +111,43 @@ function byName(headings: string[]): Positions {
   };
 }
 
+function earlyPositions(headings: string[]): Positions | null {
+  const found = Object.entries(EARLY_HEADINGS).map(
+    ([field, heading]) => [field, headings.indexOf(heading)] as const,
+  );
+  return found.every(([, at]) => at >= 0) ? Object.fromEntries(found) : null;
+}
+
 export function layoutOf(header: string[]): Layout {
   const width = header.findLastIndex(text => text !== '') + 1;
-  const headings = header.slice(0, width).map(text =>
-    anyAscii(text)
-      .toLowerCase()
-      .replace(/[^a-z0-9]/g, ''),
-  );
-  const named = byName(headings);
-  const language = headings.includes('activityid')
-    ? 'english'
-    : named.type === undefined
-      ? 'unknown'
-      : 'translated';
+  const headings = header.slice(0, width).map(plain);
+  const early = earlyPositions(headings);
+  const named = early ?? byName(headings);
+  const language =
+    early || headings.includes('activityid')
+      ? 'english'
+      : named.type === undefined
+        ? 'unknown'
+        : 'translated';
   // Wording differs between exports, so a position stands in for a heading that we don't know.
   const placed = language === 'english' ? {} : byPosition(headings);
-  const columns = FIELDS.map(
-    field => [field, named[field] ?? placed[field]] as const,
-  );
-  const lacks = (field: Field): boolean =>
-    (named[field] ?? placed[field]) === undefined;
+  const at = (field: Field): number | undefined =>
+    named[field] ?? placed[field];
   const missing = Object.entries({
-    'Activity ID': lacks('id'),
-    'Activity Date': lacks('date'),
-    'Activity Type': lacks('type'),
-    Distance: lacks('shownKm'),
-  }).flatMap(([name, isMissing]) => (isMissing ? name : []));
+    'Activity ID': at('id'),
+    'Activity Date': at('date'),
+    'Activity Type': at('type'),
+    Distance: at('shownKm') ?? at('metres'),
+  }).flatMap(([name, column]) => (column === undefined ? name : []));
   if (missing.length > 0)
-    throw new UploadRefused(
-      `activities.csv has no column for ${missing.join(', ')}. Import the archive as Strava sent it.`,
-    );
+    throw notStravas(`it has no column for ${missing.join(', ')}`);
+  const columns = FIELDS.map(field => [field, at(field) ?? -1] as const);
   return {
     language,
     width,
     pick: record =>
       Object.fromEntries(
-        columns.map(([field, at]) => [field, record[at ?? -1] ?? '']),
+        columns.map(([field, column]) => [field, record[column] ?? '']),
       ) as Cells,
   };
 }

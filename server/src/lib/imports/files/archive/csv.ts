@@ -1,10 +1,11 @@
 import { isUtf8 } from 'node:buffer';
 import { buffer } from 'node:stream/consumers';
 import { parse } from 'csv-parse/sync';
-import { atMost, type Chunks } from '../bytes';
+import { atMost } from '../bytes';
 import { FILE_LIMITS } from '../limits';
-import { asProblem, Unreadable, UploadRefused } from '../problems';
-import { type Cells, type Layout, layoutOf } from './columns';
+import { asProblem, Unreadable } from '../problems';
+import type { NamedFile } from '../zip';
+import { type Cells, type Layout, layoutOf, notStravas } from './columns';
 
 export interface CsvRow extends Cells {
   /** As a spreadsheet numbers it. */
@@ -34,6 +35,9 @@ function separatorOf(bytes: Buffer): string {
   return ',';
 }
 
+const looksLikeActivity = ({ id, date }: Cells): boolean =>
+  /^\d/.test(id) && /\d\d[:.]\d\d/.test(date);
+
 function tableOf(bytes: Buffer): Table {
   if (!isUtf8(bytes) || bytes.subarray(0, 2).includes(0))
     throw new Unreadable('It is not UTF-8 text. Save it as "CSV UTF-8".');
@@ -49,31 +53,34 @@ function tableOf(bytes: Buffer): Table {
     ltrim: true,
     max_record_size: FILE_LIMITS.csvRowBytes,
     on_record(cells: string[]) {
-      if (++number > FILE_LIMITS.rows)
-        throw new Unreadable(
-          `It has more than ${FILE_LIMITS.rows.toLocaleString('en')} rows.`,
-        );
+      number++;
       const record = cells.map(cell => cell.trim());
       const filled = record.filter(Boolean).length;
       if (!layout)
         layout = filled < MIN_HEADINGS ? undefined : layoutOf(record);
       else if (filled > 0) {
         const overflows = record.slice(layout.width).some(Boolean);
-        rows.push({ ...layout.pick(record), number, overflows });
+        const row = { ...layout.pick(record), number, overflows };
+        if (rows.push(row) > FILE_LIMITS.rows)
+          throw new Unreadable(
+            `It has more than ${FILE_LIMITS.rows.toLocaleString('en')} rows of activities. Split it and import the parts.`,
+          );
       }
       return null;
     },
   });
-  if (!layout) throw new Unreadable('It has no header row.');
+  if (!layout) throw notStravas('it has no header row');
+  // Columns that were placed by position alone must hold what Strava puts there.
+  if (layout.language === 'unknown' && !rows.some(looksLikeActivity))
+    throw notStravas("its rows don't begin with an id and a date");
   return { language: layout.language, rows };
 }
 
-export async function readTable(chunks: Chunks): Promise<Table> {
+export async function readTable({ name, open }: NamedFile): Promise<Table> {
   try {
-    return tableOf(await buffer(atMost(chunks, FILE_LIMITS.csvBytes)));
+    return tableOf(await buffer(atMost(open(), FILE_LIMITS.csvBytes)));
   } catch (error) {
-    if (error instanceof UploadRefused) throw error;
     const { message } = asProblem(error, 'It is damaged');
-    throw new UploadRefused(`activities.csv can't be read. ${message}`);
+    throw new Unreadable(`${name} can't be read. ${message}`);
   }
 }

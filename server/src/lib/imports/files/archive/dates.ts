@@ -1,23 +1,9 @@
 import { MINUTE_MS } from '@eqt/core/time';
-import anyAscii from 'any-ascii';
+import { dateWords, plainDate } from './dateWords';
 
-const MONTHS = [
-  'jan january januar janv janvier ene enero',
-  'feb february februar fev fevr fevrier febrero',
-  'mar march marz mrz mars marzo',
-  'apr april avr avril abr abril',
-  'may mai mayo',
-  'jun june juni juin junio',
-  'jul july juli juil juill juillet julio',
-  'aug august aout ago agosto',
-  'sep sept september septembre septiembre',
-  'oct october okt oktober octobre octubre',
-  'nov november novembre noviembre',
-  'dec december dez dezember decembre dic diciembre',
-].map(names => names.split(' '));
-
+/** A clock at the end of the cell, with its half of the day before or after it, and any zone. */
 const DAY_AND_CLOCK =
-  /^(.+?)(?:,? (?:(?:at|um|a|a las) )?|t)(\d\d?):(\d\d)(?::(\d\d)(?:\.\d+)?)?(?: ?([ap])\.? ?m\.?)?(?: ?(?:z|utc|([+-]\d\d):?(\d\d)))?$/;
+  /^(.+?)(?:[ ,]+|(?<=\d)t)([a-z]*?) ?(\d\d?)[:.](\d\d)(?:[:.](\d\d)(?:\.\d+)?)?(?: ?([ap]\.? ?m)\.?)?(?: ?(?:z|utc|([+-]\d\d):?(\d\d)))?$/;
 
 type Order = 'dayFirst' | 'monthFirst';
 type Day = { year: number; month: number; day: number; order?: Order };
@@ -33,7 +19,7 @@ function daysIn(text: string): Day[] {
   if (!c) {
     // The last month named, since Spanish "mar" is also Tuesday.
     const month = words
-      .map(word => MONTHS.findIndex(names => names.includes(word)) + 1)
+      .map(word => dateWords.months.get(word))
       .findLast(Boolean);
     const [day, year] = a.length === 4 ? [b, a] : [a, b];
     return month ? [{ year: fullYear(year), month, day: Number(day) }] : [];
@@ -48,13 +34,14 @@ function daysIn(text: string): Day[] {
 }
 
 function readingsOf(cell: string): Reading[] {
-  const text = anyAscii(cell.slice(0, 100)).toLowerCase().replace(/\s+/g, ' ');
-  const match = DAY_AND_CLOCK.exec(text);
+  const match = DAY_AND_CLOCK.exec(plainDate(cell.slice(0, 100)));
   if (!match) return [];
-  const [, date = '', h, m, s = 0, half, zoneH = '0', zoneM = '0'] = match;
+  const [, date = '', before, h, m, s = 0, after, zoneH = '0', zoneM = '0'] =
+    match;
+  const half = dateWords.halves.get((after ?? before ?? '').replace(/\W/g, ''));
   const [hour, minute, second] = [Number(h), Number(m), Number(s)];
   if (hour > (half ? 12 : 23) || minute > 59 || second > 59) return [];
-  const hours = half ? (hour % 12) + (half === 'p' ? 12 : 0) : hour;
+  const hours = half ? (hour % 12) + (half === 'pm' ? 12 : 0) : hour;
   const ahead = +zoneH * 60 + (zoneH.startsWith('-') ? -zoneM : +zoneM);
   return daysIn(date).flatMap(({ year, month, day, order }) => {
     const ms = Date.UTC(year, month - 1, day, hours, minute, second);

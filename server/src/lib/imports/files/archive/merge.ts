@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@eqt/core/time';
 import { behindHiddenStart, looksHidden } from '../../report/hiddenStart';
-import { emptyOuting, extendTo, type Outing } from '../outing';
+import { emptyOuting, type Outing } from '../outing';
 import { quoted, Unreadable } from '../problems';
 import type { CsvRow } from './csv';
 import type { RowTotals } from './rows';
@@ -12,8 +12,14 @@ const sum = (values: (number | null)[]): number | null =>
 
 /** A row stands for its whole file, however many tracks or sessions that has. */
 export function wholeFile(outings: Outing[]): Outing {
-  const whole: Outing = {
+  const times = outings.flatMap(({ startMs, endMs }) =>
+    [startMs ?? [], endMs ?? []].flat(),
+  );
+  return {
     ...emptyOuting(),
+    startMs: times.length > 0 ? Math.min(...times) : null,
+    endMs: times.length > 0 ? Math.max(...times) : null,
+    namesFixedSport: outings[0]?.namesFixedSport,
     sportName: outings[0]?.sportName ?? null,
     deviceName: outings[0]?.deviceName ?? null,
     distanceM: sum(outings.map(outing => outing.distanceM)),
@@ -21,9 +27,6 @@ export function wholeFile(outings: Outing[]): Outing {
     elevGainM: sum(outings.map(outing => outing.elevGainM)),
     segments: outings.flatMap(outing => outing.segments),
   };
-  for (const t of outings.flatMap(({ startMs, endMs }) => [startMs, endMs]))
-    if (t !== null) extendTo(whole, t);
-  return whole;
 }
 
 /** The row's own date where that is clear, and otherwise its track's start. */

@@ -1,51 +1,68 @@
 import { SECOND_MS } from '@eqt/core/time';
-import type { Fix } from '@eqt/core/track/fix';
-import { checkCount, emptyOuting, extendTo, type Outing } from '../outing';
-import { type XmlFormat, xmlNumber, xmlReading, xmlTime } from './xml';
-
-const blankFix = (): Fix => ({
-  t: NaN,
-  lat: NaN,
-  lon: NaN,
-  altM: null,
-  accuracyM: null,
-});
+import {
+  checkCount,
+  emptyOuting,
+  type Outing,
+  outrunsSummary,
+} from '../outing';
+import { timelineOf } from '../timeline';
+import { placeless, pointReader, statedNumber } from './points';
+import type { XmlFormat } from './xml';
 
 /** Each `Activity` is one, with the sum of its laps as totals. A second `Track` in a lap follows a pause. */
 export function tcxFormat(): XmlFormat {
+  const read = pointReader();
   const outings: Outing[] = [];
   let hasRoute = false;
-  let points = 0;
   let outing: Outing | null = null;
-  let fix = blankFix();
-  let lapStartMs: number | null = null;
+  let fix = placeless(NaN);
+  let lapStartMs = NaN;
+  /** When the laps began and ended. */
+  let lapTimes: number[] = [];
   let tracksInLap = 0;
-  let odometerM: number | null = null;
+  let odometer: { first: number; last: number } | null = null;
 
   function closeInPoint(activity: Outing, name: string, text: string): void {
-    if (name === 'Time') fix.t = xmlTime(text);
-    else if (name === 'LatitudeDegrees') fix.lat = xmlNumber(text, 'latitude');
+    if (name === 'Time') fix.t = read.time(text);
+    else if (name === 'LatitudeDegrees')
+      fix.lat = read.number(text, 'latitude') ?? NaN;
     else if (name === 'LongitudeDegrees')
-      fix.lon = xmlNumber(text, 'longitude');
-    else if (name === 'AltitudeMeters') fix.altM = xmlReading(text, 'height');
-    else if (name === 'DistanceMeters')
-      odometerM = Math.max(odometerM ?? 0, xmlReading(text, 'distance') ?? 0);
-    else if (name === 'Trackpoint' && !Number.isNaN(fix.t)) {
-      extendTo(activity, fix.t);
-      if (!Number.isNaN(fix.lat + fix.lon)) activity.segments.at(-1)?.push(fix);
-    }
+      fix.lon = read.number(text, 'longitude') ?? NaN;
+    else if (name === 'AltitudeMeters') fix.altM = read.number(text, 'height');
+    else if (name === 'DistanceMeters') {
+      const metres = read.number(text, 'distance');
+      if (metres !== null)
+        odometer = {
+          first: odometer?.first ?? metres,
+          last: metres || (odometer?.last ?? 0),
+        };
+    } else if (name === 'Trackpoint' && !Number.isNaN(fix.t))
+      activity.segments.at(-1)?.push(fix);
   }
 
   function closeInLap(activity: Outing, name: string, text: string): void {
     if (name === 'DistanceMeters') {
       activity.distanceM =
-        (activity.distanceM ?? 0) + (xmlReading(text, 'distance') ?? 0);
+        (activity.distanceM ?? 0) + statedNumber(text, 'distance');
     } else if (name === 'TotalTimeSeconds') {
-      const seconds = xmlReading(text, 'lap time') ?? 0;
+      const seconds = statedNumber(text, 'lap time');
       activity.movingSec = (activity.movingSec ?? 0) + seconds;
-      if (lapStartMs !== null)
-        extendTo(activity, lapStartMs + seconds * SECOND_MS);
+      lapTimes.push(lapStartMs + seconds * SECOND_MS);
     }
+  }
+
+  function closeActivity(activity: Outing): void {
+    const laps = lapTimes.filter(Number.isFinite).map(placeless);
+    const timeline = timelineOf([...activity.segments, laps]);
+    if (!timeline) {
+      hasRoute ||= activity.segments.some(fixes => fixes.length > 0);
+      return;
+    }
+    const recordedM = odometer ? odometer.last - odometer.first : 0;
+    if (!activity.distanceM) activity.distanceM = odometer?.last ?? null;
+    else if (outrunsSummary(recordedM, activity.distanceM))
+      Object.assign(activity, { distanceM: recordedM, movingSec: null });
+    checkCount(outings.push({ ...activity, ...timeline }), 'outings');
   }
 
   return {
@@ -55,15 +72,12 @@ export function tcxFormat(): XmlFormat {
         outing = emptyOuting();
         outing.sportName = attributes.Sport ?? null;
         outing.segments.push([]);
-        odometerM = null;
-      } else if (name === 'Trackpoint') {
-        checkCount(++points, 'points');
-        fix = blankFix();
-      } else if (outing && name === 'Lap') {
-        lapStartMs = attributes.StartTime
-          ? xmlTime(attributes.StartTime)
-          : null;
-        if (lapStartMs !== null) extendTo(outing, lapStartMs);
+        odometer = null;
+        lapTimes = [];
+      } else if (name === 'Trackpoint') fix = read.next();
+      else if (outing && name === 'Lap') {
+        lapStartMs = read.time(attributes.StartTime ?? '');
+        lapTimes.push(lapStartMs);
         tracksInLap = 0;
       } else if (name === 'Track' && parent === 'Lap' && tracksInLap++ > 0)
         outing?.segments.push([]);
@@ -81,13 +95,14 @@ export function tcxFormat(): XmlFormat {
       else if (name === 'Name' && parent === 'Creator')
         outing.deviceName = text;
       else if (name === 'Activity') {
-        outing.distanceM ||= odometerM;
-        if (outing.startMs !== null)
-          checkCount(outings.push(outing), 'outings');
+        closeActivity(outing);
         outing = null;
       }
     },
 
-    contents: () => ({ outings, hasRoute }),
+    contents() {
+      read.check();
+      return { outings, hasRoute };
+    },
   };
 }

@@ -2,7 +2,7 @@ import { SaxesParser } from 'saxes';
 import type { Chunks } from '../bytes';
 import { FILE_LIMITS, inMb } from '../limits';
 import type { FileContents } from '../outing';
-import { quoted, Unreadable } from '../problems';
+import { Unreadable } from '../problems';
 
 /** Hears a document's elements by their local names, each with its parent's. */
 export interface XmlFormat {
@@ -11,32 +11,29 @@ export interface XmlFormat {
   contents(): FileContents;
 }
 
-const ISO_TIME =
-  /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d(?::\d\d(?:\.\d+)?)?(Z|[+-]\d\d:?\d\d)?$/;
+/** Apps write "Out & back" as it was typed. The parser gets a stand-in for such an ampersand. */
+const BARE_AMPERSAND =
+  /&(?!(?:amp|lt|gt|quot|apos|#\d{1,7}|#x[\da-fA-F]{1,6});)/g;
+const STAND_IN = '\uFDD0';
+const LONGEST_ENTITY = '&#x10FFFF;'.length;
 
-/** GPX and TCX times with no zone are UTC, wherever the server stands. */
-export function xmlTime(text: string): number {
-  const match = ISO_TIME.exec(text);
-  const t = match ? Date.parse(match[1] ? text : `${text}Z`) : NaN;
-  if (Number.isNaN(t))
-    throw new Unreadable(
-      `${quoted(text)} is not a time like 2026-07-04T06:00:00Z.`,
-    );
-  return t;
+async function* textOf(
+  chunks: Chunks,
+  encoding: string,
+): AsyncIterable<string> {
+  const decoder = new TextDecoder(encoding);
+  let held = '';
+  for await (const chunk of chunks) {
+    const text = held + decoder.decode(chunk, { stream: true });
+    // An entity may lie across two chunks.
+    const last = text.lastIndexOf('&');
+    const end =
+      last > text.length - LONGEST_ENTITY && last >= 0 ? last : text.length;
+    held = text.slice(end);
+    yield text.slice(0, end).replace(BARE_AMPERSAND, STAND_IN);
+  }
+  yield held.replace(BARE_AMPERSAND, STAND_IN);
 }
-
-export function xmlNumber(text: string | undefined, what: string): number {
-  const value = text ? Number(text) : NaN;
-  if (!(Math.abs(value) < 1e9))
-    throw new Unreadable(
-      `The ${what} ${quoted(text ?? '')} is not a plausible number, like 12.5.`,
-    );
-  return value;
-}
-
-/** Devices write an empty element or NaN for a reading that they lack. */
-export const xmlReading = (text: string, what: string): number | null =>
-  text === '' || text === 'NaN' ? null : xmlNumber(text, what);
 
 /** Streams a document to the format that its root names. The parser neither fetches nor expands entities. */
 export async function readXml(
@@ -65,14 +62,16 @@ export async function readXml(
   parser.on('text', more => (text += more));
   parser.on('cdata', more => (text += more));
   parser.on('closetag', () => {
-    format?.close(path.pop() ?? '', path.at(-1) ?? '', text.trim());
+    format?.close(
+      path.pop() ?? '',
+      path.at(-1) ?? '',
+      text.trim().replaceAll(STAND_IN, '&'),
+    );
     text = '';
   });
 
-  const decoder = new TextDecoder(encoding);
   let begun = false;
-  for await (const chunk of chunks) {
-    const decoded = decoder.decode(chunk, { stream: true });
+  for await (const decoded of textOf(chunks, encoding)) {
     // Strava's archives have spaces before the declaration, which XML forbids.
     const piece: string = begun ? decoded : decoded.trimStart();
     begun ||= piece !== '';
