@@ -9,7 +9,9 @@ import {
   projectLine,
   unproject,
 } from '../src/geo/mercator';
-import { routeLengthM, splitRouteAt } from '../src/geo/route';
+import { routeLengthM, toPosition } from '../src/geo/route';
+import { lineAlong, pointAt } from '../src/trail/along';
+import { trailOf } from '../src/trail/trail';
 
 const DEGREE_M = 111_194.93;
 const between = (min, max) =>
@@ -24,18 +26,26 @@ const overTheDateLine = [
   { lat: 0, lon: -179.5 },
 ];
 
+const drawn = points =>
+  trailOf({
+    target: routeLengthM(points),
+    routeGeoJson: { coordinates: points.map(toPosition) },
+    checkpoints: [],
+  });
+
 describe('a route', () => {
   test('Check 6: the marker sits 5 km along 50 km', () => {
-    expect(
-      splitRouteAt(north(50_000), 5000).position.lat * DEGREE_M,
-    ).toBeCloseTo(5000, 1);
+    expect(pointAt(drawn(north(50_000)), 5000).lat * DEGREE_M).toBeCloseTo(
+      5000,
+      1,
+    );
   });
 
   test('crosses the date line the short way', () => {
     expect(routeLengthM(overTheDateLine)).toBeCloseTo(DEGREE_M, 0);
-    expect(
-      splitRouteAt(overTheDateLine, 0.75 * DEGREE_M).position.lon,
-    ).toBeCloseTo(-179.75);
+    expect(pointAt(drawn(overTheDateLine), 0.75 * DEGREE_M).lon).toBeCloseTo(
+      -179.75,
+    );
   });
 
   test('follows the great circle, not the parallel', () => {
@@ -43,20 +53,17 @@ describe('a route', () => {
       { lat: 60, lon: 0 },
       { lat: 60, lon: 90 },
     ];
-    expect(
-      splitRouteAt(route, routeLengthM(route) / 2).position.lat,
-    ).toBeCloseTo(67.79, 2);
+    expect(pointAt(drawn(route), routeLengthM(route) / 2).lat).toBeCloseTo(
+      67.79,
+      2,
+    );
   });
 
   test('holds the marker at its ends, and steps over repeated points', () => {
     const [start, end] = north(1000);
     const route = [start, start, end, end];
-    expect(haversineM(splitRouteAt(route, -5).position, start)).toBeCloseTo(0);
-    expect(splitRouteAt(route, 5000)).toEqual({
-      done: route,
-      ahead: [end],
-      position: end,
-    });
+    expect(haversineM(pointAt(drawn(route), -5), start)).toBeCloseTo(0);
+    expect(pointAt(drawn(route), 5000)).toEqual(end);
   });
 
   test('splits into the distance done and the rest', () => {
@@ -66,7 +73,8 @@ describe('a route', () => {
         between(0, 1),
         (route, share) => {
           const lengthM = routeLengthM(route);
-          const { done, ahead } = splitRouteAt(route, share * lengthM);
+          const done = lineAlong(drawn(route), [0, share * lengthM]);
+          const ahead = lineAlong(drawn(route), [share * lengthM, lengthM]);
           expect(routeLengthM(done)).toBeCloseTo(share * lengthM, 0);
           expect(routeLengthM(ahead)).toBeCloseTo((1 - share) * lengthM, 0);
         },

@@ -32,8 +32,8 @@ test("finds every race's start once", async () => {
     checkpoints: [start],
     inspiredBy,
   } of catalogueQuests.filter(quest => quest.checkpoints.length)) {
-    const found = (await searchPlaces(start.name)).filter(
-      place => place.startOf === inspiredBy,
+    const found = (await searchPlaces(start.name)).filter(place =>
+      place.startOf?.includes(inspiredBy),
     );
     expect(found, start.name).toHaveLength(1);
   }

@@ -3,7 +3,7 @@ import { catalogueQuests, sceneryOf } from '@eqt/core/catalogue/quests';
 import { render } from '@testing-library/react-native';
 import { designOf } from '~/views/components/badgeArt/design';
 import { Medal } from '~/views/components/badgeArt/medal';
-import { SCENERIES } from '~/views/components/badgeArt/sceneries';
+import { SCENERIES } from '~/views/components/scenery/sceneries';
 
 const questDesign = quest =>
   designOf(
@@ -63,6 +63,8 @@ test.each([
 ])('an expedition %s fits its badge', (_, coordinates) => {
   const expedition = {
     ...catalogueQuests[0],
+    id: 'mine',
+    checkpoints: [],
     ownerId: 'me',
     routeGeoJson: { coordinates },
   };

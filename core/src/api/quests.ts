@@ -5,6 +5,9 @@ import { idSchema, instantSchema, pointSchema, sportSchema } from './common';
 const checkpointSchema = pointSchema.extend({
   name: z.string(),
   km: z.number().min(0),
+  heightM: z.number().optional(),
+  /** A few sentences about the place. */
+  about: z.string().optional(),
 });
 export type Checkpoint = z.infer<typeof checkpointSchema>;
 
@@ -34,6 +37,16 @@ export const questSchema = termsSchema.extend({
       coordinates: z.array(z.tuple([z.number(), z.number()])),
     })
     .nullable(),
+  /** One value for each of the route's coordinates. Without it, the route is measured along its line. */
+  routeProfile: z
+    .object({
+      /** The progress at which each is reached, from 0 to the target. */
+      marksM: z.array(z.number()),
+      heightsM: z.array(z.number()).nullable(),
+      /** The whole climb, which a simplified line understates. */
+      climbM: z.number().nullable(),
+    })
+    .optional(),
   /** From the start to the finish; empty for an expedition or a quest with no route. */
   checkpoints: z.array(checkpointSchema),
 });

@@ -1,31 +1,38 @@
-import { z } from 'zod';
-import { questSchema, type Quest } from '../api/quests';
+import type { Quest } from '../api/quests';
 import goals from './quests.json' with { type: 'json' };
-import courses from './races.json' with { type: 'json' };
+import catalogue from './races.json' with { type: 'json' };
 
-const races = courses.races.map(race => ({
-  ...race,
-  kind: 'distance',
-  exercise: null,
-  timeLimitDays: null,
-  inspiredBy: race.title,
-  routeGeoJson: {
-    type: 'LineString',
-    coordinates: race.checkpoints.map(({ lon, lat }) => [lon, lat]),
-  },
-}));
+const races = catalogue.races.map(
+  ({ id, title, sport, target, description, checkpoints }) => ({
+    id,
+    title,
+    sport,
+    target,
+    description,
+    checkpoints,
+    kind: 'distance',
+    exercise: null,
+    timeLimitDays: null,
+    inspiredBy: title,
+  }),
+);
 
-const routeless = goals.map(goal => ({
+const routeless = goals.map(({ scenery: _, ...goal }) => ({
   ...goal,
   inspiredBy: null,
-  routeGeoJson: null,
   checkpoints: [],
 }));
 
-/** Enrolments and badges refer to these ids, so an id must never change or go. */
-export const catalogueQuests: Quest[] = z
-  .array(questSchema)
-  .parse([...races, ...routeless].map(quest => ({ ...quest, ownerId: null })));
+/**
+ * Enrolments and badges refer to these ids, so an id must never change or go.
+ * A race's course stays packed until `withCourse` or `trailOf` asks for it.
+ * A test holds these against `questSchema`, which spares every launch the parse.
+ */
+export const catalogueQuests = [...races, ...routeless].map(quest => ({
+  ...quest,
+  ownerId: null,
+  routeGeoJson: null,
+})) as Quest[];
 
 const byId = new Map(catalogueQuests.map(quest => [quest.id, quest]));
 
@@ -33,8 +40,22 @@ export const findCatalogueQuest = (id: string): Quest | undefined =>
   byId.get(id);
 
 const sceneries = new Map(
-  [...courses.races, ...goals].map(({ id, scenery }) => [id, scenery]),
+  [...catalogue.races, ...goals].map(({ id, scenery }) => [id, scenery]),
 );
 
-/** The name of the landscape on a catalogue quest's badge. */
+/** The name of the landscape in a catalogue quest's pictures. */
 export const sceneryOf = (id: string): string | undefined => sceneries.get(id);
+
+export interface RaceFacts {
+  countries: string[];
+  /** What else the race is called: "UTMB", "RAAM". */
+  shortNames: string[];
+  /** 1 is the best known. */
+  fame: number;
+  /** Null where the heights are only sketched. */
+  climbM: number | null;
+}
+
+const facts = new Map(catalogue.races.map(race => [race.id, race]));
+
+export const raceFactsOf = (id: string): RaceFacts | undefined => facts.get(id);

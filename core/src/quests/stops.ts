@@ -1,6 +1,3 @@
-import type { Point } from '../api/common';
-import type { Quest } from '../api/quests';
-import { routeLengthM, toPoint } from '../geo/route';
 import { milestonesOf, type Course } from './milestones';
 import type { Step } from './steps';
 
@@ -27,25 +24,3 @@ export const stepReaching = <A>(
   steps: readonly Step<A>[],
   amount: number,
 ): Step<A> | undefined => steps.find(step => step.after >= amount);
-
-export const routePoints = (
-  quest: Pick<Quest, 'routeGeoJson'> | undefined,
-): Point[] => quest?.routeGeoJson?.coordinates.map(toPoint) ?? [];
-
-/**
- * How far along the drawn line the marker sits. A catalogue line runs straight between checkpoints
- * and is shorter than the course, so each leg is scaled to its km marks.
- */
-export function drawnMetres(course: Course, progress: number): number {
-  const { checkpoints } = course;
-  if (checkpoints.length === 0) return progress;
-  const marks = [0, ...stopsOf(course).map(stop => stop.amount)];
-  const leg = marks.findIndex(mark => mark > progress);
-  if (leg < 0) return routeLengthM(checkpoints);
-  const [from = 0, to = 0] = marks.slice(leg - 1);
-  return (
-    routeLengthM(checkpoints.slice(0, leg)) +
-    (routeLengthM(checkpoints.slice(leg - 1, leg + 1)) * (progress - from)) /
-      (to - from)
-  );
-}

@@ -5,25 +5,21 @@ import {
   findCatalogueQuest,
 } from '../../src/catalogue/quests';
 import { searchCatalogue } from '../../src/catalogue/search';
-import { haversineM } from '../../src/geo/distance';
-import { splitRouteAt } from '../../src/geo/route';
 import {
   furthestMilestone,
   milestonesOf,
   milestonesPassed,
 } from '../../src/quests/milestones';
-import { drawnMetres, nextStop, routePoints } from '../../src/quests/stops';
+import { nextStop } from '../../src/quests/stops';
 import { exercises } from '../../src/strength/exercises';
 import { quest } from './fixtures';
 
 const races = catalogueQuests.filter(q => q.inspiredBy);
 const westernStates = quest('Western States 100');
-const markerAt = (race, progress) =>
-  splitRouteAt(routePoints(race), drawnMetres(race, progress)).position;
 
 describe('the catalogue', () => {
-  test('has 20 races, and every id finds its own quest', () => {
-    expect(races).toHaveLength(20);
+  test('has 25 races, and every id finds its own quest', () => {
+    expect(races).toHaveLength(25);
     for (const q of catalogueQuests) expect(findCatalogueQuest(q.id)).toBe(q);
   });
 
@@ -85,24 +81,5 @@ describe('milestones', () => {
       left: 90_000,
     });
     expect(nextStop(westernStates, westernStates.target)).toBeNull();
-  });
-});
-
-describe('the marker', () => {
-  test.each(races)('on $title stands on each checkpoint at its km', race => {
-    for (const checkpoint of race.checkpoints)
-      expect(
-        haversineM(markerAt(race, checkpoint.km * 1000), checkpoint),
-      ).toBeLessThan(1);
-  });
-
-  test('is halfway along a leg at half its km', () => {
-    const [start, first] = westernStates.checkpoints;
-    const marker = markerAt(westernStates, first.km * 500);
-    expect(haversineM(start, marker)).toBeCloseTo(haversineM(marker, first), 1);
-  });
-
-  test('Check 6: on an expedition it sits at the distance covered', () => {
-    expect(drawnMetres({ target: 50_000, checkpoints: [] }, 5000)).toBe(5000);
   });
 });

@@ -1,5 +1,6 @@
 import type { questCalls } from '@eqt/core/api/contract/quests';
 import { challengeTemplates } from '@eqt/core/catalogue/challenges';
+import { withCourse } from '@eqt/core/catalogue/courses';
 import { catalogueQuests } from '@eqt/core/catalogue/quests';
 import { Refusal } from '@eqt/core/refusal';
 import { takeTurn } from '../lib/db/withAthlete';
@@ -12,7 +13,10 @@ import type { Handlers } from './types';
 
 export const questHandlers: Handlers<typeof questCalls> = {
   getQuests: async ({ services, athlete }) => ({
-    quests: [...catalogueQuests, ...(await ownQuests(services.db, athlete.id))],
+    quests: [
+      ...catalogueQuests.map(withCourse),
+      ...(await ownQuests(services.db, athlete.id)),
+    ],
     challengeTemplates,
   }),
 

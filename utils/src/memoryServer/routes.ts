@@ -15,6 +15,7 @@ import {
 import { enrollmentInputSchema } from '@eqt/core/api/quests';
 import type { Changes } from '@eqt/core/api/sync';
 import { challengeTemplates } from '@eqt/core/catalogue/challenges';
+import { withCourse } from '@eqt/core/catalogue/courses';
 import { catalogueQuests } from '@eqt/core/catalogue/quests';
 import { applyChoice } from '@eqt/core/duplicates/choice';
 import { settleDuplicates } from '@eqt/core/duplicates/settle';
@@ -82,7 +83,7 @@ export const signedInRoutes: Record<string, Handler> = {
   ...expeditionRoutes,
   'GET /sync': changes,
   'GET /quests': ({ account }) => ({
-    quests: [...catalogueQuests, ...account.quests],
+    quests: [...catalogueQuests.map(withCourse), ...account.quests],
     challengeTemplates,
   }),
   'POST /auth/sign-out': ({ account }) => {

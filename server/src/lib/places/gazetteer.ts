@@ -51,7 +51,8 @@ export async function readPlaces(): Promise<Place[]> {
     );
     // The nearest town may lie in another state, so only its country is taken.
     const region = near[0]?.region.split(', ').at(-1) ?? '';
-    if (town) town.startOf = startOf;
+    if (town)
+      town.startOf = town.startOf ? `${town.startOf} and ${startOf}` : startOf;
     else places.push({ name, lat, lon, region, population: 0, startOf });
   }
   return places.sort((a, b) => b.population - a.population);

@@ -1,17 +1,13 @@
 import type { Point, Units } from '@eqt/core/api/common';
 import type { Badge, Quest } from '@eqt/core/api/quests';
-import {
-  challengeTemplates,
-  findChallengeTemplate,
-} from '@eqt/core/catalogue/challenges';
-import { sceneryOf } from '@eqt/core/catalogue/quests';
+import { findChallengeTemplate } from '@eqt/core/catalogue/challenges';
 import { formatAmount } from '@eqt/core/quests/format';
-import { routePoints } from '@eqt/core/quests/stops';
+import { trailOf } from '@eqt/core/trail/trail';
 import { formatDistance } from '@eqt/core/units/format';
 import { t } from 'i18next';
+import { sceneryFor, type Scenery } from '../scenery/sceneries';
 import { EMBLEMS } from './emblems';
-import { EDGES, randomFrom } from './geometry';
-import { SCENERIES, type Scenery } from './sceneries';
+import { EDGES } from './geometry';
 
 export type BadgeIdentity = Pick<Badge, 'sourceType' | 'designId' | 'title'>;
 
@@ -25,14 +21,6 @@ export interface Design {
   route: Point[];
   /** Drawn when there is no route. */
   emblem?: string;
-}
-
-/** Challenges take the sceneries in turn, and an expedition draws one by its id. */
-function sceneryFor(id: string): Scenery {
-  const all = Object.values(SCENERIES);
-  const turn = challengeTemplates.findIndex(template => template.id === id);
-  const index = turn < 0 ? Math.floor(randomFrom(id)() * all.length) : turn;
-  return SCENERIES[sceneryOf(id) ?? ''] ?? all[index % all.length]!;
 }
 
 function challengeLook(id: string): Pick<Design, 'edge' | 'ribbon' | 'emblem'> {
@@ -77,7 +65,7 @@ export const designOf = (
   seed: designId,
   title,
   scenery: sceneryFor(designId),
-  route: routePoints(quest ?? undefined),
+  route: trailOf(quest)?.points ?? [],
   ...(sourceType === 'challenge'
     ? challengeLook(designId)
     : questLook(quest, units)),

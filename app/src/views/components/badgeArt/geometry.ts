@@ -5,18 +5,13 @@ import {
   projectLine,
   type Spot,
 } from '@eqt/core/geo/mercator';
-import { curveCatmullRom, curveLinear, curveMonotoneX, line } from 'd3-shape';
-import type { Scenery } from './sceneries';
+import { curveCatmullRom, curveLinear, curveMonotoneX } from 'd3-shape';
+import { trace } from '../scenery/range';
+import type { Scenery } from '../scenery/sceneries';
 
 /** The drawing is 120 units square, with its origin in the middle. */
 export const VIEW_BOX = '-60 -60 120 120';
 export const WINDOW_RADIUS = 40;
-
-const trace = (): ReturnType<typeof line<Spot>> =>
-  line<Spot>(
-    spot => spot.x,
-    spot => spot.y,
-  ).digits(1);
 
 /** A closed edge that repeats `radii` around the circle, starting at the top. */
 function edge(repeats: number, radii: number[]): string {
@@ -38,15 +33,6 @@ export const EDGES = {
   challenge: edge(24, [59.5, 54.5]),
 };
 
-/** The same seed always gives the same numbers, from 0 to 1. */
-export function randomFrom(seed: string): () => number {
-  let state = [...seed].reduce(
-    (hash, letter) => (hash * 31 + letter.charCodeAt(0)) % 2_147_483_647,
-    7,
-  );
-  return () => (state = (state * 48_271) % 2_147_483_647) / 2_147_483_647;
-}
-
 export function ridge(
   { relief, jagged }: Pick<Scenery, 'relief' | 'jagged'>,
   base: number,
@@ -63,13 +49,20 @@ export function ridge(
 const ROUTE_CENTRE_Y = -5;
 const ROUTE_RADIUS = 29;
 const ROUTE_HALF_HEIGHT = 23;
+/** A course has far more than a medal can show. */
+const ROUTE_POINTS = 100;
 
 /** The route, north up, as large as fits between the ring and the ribbon. */
 export function routeFigure(points: readonly Point[]): {
   path: string;
   spots: Spot[];
 } {
-  const projected = projectLine(points);
+  const stride = Math.ceil(points.length / ROUTE_POINTS);
+  const projected = projectLine(
+    points.filter(
+      (_, index) => index % stride === 0 || index === points.length - 1,
+    ),
+  );
   const centre = centreOf(boxAround(projected));
   const offsets = projected.map(({ x, y }) => ({
     x: x - centre.x,

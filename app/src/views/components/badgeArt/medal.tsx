@@ -5,7 +5,7 @@ import { SVG_FONT } from '~/util/svgFont';
 import type { Design } from './design';
 import { VIEW_BOX, WINDOW_RADIUS } from './geometry';
 import { Picture } from './picture';
-import { CREAM } from './sceneries';
+import { CREAM } from '../scenery/sceneries';
 
 /** Below this size the title would be a smudge. */
 const TITLE_FROM_SIZE = 72;

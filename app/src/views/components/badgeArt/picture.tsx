@@ -8,15 +8,10 @@ import {
   Path,
   Stop,
 } from 'react-native-svg';
+import { randomFrom } from '../scenery/random';
 import type { Design } from './design';
-import {
-  randomFrom,
-  ridge,
-  routeFigure,
-  sunPlace,
-  WINDOW_RADIUS,
-} from './geometry';
-import { CREAM } from './sceneries';
+import { ridge, routeFigure, sunPlace, WINDOW_RADIUS } from './geometry';
+import { CREAM } from '../scenery/sceneries';
 
 /** What the ring frames: a landscape of the quest's own, under its route or emblem. */
 export function Picture({
@@ -31,7 +26,7 @@ export function Picture({
     ? routeFigure(route)
     : { path: emblem, spots: [] };
   const [start, finish, sun] = [spots[0], spots.at(-1), sunPlace(spots)];
-  const width = route.length ? 2.3 : 3;
+  const width = route.length ? 2 : 3;
   return (
     <G>
       <Defs>

@@ -19,7 +19,7 @@ import Svg, {
 import type { Badge } from '@eqt/core/api/quests';
 import { useTheme } from '~/hooks/useTheme';
 import { BadgeArt } from '../badgeArt';
-import { randomFrom } from '../badgeArt/geometry';
+import { randomFrom } from '../scenery/random';
 
 const LARGEST_BADGE = 230;
 const FLIGHT_MS = 2200;

@@ -1,10 +1,11 @@
 import type { Units } from '@eqt/core/api/common';
 import type { Quest } from '@eqt/core/api/quests';
 import { haversineM } from '@eqt/core/geo/distance';
-import { splitRouteAt } from '@eqt/core/geo/route';
 import { formatAmount } from '@eqt/core/quests/format';
 import type { Course } from '@eqt/core/quests/milestones';
-import { drawnMetres, routePoints, stopsOf } from '@eqt/core/quests/stops';
+import { stopsOf } from '@eqt/core/quests/stops';
+import { lineAlong, pointAt } from '@eqt/core/trail/along';
+import { trailOf } from '@eqt/core/trail/trail';
 import { t } from 'i18next';
 import { useMemo, type ReactElement } from 'react';
 import { useUnits } from '~/hooks/useProfile';
@@ -34,11 +35,13 @@ function drawing(
   progress: number | null,
   units: Units,
 ): { lines: MapLine[]; markers: MapMarker[] } | null {
-  const points = routePoints(quest);
+  const trail = trailOf(quest, target);
+  if (!trail) return null;
+  const { points } = trail;
   const [start, finish] = [points[0], points.at(-1)];
   if (!start || !finish) return null;
   const course = { target, checkpoints: quest.checkpoints };
-  const loop = haversineM(start, finish) < 1;
+  const loop = haversineM(start, finish) < 500;
   const startName = quest.checkpoints[0]?.name ?? t('Start');
   const markers: MapMarker[] = [
     ...checkpointMarkers(course, progress ?? 0),
@@ -52,10 +55,9 @@ function drawing(
   if (progress === null || progress >= target)
     return { lines: [{ points }], markers };
 
-  const { done, ahead, position } = splitRouteAt(
-    points,
-    drawnMetres(course, progress),
-  );
+  const done = lineAlong(trail, [0, progress]);
+  const ahead = lineAlong(trail, [progress, target]);
+  const position = pointAt(trail, progress);
   markers.push({
     point: position,
     kind: 'position',
