@@ -1,11 +1,5 @@
 import { z } from 'zod';
-import {
-  idSchema,
-  instantSchema,
-  readableRows,
-  sportSchema,
-  textSchema,
-} from './common';
+import { idSchema, instantSchema, readableRows, sportSchema } from './common';
 import { badgeSchema } from './quests';
 
 export const athleteSchema = z.object({
@@ -20,13 +14,6 @@ export const SEARCH_LIMITS = {
   maxChars: 60,
   results: 20,
 } as const;
-
-/** `GET /athletes`: a name or the start of one, perhaps followed by "#" and a tag. */
-export const athleteQuerySchema = z.object({
-  q: textSchema(SEARCH_LIMITS.minChars, SEARCH_LIMITS.maxChars),
-});
-
-export const athleteListSchema = z.object({ athletes: z.array(athleteSchema) });
 
 const answerSchema = z.enum(['accepted', 'declined']);
 export type Answer = z.infer<typeof answerSchema>;
@@ -51,10 +38,6 @@ export const friendshipSchema = z.object({
   other: athleteSchema,
 });
 export type Friendship = z.infer<typeof friendshipSchema>;
-
-export const feedQuerySchema = z.object({
-  cursor: z.string().max(100).optional(),
-});
 
 const entryFields = {
   id: idSchema,

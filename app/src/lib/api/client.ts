@@ -14,8 +14,6 @@ export const SERVER_URL = (process.env.EXPO_PUBLIC_SERVER_URL ?? '').replace(
 
 const http = create({ baseURL: SERVER_URL, timeout: 60_000 });
 
-export const publicRequest: Send = createSend(http);
-
 /** Calls as this athlete, whoever signs in meanwhile. A 401 leads to sign-in. */
 export function requestAs(credentials: Credentials | null): Send {
   const send = createSend(http, credentials?.token);
@@ -31,9 +29,9 @@ export function requestAs(credentials: Credentials | null): Send {
   };
 }
 
-/** Calls as the signed-in athlete. It needs no screen, so background tasks can use it. */
-export const request: Send = async (call, schema, options) =>
-  requestAs(await readCredentials())(call, schema, options);
-
-/** Makes a call of the contract, as in `api('getImport', { id })`. */
-export const api = createApi(request, publicRequest);
+/** Calls as the signed-in athlete: `api('getImport', { id })`. It needs no screen, so background tasks can use it. */
+export const api = createApi(
+  async (call, schema, options) =>
+    requestAs(await readCredentials())(call, schema, options),
+  createSend(http),
+);

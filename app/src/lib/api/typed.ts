@@ -33,6 +33,7 @@ export function toCall(name: CallName, input?: unknown): Call {
     : { method, path, body: fields };
 }
 
+/** Public calls go without the token: a wrong password's 401 must not end a session. */
 export const createApi = (send: Send, sendPublic = send): Api =>
   (async (name: CallName, input?: unknown, options?: CallOptions) => {
     const spec: CallSpec = contract[name];

@@ -1,11 +1,11 @@
-import { byIdSchema } from '../common';
+import { z } from 'zod';
+import { byIdSchema, textSchema } from '../common';
 import {
-  athleteListSchema,
-  athleteQuerySchema,
-  feedQuerySchema,
+  athleteSchema,
   feedSchema,
   friendshipInputSchema,
   friendshipSchema,
+  SEARCH_LIMITS,
 } from '../friends';
 import type { Calls } from './types';
 
@@ -13,8 +13,12 @@ export const friendCalls = {
   searchAthletes: {
     route: 'get /athletes',
     summary: 'Search athletes by display name',
-    input: athleteQuerySchema,
-    output: athleteListSchema,
+    description:
+      '`q` is a name or the start of one, perhaps followed by "#" and a tag.',
+    input: z.object({
+      q: textSchema(SEARCH_LIMITS.minChars, SEARCH_LIMITS.maxChars),
+    }),
+    output: z.object({ athletes: z.array(athleteSchema) }),
   },
   saveFriendship: {
     route: 'put /friendships/:id',
@@ -30,7 +34,9 @@ export const friendCalls = {
   getFeed: {
     route: 'get /feed',
     summary: "Friends' activities and badges, newest first",
-    input: feedQuerySchema,
+    input: z.object({
+      cursor: z.string().max(100).optional(),
+    }),
     output: feedSchema,
   },
 } satisfies Calls;
