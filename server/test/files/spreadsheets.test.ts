@@ -133,6 +133,13 @@ test("Strava's own 61.875 is a decimal, as its other cells show", async () => {
   expect(activity.elevGainM).toBe(61.875);
 });
 
+test('columns may stand in any order, the two distances too', async () => {
+  const table = activitiesTable(ROWS);
+  expect(await readCsv(toCsv(table.map(cells => cells.toReversed())))).toEqual(
+    await readCsv(toCsv(table)),
+  );
+});
+
 test('the track settles whether the day or the month comes first', async () => {
   const rows = [
     row(0, {

@@ -115,7 +115,7 @@ test('a zip that is no archive fails with its cause', async () => {
   expect(await importFile(ann, 'a.zip', zipOf({ 'a.txt': 'a' }))).toMatchObject(
     {
       state: 'failed',
-      error: { message: expect.stringMatching(/no activities\.csv/) },
+      error: { message: expect.stringMatching(/holds no FIT, GPX or TCX/) },
     },
   );
 });

@@ -60,6 +60,18 @@ function kindInTrack(track: Outing): Kind {
   );
 }
 
+function noteOn(
+  row: CsvRow,
+  { distanceM, segments }: Outing,
+  isTrackMissing = false,
+): string | undefined {
+  if (distanceM === null && segments.length === 0)
+    return 'Its row states no distance, and it has no track to tell one.';
+  return isTrackMissing
+    ? `No route: ${row.file} is not in the upload.`
+    : undefined;
+}
+
 async function readRow(
   archive: Archive,
   row: CsvRow,
@@ -99,9 +111,7 @@ async function readRow(
         origin: 'archive',
         externalId,
         hiddenStart,
-        note: missing
-          ? `No route: ${row.file} is not in the upload.`
-          : undefined,
+        note: noteOn(row, outing, missing),
       }),
     );
   } catch (error) {

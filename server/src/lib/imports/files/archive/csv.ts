@@ -38,6 +38,18 @@ function separatorOf(bytes: Buffer): string {
 const looksLikeActivity = ({ id, date }: Cells): boolean =>
   /^\d/.test(id) && /\d\d[:.]\d\d/.test(date);
 
+/** Two columns are headed "Distance". Where they have changed places, their values show it. */
+function withMetresLast(rows: CsvRow[]): CsvRow[] {
+  const roughly = (cell: string): number => Number(cell.replace(',', '.'));
+  const ratios = rows
+    .map(row => roughly(row.shownKm) / roughly(row.metres))
+    .filter(ratio => ratio > 0 && ratio < Infinity);
+  const swapped = ratios.filter(ratio => ratio > 500 && ratio < 2000);
+  return swapped.length > Math.max(1, ratios.length / 2)
+    ? rows.map(row => ({ ...row, shownKm: row.metres, metres: row.shownKm }))
+    : rows;
+}
+
 function tableOf(bytes: Buffer): Table {
   if (!isUtf8(bytes) || bytes.subarray(0, 2).includes(0))
     throw new Unreadable('It is not UTF-8 text. Save it as "CSV UTF-8".');
@@ -73,7 +85,7 @@ function tableOf(bytes: Buffer): Table {
   // Columns that were placed by position alone must hold what Strava puts there.
   if (layout.language === 'unknown' && !rows.some(looksLikeActivity))
     throw notStravas("its rows don't begin with an id and a date");
-  return { language: layout.language, rows };
+  return { language: layout.language, rows: withMetresLast(rows) };
 }
 
 export async function readTable({ name, open }: NamedFile): Promise<Table> {
