@@ -1,5 +1,6 @@
 import { healthSchema, sessionSchema } from '@eqt/core/api/accounts';
 import { questListSchema } from '@eqt/core/api/quests';
+import { withCourse } from '@eqt/core/catalogue/courses';
 import { changesSchema } from '@eqt/core/api/sync';
 import { DAY_MS } from '@eqt/core/time';
 import { afterAll, describe, expect, test } from 'vitest';
@@ -85,7 +86,7 @@ describe.each(Object.entries(SERVERS))('the %s server', (_name, call) => {
     });
     expect(
       questListSchema.parse((await send('GET', '/quests')).body).quests,
-    ).toContainEqual(RUN_100_KM);
+    ).toContainEqual(withCourse(RUN_100_KM));
     expect(
       (await send('PATCH', '/profile', { displayName: ' Ada ' })).body,
     ).toMatchObject({ displayName: 'Ada', onboarded: true });
