@@ -55,7 +55,7 @@ export default defineConfig(
     rules: forbidImports('@eqt/app/*', '@eqt/utils/*'),
   },
   {
-    files: ['app/*.js', 'app/test/**'],
+    files: ['app/*.js', 'app/plugins/*.js', 'app/test/**'],
     rules: {
       '@typescript-eslint/no-require-imports': 'off',
       'no-undef': 'off',

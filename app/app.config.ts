@@ -1,5 +1,4 @@
 import type { ExpoConfig } from 'expo/config';
-import { type ConfigPlugin, withDangerousMod } from 'expo/config-plugins';
 import { version } from './package.json';
 
 const ORANGE = '#e86a1e';
@@ -12,6 +11,7 @@ const APP_ID = process.env.APP_ID || 'app.endurancequest.tracker';
 const APP_BUILD_NUMBER = process.env.APP_BUILD_NUMBER || '1';
 const APP_VARIANT = process.env.APP_VARIANT || 'release';
 const EXPO_PUBLIC_SERVER_URL = process.env.EXPO_PUBLIC_SERVER_URL;
+const EXPO_PUBLIC_PRIVACY_URL = process.env.EXPO_PUBLIC_PRIVACY_URL;
 const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_API_KEY;
 
 if (!['development', 'release'].includes(APP_VARIANT)) {
@@ -36,21 +36,12 @@ if (
   );
 }
 
-function requireServer<T>(project: T): T {
-  if (!development && !EXPO_PUBLIC_SERVER_URL) {
-    throw new Error(
-      'A release build needs the address of its server in EXPO_PUBLIC_SERVER_URL.',
-    );
-  }
-  return project;
+if (
+  EXPO_PUBLIC_PRIVACY_URL &&
+  !/^https:\/\/[^\s/]/i.test(EXPO_PUBLIC_PRIVACY_URL)
+) {
+  throw new Error('EXPO_PUBLIC_PRIVACY_URL must start with https://.');
 }
-
-/** Runs only as a native project is written, since the web build talks to its own origin. */
-const withServerRequired: ConfigPlugin = base =>
-  withDangerousMod(withDangerousMod(base, ['ios', requireServer]), [
-    'android',
-    requireServer,
-  ]);
 
 const config: ExpoConfig = {
   name: 'Endurance Quest Tracker',
@@ -66,6 +57,8 @@ const config: ExpoConfig = {
     usesAppleSignIn: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
+      // Without it, spoken cues are silent on a locked phone.
+      UIBackgroundModes: ['audio'],
       NSAppTransportSecurity: {
         NSAllowsArbitraryLoads: false,
         NSAllowsLocalNetworking: development,
@@ -93,8 +86,11 @@ const config: ExpoConfig = {
     favicon: './assets/images/favicon.png',
     themeColor: ORANGE,
   },
-  // Android's map view crashes without a key, so the app then draws its own.
-  extra: { hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY) },
+  extra: {
+    // Android's map view crashes without a key, so the app then draws its own.
+    hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY),
+    allowsPlainHttp: development,
+  },
   plugins: [
     [
       'expo-location',
@@ -124,10 +120,29 @@ const config: ExpoConfig = {
     ],
     [
       'expo-build-properties',
-      { android: { usesCleartextTraffic: development } },
+      {
+        android: { usesCleartextTraffic: development },
+        // A build from Xcode 27 crashes at launch without it.
+        ios: { enableSceneSupport: true },
+      },
     ],
     ['expo-dev-client', { addGeneratedScheme: development }],
-    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-secure-store',
+      { faceIDPermission: false, configureAndroidBackup: false },
+    ],
+    './plugins/withDatabaseBackup',
+    [
+      'expo-audio',
+      {
+        // Apple refuses a build without this text, since the library links the microphone API.
+        microphonePermission:
+          'This app does not use the microphone. It only speaks.',
+        recordAudioAndroid: false,
+        // It would add a media service on Android, which spoken cues don't need.
+        enableBackgroundPlayback: false,
+      },
+    ],
     ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
     'expo-apple-authentication',
     'expo-background-task',
@@ -137,4 +152,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withServerRequired(config);
+export default config;

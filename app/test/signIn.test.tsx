@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { startRecording } from '~/lib/recorder/controls';
 import {
   choose,
@@ -9,6 +10,7 @@ import {
   sync,
   user,
 } from './support/app';
+import { gps } from './support/location';
 import { network } from './support/network';
 import { storage } from './support/storage';
 
@@ -27,9 +29,15 @@ test('signing up leads through onboarding, and refusing location does not block 
   await press('Miles', 'radio');
   await press('Ride', 'checkbox');
   await press('Continue');
-  await press('Not now');
+  await screen.findByText('Record with the phone in your pocket');
+  // Apple allows one neutral button in front of its own prompt.
+  if (Platform.OS === 'ios')
+    expect(screen.queryByText(/Not now|Allow location/)).toBeNull();
+  gps.set({ permission: 'undetermined', answer: 'denied' });
+  await press(Platform.OS === 'ios' ? 'Continue' : 'Not now');
 
   expect(await screen.findByRole('button', { name: 'Settings' })).toBeVisible();
+  gps.wipe();
   await sync();
   expect(network.server.accounts[0].profile).toMatchObject({
     email: 'ada@example.com',

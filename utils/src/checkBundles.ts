@@ -14,6 +14,8 @@ const SHIPPED =
   /^\/(app\/(index\.ts|package\.json|src\/|assets\/)|core\/src\/)/;
 const NOT_FOR_PHONES =
   /\.(web|test|bench)\.|demo|simulat|stand-?ins?\b|mock|fake/i;
+/** Our own code must not look for these, even if nothing on a phone defines them. */
+const TEST_HOOKS = /\bsimulator\b|globalThis\b|\bjest\b|NODE_ENV/;
 const TEST_PACKAGES =
   /node_modules\/(jest[^/]*|@jest|@testing-library|better-sqlite3|fast-check|react-native-web)\//;
 const REQUIRED = [
@@ -27,7 +29,10 @@ const isOurs = (source: string): boolean =>
 
 async function check(platform: string, path: string): Promise<void> {
   const bundle = await readFile(path);
-  const { sources }: { sources: string[] } = JSON.parse(
+  const {
+    sources,
+    sourcesContent,
+  }: Record<'sources' | 'sourcesContent', string[]> = JSON.parse(
     await readFile(`${path}.map`, 'utf8'),
   );
   const strays = sources.filter(source =>
@@ -37,6 +42,14 @@ async function check(platform: string, path: string): Promise<void> {
   );
 
   assert.deepEqual(strays, [], `${platform}: holds demo, test or browser code`);
+  assert.deepEqual(
+    sources.filter(
+      (source, index) =>
+        isOurs(source) && TEST_HOOKS.test(sourcesContent[index]!),
+    ),
+    [],
+    `${platform}: holds a test hook`,
+  );
   assert.deepEqual(
     REQUIRED.filter(source => !sources.includes(source)),
     [],

@@ -51,12 +51,29 @@ describe('a release build', () => {
   it('asks for nothing that it does not use', () => {
     expect(build.plist).not.toHaveProperty('NSFaceIDUsageDescription');
     expect(build.permissions.join()).not.toMatch(
-      /STORAGE|ALERT_WINDOW|RECOGNITION/,
+      /STORAGE|ALERT_WINDOW|RECOGNITION|RECORD_AUDIO|MEDIA_PLAYBACK/,
     );
   });
 
   it('explains the motion API that the location library links, as Apple requires', () => {
     expect(build.plist.NSMotionUsageDescription).toMatch(/does not read/);
+  });
+
+  it('uses the scene life cycle, without which Xcode 27 builds crash at launch', () => {
+    expect(JSON.stringify(build.plist.UIApplicationSceneManifest)).toContain(
+      'EXExpoAppSceneDelegate',
+    );
+  });
+
+  it('may speak while locked', () => {
+    expect(build.plist.UIBackgroundModes).toContain('audio');
+  });
+
+  it('has its own rules for a change of Android phone', () => {
+    expect(build.application.$).toMatchObject({
+      'android:fullBackupContent': '@xml/backup_rules',
+      'android:dataExtractionRules': '@xml/data_extraction_rules',
+    });
   });
 
   it('has Apple sign-in and its link scheme', () => {

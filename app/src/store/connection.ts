@@ -8,6 +8,8 @@ export interface ConnectionState {
   offsetMs: number;
   /** Null until the server has said. */
   features: Health['features'] | null;
+  /** The address chosen at sign-in, where it is not the build's own. */
+  server?: string;
 }
 
 const initialState: ConnectionState = {
@@ -39,8 +41,12 @@ export const connectionSlice = createSlice({
     featuresLearned(state, { payload }: PayloadAction<Health['features']>) {
       state.features = payload;
     },
+    serverChosen: (
+      _state,
+      { payload }: PayloadAction<Pick<ConnectionState, 'server' | 'features'>>,
+    ) => ({ ...initialState, ...payload }),
   },
 });
 
-export const { troubleChanged, offsetBounded, featuresLearned } =
+export const { troubleChanged, offsetBounded, featuresLearned, serverChosen } =
   connectionSlice.actions;

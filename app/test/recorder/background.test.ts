@@ -84,3 +84,11 @@ test('fixes that are all too vague are reported with the first of them', async (
   await phone.deliver([fixAt(2, 0)]);
   expect(phone.live().weakSignal).toBe(false);
 });
+
+test('a connection that is closed under the app is opened again, and no fix is lost', async () => {
+  await phone.carry(line({ seconds: 200 }));
+  disk.closeUnderApp();
+  await phone.carry(line({ from: 201, fromM: 502.5, seconds: 4 }));
+  expect(phone.live().unsaved).toBe(false);
+  expect(await phone.storedTimes()).toHaveLength(206);
+});

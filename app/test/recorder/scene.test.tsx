@@ -119,7 +119,7 @@ describe('location access', () => {
     await openApp('Record');
     await screen.findByText('Recording needs your location');
     expectStartDisabled();
-    await press('Allow location');
+    await press(Platform.OS === 'ios' ? 'Continue' : 'Allow location');
     await screen.findByText('Looking for GPS');
     expect(screen.queryByText(/may stop/)).toBeNull();
   });
@@ -149,6 +149,13 @@ describe('location access', () => {
       );
     },
   );
+
+  test('denied where Android will ask again: asked, not sent to Settings', async () => {
+    gps.set({ permission: 'denied', asksAgain: true });
+    await openApp('Record');
+    await press(Platform.OS === 'ios' ? 'Continue' : 'Allow location');
+    await screen.findByText('Looking for GPS');
+  });
 
   test('while in use: a warning, and recording starts', async () => {
     gps.set({ permission: 'whileInUse' });

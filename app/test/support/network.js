@@ -4,13 +4,24 @@ const mockNetwork = (globalThis.networkState ??= {
   server: null,
   /** Every request that reached the server, as "PUT /activities/…". */
   calls: [],
+  /** Servers at other addresses than the build's own. Nothing answers anywhere else. */
+  others: {},
+  /** What NetInfo was configured with. */
+  settings: {},
   listeners: new Set(),
   setOnline(online) {
     this.online = online;
     this.listeners.forEach(listener => listener(this.status()));
   },
   status() {
-    return { isConnected: this.online, isInternetReachable: this.online };
+    // On iOS NetInfo knows this only by polling, and says false when that is off.
+    const knows =
+      require('react-native').Platform.OS === 'android' ||
+      this.settings.reachabilityShouldRun?.() !== false;
+    return {
+      isConnected: this.online,
+      isInternetReachable: this.online && knows,
+    };
   },
 });
 
@@ -29,7 +40,7 @@ jest.mock('@react-native-community/netinfo', () => {
     addEventListener,
     useNetInfo,
     fetch: async () => mockNetwork.status(),
-    configure() {},
+    configure: settings => void (mockNetwork.settings = settings),
   };
 });
 
@@ -38,11 +49,15 @@ jest.mock('axios', () => {
     '../../../node_modules/axios/dist/node/axios.cjs',
   );
   axios.defaults.adapter = async config => {
-    if (!mockNetwork.online || !mockNetwork.server)
+    const server =
+      config.baseURL === process.env.EXPO_PUBLIC_SERVER_URL
+        ? mockNetwork.server
+        : mockNetwork.others[config.baseURL];
+    if (!mockNetwork.online || !server)
       throw new axios.AxiosError('Network Error', 'ERR_NETWORK', config);
     const method = config.method.toUpperCase();
     mockNetwork.calls.push(`${method} ${config.url}`);
-    const { status, body } = await mockNetwork.server.handle({
+    const { status, body } = await server.handle({
       method,
       path: config.url,
       query: config.params,

@@ -1,4 +1,5 @@
 // Stand-ins for the phone's own services. What is stored outlives `jest.resetModules()`, a restart.
+process.env.EXPO_PUBLIC_SERVER_URL = 'https://quests.example';
 require('react-native-gesture-handler/jestSetup');
 require('./sqlite');
 require('./battery');

@@ -1,22 +1,30 @@
 import { create } from 'axios';
+import { t } from 'i18next';
 import { store } from '~/store';
 import { sessionExpired } from '~/store/session';
 import { readCredentials, type Credentials } from '../session/credentials';
 import { ApiError } from './call';
 import { createSend, type Send } from './send';
+import { BUILT_IN_SERVER, chosenServer } from './server';
 import { createApi } from './typed';
 
-/** Empty in the browser, which talks to the server that served it. */
-export const SERVER_URL = (process.env.EXPO_PUBLIC_SERVER_URL ?? '').replace(
-  /\/+$/,
-  '',
-);
+export const serverOf = (credentials: Credentials | null): string =>
+  credentials?.server ?? BUILT_IN_SERVER;
 
-const http = create({ baseURL: SERVER_URL, timeout: 60_000 });
+export const sendTo = (baseURL: string, token?: string): Send =>
+  createSend(create({ baseURL, timeout: 60_000 }), token);
+
+/** A late answer from a server that has since been left must not be taken for the new one's. */
+const publicRequest: Send = async (call, schema, options) => {
+  const server = chosenServer();
+  const reply = await sendTo(server)(call, schema, options);
+  if (server === chosenServer()) return reply;
+  throw new ApiError(null, 'server_changed', t('The server was changed.'));
+};
 
 /** Calls as this athlete, whoever signs in meanwhile. A 401 leads to sign-in. */
 export function requestAs(credentials: Credentials | null): Send {
-  const send = createSend(http, credentials?.token);
+  const send = sendTo(serverOf(credentials), credentials?.token);
   return async (call, schema, options) => {
     try {
       return await send(call, schema, options);
@@ -33,5 +41,5 @@ export function requestAs(credentials: Credentials | null): Send {
 export const api = createApi(
   async (call, schema, options) =>
     requestAs(await readCredentials())(call, schema, options),
-  createSend(http),
+  publicRequest,
 );

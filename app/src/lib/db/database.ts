@@ -64,7 +64,16 @@ async function prepare(sql: Sql, migrations: readonly string[]): Promise<void> {
   );
 }
 
-/** Opens on first use, and again on the next use if that failed. */
+const isAlive = (sql: Sql): Promise<boolean> =>
+  sql.getFirstAsync('SELECT 1').then(
+    () => true,
+    () => false,
+  );
+
+/**
+ * Opens on first use, and again on the next use if that failed. Android can close the connection
+ * under running JavaScript, which rolls its work back, so that work is done again on a new one.
+ */
 export function createDatabase(
   open: () => Promise<Sql>,
   migrations: readonly string[],
@@ -74,13 +83,22 @@ export function createDatabase(
   let lastTurn: Promise<unknown> = Promise.resolve();
   const listeners = new Set<(topics: Topic[]) => void>();
 
+  async function attempt<Result>(work: Work<Result>): Promise<Result> {
+    connection ??= await open();
+    if (!prepared) await prepare(connection, migrations);
+    prepared = true;
+    return work(connection);
+  }
+
   function read<Result>(work: Work<Result>): Promise<Result> {
-    const turn = lastTurn.then(async () => {
-      connection ??= await open();
-      if (!prepared) await prepare(connection, migrations);
-      prepared = true;
-      return work(connection);
-    });
+    const turn = lastTurn
+      .then(() => attempt(work))
+      .catch(async (error: unknown) => {
+        if (!connection || (await isAlive(connection))) throw error;
+        connection = undefined;
+        prepared = false;
+        return attempt(work);
+      });
     lastTurn = turn.catch(() => {});
     return turn;
   }

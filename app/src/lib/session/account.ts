@@ -19,12 +19,13 @@ import {
 } from './credentials';
 
 export async function beginSession({ token, profile }: Session): Promise<void> {
+  const { server } = store.getState().connection;
   // An unsent edit of the profile, from before the session expired, still stands.
   const stored = await transact(async sql => {
     await acceptRows(sql, profile.id, 'profile', [profile]);
     return getSingle(sql, profile.id, 'profile');
   });
-  await saveCredentials({ accountId: profile.id, token });
+  await saveCredentials({ accountId: profile.id, token, server });
   store.dispatch(queueCleared());
   store.dispatch(troubleChanged(null));
   store.dispatch(signedIn(stored ?? profile));

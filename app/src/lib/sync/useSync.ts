@@ -1,4 +1,3 @@
-import NetInfo from '@react-native-community/netinfo';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { store } from '~/store';
@@ -6,6 +5,7 @@ import { profileChanged } from '~/store/session';
 import { writeQueued } from '../data/events';
 import { getSingle } from '../data/records';
 import { database } from '../db';
+import { onNetworkChangeInFront } from '../network';
 import { reloadQueue } from './push';
 import { stopRetrying, syncNow } from './scheduler';
 
@@ -36,7 +36,7 @@ export function useSync(accountId: string): void {
         if (topics.includes('write') || topics.includes('profile')) mirror();
       }),
       writeQueued.listen(syncNow),
-      NetInfo.addEventListener(() => void syncNow()),
+      onNetworkChangeInFront(syncNow),
       () => foreground.remove(),
       stopRetrying,
     ];

@@ -1,7 +1,7 @@
 import { contract } from '@eqt/core/api/contract/index';
 import type { DocumentPickerAsset } from 'expo-document-picker';
 import { File, UploadType } from 'expo-file-system';
-import { SERVER_URL } from '../api/client';
+import { serverOf } from '../api/client';
 import { errorFrom } from '../api/send';
 import { toCall } from '../api/typed';
 import { readCredentials } from '../session/credentials';
@@ -16,7 +16,7 @@ export async function sendFile({
 }: Transfer): Promise<string> {
   const credentials = await readCredentials();
   const reply = await new File(asset.uri)
-    .upload(SERVER_URL + toCall('importFile').path, {
+    .upload(serverOf(credentials) + toCall('importFile').path, {
       uploadType: UploadType.MULTIPART,
       fieldName: 'file',
       parameters: fields,

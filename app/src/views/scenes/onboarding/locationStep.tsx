@@ -5,6 +5,7 @@ import { useAction } from '~/hooks/useAction';
 import { commit } from '~/lib/data/commit';
 import { changeProfile } from '~/lib/data/profileWrites';
 import { requestLocationAccess } from '~/lib/location/permissions';
+import { askLabel, mayDeclineFirst } from '~/lib/location/prompt';
 import { store } from '~/store';
 import { profileChanged } from '~/store/session';
 import { Button } from '~/views/components/button';
@@ -23,8 +24,9 @@ export function LocationStep({
     store.dispatch(profileChanged(await commit(changeProfile, fields))),
   );
   // Apart from `finish`, so that "Not now" still works while the system's question is open.
+  // Record explains whatever is missing, so a request that fails blocks nothing.
   const allow = useAction(async () => {
-    await requestLocationAccess();
+    await requestLocationAccess().catch(() => {});
     await finish.run();
   });
 
@@ -42,13 +44,19 @@ export function LocationStep({
             'Location is used only while you record. Friends never see your routes.',
           )}
         </AppText>
-        <Notice tone="error" message={finish.error ?? allow.error} />
+        <Notice tone="error" message={finish.error} />
         <Button
-          label={t('Allow location')}
+          label={askLabel()}
           busy={allow.busy}
           onPress={() => allow.run()}
         />
-        <Button kind="link" label={t('Not now')} onPress={() => finish.run()} />
+        {mayDeclineFirst() && (
+          <Button
+            kind="link"
+            label={t('Not now')}
+            onPress={() => finish.run()}
+          />
+        )}
       </EmptyState>
     </Card>
   );

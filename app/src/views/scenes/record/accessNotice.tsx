@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { useAction } from '~/hooks/useAction';
 import type { LocationAccess } from '~/lib/location/access';
 import { requestLocationAccess } from '~/lib/location/permissions';
+import { askLabel } from '~/lib/location/prompt';
 import { openSystemSettings } from '~/lib/location/systemSettings';
 import { Notice } from '~/views/components/notice';
 
@@ -40,7 +41,7 @@ export function AccessNotice({
                   'Allow precise location at all times, so that recording goes on while the phone is locked.',
                 ))
           }
-          action={{ label: t('Allow location'), onPress: () => ask.run() }}
+          action={{ label: askLabel(), onPress: () => ask.run() }}
         />
       );
     case 'refused':

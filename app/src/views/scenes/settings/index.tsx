@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '~/views/components/layout';
+import { PrivacyLink } from '~/views/components/privacyLink';
 import { Screen } from '~/views/components/screen';
 import { AppText } from '~/views/components/text';
 import { version } from '../../../../package.json';
@@ -17,6 +18,7 @@ export function SettingsScene(): ReactElement {
       <NotificationSettings />
       <StravaSettings />
       <AccountCard />
+      <PrivacyLink />
       <Column gap="xs">
         <AppText variant="caption" color="muted" center>
           {t('Endurance Quest Tracker {{version}}', { version })}

@@ -12,6 +12,7 @@ import { useFeatures } from '~/hooks/useFeatures';
 import { useTheme } from '~/hooks/useTheme';
 import { api } from '~/lib/api/client';
 import { beginSession } from '~/lib/session/account';
+import { useAppState } from '~/store';
 import { RADIUS } from '~/util/theme';
 import { Notice } from '~/views/components/notice';
 
@@ -36,7 +37,10 @@ export function AppleButton(): ReactElement | null {
   const { dark } = useTheme();
   const features = useFeatures();
   const enter = useAction(signInWithApple);
-  if (Platform.OS !== 'ios' || features?.apple === false) return null;
+  // Apple's token is good at every server of this app, so another club's could pass it on.
+  const isOwnServer = useAppState(state => !state.connection.server);
+  if (Platform.OS !== 'ios' || !isOwnServer || features?.apple === false)
+    return null;
   return (
     <>
       <AppleAuthenticationButton

@@ -1,10 +1,12 @@
 import { emailAuthSchema, type EmailAuth } from '@eqt/core/api/accounts';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useAction } from '~/hooks/useAction';
 import { api } from '~/lib/api/client';
+import { BUILT_IN_SERVER } from '~/lib/api/server';
 import type { SceneProps } from '~/lib/nav/params';
 import { beginSession } from '~/lib/session/account';
 import { useAppState } from '~/store';
@@ -17,9 +19,12 @@ import {
   PASSWORD_INPUT,
 } from '~/views/components/field/inputs';
 import { FormField } from '~/views/components/field/formField';
+import { ListRow } from '~/views/components/list/row';
 import { Notice } from '~/views/components/notice';
+import { PrivacyLink } from '~/views/components/privacyLink';
 import { Screen } from '~/views/components/screen';
 import { AppleButton } from './appleButton';
+import { ServerCard } from './serverCard';
 import { Welcome } from './welcome';
 
 export function SignInScene({
@@ -41,6 +46,19 @@ export function SignInScene({
   );
   const submit = handleSubmit(body => enter.run(body));
   const isNew = mode === 'signUp';
+
+  const server =
+    useAppState(state => state.connection.server) ?? BUILT_IN_SERVER;
+  const canChoose = Platform.OS !== 'web';
+  const [choosing, setChoosing] = useState(canChoose && !server);
+  if (choosing)
+    return (
+      <Screen>
+        <Welcome />
+        <ServerCard server={server} onDone={() => setChoosing(false)} />
+        <PrivacyLink />
+      </Screen>
+    );
 
   return (
     <Screen>
@@ -96,6 +114,17 @@ export function SignInScene({
         )}
       </Card>
       <AppleButton />
+      {canChoose && (
+        <Card flush>
+          <ListRow
+            icon="server-outline"
+            title={t('Server')}
+            subtitle={server.replace('https://', '')}
+            onPress={() => setChoosing(true)}
+          />
+        </Card>
+      )}
+      <PrivacyLink />
     </Screen>
   );
 }
