@@ -1,14 +1,26 @@
-// Holds the track filter to its accuracy targets on real traces, clean and with a phone's noise.
-// Usage: node .ci/accuracy.mjs FOLDER [SEED...], where FOLDER/gps holds score.mjs and traces/.
+// Holds the track filter to its accuracy targets on real traces, clean and with a phone's noise, and on real phones' rides.
+// Usage: node .ci/accuracy.mjs FOLDER [SEED...], where FOLDER/gps holds score.mjs, traces/ and phone/.
 import { execFileSync } from 'node:child_process';
+import {
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { gunzipSync } from 'node:zlib';
 
 const [folder, ...chosenSeeds] = process.argv.slice(2);
 const seeds = chosenSeeds.length ? chosenSeeds : ['1', '2', '3', '4', '5'];
-const replay = fileURLToPath(
-  new URL('../utils/src/replay.ts', import.meta.url),
-);
+const gps = join(folder, 'gps');
+const replay = [
+  '--import',
+  import.meta.resolve('tsx'),
+  fileURLToPath(new URL('../utils/src/replay.ts', import.meta.url)),
+];
 
 // The column of the score's table, and the most that its median and its worst may be.
 const LIMITS = {
@@ -21,8 +33,9 @@ const LIMITS = {
   'standstill ascent m': [7, 5, 5],
 };
 
+const PHONE_CLIMB_PER_KM = 5;
+
 function score(seed) {
-  const gps = join(folder, 'gps');
   const table = execFileSync(
     process.execPath,
     [
@@ -30,9 +43,7 @@ function score(seed) {
       join(gps, 'traces'),
       '--',
       process.execPath,
-      '--import',
-      import.meta.resolve('tsx'),
-      replay,
+      ...replay,
     ],
     { encoding: 'utf8', env: { ...process.env, SEED: seed } },
   );
@@ -43,6 +54,34 @@ function score(seed) {
       .map(Number);
   return { medians: row('median'), worsts: row('worst') };
 }
+
+function phoneClimbPerKm() {
+  const temp = mkdtempSync(join(tmpdir(), 'phone-rides-'));
+  try {
+    const paths = readdirSync(join(gps, 'phone')).map(name => {
+      const path = join(temp, `${name}.json`);
+      writeFileSync(path, gunzipSync(readFileSync(join(gps, 'phone', name))));
+      return path;
+    });
+    const rides = execFileSync(process.execPath, [...replay, ...paths], {
+      encoding: 'utf8',
+    })
+      .trim()
+      .split('\n')
+      .map(line => JSON.parse(line));
+    const sum = key => rides.reduce((total, ride) => total + ride[key], 0);
+    return (1000 * sum('elevGainM')) / sum('distanceM');
+  } finally {
+    rmSync(temp, { recursive: true });
+  }
+}
+
+const climb = phoneClimbPerKm();
+const isMet = climb <= PHONE_CLIMB_PER_KM;
+if (!isMet) process.exitCode = 1;
+console.log(
+  `phone rides: ${climb.toFixed(1)} m of climb a km${isMet ? '' : ` MISSED (${PHONE_CLIMB_PER_KM})`}`,
+);
 
 console.log(['seed', ...Object.keys(LIMITS)].join(' | '));
 for (const seed of seeds) {

@@ -27,6 +27,8 @@ const splitSchema = z.object({
   distanceM: z.number().min(0),
   movingSec: z.number().min(0),
   elevGainM: z.number().min(0),
+  /** Absent from activities saved by the first release. */
+  elevLossM: z.number().min(0).optional(),
 });
 export type Split = z.infer<typeof splitSchema>;
 
@@ -38,7 +40,7 @@ export const trackDetailSchema = z.object({
   bridgeEnds: indexesSchema,
   kmSplits: z.array(splitSchema).max(ACTIVITY_LIMITS.splits),
   mileSplits: z.array(splitSchema).max(ACTIVITY_LIMITS.splits),
-  /** Pairs of distance and altitude, in metres. */
+  /** Pairs of distance and altitude, in metres. A recording's are above the WGS 84 ellipsoid, as phones report them. */
   heights: z
     .array(z.tuple([z.number(), z.number()]))
     .max(ACTIVITY_LIMITS.heights),

@@ -1,5 +1,5 @@
 import type { DistanceSport } from '../api/common';
-import { addAltitude, startClimb, takeGain, type Climb } from './climb';
+import { addAltitude, startClimb, takeRise, type Climb } from './climb';
 import { secondsBetween } from './fix';
 import { drainGate, passGate, startGate, type Gate } from './gate';
 import {
@@ -8,7 +8,7 @@ import {
   startOdometer,
   type Odometer,
 } from './odometer';
-import { isAfterGap, isFromPhone, type Sample } from './sample';
+import { isAfterGap, type Sample } from './sample';
 import type { Step, Stride } from './stride';
 
 /** Turns fixes into credited steps. Its size is bounded, so it is cheap to copy. */
@@ -40,7 +40,7 @@ const withHeights = ({ climb }: Filter, strides: Stride[]): Step[] =>
     metres,
     to,
     kind,
-    gainM: climb && kind !== 'start' ? takeGain(climb) : 0,
+    riseM: climb && kind !== 'start' ? takeRise(climb) : 0,
     altM: climb && !climb.isBroken ? climb.smoothM : null,
   }));
 
@@ -51,7 +51,7 @@ function waitUntil(filter: Filter, t: number): void {
 }
 
 function accept(filter: Filter, sample: Sample): Step[] {
-  const { t, altM } = sample;
+  const { t, altM, accuracyM } = sample;
   waitUntil(filter, t);
   filter.lastFixAt = t;
   const strides: Stride[] = [];
@@ -61,17 +61,11 @@ function accept(filter: Filter, sample: Sample): Step[] {
 
   // All but the newest stride may end before a gap, so they must not take this fix's altitude.
   const earlier = withHeights(filter, strides.slice(0, -1));
-  const { stop, motion } = filter.odometer;
   if (filter.climb && strides.at(-1)?.kind === 'start')
     filter.climb.isBroken = true;
   if (altM !== null && filter.climb)
-    addAltitude(
-      filter.climb,
-      { t, altM },
-      isFromPhone(sample),
-      stop ? null : motion.speed,
-    );
-  else if (altM !== null) filter.climb = startClimb({ t, altM });
+    addAltitude(filter.climb, { t, altM }, accuracyM);
+  else if (altM !== null) filter.climb = startClimb({ t, altM }, accuracyM);
   return earlier.concat(withHeights(filter, strides.slice(-1)));
 }
 

@@ -10,6 +10,8 @@ export type Gate = {
   trusted: Sample[];
   /** Fixes that agree with each other, but not yet with the trusted ones. */
   doubted: Sample[];
+  /** Doubted fixes that a silence cut off. Those that follow it will decide about them. */
+  stranded: Sample[];
 };
 
 /** How many doubted fixes in a row are believed. More are needed where no athlete could have got to them. */
@@ -17,7 +19,11 @@ const CONVINCING = { reachable: 5, unreachable: 20 };
 /** How far a fix may lie from where the path was heading, besides its accuracy. */
 const SWERVE = { metres: 6, acceleration: 2 };
 
-export const startGate = (): Gate => ({ trusted: [], doubted: [] });
+export const startGate = (): Gate => ({
+  trusted: [],
+  doubted: [],
+  stranded: [],
+});
 
 function follows(sport: DistanceSport, path: Sample[], next: Sample): boolean {
   const last = path.at(-1);
@@ -62,7 +68,25 @@ function isStale({ trusted, doubted }: Gate, sample: Sample): boolean {
   return !isStanding && secondsBetween(last, sample) < AUTO_PAUSE.seconds;
 }
 
-/** Returns the fixes that `sample` lets through: none, itself, or those held back as well. */
+const joins = (sport: DistanceSport, from?: Sample, to?: Sample): boolean =>
+  !!from && !!to && isWithinSpeed(from, to, BELIEVABLE_SPEED[sport]);
+
+/** Lets the stranded fixes through if they join the path at one end, and don't break it at the other. */
+function settleStranded(gate: Gate, sport: DistanceSport): Sample[] {
+  const { trusted, stranded, doubted } = gate;
+  const [before, after] = [trusted.at(-1), doubted[0]];
+  const joinsBefore = joins(sport, before, stranded[0]);
+  const joinsAfter = joins(sport, stranded.at(-1), after);
+  const fits = joins(sport, before, after)
+    ? joinsBefore && joinsAfter
+    : joinsBefore || joinsAfter;
+  gate.stranded = [];
+  if (!fits) return [];
+  gate.trusted = [...trusted, ...stranded].slice(-2);
+  return stranded;
+}
+
+/** Returns the fixes that `sample` lets through: none, itself, or some that were held back. */
 export function passGate(
   gate: Gate,
   sport: DistanceSport,
@@ -72,32 +96,30 @@ export function passGate(
   if (continuesTrusted(gate, sport, sample)) return trust(gate, [sample]);
 
   const { doubted } = gate;
+  if (isAfterGap(doubted.at(-1) ?? sample, sample)) {
+    const settled = settleStranded(gate, sport);
+    gate.stranded = doubted;
+    gate.doubted = [sample];
+    return settled;
+  }
   while (!follows(sport, doubted, sample)) doubted.shift();
   doubted.push(sample);
 
   const last = gate.trusted.at(-1);
-  const [first = sample, second, third] = doubted;
-  if (second && third && isAfterGap(first, second)) {
-    // A lone first fix may be a stale one. Where all fixes are this far apart, it is as good as the rest.
-    const isSparse =
-      isAfterGap(second, third) &&
-      isWithinSpeed(first, second, BELIEVABLE_SPEED[sport]);
-    if (isSparse) return trust(gate, doubted);
-    if (!last) doubted.shift();
-  }
-  const isReachable = !last || isWithinSpeed(last, first, MAX_SPEED[sport]);
-  const needed = CONVINCING[isReachable ? 'reachable' : 'unreachable'];
-  return doubted.length >= needed ? trust(gate, doubted) : [];
+  const isReachable =
+    !last || isWithinSpeed(last, doubted[0] ?? sample, MAX_SPEED[sport]);
+  if (doubted.length < CONVINCING[isReachable ? 'reachable' : 'unreachable'])
+    return [];
+  return [...settleStranded(gate, sport), ...trust(gate, doubted)];
 }
 
-/** At the end of a segment nothing more can bear the held fixes out: keep them if they are believable. */
-export function drainGate(
-  { trusted, doubted }: Gate,
-  sport: DistanceSport,
-): Sample[] {
-  const path = [...trusted.slice(-1), ...doubted];
-  const isBelievable = path.every((sample, i) =>
-    isWithinSpeed(path[i - 1] ?? sample, sample, BELIEVABLE_SPEED[sport]),
+/** At the end of a segment nothing more can bear the held fixes out: keeps those that are believable. */
+export function drainGate(gate: Gate, sport: DistanceSport): Sample[] {
+  const settled = settleStranded(gate, sport);
+  const path = [...gate.trusted.slice(-1), ...gate.doubted];
+  const doubtful = path.findIndex(
+    (sample, i) => i > 0 && !joins(sport, path[i - 1], sample),
   );
-  return isBelievable ? doubted : [];
+  const held = path.length - gate.doubted.length;
+  return settled.concat(path.slice(held, doubtful < 0 ? undefined : doubtful));
 }

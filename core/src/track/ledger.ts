@@ -1,4 +1,3 @@
-import type { Split } from '../api/activities';
 import type { DistanceSport, Units } from '../api/common';
 import { SECOND_MS } from '../time';
 import { METRES_PER } from '../units/measures';
@@ -6,21 +5,21 @@ import { startPaceWatch, watchPace, type PaceWatch } from './impossiblePace';
 import { extendProfile, startProfile, type Profile } from './profile';
 import type { Step } from './stride';
 import { extendSketch, startSketch, type Sketch } from './sketch';
-import { extendSplits } from './splits';
+import { extendSplits, NO_FIGURES, type Figures } from './splits';
 
-export type Totals = Split & { bridgedM: number };
+export type Totals = Figures & { bridgedM: number };
 
 /** Everything that the credited steps add up to. */
 export type Ledger = {
   totals: Totals;
-  splits: Record<Units, Split[]>;
+  splits: Record<Units, Figures[]>;
   profile: Profile;
   sketch: Sketch;
   pace: PaceWatch;
 };
 
 export const startLedger = (): Ledger => ({
-  totals: { distanceM: 0, movingSec: 0, elevGainM: 0, bridgedM: 0 },
+  totals: { ...NO_FIGURES, bridgedM: 0 },
   splits: { km: [], mi: [] },
   profile: startProfile(),
   sketch: startSketch(),
@@ -35,7 +34,8 @@ export const addToTotals = (totals: Totals, step: Step): Totals => ({
   movingSec:
     Math.round(totals.movingSec * SECOND_MS + step.toT - step.fromT) /
     SECOND_MS,
-  elevGainM: totals.elevGainM + step.gainM,
+  elevGainM: totals.elevGainM + Math.max(0, step.riseM),
+  elevLossM: totals.elevLossM + Math.max(0, -step.riseM),
   bridgedM: totals.bridgedM + (step.kind === 'bridge' ? step.metres : 0),
 });
 
@@ -49,7 +49,8 @@ export function enterStep(
   const part = {
     distanceM: step.metres,
     movingSec: movingSec(step),
-    elevGainM: step.gainM,
+    elevGainM: Math.max(0, step.riseM),
+    elevLossM: Math.max(0, -step.riseM),
   };
   extendSplits(ledger.splits.km, METRES_PER.km, part);
   extendSplits(ledger.splits.mi, METRES_PER.mi, part);

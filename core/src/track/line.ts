@@ -54,3 +54,11 @@ export function decodeRoute(
     ),
   );
 }
+
+/** No point takes more than this many characters. */
+const POINT_CHARS = 12;
+
+export function firstPoint(polyline: string | null): Point | undefined {
+  const [first] = codec.decode(polyline?.slice(0, POINT_CHARS) ?? '');
+  return first && { lat: first[0], lon: first[1] };
+}

@@ -37,3 +37,12 @@ export function extendProfile(
     profile.spacingM *= 2;
   }
 }
+
+/** The height at a distance along the way, level beyond either end. */
+export function heightAt(heights: Heights, distanceM: number): number {
+  const index = heights.findIndex(([atM]) => atM > distanceM);
+  const [before, after] = [heights[index - 1], heights.at(index)];
+  if (!before || !after) return after?.[1] ?? 0;
+  const share = (distanceM - before[0]) / (after[0] - before[0]);
+  return before[1] + (after[1] - before[1]) * share;
+}

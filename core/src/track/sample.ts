@@ -8,7 +8,7 @@ export type Position = Vector & { t: number };
 export type Sample = Position & { altM: number | null; accuracyM: number };
 
 /** Fixes without an accuracy come from watches and bike computers, which have smoothed them already. */
-const DEVICE_ACCURACY_M = 1.5;
+export const DEVICE_ACCURACY_M = 1.5;
 
 const ALTITUDE_RANGE_M = { lowest: -1000, highest: 10_000 };
 
@@ -52,6 +52,3 @@ export function missM(path: Position[], next: Position): number {
 /** The weight of a new value in an average that forgets over `memorySec`. */
 export const weight = (seconds: number, memorySec: number): number =>
   1 - Math.exp(-seconds / memorySec);
-
-export const isFromPhone = (sample: Sample): boolean =>
-  sample.accuracyM > DEVICE_ACCURACY_M;

@@ -26,12 +26,16 @@ import {
 import { encodeRoute, toRouteLines, type RouteLine } from './line';
 import type { Leg, Step } from './stride';
 import { AUTO_PAUSE } from './stop';
+import { seaLevelM } from './seaLevel';
 import { toSample } from './sample';
 import { toPoint } from './space';
 import { finishSplits } from './splits';
 
 /** From and to, in epoch ms. A pause that still lasts has no end. */
 export type PauseSpan = [from: number, to: number | null];
+
+/** Raise it whenever the state's shape or the filter's results change, so that stored states are worked out again. */
+export const TRACK_VERSION = 2;
 
 /** A recording so far, as plain JSON. `addFixes`, `pauseTrack` and `resumeTrack` change it in place. */
 export type Track = {
@@ -50,6 +54,8 @@ export type LiveFigures = Totals & {
   speed: number;
   autoPaused: boolean;
   position: Point | null;
+  /** Smoothed, and above sea level if the fixes are a phone's. */
+  altM: number | null;
   lastFixAt: number | null;
   noGpsSec: number;
 };
@@ -139,7 +145,8 @@ export const openLegs = (track: Track): Leg[] => toLegs(trackEnd(track).steps);
 
 export function liveFigures(track: Track): LiveFigures {
   const { steps, ...signal } = trackEnd(track);
-  const { odometer } = track.filter;
+  const { odometer, climb } = track.filter;
+  const position = odometer && toPoint(odometer.motion.here);
   const isRunning =
     odometer !== null && track.pausesPassed === track.pauses.length;
   return {
@@ -148,7 +155,8 @@ export function liveFigures(track: Track): LiveFigures {
     speed: isRunning && !odometer.stop ? odometer.motion.speed : 0,
     autoPaused:
       isRunning && (odometer.stop?.seconds ?? 0) >= AUTO_PAUSE.seconds,
-    position: odometer && toPoint(odometer.motion.here),
+    position,
+    altM: position && climb && climb.smoothM - seaLevelM(position),
   };
 }
 
@@ -166,9 +174,11 @@ export function summariseTrack(track: Track): TrackSummary {
     steps,
   );
   const { polyline, ...breaks } = encodeRoute(sketch.vertices);
-  const { bridgedM, ...figures } = totals;
+  const { distanceM, movingSec, elevGainM, bridgedM } = totals;
   return {
-    ...figures,
+    distanceM,
+    movingSec,
+    elevGainM,
     polyline,
     detail: {
       ...breaks,

@@ -27,6 +27,13 @@ export const formatHeight = (metres: number, units: Units): string =>
     ? `${formatNumber(metres)} m`
     : `${formatNumber(metres / METRES_PER_FOOT)} ft`;
 
+/** A rise or a fall: "+120 m", "−85 m" or "0 m". */
+export function formatRise(metres: number, units: Units): string {
+  const size = formatHeight(Math.abs(metres), units);
+  if (size === formatHeight(0, units)) return size;
+  return `${metres > 0 ? '+' : '−'}${size}`;
+}
+
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
 const minutesAndSeconds = (wholeSeconds: number): string =>

@@ -48,7 +48,7 @@ test('an hour indoors adds no distance or moving time', () => {
 test.each([
   ['2 km east', [fixAt(-1, 0, 2000)]],
   ['20 m east', [fixAt(-1, 0, 20)]],
-  ['stale, ten minutes earlier', [fixAt(-600, 0, 2000)]],
+  ['50 km east, ten minutes earlier', [fixAt(-600, 0, 50_000)]],
   ['repeated three times', [-3, -2, -1].map(second => fixAt(second, 0, 60))],
   [
     'repeated for ten seconds',
@@ -209,9 +209,14 @@ test.each([
   expect(summariseTrack(track).elevGainM).toBe(liveFigures(track).elevGainM);
 });
 
-test('only rises over 3 m count, and a recalibration is none', () => {
+test('by a barometer only rises over 3 m count, and a recalibration is none', () => {
   const gain = altitude =>
-    summary(path(1200, s => [s * 3, 0, altitude(s)])).elevGainM;
+    summary(
+      path(1200, s => [s * 3, 0, altitude(s)]).map(fix => ({
+        ...fix,
+        accuracyM: null,
+      })),
+    ).elevGainM;
   const waves = height => s =>
     500 - (height / 2) * Math.cos((s * Math.PI) / 60);
   expect(gain(waves(2.9))).toBe(0);

@@ -2,6 +2,8 @@ import type { DistanceSport } from '@eqt/core/api/common';
 import type { Fix } from '@eqt/core/track/fix';
 import { drainGate, passGate, startGate } from '@eqt/core/track/gate';
 import { toSample } from '@eqt/core/track/sample';
+import { seaLevelM } from '@eqt/core/track/seaLevel';
+import { toTenths } from '@eqt/core/track/splits';
 import { read } from '../db';
 import type { Sql } from '../db/database';
 import { FIXES_PER_CALL, loadFixesAfter } from './fixes';
@@ -31,7 +33,12 @@ function withoutOutliers(sport: DistanceSport, fixes: Fix[]): Fix[] {
   return fixes.filter(({ t }) => times.has(t));
 }
 
-/** The accepted fixes between pauses, unsmoothed. Empty if the activity was not recorded on this phone. */
+const aboveSea = (fix: Fix): Fix => ({
+  ...fix,
+  altM: fix.altM === null ? null : toTenths(fix.altM - seaLevelM(fix)),
+});
+
+/** The accepted fixes between pauses, unsmoothed, with heights above sea level. Empty if the activity was not recorded on this phone. */
 export const recordedSegments = (
   accountId: string,
   activityId: string,
@@ -48,7 +55,9 @@ export const recordedSegments = (
       const to = Math.min(pauses[index]?.from ?? Infinity, endedAt ?? Infinity);
       if (from !== null)
         segments.push(
-          withoutOutliers(sport, await loadBetween(sql, key, from, to)),
+          withoutOutliers(sport, await loadBetween(sql, key, from, to)).map(
+            aboveSea,
+          ),
         );
     }
     return segments.filter(fixes => fixes.length);

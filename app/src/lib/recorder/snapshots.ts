@@ -1,8 +1,9 @@
+import { TRACK_VERSION } from '@eqt/core/track/track';
 import Constants from 'expo-constants';
 import type { Sql } from '../db/database';
 
 /** Another version's filter may keep another state, so its snapshots are passed over. */
-const APP_VERSION = Constants.expoConfig?.version ?? '';
+const APP_VERSION = `${Constants.expoConfig?.version}/${TRACK_VERSION}`;
 
 export interface Snapshot {
   slot: number;

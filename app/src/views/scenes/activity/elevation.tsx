@@ -1,4 +1,5 @@
-import type { TrackDetail } from '@eqt/core/api/activities';
+import type { Activity } from '@eqt/core/api/activities';
+import { heightsAboveSea } from '@eqt/core/track/heights';
 import { formatHeight } from '@eqt/core/units/format';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,11 +12,14 @@ import { ElevationChart } from './elevationChart';
 const CHART_HEIGHT = 150;
 
 export function Elevation({
-  heights,
-}: Pick<TrackDetail, 'heights'>): ReactElement | null {
+  activity,
+}: {
+  activity: Activity;
+}): ReactElement | null {
   const { t } = useTranslation();
   const units = useUnits();
   const [width, setWidth] = useState(0);
+  const heights = heightsAboveSea(activity);
   if (heights.length < 2) return null;
   const altitudes = heights.map(([, altM]) => altM);
   const lowest = formatHeight(Math.min(...altitudes), units);

@@ -67,7 +67,7 @@ export function ActivityPage({ activity, justFinished }: Props): ReactElement {
       {sport === 'strength' && <Sets sets={activity.sets} />}
       {sport !== 'strength' && detail && (
         <>
-          <Elevation heights={detail.heights} />
+          <Elevation activity={activity} />
           <Splits {...{ sport, detail }} whole={activity} />
           <Quality detail={detail} isFromPhone={activity.source === 'gps'} />
         </>

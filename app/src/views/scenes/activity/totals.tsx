@@ -2,6 +2,7 @@ import type { Activity } from '@eqt/core/api/activities';
 import { totalReps, totalVolumeKg } from '@eqt/core/strength/totals';
 import { formatLoad } from '@eqt/core/strength/format';
 import { SECOND_MS } from '@eqt/core/time';
+import { descentM } from '@eqt/core/track/heights';
 import {
   formatDistance,
   formatDuration,
@@ -48,6 +49,7 @@ export function Totals({ activity }: { activity: Activity }): ReactElement {
 
   const elapsedSec =
     (Date.parse(activity.endedAt) - Date.parse(activity.startedAt)) / SECOND_MS;
+  const lossM = descentM(activity);
   return (
     <>
       <AppText variant="figure" color="accent">
@@ -73,6 +75,13 @@ export function Totals({ activity }: { activity: Activity }): ReactElement {
         label={t('Climb')}
         value={formatHeight(elevGainM, units)}
       />
+      {lossM !== null && (
+        <StatRow
+          icon="trending-down"
+          label={t('Descent')}
+          value={formatHeight(lossM, units)}
+        />
+      )}
     </>
   );
 }
