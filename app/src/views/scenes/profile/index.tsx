@@ -13,7 +13,7 @@ import { BadgeGrid } from './badgeGrid';
 import { FriendList } from './friendList';
 import { FriendRequests } from './friendRequests';
 import { FinishedRecord } from './record';
-import { LifetimeTotals } from './totals';
+import { Totals } from './totals';
 
 export function ProfileScene(): ReactElement {
   const { t } = useTranslation();
@@ -32,7 +32,7 @@ export function ProfileScene(): ReactElement {
       </Column>
       <FriendRequests />
       <BadgeGrid />
-      <LifetimeTotals />
+      <Totals />
       <FinishedRecord />
       <ChallengeRecord />
       <FriendList />

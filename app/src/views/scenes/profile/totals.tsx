@@ -1,25 +1,43 @@
 import { formatAmount } from '@eqt/core/quests/format';
-import {
-  formatDuration,
-  formatHeight,
-  formatNumber,
-} from '@eqt/core/units/format';
-import type { ReactElement } from 'react';
+import { formatHeight, formatNumber } from '@eqt/core/units/format';
+import { formatTimeSpent } from '@eqt/core/units/timeSpent';
+import { HOUR_MS } from '@eqt/core/time';
+import { startOfYear } from 'date-fns/startOfYear';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useNow } from '~/hooks/useNow';
 import { useUnits } from '~/hooks/useProfile';
-import { useLifetimeTotals } from '~/lib/quests/totals';
+import { useTotalsSince } from '~/lib/quests/totals';
 import { SPORT_ICONS } from '~/util/sports';
 import { Card } from '~/views/components/card';
+import { Choices } from '~/views/components/chip/choices';
 import { Loaded } from '~/views/components/loaded';
+import { Skeleton } from '~/views/components/skeleton';
 import { StatRow } from '~/views/components/stat';
 
-export function LifetimeTotals(): ReactElement {
+export function Totals(): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
-  const loading = useLifetimeTotals();
+  const now = useNow(HOUR_MS);
+  const [period, setPeriod] = useState<'all' | 'year'>('all');
+  const loading = useTotalsSince(
+    period === 'year' ? startOfYear(now).getTime() : 0,
+  );
   return (
-    <Card title={t('Lifetime totals')}>
-      <Loaded from={loading}>
+    <Card
+      title={period === 'all' ? t('Lifetime totals') : t('Totals this year')}
+    >
+      <Choices
+        segmented
+        label={t('Period')}
+        value={period}
+        onSelect={setPeriod}
+        options={[
+          { value: 'all', label: t('All time') },
+          { value: 'year', label: t('This year') },
+        ]}
+      />
+      <Loaded from={loading} skeleton={<Skeleton rows={5} />}>
         {totals => (
           <>
             <StatRow
@@ -45,7 +63,7 @@ export function LifetimeTotals(): ReactElement {
             <StatRow
               icon="time-outline"
               label={t('Moving time')}
-              value={formatDuration(totals.movingSec)}
+              value={formatTimeSpent(totals.movingSec)}
             />
             {totals.reps > 0 && (
               <StatRow
