@@ -50,9 +50,8 @@ test('Y1: 3,000 imports and a queued run outlast a restart, and no stored value 
       id: crypto.randomUUID(),
       userId: account.profile.id,
       input: runOn(day, 'strava'),
-      now: Date.now(),
     });
-    put(account, 'activities', { ...activity, beforeEdits: {} });
+    put(account, 'activities', activity);
   }
   await app.syncNow();
   network.online = false;

@@ -3,8 +3,7 @@ import { newActivity } from '@eqt/core/activities/create';
 import { activityInputSchema } from '@eqt/core/api/activities';
 import { DAY_MS, HOUR_MS } from '@eqt/core/time';
 import { afterAll, expect, test } from 'vitest';
-import { removeActivities } from '../src/lib/activities/amend';
-import { takeInActivities } from '../src/lib/activities/intake';
+import { removeActivities, takeInActivities } from '../src/lib/changes/imports';
 import { takeTurn } from '../src/lib/db/withAthlete';
 import { ok } from './support/client';
 import { join, RUN_100_KM, runAt, save } from './support/fixtures';
@@ -51,8 +50,12 @@ test.each([
     'endedAt: must not be before the start',
   ],
   [{ startedAt: '2026-02-30T10:00:00Z' }, 'startedAt: must be an ISO time'],
-  [runAt(clock.at(DAY_MS + 1)), 'startedAt is more than a day ahead'],
-  [{ endedAt: '2062-01-01T00:00:00Z' }, 'endedAt is more than a week ahead'],
+  [runAt(clock.at(DAY_MS + 1)), 'starts more than a day from now'],
+  [{ endedAt: '2062-01-01T00:00:00Z' }, 'ends more than a week from now'],
+  [
+    runAt(clock.at(-HOUR_MS), { source: 'manual', minutes: 30 * 60 }),
+    'ends more than a day from now',
+  ],
   [{ status: 'recording' }, 'status: must be finished'],
   [
     { sets: [{ exercise: 'squat', reps: 1.5 }] },

@@ -155,10 +155,11 @@ it('reads a few pages’ worth of rows, however long a friend’s history is', a
   const { db, transaction } = server.services;
   const { id } = await save(ann, runAt(daysAgo(1)));
   await db.execute(sql`
-    insert into activities
-    select copy.* from activities original, generate_series(1, 5000) day,
-      jsonb_populate_record(original, jsonb_build_object(
-        'id', gen_random_uuid(), 'started_at', original.started_at - day * interval '1 day')) copy
+    insert into activities (id, user_id, sport, source, status, title, started_at, ended_at,
+      hidden_start, moving_sec, distance_m, elev_gain_m, pauses, sets)
+    select gen_random_uuid(), user_id, sport, source, status, title, started_at - day * interval '1 day', ended_at,
+      hidden_start, moving_sec, distance_m, elev_gain_m, pauses, sets
+    from activities original, generate_series(1, 5000) day
     where original.id = ${id}`);
   await db.execute(sql`analyze`);
 

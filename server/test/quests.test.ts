@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { challengeTemplates } from '@eqt/core/catalogue/challenges';
 import { DAY_MS, HOUR_MS } from '@eqt/core/time';
 import { eq } from 'drizzle-orm';
 import { afterAll, expect, test } from 'vitest';
+import { athletes } from '../src/lib/db/schema/athletes';
 import { enrollments } from '../src/lib/db/schema/enrollments';
 import { ok } from './support/client';
 import {
@@ -111,7 +113,7 @@ test('joining can be repeated, but not twice at once under two ids', async () =>
   expect(unknown.status).toBe(404);
 });
 
-test('an abandoned quest never revives', async () => {
+test('work done after abandoning never counts', async () => {
   const ann = await server.signUp();
   const { id, questId, startedAt } = await join(
     ann,
@@ -121,7 +123,7 @@ test('an abandoned quest never revives', async () => {
   await ok(ann.post(`/enrollments/${id}/abandon`));
   await ok(ann.post(`/enrollments/${id}/abandon`));
   await ok(ann.put(`/enrollments/${id}`, { questId, startedAt }));
-  await save(ann, runAt(clock.at(-2 * HOUR_MS), { distanceM: 100_000 }));
+  await save(ann, runAt(clock.at(), { distanceM: 100_000 }));
   expect(await ann.pull()).toMatchObject({
     enrollments: [{ state: 'abandoned', progress: 0 }],
     badges: [],
@@ -159,4 +161,91 @@ test('a pull sees a missed deadline at once', async () => {
   expect((await ann.pull(cursor)).enrollments).toMatchObject([
     { state: 'failed' },
   ]);
+});
+
+test('an abandoned quest follows the work from before it closed', async () => {
+  const ann = await server.signUp();
+  const { id } = await join(ann, RUN_100_KM, clock.at(-9 * DAY_MS));
+  await save(ann, runAt(clock.at(-8 * DAY_MS)));
+  const long = await save(
+    ann,
+    runAt(clock.at(-7 * DAY_MS), { distanceM: 20_000 }),
+  );
+  await save(ann, runAt(clock.at(-5 * DAY_MS), { distanceM: 15_000 }));
+  const abandonedAt = clock.at(-6 * DAY_MS);
+  expect(
+    await ok(ann.post(`/enrollments/${id}/abandon`, { abandonedAt })),
+  ).toMatchObject({ progress: 30_000 });
+  await ok(ann.delete(`/activities/${long.id}`));
+  expect((await ann.pull()).enrollments).toMatchObject([
+    { state: 'abandoned', progress: 10_000 },
+  ]);
+});
+
+test('a finish keeps its record, and is given back only when the activities fall short', async () => {
+  const ann = await server.signUp();
+  const { id } = await join(ann, RUN_100_KM, clock.at(-9 * DAY_MS));
+  const run = (days, distanceM) =>
+    save(ann, runAt(clock.at(-days * DAY_MS), { distanceM }));
+  await run(5, 85_000);
+  const last = await run(4, 18_000);
+  const { enrollments, badges } = await ann.pull();
+  const older = await run(8, 30_000);
+  await ok(ann.patch(`/activities/${last.id}`, { distanceM: 8000 }));
+  expect(await ann.pull()).toMatchObject({ enrollments, badges });
+  const reopen = () => ann.post(`/enrollments/${id}/reopen`);
+  expect((await reopen()).body.error.code).toBe('finish_holds');
+
+  await ok(ann.delete(`/activities/${older.id}`));
+  expect(await ok(reopen())).toMatchObject({
+    state: 'active',
+    progress: 93_000,
+  });
+  expect((await ann.pull()).badges).toMatchObject([{ deletedAt: clock.at() }]);
+  const { endedAt } = await run(1, 7000);
+  expect((await ann.pull()).badges).toMatchObject([
+    { id, deletedAt: null, earnedAt: endedAt },
+  ]);
+});
+
+test('a clock that is a day ahead for a moment fails nothing for good', async () => {
+  const ann = await server.signUp();
+  await join(ann, RIDE_500_KM_IN_8_DAYS, clock.at(-7.5 * DAY_MS));
+  await ok(
+    ann.put(`/attempts/${randomUUID()}`, {
+      templateId: challengeTemplates[0].id,
+      startAt: clock.at(),
+    }),
+  );
+  clock.advance(DAY_MS);
+  await server.services.jobs.runSweeps();
+  const { cursor, enrollments } = await ann.pull();
+  expect(enrollments).toMatchObject([{ state: 'failed' }]);
+  clock.advance(-DAY_MS);
+  expect(await ann.pull(cursor)).toMatchObject({
+    enrollments: [{ state: 'active' }],
+    attempts: [{ state: 'live' }],
+  });
+});
+
+test('sums that were stored under other rules are counted again', async () => {
+  const ann = await server.signUp();
+  const { id } = await join(ann, RUN_100_KM, clock.at(-90 * DAY_MS));
+  await save(ann, runAt(clock.at(-80 * DAY_MS)));
+  const { db } = server.services;
+  const spoil = () =>
+    db
+      .update(enrollments)
+      .set({ progress: 1, tally: { rulesVersion: 0, periods: { 1: 1e6 } } })
+      .where(eq(enrollments.id, id));
+  await spoil();
+  await save(ann, runAt(clock.at(-DAY_MS)));
+  expect((await ann.pull()).enrollments).toMatchObject([{ progress: 20_000 }]);
+
+  await spoil();
+  await db
+    .update(athletes)
+    .set({ rulesVersion: 0 })
+    .where(eq(athletes.id, ann.id));
+  expect((await ann.pull()).enrollments).toMatchObject([{ progress: 20_000 }]);
 });

@@ -84,6 +84,7 @@ const BODIES = {
   'post /activities/:id/restore': [undefined],
   'put /enrollments/:id': [{ questId: RUN_100_KM.id, startedAt: clock.at() }],
   'post /enrollments/:id/abandon': [undefined],
+  'post /enrollments/:id/reopen': [undefined],
   'put /expeditions/:id': [
     expedition,
     { ...expedition, enrollmentId: randomUUID() },

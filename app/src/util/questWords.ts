@@ -68,6 +68,7 @@ export const reasonText = (reason: Reason): string =>
     otherExercise: t('Another exercise'),
     nothingToAdd: t('No distance or load to add'),
     afterFinish: t('After the quest was finished'),
+    arrivedAfterFinish: t('Arrived after the quest was finished'),
     afterAbandoning: t('After the quest was abandoned'),
   })[reason];
 

@@ -9,37 +9,51 @@ const ORIGIN_OF_SOURCE = {
   file: 'file',
 } as const;
 
+/** An import may come from a watch whose clock jumped, which the duplicate rules allow for. */
+const LATEST_END = {
+  gps: { ms: 7 * DAY_MS, words: 'a week' },
+  manual: { ms: DAY_MS, words: 'a day' },
+  strava: null,
+  file: null,
+};
+
 /** A day of slack allows for a phone whose clock or zone is wrong. */
 export const startsTooFarAhead = (startedAt: string, now: number): boolean =>
   Date.parse(startedAt) > now + DAY_MS;
+
+/** A server's check. A phone stores what it is given, so that a wrong clock loses nothing. */
+export function checkDates(
+  { source, startedAt, endedAt }: Activity,
+  now: number,
+): void {
+  const advice = "Correct its date, and check the phone's clock.";
+  if (startsTooFarAhead(startedAt, now)) {
+    throw new Refusal(
+      400,
+      'starts_in_future',
+      `This activity starts more than a day from now. ${advice}`,
+    );
+  }
+  const limit = LATEST_END[source];
+  if (limit && Date.parse(endedAt) > now + limit.ms) {
+    throw new Refusal(
+      400,
+      'ends_in_future',
+      `This activity ends more than ${limit.words} from now. ${advice}`,
+    );
+  }
+}
 
 export function newActivity({
   id,
   userId,
   input,
-  now,
 }: {
   id: string;
   userId: string;
   input: ActivityInput;
-  now: number;
 }): Activity {
-  if (startsTooFarAhead(input.startedAt, now)) {
-    throw new Refusal(
-      400,
-      'starts_in_future',
-      'startedAt is more than a day ahead. Check the date and the clock.',
-    );
-  }
   const origin = ORIGIN_OF_SOURCE[input.source];
-  // An import may come from a watch whose clock jumped, which the duplicate rules allow for.
-  if (!origin && Date.parse(input.endedAt) > now + 7 * DAY_MS) {
-    throw new Refusal(
-      400,
-      'ends_in_future',
-      'endedAt is more than a week ahead. Check the date and the clock.',
-    );
-  }
   return {
     ...input,
     id,
@@ -52,5 +66,6 @@ export function newActivity({
     duplicateOf: null,
     choice: null,
     deletedAt: null,
+    editedAt: {},
   };
 }

@@ -1,35 +1,33 @@
+import equal from 'fast-deep-equal';
 import type { Activity } from '../api/activities';
+import { stampAfter } from '../edits';
 import { toInstant } from '../time';
+import { withEditsOf } from './edit';
 
-/** What the source had said, for each field that the athlete has edited since. */
-export type BeforeEdits = Partial<Pick<Activity, 'title' | 'sport'>>;
-
-export type StoredActivity = Activity & { beforeEdits: BeforeEdits };
-
-export function rememberEdits(
-  stored: StoredActivity,
-  edited: Activity,
-): StoredActivity {
-  const beforeEdits = { ...stored.beforeEdits };
-  if (edited.title !== stored.title) beforeEdits.title ??= stored.title;
-  if (edited.sport !== stored.sport) beforeEdits.sport ??= stored.sport;
-  return { ...edited, beforeEdits };
+/** The source's new word on a row, under the athlete's edits. */
+function revised(stored: Activity, source: Activity, at: string): Activity {
+  const { id, duplicateOf, choice, editedAt } = stored;
+  const row = {
+    ...withEditsOf(
+      { ...source, id, duplicateOf, choice, editedAt: {} },
+      stored,
+    ),
+    editedAt,
+  };
+  return equal(row, stored)
+    ? stored
+    : { ...row, editedAt: { ...editedAt, saved: at } };
 }
 
-/** The same id is uploaded again. A repeat of the first upload undoes no later edit. */
+/** The same id is uploaded again. A repeat of an earlier upload undoes nothing. */
 export function reviseByUpload(
-  stored: StoredActivity,
+  stored: Activity,
   upload: Activity,
-): StoredActivity {
-  if (stored.deletedAt || stored.origin) return stored;
-  const { beforeEdits, source, origin, externalId, duplicateOf, choice } =
-    stored;
-  return {
-    ...upload,
-    ...{ beforeEdits, source, origin, externalId, duplicateOf, choice },
-    title: upload.title === beforeEdits.title ? stored.title : upload.title,
-    sport: upload.sport === beforeEdits.sport ? stored.sport : upload.sport,
-  };
+  at: string,
+): Activity {
+  const { source, origin, externalId, deletedAt, editedAt } = stored;
+  if (deletedAt || origin || at <= (editedAt.saved ?? '')) return stored;
+  return revised(stored, { ...upload, source, origin, externalId }, at);
 }
 
 const elapsedMs = ({ startedAt, endedAt }: Activity): number =>
@@ -56,9 +54,10 @@ function bestTimes(
  * an archive has the fuller track, and the athlete's edits outlast both.
  */
 export function reviseByImport(
-  stored: StoredActivity,
+  stored: Activity,
   imported: Activity,
-): StoredActivity {
+  now: number,
+): Activity {
   if (stored.deletedAt) return stored;
   const [figures, other] =
     imported.origin === 'api' ? [imported, stored] : [stored, imported];
@@ -66,15 +65,9 @@ export function reviseByImport(
     imported.detail || (!stored.detail && imported.polyline)
       ? imported
       : stored;
-  return {
+  const best = {
     ...figures,
     ...bestTimes(figures, other),
-    id: stored.id,
-    duplicateOf: stored.duplicateOf,
-    choice: stored.choice,
-    beforeEdits: stored.beforeEdits,
-    title: stored.beforeEdits.title ? stored.title : figures.title,
-    sport: stored.beforeEdits.sport ? stored.sport : figures.sport,
     // What the athlete's own archive holds is theirs, whatever becomes of the API link.
     origin: stored.origin === 'api' ? imported.origin : stored.origin,
     deviceName: imported.deviceName ?? stored.deviceName,
@@ -82,4 +75,5 @@ export function reviseByImport(
     detail: track.detail,
     pauses: track.pauses,
   };
+  return revised(stored, best, stampAfter(stored.editedAt, now));
 }

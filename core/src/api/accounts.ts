@@ -7,6 +7,7 @@ import {
   textSchema,
   unitsSchema,
 } from './common';
+import { stampsSchema } from './stamps';
 
 export const emailSchema = z
   .string()
@@ -42,6 +43,8 @@ export const profileSchema = z.object({
   sports: readableRows(sportSchema),
   onboarded: z.boolean(),
   createdAt: instantSchema,
+  /** Of these fields and of the notification toggles. */
+  editedAt: stampsSchema.default({}),
 });
 export type Profile = z.infer<typeof profileSchema>;
 

@@ -6,6 +6,7 @@ import {
   sportSchema,
   textSchema,
 } from './common';
+import { stampsSchema } from './stamps';
 
 export const ACTIVITY_LIMITS = {
   distanceM: 20_000_000,
@@ -101,12 +102,27 @@ export const activityInputSchema = z
   });
 export type ActivityInput = z.infer<typeof activityInputSchema>;
 
+const { shape } = activityInputSchema;
+
 /** `PATCH /activities/:id`: edits that leave the rest of the row alone. */
 export const activityEditSchema = z
   .object({
     title: titleSchema,
     sport: distanceSportSchema,
     choice: choiceSchema.nullable(),
+    /** The end and the pauses move with it. */
+    startedAt: instantSchema,
+    /** From the start to the end. For a hand entry it follows `movingSec`. */
+    elapsedSec: amount(ACTIVITY_LIMITS.movingSec),
+    movingSec: shape.movingSec,
+    distanceM: shape.distanceM,
+    elevGainM: shape.elevGainM,
+    sets: shape.sets.unwrap(),
+    track: z.object({
+      polyline: shape.polyline,
+      detail: shape.detail,
+      pauses: shape.pauses,
+    }),
   })
   .partial();
 export type ActivityEdit = z.infer<typeof activityEditSchema>;
@@ -129,6 +145,7 @@ export const activitySchema = activityInputSchema.safeExtend({
   duplicateOf: idSchema.nullable(),
   choice: choiceSchema.nullable(),
   deletedAt: instantSchema.nullable(),
+  editedAt: stampsSchema.default({}),
 });
 export type Activity = z.infer<typeof activitySchema>;
 

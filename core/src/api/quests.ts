@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { challengeTemplateSchema } from './challenges';
 import { idSchema, instantSchema, pointSchema, sportSchema } from './common';
+import { stampsSchema } from './stamps';
 
 const checkpointSchema = pointSchema.extend({
   name: z.string(),
@@ -64,6 +65,30 @@ export const enrollmentInputSchema = z.object({
 });
 export type EnrollmentInput = z.infer<typeof enrollmentInputSchema>;
 
+/** `POST /enrollments/:id/abandon`. A phone that was offline says when the athlete gave up. */
+export const abandonmentSchema = z.object({
+  abandonedAt: instantSchema.optional(),
+});
+
+/** What a quest was finished with. What arrives or is deleted later doesn't rewrite it. */
+const finishSchema = z.object({
+  steps: z.array(
+    z.object({ activityId: idSchema, at: instantSchema, amount: z.number() }),
+  ),
+  movingSec: z.number(),
+  elevGainM: z.number(),
+  /** Of the last of those activities, which a wrong clock can put after `completedAt`. */
+  lastStartedAt: instantSchema,
+});
+export type Finish = z.infer<typeof finishSchema>;
+
+/** Progress by period, so that a change recounts only its own. */
+const tallySchema = z.object({
+  rulesVersion: z.int(),
+  periods: z.record(z.string(), z.number()),
+});
+export type Tally = z.infer<typeof tallySchema>;
+
 export const enrollmentSchema = termsSchema.extend({
   ...enrollmentInputSchema.shape,
   id: idSchema,
@@ -74,6 +99,15 @@ export const enrollmentSchema = termsSchema.extend({
   progress: z.number(),
   state: z.enum(['active', 'completed', 'failed', 'abandoned']),
   completedAt: instantSchema.nullable(),
+  /** When the athlete joined, which a backdated start precedes. Null where that is not known. */
+  joinedAt: instantSchema.nullable().default(null),
+  /** Work done before it still counts. An abandoned try without it takes in nothing more. */
+  abandonedAt: instantSchema.nullable().default(null),
+  /** The ids under which other phones joined the same try. */
+  aliases: z.array(idSchema).default([]),
+  finish: finishSchema.nullable().default(null),
+  tally: tallySchema.nullable().default(null),
+  editedAt: stampsSchema.default({}),
 });
 export type Enrollment = z.infer<typeof enrollmentSchema>;
 
@@ -88,5 +122,7 @@ export const badgeSchema = z.object({
   designId: idSchema,
   title: z.string(),
   earnedAt: instantSchema,
+  /** When the athlete gave it back, by reopening its quest. */
+  deletedAt: instantSchema.nullable().default(null),
 });
 export type Badge = z.infer<typeof badgeSchema>;

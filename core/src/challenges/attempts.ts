@@ -65,3 +65,15 @@ export const isSuperseded = (attempt: Attempt, others: Attempt[]): boolean =>
       (other.endedAt === null ||
         (other.startAt >= attempt.startAt && other.endedAt > other.startAt)),
   );
+
+/** Time starts or fails an attempt. A failure that lies ahead came from a wrong clock, and is undone. */
+export const attemptAsOf = (
+  attempt: Attempt,
+  others: Attempt[],
+  now: number,
+): Attempt =>
+  attempt.state === 'failed' &&
+  Date.parse(attempt.endedAt ?? '') > now &&
+  !isSuperseded(attempt, others)
+    ? verdictAt(attempt, now)
+    : judgeAttempt(attempt, now);

@@ -54,5 +54,6 @@ export const challengeBadge = (attempt: Attempt): Badge | null =>
         designId: attempt.templateId,
         title: templateOf(attempt).title,
         earnedAt: attempt.endedAt,
+        deletedAt: null,
       }
     : null;

@@ -1,14 +1,8 @@
 import type { Point } from '../api/common';
-import {
-  EXPEDITION_LIMITS,
-  type Expedition,
-  type ExpeditionInput,
-} from '../api/expeditions';
+import { EXPEDITION_LIMITS, type ExpeditionInput } from '../api/expeditions';
 import type { Quest } from '../api/quests';
 import { routeLengthM, toPosition } from '../geo/route';
-import { joinQuest } from '../quests/join';
 import { Refusal } from '../refusal';
-import { toInstant } from '../time';
 
 const { minWaypoints, maxWaypoints, minM, maxM } = EXPEDITION_LIMITS;
 
@@ -26,7 +20,7 @@ export function routeProblem(waypoints: Point[]): string | null {
   return null;
 }
 
-function expeditionQuest(
+export function expeditionQuest(
   id: string,
   ownerId: string,
   { title, sport, waypoints }: ExpeditionInput,
@@ -50,27 +44,5 @@ function expeditionQuest(
       coordinates: waypoints.map(toPosition),
     },
     checkpoints: [],
-  };
-}
-
-/** The quest and its enrolment, with no progress yet. */
-export function planExpedition(
-  id: string,
-  userId: string,
-  input: ExpeditionInput,
-  now: number,
-): Expedition {
-  const quest = expeditionQuest(id, userId, input);
-  const { enrollmentId = id, startedAt = toInstant(now) } = input;
-  return {
-    quest,
-    enrollment: joinQuest({
-      id: enrollmentId,
-      userId,
-      quest,
-      startedAt,
-      existing: [],
-      now,
-    }),
   };
 }

@@ -7,10 +7,13 @@ import { DAY_MS, SECOND_MS } from '../time';
 /** The fields of an activity that quests read. */
 export type Effort = Pick<
   Activity,
+  | 'id'
   | 'sport'
   | 'startedAt'
   | 'endedAt'
   | 'distanceM'
+  | 'movingSec'
+  | 'elevGainM'
   | 'sets'
   | 'hiddenStart'
   | 'duplicateOf'
@@ -20,7 +23,7 @@ export type Effort = Pick<
 export type Measure = Pick<Terms, 'kind' | 'sport' | 'exercise'>;
 
 export type Scope = Measure &
-  Pick<Enrollment, 'startedAt' | 'deadline' | 'previousEndAt'>;
+  Pick<Enrollment, 'startedAt' | 'deadline' | 'abandonedAt' | 'previousEndAt'>;
 
 export type Exclusion =
   | 'deleted'
@@ -28,6 +31,7 @@ export type Exclusion =
   | 'duplicate'
   | 'beforeStart'
   | 'afterDeadline'
+  | 'afterAbandoning'
   | 'otherExercise'
   | 'nothingToAdd';
 
@@ -45,16 +49,23 @@ export function fullAmount(measure: Measure, effort: Effort): number {
   return total(matchingSets(measure, effort));
 }
 
+/** The deadline, or the moment of giving up if that came first. */
+export const closesAt = ({
+  deadline,
+  abandonedAt,
+}: Pick<Scope, 'deadline' | 'abandonedAt'>): number =>
+  Math.min(
+    deadline ? Date.parse(deadline) : Infinity,
+    abandonedAt ? Date.parse(abandonedAt) : Infinity,
+  );
+
 function beganInTime(scope: Scope, effort: Effort): boolean {
   const start = Date.parse(effort.startedAt);
-  const joined = Date.parse(scope.startedAt);
-  if (start >= joined) return true;
-  // A hidden start could be any time that day, unless an earlier try already had it.
-  return (
-    effort.hiddenStart &&
-    joined < start - SECOND_MS + DAY_MS &&
-    (scope.previousEndAt === null || start > Date.parse(scope.previousEndAt))
-  );
+  if (scope.previousEndAt && start < Date.parse(scope.previousEndAt))
+    return false;
+  // A hidden start could be any time that day.
+  const latest = effort.hiddenStart ? start - SECOND_MS + DAY_MS - 1 : start;
+  return latest >= Date.parse(scope.startedAt);
 }
 
 /** Why an activity adds nothing to a quest, or null when it counts. */
@@ -63,11 +74,11 @@ export function exclusion(scope: Scope, effort: Effort): Exclusion | null {
   if (effort.sport !== scope.sport) return 'otherSport';
   if (effort.duplicateOf) return 'duplicate';
   if (!beganInTime(scope, effort)) return 'beforeStart';
-  if (
-    scope.deadline &&
-    Date.parse(effort.startedAt) >= Date.parse(scope.deadline)
-  )
-    return 'afterDeadline';
+  const close = closesAt(scope);
+  if (Date.parse(effort.startedAt) >= close)
+    return scope.deadline && close === Date.parse(scope.deadline)
+      ? 'afterDeadline'
+      : 'afterAbandoning';
   if (fullAmount(scope, effort) > 0) return null;
   return scope.kind !== 'distance' && matchingSets(scope, effort).length === 0
     ? 'otherExercise'
@@ -78,11 +89,11 @@ export function exclusion(scope: Scope, effort: Effort): Exclusion | null {
 export function creditedAt(scope: Scope, effort: Effort): number {
   return Math.min(
     Math.max(Date.parse(effort.endedAt), Date.parse(scope.startedAt)),
-    scope.deadline ? Date.parse(scope.deadline) : Infinity,
+    closesAt(scope),
   );
 }
 
-/** What the activity adds. One that runs past the deadline counts for the share of its time before it. */
+/** What the activity adds. One that runs past the quest's close counts for the share of its time before it. */
 export function contribution(scope: Scope, effort: Effort): number {
   if (exclusion(scope, effort)) return 0;
   const amount = fullAmount(scope, effort);

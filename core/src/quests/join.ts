@@ -1,7 +1,8 @@
 import type { Enrollment, Quest } from '../api/quests';
 import { Refusal } from '../refusal';
 import { DAY_MS, toInstant } from '../time';
-import { isOpen, isOverdue, relevantSpan } from './progress';
+import { closesAt } from './contribution';
+import { asOf, isOpen, isOverdue, relevantSpan } from './progress';
 
 export type JoinRequest = {
   id: string;
@@ -13,26 +14,35 @@ export type JoinRequest = {
   now: number;
 };
 
-const latest = (instants: (string | null)[]): string | null =>
-  instants
-    .filter(instant => instant !== null)
-    .sort()
-    .at(-1) ?? null;
+const triesAt = (
+  questId: string,
+  existing: readonly Enrollment[],
+): Enrollment[] => existing.filter(other => other.questId === questId);
+
+/** By its own id, or the one under which another phone joined. */
+export const findTry = <Row extends Pick<Enrollment, 'id' | 'aliases'>>(
+  existing: readonly Row[],
+  id: string,
+): Row | undefined =>
+  existing.find(other => other.id === id || other.aliases.includes(id));
 
 /** The first moment at which a repeat may start, or null for a quest never completed. */
 export function earliestStart(
   questId: string,
   existing: readonly Enrollment[],
 ): number | null {
-  const finish = latest(
-    existing
-      .filter(other => other.questId === questId)
-      .map(other => other.completedAt),
+  const finishes = triesAt(questId, existing).flatMap(({ completedAt }) =>
+    completedAt ? Date.parse(completedAt) + 1 : [],
   );
-  return finish === null ? null : Date.parse(finish) + 1;
+  return finishes.length ? Math.max(...finishes) : null;
 }
 
-function checkStart({ quest, startedAt, existing, now }: JoinRequest): void {
+export function checkStart({
+  quest,
+  startedAt,
+  existing,
+  now,
+}: JoinRequest): void {
   const start = Date.parse(startedAt);
   if (start > now + DAY_MS)
     throw new Refusal(
@@ -41,11 +51,8 @@ function checkStart({ quest, startedAt, existing, now }: JoinRequest): void {
       'A quest cannot start more than a day ahead.',
     );
   if (
-    existing.some(
-      other =>
-        other.questId === quest.id &&
-        other.state === 'active' &&
-        !isOverdue(other, now),
+    triesAt(quest.id, existing).some(
+      other => asOf(other, now).state === 'active',
     )
   )
     throw new Refusal(409, 'already_joined', 'You are already on this quest.');
@@ -57,21 +64,44 @@ function checkStart({ quest, startedAt, existing, now }: JoinRequest): void {
     );
 }
 
-/** A new enrolment with no progress yet. Repeating a request gives back the enrolment that it made. */
-export function joinQuest(request: JoinRequest): Enrollment {
-  const { id, userId, quest, existing } = request;
-  const known = existing.find(other => other.id === id);
-  if (known?.questId === quest.id) return known;
-  if (known)
-    throw new Refusal(409, 'id_taken', 'That id belongs to another quest.');
-  checkStart(request);
+/** The first instant whose activities an earlier try has left for one that starts at `start`. */
+function leftFrom(earlier: Enrollment, start: number): number[] {
+  const { completedAt, finish } = earlier;
+  if (!completedAt)
+    return isOpen(earlier) && closesAt(earlier) <= start
+      ? [closesAt(earlier)]
+      : [];
+  if (Date.parse(completedAt) > start) return [];
+  return [
+    Date.parse(completedAt),
+    Date.parse(finish?.lastStartedAt ?? completedAt) + 1,
+  ];
+}
 
-  const start = Date.parse(request.startedAt);
-  const earlierEnds = existing
-    .filter(other => other.questId === quest.id && other.state !== 'abandoned')
-    .map(other => other.completedAt ?? other.deadline)
-    .filter(end => end !== null && Date.parse(end) <= start);
+/** The same try from another start. Its time limit keeps its length. */
+export function startingAt(
+  enrollment: Enrollment,
+  startedAt: string,
+  existing: readonly Enrollment[],
+): Enrollment {
+  const start = Date.parse(startedAt);
+  const shift = start - Date.parse(enrollment.startedAt);
+  const ends = triesAt(enrollment.questId, existing)
+    .filter(other => other.id !== enrollment.id)
+    .flatMap(other => leftFrom(other, start));
   return {
+    ...enrollment,
+    startedAt: toInstant(start),
+    deadline:
+      enrollment.deadline && toInstant(Date.parse(enrollment.deadline) + shift),
+    previousEndAt: ends.length ? toInstant(Math.max(...ends)) : null,
+  };
+}
+
+/** A new enrolment with no progress yet. */
+export function newEnrollment(request: JoinRequest): Enrollment {
+  const { id, userId, quest, startedAt, existing, now } = request;
+  const enrollment: Enrollment = {
     id,
     userId,
     questId: quest.id,
@@ -80,37 +110,97 @@ export function joinQuest(request: JoinRequest): Enrollment {
     sport: quest.sport,
     target: quest.target,
     exercise: quest.exercise,
-    startedAt: toInstant(start),
+    startedAt,
     deadline: quest.timeLimitDays
-      ? toInstant(start + quest.timeLimitDays * DAY_MS)
+      ? toInstant(Date.parse(startedAt) + quest.timeLimitDays * DAY_MS)
       : null,
-    previousEndAt: latest(earlierEnds),
+    previousEndAt: null,
     progress: 0,
     state: 'active',
     completedAt: null,
+    joinedAt: toInstant(now),
+    abandonedAt: null,
+    aliases: [],
+    finish: null,
+    tally: null,
+    editedAt: {},
   };
+  return startingAt(enrollment, startedAt, existing);
 }
 
-/** Giving up keeps the progress reached. A completion stands. */
-export const abandon = (enrollment: Enrollment): Enrollment =>
-  isOpen(enrollment) ? { ...enrollment, state: 'abandoned' } : enrollment;
+/** The same, if the rules allow it. */
+export function joinQuest(request: JoinRequest): Enrollment {
+  checkStart(request);
+  return newEnrollment(request);
+}
 
-/**
- * The earlier tries that a new enrolment changes; store them before it. One that ran out of time is
- * abandoned if the new one shares days with it, or late work could earn both a badge from the same kilometres.
- */
-export function closeEarlierTries(
+const endOf = (enrollment: Enrollment): number =>
+  enrollment.completedAt
+    ? Date.parse(enrollment.completedAt) + 1
+    : closesAt(enrollment);
+
+const sharingDays = (
   joined: Enrollment,
   existing: readonly Enrollment[],
-): Enrollment[] {
-  if (existing.some(other => other.id === joined.id)) return [];
-  return existing
-    .filter(other => other.questId === joined.questId && isOpen(other))
-    .flatMap((other): Enrollment[] => {
-      const sharesDays =
-        !isOverdue(other, Date.parse(joined.startedAt)) &&
-        relevantSpan(joined).to > relevantSpan(other).from;
-      if (sharesDays) return [abandon(other)];
-      return other.state === 'active' ? [{ ...other, state: 'failed' }] : [];
-    });
+): Enrollment[] =>
+  triesAt(joined.questId, existing).filter(
+    other =>
+      other.id !== joined.id &&
+      relevantSpan(other).from < endOf(joined) &&
+      Date.parse(joined.startedAt) < endOf(other),
+  );
+
+/** The try that a phone would have shown in place of `joined`, had it known of it. */
+export function sameTry(
+  joined: Enrollment,
+  existing: readonly Enrollment[],
+): Enrollment | undefined {
+  const joinedAt = Date.parse(joined.joinedAt ?? joined.startedAt);
+  const sharing = sharingDays(joined, existing).filter(
+    other => Date.parse(other.startedAt) < endOf(joined),
+  );
+  return (
+    sharing.find(other => other.completedAt) ??
+    sharing.find(
+      other => other.state !== 'abandoned' && !isOverdue(other, joinedAt),
+    )
+  );
 }
+
+/** Giving up closes the quest at that time. A completion stands. */
+export const abandon = (enrollment: Enrollment, at: string): Enrollment =>
+  isOpen(enrollment) && (!enrollment.abandonedAt || at < enrollment.abandonedAt)
+    ? { ...enrollment, state: 'abandoned', abandonedAt: at }
+    : enrollment;
+
+/** Ends a try for good, with the progress that it has. */
+export const replace = (enrollment: Enrollment): Enrollment => ({
+  ...enrollment,
+  state: 'abandoned',
+  abandonedAt: null,
+  tally: null,
+});
+
+const joinedLater = (a: Enrollment, b: Enrollment): boolean =>
+  (a.joinedAt ?? '') > (b.joinedAt ?? '');
+
+/** The earlier tries that `joined` replaces. Otherwise late work could earn both a badge from the same kilometres. */
+export const closeEarlierTries = (
+  joined: Enrollment,
+  existing: readonly Enrollment[],
+): Enrollment[] =>
+  sharingDays(joined, existing)
+    .filter(other => isOpen(other) && !joinedLater(other, joined))
+    .map(replace);
+
+/** The same, for an abandoned try that arrives after the one that replaces it. */
+export const unlessReplaced = (
+  enrollment: Enrollment,
+  existing: readonly Enrollment[],
+): Enrollment =>
+  enrollment.state === 'abandoned' &&
+  sharingDays(enrollment, existing).some(other =>
+    joinedLater(other, enrollment),
+  )
+    ? replace(enrollment)
+    : enrollment;

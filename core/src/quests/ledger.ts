@@ -1,22 +1,69 @@
-import type { Enrollment } from '../api/quests';
-import { exclusion, type Effort, type Exclusion } from './contribution';
-import { stepsToward, tidyTotal, type Step } from './steps';
+import type { Enrollment, Finish } from '../api/quests';
+import {
+  creditedAt,
+  exclusion,
+  type Effort,
+  type Exclusion,
+} from './contribution';
+import { isOpen } from './progress';
+import {
+  fromGrains,
+  stepsToward,
+  tidyTotal,
+  toGrains,
+  type Step,
+} from './steps';
 
-export type Reason = Exclusion | 'afterFinish' | 'afterAbandoning';
+export type Reason = Exclusion | 'afterFinish' | 'arrivedAfterFinish';
 
 export type Ledger<A> = {
   steps: Step<A>[];
   /** Every other activity that was given, with why it adds nothing. */
   skipped: { activity: A; reason: Reason }[];
-  /** Progress that a closed quest keeps although its activities have since been deleted or changed. */
+  /** Progress that a closed quest keeps although its activities have since been deleted. */
   untraced: number;
 };
 
-/** A closed quest takes in no later work, even if deletions have left room for it. */
-function isWithinRecord(enrollment: Enrollment, step: Step): boolean {
-  if (enrollment.completedAt)
-    return step.at <= Date.parse(enrollment.completedAt);
-  return enrollment.state !== 'abandoned' || step.after <= enrollment.progress;
+function recordedSteps<A extends Effort>(
+  { steps }: Finish,
+  activities: readonly A[],
+): Step<A>[] {
+  const byId = new Map(activities.map(activity => [activity.id, activity]));
+  let total = 0;
+  return steps.flatMap(({ activityId, at, amount }) => {
+    const before = fromGrains(total);
+    const after = fromGrains((total += toGrains(amount)));
+    const activity = byId.get(activityId);
+    return activity && !activity.deletedAt
+      ? { activity, at: Date.parse(at), amount, before, after }
+      : [];
+  });
+}
+
+/** The activities behind a quest's progress, in order. */
+export function stepsOf<A extends Effort>(
+  enrollment: Enrollment,
+  activities: readonly A[],
+): Step<A>[] {
+  const { finish, completedAt, progress } = enrollment;
+  if (finish) return recordedSteps(finish, activities);
+  const steps = stepsToward(enrollment, activities);
+  if (isOpen(enrollment)) return steps;
+  // With no record of its own, a closed quest takes in what fits.
+  return steps.filter(({ at, after }) =>
+    completedAt ? at <= Date.parse(completedAt) : after <= progress,
+  );
+}
+
+function reasonFor(enrollment: Enrollment, activity: Effort): Reason {
+  const excluded = exclusion(enrollment, activity);
+  if (excluded) return excluded;
+  const { completedAt, state } = enrollment;
+  if (state === 'abandoned') return 'afterAbandoning';
+  return completedAt &&
+    creditedAt(enrollment, activity) < Date.parse(completedAt)
+    ? 'arrivedAfterFinish'
+    : 'afterFinish';
 }
 
 /** Accounts for every given activity: what it added to the quest, or why it added nothing. */
@@ -24,21 +71,16 @@ export function ledgerOf<A extends Effort>(
   enrollment: Enrollment,
   activities: readonly A[],
 ): Ledger<A> {
-  const steps = stepsToward(enrollment, activities).filter(step =>
-    isWithinRecord(enrollment, step),
-  );
+  const steps = stepsOf(enrollment, activities);
   const counted = new Set(steps.map(step => step.activity));
-  const closedReason =
-    enrollment.state === 'abandoned' ? 'afterAbandoning' : 'afterFinish';
-  const traced = steps.at(-1)?.after ?? 0;
+  const traced = fromGrains(
+    steps.reduce((sum, step) => sum + toGrains(step.amount), 0),
+  );
   return {
     steps,
     skipped: activities
       .filter(activity => !counted.has(activity))
-      .map(activity => ({
-        activity,
-        reason: exclusion(enrollment, activity) ?? closedReason,
-      })),
+      .map(activity => ({ activity, reason: reasonFor(enrollment, activity) })),
     untraced: tidyTotal(
       Math.max(0, Math.min(enrollment.progress, enrollment.target) - traced),
     ),

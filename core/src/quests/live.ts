@@ -16,6 +16,9 @@ export function withRecording(
 ): Enrollment[] {
   const effort: Effort = {
     ...live,
+    id: '',
+    movingSec: 0,
+    elevGainM: 0,
     startedAt: toInstant(live.startedAt),
     endedAt: toInstant(Math.max(now, live.startedAt)),
     sets: [],

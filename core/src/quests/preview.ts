@@ -27,8 +27,10 @@ export function previewJoin(
     activityCount: stepsToward(joined, activities).length,
     ratePerDay,
     forecast: forecast(enrollment, ratePerDay, request.now),
-    replacesEarlierTry: closeEarlierTries(joined, request.existing).some(
-      other => other.state === 'abandoned',
-    ),
+    replacesEarlierTry:
+      closeEarlierTries(
+        joined,
+        request.existing.filter(other => other.state !== 'abandoned'),
+      ).length > 0,
   };
 }

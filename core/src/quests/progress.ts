@@ -1,20 +1,67 @@
-import type { Badge, Enrollment } from '../api/quests';
+import type { Badge, Enrollment, Finish, Tally } from '../api/quests';
 import { DAY_MS, toInstant } from '../time';
-import type { Effort, Scope } from './contribution';
-import { stepsToward } from './steps';
+import { closesAt, fullAmount, type Effort, type Scope } from './contribution';
+import { stepsToward, tidyTotal, type Step } from './steps';
+import { tallyOf, totalOf } from './tally';
 
 export { contribution, type Effort } from './contribution';
 
 const END_OF_TIME = Date.UTC(9999, 0);
 
-/** Whether activities can still change it. Work that syncs late can complete a failed quest. */
-export const isOpen = ({ state }: Pick<Enrollment, 'state'>): boolean =>
-  state === 'active' || state === 'failed';
+/** Whether activities can still change it. Work from before a quest closed counts whenever it arrives. */
+export const isOpen = ({
+  state,
+  abandonedAt,
+}: Pick<Enrollment, 'state' | 'abandonedAt'>): boolean =>
+  state === 'abandoned' ? abandonedAt !== null : state !== 'completed';
 
 export const isOverdue = (
   { deadline }: Pick<Enrollment, 'deadline'>,
   now: number,
 ): boolean => deadline !== null && Date.parse(deadline) <= now;
+
+/** `failed` follows from the clock, so a clock that is put right undoes it. */
+export function asOf<Row extends Pick<Enrollment, 'state' | 'deadline'>>(
+  enrollment: Row,
+  now: number,
+): Row {
+  if (enrollment.state !== 'active' && enrollment.state !== 'failed')
+    return enrollment;
+  const state = isOverdue(enrollment, now) ? 'failed' : 'active';
+  return state === enrollment.state ? enrollment : { ...enrollment, state };
+}
+
+export const withTally = (
+  enrollment: Enrollment,
+  tally: Tally,
+  now: number,
+): Enrollment => asOf({ ...enrollment, tally, progress: totalOf(tally) }, now);
+
+/** The record of a finish that these steps led to. */
+export function finishOf(enrollment: Enrollment, steps: Step[]): Finish {
+  const total = (figure: 'movingSec' | 'elevGainM'): number =>
+    tidyTotal(
+      steps.reduce(
+        (sum, { activity, amount }) =>
+          sum + (activity[figure] * amount) / fullAmount(enrollment, activity),
+        0,
+      ),
+    );
+  return {
+    steps: steps.map(({ activity, at, amount }) => ({
+      activityId: activity.id,
+      at: toInstant(at),
+      amount,
+    })),
+    movingSec: total('movingSec'),
+    elevGainM: total('elevGainM'),
+    lastStartedAt: steps.reduce(
+      (last, { activity }) =>
+        activity.startedAt > last ? activity.startedAt : last,
+      enrollment.startedAt,
+    ),
+  };
+}
 
 /** Progress and state from the stored activities: any superset of those that count, in any order. */
 export function evaluateEnrollment(
@@ -23,30 +70,27 @@ export function evaluateEnrollment(
   now: number,
 ): Enrollment {
   if (!isOpen(enrollment)) return enrollment;
-  const last = stepsToward(enrollment, activities).at(-1);
-  const progress = last?.after ?? 0;
-  if (last && progress >= enrollment.target)
-    return {
-      ...enrollment,
-      progress,
-      state: 'completed',
-      completedAt: toInstant(last.at),
-    };
+  const counted = withTally(enrollment, tallyOf(enrollment, activities), now);
+  if (counted.progress < counted.target) return counted;
+  const steps = stepsToward(enrollment, activities);
+  const last = steps.at(-1)!;
   return {
     ...enrollment,
-    progress,
-    state: isOverdue(enrollment, now) ? 'failed' : enrollment.state,
+    progress: last.after,
+    state: 'completed',
+    completedAt: toInstant(Math.min(last.at, now)),
+    finish: finishOf(enrollment, steps),
+    tally: null,
   };
 }
 
 /** Bounds on the start of any activity that can count. It opens a day early, for hidden start times. */
-export function relevantSpan(scope: Pick<Scope, 'startedAt' | 'deadline'>): {
-  from: number;
-  to: number;
-} {
+export function relevantSpan(
+  scope: Pick<Scope, 'startedAt' | 'deadline' | 'abandonedAt'>,
+): { from: number; to: number } {
   return {
     from: Date.parse(scope.startedAt) - DAY_MS,
-    to: scope.deadline ? Date.parse(scope.deadline) : END_OF_TIME,
+    to: Math.min(closesAt(scope), END_OF_TIME),
   };
 }
 
@@ -61,5 +105,6 @@ export function badgeFor(enrollment: Enrollment): Badge {
     designId: enrollment.questId,
     title: enrollment.title,
     earnedAt: enrollment.completedAt,
+    deletedAt: null,
   };
 }

@@ -18,6 +18,11 @@ export type Step<A = Effort> = {
 export const tidyTotal = (total: number): number =>
   Math.round(total * 1000) / 1000;
 
+/** Amounts are added as whole millionths, so that no total depends on the order of adding. */
+export const toGrains = (amount: number): number => Math.round(amount * 1e6);
+
+export const fromGrains = (grains: number): number => tidyTotal(grains / 1e6);
+
 /** The activities that count, in the order they were done, as far as the one that reaches the target. */
 export function stepsToward<A extends Effort>(
   quest: Scope & { target: number },
@@ -27,16 +32,20 @@ export function stepsToward<A extends Effort>(
     .map(activity => ({ activity, amount: contribution(quest, activity) }))
     .filter(({ amount }) => amount > 0)
     .map(credit => ({ ...credit, at: creditedAt(quest, credit.activity) }))
-    // Adding in one fixed order makes the sum independent of arrival order.
-    .sort((a, b) => a.at - b.at || a.amount - b.amount);
+    .sort(
+      (a, b) =>
+        a.at - b.at ||
+        a.amount - b.amount ||
+        (a.activity.id < b.activity.id ? -1 : 1),
+    );
 
   const steps: Step<A>[] = [];
   let total = 0;
   for (const credit of credits) {
-    const before = tidyTotal(total);
+    const before = fromGrains(total);
     if (before >= quest.target) break;
-    total += credit.amount;
-    steps.push({ ...credit, before, after: tidyTotal(total) });
+    total += toGrains(credit.amount);
+    steps.push({ ...credit, before, after: fromGrains(total) });
   }
   return steps;
 }

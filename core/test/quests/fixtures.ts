@@ -19,7 +19,12 @@ export const request = (title, start = T0, existing = [], now = start) => ({
 
 export const join = (...args) => joinQuest(request(...args));
 
+let made = 0;
+
 export const run = (start, km, hours = 1, rest = {}) => ({
+  id: `activity-${made++}`,
+  movingSec: hours * 3600,
+  elevGainM: 0,
   sport: 'run',
   startedAt: toInstant(start),
   endedAt: toInstant(start + hours * HOUR_MS),

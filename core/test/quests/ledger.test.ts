@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { abandon } from '../../src/quests/join';
 import { ledgerOf } from '../../src/quests/ledger';
 import { evaluateEnrollment } from '../../src/quests/progress';
+import { toInstant } from '../../src/time';
 import {
   anyHistory,
   anyTitle,
@@ -50,9 +51,20 @@ test('a finished quest keeps deleted kilometres, and later runs do not fill the 
   expect(reasons(ledger)).toEqual(['afterFinish']);
 });
 
+test('an older run that arrives after the finish takes no place in it', () => {
+  const finishers = [run(day(1), 60), run(day(2), 45)];
+  const done = settled('The First Hundred', finishers);
+  const ledger = ledgerOf(done, [run(T0, 50), ...finishers]);
+  expect(ledger.steps.map(step => step.activity)).toEqual(finishers);
+  expect(reasons(ledger)).toEqual(['arrivedAfterFinish']);
+});
+
 test('an abandoned quest lists only what it had reached', () => {
   const first = run(T0, 10);
-  const left = abandon(settled('The First Hundred', [first]));
+  const left = abandon(
+    settled('The First Hundred', [first]),
+    toInstant(day(1)),
+  );
   const ledger = ledgerOf(left, [first, run(day(1), 5)]);
   expect(ledger.steps.map(step => step.activity)).toEqual([first]);
   expect(reasons(ledger)).toEqual(['afterAbandoning']);

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { formatProgress, percentDone } from '../../src/quests/format';
-import { abandon } from '../../src/quests/join';
+import { abandon, replace } from '../../src/quests/join';
 import { withRecording } from '../../src/quests/live';
 import {
   badgeFor,
@@ -57,7 +57,11 @@ describe('what counts', () => {
     const before = [lift(T0, ['Pull-up', 990], ['Push-up', 50])];
     const pullUps = join('1,000 Pull-ups');
     expect(evaluate(pullUps, before).progress).toBe(990);
-    const done = evaluate(pullUps, [...before, lift(day(1), ['pullups', 10])]);
+    const done = evaluate(
+      pullUps,
+      [...before, lift(day(1), ['pullups', 10])],
+      day(2),
+    );
     expect(badgeFor(done)).toMatchObject({
       id: pullUps.id,
       designId: pullUps.questId,
@@ -112,14 +116,14 @@ describe('deadlines', () => {
       state: 'completed',
       completedAt: eightDays.deadline,
     });
-    expect(evaluate(abandon(failed), [early, late]).state).toBe('abandoned');
+    expect(evaluate(replace(failed), [early, late]).state).toBe('abandoned');
   });
 });
 
 test('a completion stands, whatever is deleted or abandoned later', () => {
   const done = evaluate(hundred, [run(T0, 101)]);
   expect(evaluate(done, [])).toEqual(done);
-  expect(abandon(done)).toEqual(done);
+  expect(abandon(done, toInstant(day(1)))).toEqual(done);
 });
 
 test('a recording in progress moves only the quests that it will count toward', () => {

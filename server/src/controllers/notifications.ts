@@ -1,5 +1,5 @@
 import type { notificationCalls } from '@eqt/core/api/contract/notifications';
-import { withAthlete } from '../lib/db/withAthlete';
+import { takeTurn } from '../lib/db/withAthlete';
 import { markReceived, readOutbox } from '../lib/notifications/outbox';
 import { changePrefs } from '../lib/notifications/prefs';
 import { savePushToken } from '../lib/notifications/tokens';
@@ -7,7 +7,7 @@ import type { Handlers } from './types';
 
 export const notificationHandlers: Handlers<typeof notificationCalls> = {
   editNotificationPrefs: ({ input, services, athlete }) =>
-    withAthlete(services, athlete.id, tx => changePrefs(tx, athlete.id, input)),
+    takeTurn(services, athlete.id, (tx, turn) => changePrefs(tx, turn, input)),
 
   savePushToken: ({ input, services, athlete }) =>
     savePushToken(services.db, athlete.id, input, services.clock.now()),

@@ -2,13 +2,10 @@ import type { questCalls } from '@eqt/core/api/contract/quests';
 import { challengeTemplates } from '@eqt/core/catalogue/challenges';
 import { withCourse } from '@eqt/core/catalogue/courses';
 import { catalogueQuests } from '@eqt/core/catalogue/quests';
-import { Refusal } from '@eqt/core/refusal';
-import { takeTurn } from '../lib/db/withAthlete';
+import { ownQuests } from '../lib/changes/store';
 import { ATTRIBUTION } from '../lib/places/gazetteer';
 import { searchPlaces } from '../lib/places/search';
-import { enrol, giveUp } from '../lib/quests/enrol';
-import { saveExpedition } from '../lib/quests/expeditions';
-import { findQuest, ownQuests } from '../lib/quests/store';
+import { changing } from './changes';
 import type { Handlers } from './types';
 
 export const questHandlers: Handlers<typeof questCalls> = {
@@ -20,24 +17,13 @@ export const questHandlers: Handlers<typeof questCalls> = {
     challengeTemplates,
   }),
 
-  joinQuest: ({ input, services, athlete }) =>
-    takeTurn(services, athlete.id, async (tx, turn) => {
-      const quest = await findQuest(tx, athlete.id, input.questId);
-      if (!quest)
-        throw new Refusal(404, 'not_found', 'There is no such quest.');
-      return enrol(tx, turn, { ...input, quest });
-    }),
-
-  abandonQuest: ({ input, services, athlete }) =>
-    takeTurn(services, athlete.id, (tx, turn) => giveUp(tx, turn, input.id)),
+  joinQuest: changing('joinQuest'),
+  abandonQuest: changing('abandonQuest'),
+  reopenQuest: changing('reopenQuest'),
+  saveExpedition: changing('saveExpedition'),
 
   searchPlaces: async ({ input }) => ({
     places: await searchPlaces(input.q),
     attribution: ATTRIBUTION,
   }),
-
-  saveExpedition: ({ input, services, athlete }) =>
-    takeTurn(services, athlete.id, (tx, turn) =>
-      saveExpedition(tx, turn, input),
-    ),
 };

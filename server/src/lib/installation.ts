@@ -8,6 +8,8 @@ import type { Db } from './db/types';
 import { randomToken } from './secrets';
 import type { Settings } from './settings';
 
+const NOT_YET = '';
+
 const keyFile = (settings: Settings): string =>
   join(settings.DATA_DIR, 'secret.key');
 
@@ -43,9 +45,19 @@ export const ensureEpoch = (db: Db): Promise<string> =>
 
 export const readEpoch = (db: Db): Promise<string> => read(db, 'epoch');
 
-/** Voids every sync cursor, and tells each phone to send what it holds again. */
-export const beginNewEpoch = (db: Db): Promise<void> =>
-  replace(db, 'epoch', randomToken());
+/** Voids every sync cursor, and tells each phone to hand back what it holds. */
+export async function beginNewEpoch(db: Db): Promise<void> {
+  await replace(db, 'epoch', randomToken());
+  await replace(db, 'restoredAt', NOT_YET);
+}
+
+/** When the first phone came back after the last restore, by the server's clock. 0 if there was none. */
+export async function readRestoredAt(db: Db, now: number): Promise<number> {
+  const [row] = await byName(db).execute({ name: 'restoredAt' });
+  if (row?.value !== NOT_YET) return Number(row?.value ?? 0);
+  await replace(db, 'restoredAt', String(now));
+  return now;
+}
 
 /** It lies beside an embedded database, and inside a shared one, where every process finds it. */
 export async function generatedKey(

@@ -1,5 +1,5 @@
-import type { StoredActivity } from '@eqt/core/activities/revise';
 import type { Profile } from '@eqt/core/api/accounts';
+import type { Activity } from '@eqt/core/api/activities';
 import type { Attempt } from '@eqt/core/api/challenges';
 import type { Friendship } from '@eqt/core/api/friends';
 import type { NotificationPrefs } from '@eqt/core/api/notifications';
@@ -7,7 +7,7 @@ import type { Badge, Enrollment, Quest } from '@eqt/core/api/quests';
 import type { StravaLink } from '@eqt/core/api/strava';
 
 export interface Tables {
-  activities: StoredActivity[];
+  activities: Activity[];
   quests: Quest[];
   enrollments: Enrollment[];
   attempts: Attempt[];
@@ -44,6 +44,7 @@ export function newAccount(
       sports: [],
       onboarded: false,
       createdAt,
+      editedAt: {},
     },
     notificationPrefs: {
       friends: false,

@@ -21,8 +21,7 @@ export function faultyNetwork(baseURL, random, faults) {
       overHttp(config).finally(() => Promise.reject(broken(config))),
     repeat: config => overHttp(config).then(() => overHttp(config)),
     lateRepeat(config) {
-      // An edit that overtakes a later edit is outside what the queue promises.
-      if (config.method !== 'patch') stragglers.push(config);
+      stragglers.push(config);
       return overHttp(config);
     },
     serverFault: config =>

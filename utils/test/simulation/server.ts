@@ -1,10 +1,13 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { join } from 'node:path';
+import { operate } from '../../../server/src/commands/operate';
+import { readSettings } from '../../../server/src/lib/settings';
 import { freshStorage } from '../../../server/test/support/storage';
 
 /** The real server in a process of its own, which can be killed mid-request. */
 export async function startMortalServer() {
-  const storage = await freshStorage();
+  let storage = await freshStorage();
   let child;
 
   async function start(PORT) {
@@ -30,15 +33,28 @@ export async function startMortalServer() {
     await once(child, 'exit');
   }
 
+  const command = (...args) => operate(readSettings(storage.env), args);
+  const backupIn = ({ env }) => join(env.DATA_DIR, 'backup');
+
   const url = await start('0');
   const server = {
     url,
     ready: Promise.resolve(),
-    killAndRestart() {
-      server.ready = server.ready
+    killAndRestart(meanwhile = async () => {}) {
+      return (server.ready = server.ready
         .then(kill)
-        .then(() => start(new URL(url).port));
+        .then(meanwhile)
+        .then(() => start(new URL(url).port)));
     },
+    backUp: () =>
+      server.killAndRestart(() => command('backup', backupIn(storage))),
+    restore: () =>
+      server.killAndRestart(async () => {
+        const lost = storage;
+        storage = await freshStorage();
+        await command('restore', backupIn(lost));
+        await lost.remove();
+      }),
     async close() {
       await server.ready.then(kill);
       await storage.remove();

@@ -19,11 +19,12 @@ import {
   storeEnrollment,
 } from '~/lib/data/enrollmentWrites';
 import { listRecords } from '~/lib/data/records';
-import { discardParked, listParked, listWriteRefs } from '~/lib/data/writes';
+import { listWriteRefs } from '~/lib/data/writes';
 import { faultyNetwork } from './network';
 import { Phone } from './phone';
 
 const STEPS = 30;
+export const [BACKUP_DAY, RESTORE_DAY] = [10, 20];
 const QUESTS = catalogueQuests
   .filter(
     quest =>
@@ -47,7 +48,7 @@ async function expectOwnFiguresRight(phone) {
 }
 
 /** One athlete, two phones and a bad week, told from a seed. Throws if a kilometre is lost or doubled. */
-export async function tellStory(seed, server, met) {
+export async function tellStory(seed, server, met, dawnOf = async () => {}) {
   const numbers = fc.sample(fc.noBias(fc.integer({ min: 0, max: 999_999 })), {
     seed,
     numRuns: 2000,
@@ -106,13 +107,30 @@ export async function tellStory(seed, server, met) {
       polyline: '_ibE_ibEo}@?',
     };
     if (await act(phone, phone.run, storeActivity, id, fields))
-      truth.set(id, { day, distanceM, twinned, title: 'Run', phone });
+      truth.set(id, { day, distanceM, twinned, title: 'Run' });
   }
 
   const someActivity = async phone =>
     pick(await phone.run(selectActivities, 'ORDER BY started_at, distance_m'));
 
-  async function sync(phone) {
+  async function correct(phone, edit) {
+    const id = (await someActivity(phone))?.id;
+    if (
+      truth.has(id) &&
+      (await act(phone, phone.run, changeActivity, id, edit))
+    )
+      Object.assign(truth.get(id), edit);
+  }
+
+  async function sync(phone, day) {
+    // In every other story the second phone knows nothing of what the backup lacks.
+    if (
+      seed % 2 &&
+      phone === phones[1] &&
+      day >= BACKUP_DAY &&
+      day < RESTORE_DAY
+    )
+      return;
     try {
       await act(phone, phone.sync);
     } catch (error) {
@@ -133,17 +151,9 @@ export async function tellStory(seed, server, met) {
       for (const phone of phones)
         await record(phone, day, 10_000 + Math.floor(random() * 200), true);
     },
-    async (phone, day) => {
-      const known = truth.get((await someActivity(phone))?.id);
-      const id = [...truth].find(([, entry]) => entry === known)?.[0];
-      if (
-        known?.phone === phone &&
-        (await act(phone, phone.run, changeActivity, id, {
-          title: `Run ${day}`,
-        }))
-      )
-        known.title = `Run ${day}`;
-    },
+    (phone, day) => correct(phone, { title: `Run ${day}` }),
+    phone =>
+      correct(phone, { distanceM: 1000 + Math.floor(random() * 40_000) }),
     async phone => {
       const id = (await someActivity(phone))?.id;
       if (
@@ -180,6 +190,7 @@ export async function tellStory(seed, server, met) {
   await patiently(() => phones[1].signIn());
   const killAt = seed % 10 === 0 ? Math.floor(random() * STEPS) : -1;
   for (let day = 0; day < STEPS; day++) {
+    await dawnOf(day);
     await server.ready;
     const move = pick(moves)(pick(phones), day);
     if (day === killAt) {
@@ -193,16 +204,7 @@ export async function tellStory(seed, server, met) {
   faults.on = false;
   phones.push(newPhone());
   for (const phone of phones) await patiently(() => phone.signIn());
-  for (const phone of phones) {
-    await patiently(phone.sync);
-    for (const { subject } of await phone.run(listParked)) {
-      // Two phones may join one quest, and the second is told. No activity is ever refused.
-      expect(await phone.run(listRecords, 'enrollment')).toContainEqual(
-        expect.objectContaining({ id: subject }),
-      );
-      await phone.run(discardParked, subject);
-    }
-  }
+  for (const phone of phones) await patiently(phone.sync);
   for (const phone of phones) await patiently(phone.sync);
 
   const changes = await patiently(() =>
@@ -225,6 +227,10 @@ export async function tellStory(seed, server, met) {
     expect(evaluateEnrollment(enrollment, living, Date.now())).toEqual(
       enrollment,
     );
+  const active = changes.enrollments.filter(({ state }) => state === 'active');
+  expect(new Set(active.map(({ questId }) => questId)).size).toBe(
+    active.length,
+  );
   const completed = changes.enrollments.filter(
     enrollment => enrollment.state === 'completed',
   );

@@ -1,5 +1,5 @@
 import type { Activity, ActivitySummary } from '@eqt/core/api/activities';
-import { toInstant } from '@eqt/core/time';
+import { DAY_MS, toInstant } from '@eqt/core/time';
 import type { Sql, SqlValue } from '../db/database';
 
 /** `clauses` continues the WHERE clause with fixed text; values go in `params`. Deleted activities are not stored. */
@@ -57,6 +57,24 @@ export const activitiesStarting = (
     toInstant(from),
     toInstant(to),
   );
+
+/** Those that meet the span, and a few that end just before it. */
+export function activitiesMeeting(
+  sql: Sql,
+  accountId: string,
+  { from, to }: { from: number; to: number },
+): Promise<ActivitySummary[]> {
+  const dayBefore = toInstant(from - DAY_MS);
+  return selectActivities(
+    sql,
+    accountId,
+    `AND started_at BETWEEN ? AND ?
+     UNION ALL SELECT summary FROM activities INDEXED BY activities_long
+     WHERE julianday(ended_at) - julianday(started_at) >= 1 AND account_id = ? AND ended_at >= ? AND started_at < ?`,
+    ...[dayBefore, toInstant(Math.min(to, Date.UTC(9999, 11)))],
+    ...[accountId, toInstant(from), dayBefore],
+  );
+}
 
 export const duplicatesOf = (
   sql: Sql,

@@ -1,41 +1,15 @@
-import { newActivity } from '@eqt/core/activities/create';
-import { takenByDeletion } from '@eqt/core/activities/delete';
-import { editActivity } from '@eqt/core/activities/edit';
 import {
   activityEditSchema,
   activityInputSchema,
   type Activity,
-  type ActivityEdit,
-  type ActivityInput,
 } from '@eqt/core/api/activities';
 import { Refusal } from '@eqt/core/refusal';
 import { t } from 'i18next';
 import type { z } from 'zod';
-import { deviceNow } from '../clock';
 import type { Sql } from '../db/database';
-import { duplicatesOf, getActivity } from './activities';
-import { storeRows } from './storage';
-import { storeChoice } from './twins';
-import { applyWrite, discardParked, type Write } from './writes';
-
-export const uploadOf = (id: string, input: ActivityInput): Write => ({
-  subject: id,
-  label: input.title,
-  method: 'PUT',
-  path: `/activities/${id}`,
-  body: input,
-});
-
-export const deletionOf = (
-  { id, keep }: { id: string; keep?: string },
-  label: string,
-): Write => ({
-  subject: id,
-  label,
-  method: 'DELETE',
-  path: `/activities/${id}`,
-  query: { keep },
-});
+import { getActivity } from './activities';
+import { discardParked, perform } from './perform';
+import { dropWritesAbout, listParked } from './writes';
 
 async function requireActivity(
   sql: Sql,
@@ -48,7 +22,7 @@ async function requireActivity(
   return activity;
 }
 
-/** Saves a new activity, or new figures for one that was made in the app. */
+/** Saves a new activity. */
 export async function storeActivity(
   sql: Sql,
   accountId: string,
@@ -56,40 +30,34 @@ export async function storeActivity(
   fields: z.input<typeof activityInputSchema>,
 ): Promise<void> {
   const input = activityInputSchema.parse(fields);
-  const known = await getActivity(sql, accountId, id);
-  const activity = newActivity({
-    id,
-    userId: accountId,
-    input,
-    now: deviceNow(),
-  });
-  await applyWrite(sql, accountId, uploadOf(id, input), editor =>
-    editor.put('activity', { ...activity, choice: known?.choice ?? null }),
-  );
+  const change = { type: 'saveActivity', id, ...input } as const;
+  await perform(sql, accountId, change, input.title);
 }
 
+/** Give only the fields that the athlete changed, so that another phone's edits of the others stand. */
 export async function changeActivity(
   sql: Sql,
   accountId: string,
   id: string,
-  fields: ActivityEdit,
+  fields: z.input<typeof activityEditSchema>,
 ): Promise<void> {
   const edit = activityEditSchema.parse(fields);
-  const activity = editActivity(
-    await requireActivity(sql, accountId, id),
-    edit,
+  const { title } = await requireActivity(sql, accountId, id);
+  const change = { type: 'editActivity', id, ...edit } as const;
+  await perform(sql, accountId, change, edit.title ?? title);
+
+  // The server has no such activity if it refused the first save, so it gets the corrected one whole.
+  const refused = (await listParked(sql, accountId)).some(
+    ({ type, subject }) => subject === id && type === 'saveActivity',
   );
-  const write: Write = {
-    subject: id,
-    label: activity.title,
-    method: 'PATCH',
-    path: `/activities/${id}`,
-    body: edit,
-  };
-  await applyWrite(sql, accountId, write, async editor => {
-    await editor.put('activity', activity);
-    if (edit.choice) await storeChoice(editor, activity);
-  });
+  if (!refused) return;
+  await dropWritesAbout(sql, accountId, id);
+  await storeActivity(
+    sql,
+    accountId,
+    id,
+    await requireActivity(sql, accountId, id),
+  );
 }
 
 /** Its duplicates go too, but for the one to `keep`. */
@@ -99,19 +67,7 @@ export async function deleteActivity(
   id: string,
   keep?: string,
 ): Promise<void> {
-  const activity = await requireActivity(sql, accountId, id);
-  const taken = takenByDeletion(
-    [activity, ...(await duplicatesOf(sql, accountId, id))],
-    { id, keep },
-  );
+  const { title } = await requireActivity(sql, accountId, id);
   await discardParked(sql, accountId, id);
-  await storeRows(sql, accountId, 'deletion', [{ id, keep }]);
-  await applyWrite(
-    sql,
-    accountId,
-    deletionOf({ id, keep }, activity.title),
-    async editor => {
-      for (const row of taken) await editor.remove('activity', row.id);
-    },
-  );
+  await perform(sql, accountId, { type: 'deleteActivity', id, keep }, title);
 }

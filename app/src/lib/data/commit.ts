@@ -1,7 +1,6 @@
 import { store } from '~/store';
 import { read, transact } from '../db';
 import type { Sql } from '../db/database';
-import { applyWrite, type LocalChange, type Write } from './writes';
 
 type Work<Args extends unknown[], Result> = (
   sql: Sql,
@@ -25,8 +24,3 @@ export const commit = asAthlete(transact);
 
 /** Runs a read in the same way, for an answer that a tap needs once. */
 export const readOnce = asAthlete(read);
-
-export const commitWrite = (
-  write: Write,
-  change?: LocalChange,
-): Promise<void> => commit(applyWrite, write, change);

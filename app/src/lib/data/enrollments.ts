@@ -1,15 +1,10 @@
 import type { Enrollment, Quest } from '@eqt/core/api/quests';
 import { findCatalogueQuest } from '@eqt/core/catalogue/quests';
-import { isOverdue } from '@eqt/core/quests/progress';
+import { findTry } from '@eqt/core/quests/join';
+import { asOf } from '@eqt/core/quests/progress';
 import { serverNow } from '../clock';
 import type { Sql } from '../db/database';
 import { getRecord, listRecords } from './records';
-
-/** A deadline passes without the server's word, too. */
-const asOfNow = (enrollment: Enrollment): Enrollment =>
-  enrollment.state === 'active' && isOverdue(enrollment, serverNow())
-    ? { ...enrollment, state: 'failed' }
-    : enrollment;
 
 /** Newest first. Progress is up to date with every local change, sent or not. */
 export async function listEnrollments(
@@ -18,7 +13,7 @@ export async function listEnrollments(
 ): Promise<Enrollment[]> {
   const enrollments = await listRecords(sql, accountId, 'enrollment');
   return enrollments
-    .map(asOfNow)
+    .map(enrollment => asOf(enrollment, serverNow()))
     .sort((a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt));
 }
 
@@ -27,8 +22,10 @@ export async function getEnrollment(
   accountId: string,
   id: string,
 ): Promise<Enrollment | null> {
-  const enrollment = await getRecord(sql, accountId, 'enrollment', id);
-  return enrollment && asOfNow(enrollment);
+  const enrollment =
+    (await getRecord(sql, accountId, 'enrollment', id)) ??
+    findTry(await listRecords(sql, accountId, 'enrollment'), id);
+  return enrollment ? asOf(enrollment, serverNow()) : null;
 }
 
 /** From the catalogue, or one of the athlete's expeditions. */

@@ -21,9 +21,16 @@ export interface SyncedRows {
 
 /** The rows that stay on this phone. */
 interface PrivateRows {
-  position: { cursor?: string; epoch: string; more: boolean };
-  /** Kept to be sent again if the server is ever restored from a backup. */
-  deletion: { id: string; keep?: string };
+  position: {
+    cursor?: string;
+    epoch: string;
+    more: boolean;
+    friendsDigest?: string;
+    /** The version of the app that met rows which it could not read. */
+    skippedBy?: string;
+  };
+  /** A deleted activity, which no list or sum reads. */
+  deletion: Activity;
   note: { id: string; value: unknown };
 }
 

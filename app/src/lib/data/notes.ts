@@ -12,9 +12,11 @@ export async function getNote<Value>(
   return note && (note.value as Value);
 }
 
-export const setNote = (
+export const setNote = async (
   sql: Sql,
   accountId: string,
   id: string,
   value: unknown,
-): Promise<void> => storeRows(sql, accountId, 'note', [{ id, value }]);
+): Promise<void> => {
+  await storeRows(sql, accountId, 'note', [{ id, value }]);
+};

@@ -3,18 +3,26 @@ import type { Kind, Rows, SingleKind } from './kinds';
 
 type RecordKind = Exclude<Kind, 'activity'>;
 
-export async function listRecords<K extends RecordKind>(
+/** `clause` continues the WHERE clause with fixed text. */
+export async function selectRecords<K extends RecordKind>(
   sql: Sql,
   accountId: string,
   kind: K,
+  clause: string,
 ): Promise<Rows[K][]> {
   const rows = await sql.getAllAsync<{ json: string }>(
-    'SELECT json FROM records WHERE account_id = ? AND kind = ?',
+    `SELECT json FROM records WHERE account_id = ? AND kind = ? ${clause}`,
     accountId,
     kind,
   );
   return rows.map(row => JSON.parse(row.json));
 }
+
+export const listRecords = <K extends RecordKind>(
+  sql: Sql,
+  accountId: string,
+  kind: K,
+): Promise<Rows[K][]> => selectRecords(sql, accountId, kind, '');
 
 export async function getRecord<K extends RecordKind>(
   sql: Sql,

@@ -10,6 +10,7 @@ async function storeActivities(
   accountId: string,
   activities: Activity[],
 ): Promise<number> {
+  if (!activities.length) return 0;
   const summaries = await sql.runAsync(
     `INSERT OR REPLACE INTO activities
      SELECT ?, value ->> 'id', value ->> 'sport', value ->> 'startedAt', value ->> 'endedAt', value ->> 'duplicateOf',
@@ -39,6 +40,7 @@ async function storeRecords<K extends Kind>(
   kind: K,
   rows: Rows[K][],
 ): Promise<number> {
+  if (!rows.length) return 0;
   const { changes } = await sql.runAsync(
     `INSERT INTO records SELECT ?, ?, value ->> 0, value -> 1 FROM json_each(?) WHERE true
      ON CONFLICT DO UPDATE SET json = excluded.json WHERE json != excluded.json`,
@@ -49,54 +51,89 @@ async function storeRecords<K extends Kind>(
   return changes;
 }
 
-/** Writes rows as they are. Changes made on this phone go through an `Editor` instead. */
+const CHOSEN = 'account_id = ? AND id IN (SELECT value FROM json_each(?))';
+
+async function removeFrom(
+  sql: Sql,
+  accountId: string,
+  table: 'activities' | 'activity_tracks' | Exclude<Kind, 'activity'>,
+  ids: string[],
+): Promise<number> {
+  if (!ids.length) return 0;
+  const params = [accountId, JSON.stringify(ids)];
+  const { changes } = await (table === 'activities' ||
+  table === 'activity_tracks'
+    ? sql.runAsync(`DELETE FROM ${table} WHERE ${CHOSEN}`, ...params)
+    : sql.runAsync(
+        `DELETE FROM records WHERE ${CHOSEN} AND kind = ?`,
+        ...params,
+        table,
+      ));
+  return changes;
+}
+
+async function removeLiving(
+  sql: Sql,
+  accountId: string,
+  kind: Kind,
+  ids: string[],
+): Promise<number> {
+  if (kind !== 'activity') return removeFrom(sql, accountId, kind, ids);
+  await removeFrom(sql, accountId, 'activity_tracks', ids);
+  return removeFrom(sql, accountId, 'activities', ids);
+}
+
+function told(sql: Sql, kind: Kind, changes: number): boolean {
+  if (changes) markChanged(sql, kind);
+  return changes > 0;
+}
+
+/** Writes rows as they are, and says whether any differed. One with `deletedAt` leaves its table. */
 export async function storeRows<K extends Kind>(
   sql: Sql,
   accountId: string,
   kind: K,
   rows: Rows[K][],
-): Promise<void> {
-  if (!rows.length) return;
-  const changes =
-    kind === 'activity'
-      ? await storeActivities(sql, accountId, rows as Activity[])
-      : await storeRecords(sql, accountId, kind, rows);
-  if (changes) markChanged(sql, kind);
+): Promise<boolean> {
+  const isDeleted = (row: object): boolean =>
+    'deletedAt' in row && !!row.deletedAt;
+  const idsOf = (some: Rows[K][]): string[] => some.map(row => idOf(kind, row));
+  const deleted = rows.filter(isDeleted);
+  const living = rows.filter(row => !isDeleted(row));
+
+  let changes = await removeLiving(sql, accountId, kind, idsOf(deleted));
+  if (kind === 'activity') {
+    await removeFrom(sql, accountId, 'deletion', idsOf(living));
+    await storeRecords(sql, accountId, 'deletion', deleted as Activity[]);
+    changes += await storeActivities(sql, accountId, living as Activity[]);
+  } else {
+    changes += await storeRecords(sql, accountId, kind, living);
+  }
+  return told(sql, kind, changes);
 }
 
+/** Leaves no trace of them, and says whether there were any. */
 export async function removeRows(
   sql: Sql,
   accountId: string,
   kind: Kind,
   ids: string[],
-): Promise<void> {
-  if (!ids.length) return;
-  const chosen = 'account_id = ? AND id IN (SELECT value FROM json_each(?))';
-  const params = [accountId, JSON.stringify(ids)];
-  if (kind === 'activity')
-    await sql.runAsync(
-      `DELETE FROM activity_tracks WHERE ${chosen}`,
-      ...params,
-    );
-  const { changes } = await (kind === 'activity'
-    ? sql.runAsync(`DELETE FROM activities WHERE ${chosen}`, ...params)
-    : sql.runAsync(
-        `DELETE FROM records WHERE ${chosen} AND kind = ?`,
-        ...params,
-        kind,
-      ));
-  if (changes) markChanged(sql, kind);
+): Promise<boolean> {
+  if (kind === 'activity') await removeFrom(sql, accountId, 'deletion', ids);
+  return told(sql, kind, await removeLiving(sql, accountId, kind, ids));
 }
 
-export const loadRow = (
+/** A deleted activity too. */
+export const loadRow = async <K extends Kind>(
   sql: Sql,
   accountId: string,
-  kind: Kind,
+  kind: K,
   id: string,
-): Promise<Rows[Kind] | null> =>
-  kind === 'activity'
-    ? getActivity(sql, accountId, id)
-    : getRecord(sql, accountId, kind, id);
+): Promise<Rows[K] | null> =>
+  (kind === 'activity'
+    ? ((await getActivity(sql, accountId, id)) ??
+      (await getRecord(sql, accountId, 'deletion', id)))
+    : await getRecord(sql, accountId, kind, id)) as Rows[K] | null;
 
 export async function eraseRows(sql: Sql, accountId: string): Promise<void> {
   for (const table of [

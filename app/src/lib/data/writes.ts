@@ -1,47 +1,54 @@
-import type { Call } from '../api/call';
 import { markChanged } from '../db/changes';
-import type { Sql } from '../db/database';
-import { derive } from './derive';
-import { createEditor, type Editor } from './editor';
+import type { Sql, SqlValue } from '../db/database';
 import { writeQueued } from './events';
+import { subjectOf, type Queued } from './queued';
 
-export interface Write extends Call {
-  /** The id of the row that it is about, or the kind's name for a single row such as the profile. */
-  subject: string;
-  /** Names it to the athlete if the server refuses it. */
-  label: string;
+// A change waits here until the server has taken it, and a pull has brought back what came of it.
+
+type Stored = Queued & { at: string };
+
+/** Says whether it changed any write. */
+async function alter(
+  sql: Sql,
+  statement: string,
+  ...params: SqlValue[]
+): Promise<boolean> {
+  const { changes } = await sql.runAsync(statement, ...params);
+  if (changes) markChanged(sql, 'write');
+  return changes > 0;
 }
 
-export type LocalChange = (editor: Editor) => Promise<unknown>;
-
-export async function queueWrite(
+async function selectChanges(
   sql: Sql,
   accountId: string,
-  { subject, label, ...call }: Write,
-): Promise<void> {
-  await sql.runAsync(
-    'INSERT INTO writes (account_id, subject, label, call) VALUES (?, ?, ?, ?)',
+  clause: string,
+  ...params: SqlValue[]
+): Promise<Stored[]> {
+  const rows = await sql.getAllAsync<{ change: string }>(
+    `SELECT change FROM writes WHERE account_id = ? ${clause} ORDER BY seq`,
     accountId,
-    subject,
-    label,
-    JSON.stringify(call),
+    ...params,
   );
-  markChanged(sql, 'write');
+  return rows.map(row => JSON.parse(row.change));
 }
 
-/** Inside a transaction: changes the rows, works out what follows from them, and queues the call. */
-export async function applyWrite(
+export async function queueChange(
   sql: Sql,
   accountId: string,
-  write: Write,
-  change?: LocalChange,
+  change: Stored,
+  label: string,
 ): Promise<void> {
-  const editor = createEditor(sql, accountId, write.subject);
-  await change?.(editor);
-  await queueWrite(sql, accountId, write);
-  await derive(sql, accountId, [write.subject], editor.replaced);
-  writeQueued.emit();
+  await alter(
+    sql,
+    'INSERT INTO writes (account_id, subject, label, change) VALUES (?, ?, ?, ?)',
+    ...[accountId, subjectOf(change), label, JSON.stringify(change)],
+  );
 }
+
+export const listUnconfirmed = (
+  sql: Sql,
+  accountId: string,
+): Promise<Stored[]> => selectChanges(sql, accountId, '');
 
 export interface WriteRef {
   seq: number;
@@ -49,46 +56,54 @@ export interface WriteRef {
   refusal: string | null;
 }
 
+/** Those that the server has not taken. */
 export const listWriteRefs = (
   sql: Sql,
   accountId: string,
 ): Promise<WriteRef[]> =>
   sql.getAllAsync(
-    'SELECT seq, subject, refusal FROM writes WHERE account_id = ? ORDER BY seq',
+    'SELECT seq, subject, refusal FROM writes WHERE account_id = ? AND NOT sent ORDER BY seq',
     accountId,
   );
 
-export async function getCall(
+export const getChange = async (
   sql: Sql,
   accountId: string,
   seq: number,
-): Promise<Call | null> {
-  const row = await sql.getFirstAsync<{ call: string }>(
-    'SELECT call FROM writes WHERE account_id = ? AND seq = ?',
-    accountId,
-    seq,
-  );
-  return row && JSON.parse(row.call);
+): Promise<Stored | undefined> =>
+  (await selectChanges(sql, accountId, 'AND seq = ?', seq))[0];
+
+export async function markSent(sql: Sql, seq: number): Promise<void> {
+  await sql.runAsync('UPDATE writes SET sent = 1 WHERE seq = ?', seq);
 }
 
-export async function dropWrite(sql: Sql, seq: number): Promise<void> {
-  await sql.runAsync('DELETE FROM writes WHERE seq = ?', seq);
+/** After a whole pull. Says whether there were any. */
+export async function dropSent(sql: Sql, accountId: string): Promise<boolean> {
+  const { changes } = await sql.runAsync(
+    'DELETE FROM writes WHERE account_id = ? AND sent',
+    accountId,
+  );
+  return changes > 0;
 }
+
+/** A restored server may have lost what it took, and may take what it refused. */
+export const sendAllAgain = (sql: Sql, accountId: string): Promise<boolean> =>
+  alter(
+    sql,
+    'UPDATE writes SET sent = 0, refusal = NULL WHERE account_id = ?',
+    accountId,
+  );
 
 export async function parkWrite(
   sql: Sql,
   seq: number,
   refusal: string,
 ): Promise<void> {
-  await sql.runAsync(
-    'UPDATE writes SET refusal = ? WHERE seq = ?',
-    refusal,
-    seq,
-  );
-  markChanged(sql, 'write');
+  await alter(sql, 'UPDATE writes SET refusal = ? WHERE seq = ?', refusal, seq);
 }
 
 export interface ParkedWrite {
+  type: Queued['type'];
   subject: string;
   label: string;
   refusal: string;
@@ -100,7 +115,7 @@ export const listParked = (
   accountId: string,
 ): Promise<ParkedWrite[]> =>
   sql.getAllAsync(
-    `SELECT min(seq) AS seq, subject, label, refusal FROM writes
+    `SELECT min(seq) AS seq, change ->> 'type' AS type, subject, label, refusal FROM writes
      WHERE account_id = ? AND refusal IS NOT NULL GROUP BY subject ORDER BY 1`,
     accountId,
   );
@@ -110,26 +125,44 @@ export async function retryParked(
   accountId: string,
   subject: string,
 ): Promise<void> {
-  await sql.runAsync(
+  await alter(
+    sql,
     'UPDATE writes SET refusal = NULL WHERE account_id = ? AND subject = ?',
-    accountId,
-    subject,
+    ...[accountId, subject],
   );
-  markChanged(sql, 'write');
   writeQueued.emit();
 }
 
-/** The next pull then puts the server's word back. */
-export async function discardParked(
+export const dropParked = (
   sql: Sql,
   accountId: string,
   subject: string,
-): Promise<void> {
-  await sql.runAsync(
+): Promise<boolean> =>
+  alter(
+    sql,
     'DELETE FROM writes WHERE account_id = ? AND subject = ? AND refusal IS NOT NULL',
-    accountId,
-    subject,
+    ...[accountId, subject],
   );
-  markChanged(sql, 'write');
-  writeQueued.emit();
-}
+
+export const dropWritesAbout = (
+  sql: Sql,
+  accountId: string,
+  subject: string,
+): Promise<boolean> =>
+  alter(
+    sql,
+    'DELETE FROM writes WHERE account_id = ? AND subject = ?',
+    ...[accountId, subject],
+  );
+
+/** The refused window results that are dated after `instant`. */
+export const dropMisdated = (
+  sql: Sql,
+  accountId: string,
+  instant: string,
+): Promise<boolean> =>
+  alter(
+    sql,
+    `DELETE FROM writes WHERE account_id = ? AND refusal IS NOT NULL AND change ->> 'measuredAt' > ?`,
+    ...[accountId, instant],
+  );

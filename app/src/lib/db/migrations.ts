@@ -1,3 +1,4 @@
+import { changeTables } from '../data/changeTables';
 import { dataTables } from '../data/tables';
 import { recorderTables } from '../recorder/tables';
 
@@ -10,4 +11,5 @@ export const MIGRATIONS: readonly string[] = [
      entry TEXT NOT NULL
    );
    CREATE INDEX recording_log_by_recording ON recording_log (recording)`,
+  changeTables,
 ];

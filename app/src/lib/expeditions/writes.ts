@@ -2,10 +2,9 @@ import {
   expeditionInputSchema,
   type ExpeditionInput,
 } from '@eqt/core/api/expeditions';
-import { planExpedition } from '@eqt/core/expeditions/plan';
 import { toInstant } from '@eqt/core/time';
 import { deviceNow } from '../clock';
-import { applyWrite } from '../data/writes';
+import { perform } from '../data/perform';
 import type { Sql } from '../db/database';
 
 /** Stores the quest and its enrolment under one id. */
@@ -15,25 +14,10 @@ export async function storeExpedition(
   id: string,
   fields: ExpeditionInput,
 ): Promise<void> {
-  const now = deviceNow();
-  const body = expeditionInputSchema.parse({
+  const input = expeditionInputSchema.parse({
     ...fields,
-    startedAt: toInstant(now),
+    startedAt: toInstant(deviceNow()),
   });
-  const { quest, enrollment } = planExpedition(id, accountId, body, now);
-  await applyWrite(
-    sql,
-    accountId,
-    {
-      subject: id,
-      label: quest.title,
-      method: 'PUT',
-      path: `/expeditions/${id}`,
-      body,
-    },
-    async editor => {
-      await editor.put('quest', quest);
-      await editor.put('enrollment', enrollment);
-    },
-  );
+  const change = { type: 'saveExpedition', id, ...input } as const;
+  await perform(sql, accountId, change, input.title);
 }

@@ -1,13 +1,9 @@
 import type { Answer, Athlete, Friendship } from '@eqt/core/api/friends';
-import {
-  answerFriend,
-  askFriend,
-  standingOf,
-} from '@eqt/core/friends/friendship';
+import { standingOf } from '@eqt/core/friends/friendship';
 import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
+import { perform } from '../data/perform';
 import { listRecords } from '../data/records';
-import { applyWrite, type Write } from '../data/writes';
 import type { Sql } from '../db/database';
 import { localQuery } from '../query';
 
@@ -25,17 +21,8 @@ export async function listFriendships(
   );
 }
 
-const writeTo = (
-  { id, other }: Friendship,
-  method: Write['method'],
-  body?: object,
-): Write => ({
-  subject: id,
-  label: t('Friendship with {{name}}', { name: other.displayName }),
-  method,
-  path: `/friendships/${id}`,
-  body,
-});
+const labelOf = ({ displayName }: Athlete): string =>
+  t('Friendship with {{name}}', { name: displayName });
 
 export async function sendRequest(
   sql: Sql,
@@ -46,37 +33,34 @@ export async function sendRequest(
     row => row.other.id === other.id,
   );
   const id = known?.id ?? randomUUID();
-  const friendship = {
-    ...askFriend({ id, requesterId: accountId, addresseeId: other.id }, known),
-    other,
-  };
-  await applyWrite(
+  await perform(
     sql,
     accountId,
-    writeTo(friendship, 'PUT', { addresseeId: other.id }),
-    editor => editor.put('friendship', friendship),
+    { type: 'saveFriendship', id, addresseeId: other.id, other },
+    labelOf(other),
   );
 }
 
 export const answerRequest = (
   sql: Sql,
   accountId: string,
-  friendship: Friendship,
+  { id, other }: Friendship,
   state: Answer,
 ): Promise<void> =>
-  applyWrite(sql, accountId, writeTo(friendship, 'PUT', { state }), editor =>
-    editor.put('friendship', answerFriend(friendship, accountId, state)),
+  perform(
+    sql,
+    accountId,
+    { type: 'saveFriendship', id, state },
+    labelOf(other),
   );
 
 /** Withdraws a request, or removes a friend. */
 export const endFriendship = (
   sql: Sql,
   accountId: string,
-  friendship: Friendship,
+  { id, other }: Friendship,
 ): Promise<void> =>
-  applyWrite(sql, accountId, writeTo(friendship, 'DELETE'), editor =>
-    editor.remove('friendship', friendship.id),
-  );
+  perform(sql, accountId, { type: 'endFriendship', id }, labelOf(other));
 
 export const useFriendships = localQuery(['friendship'], listFriendships);
 

@@ -5,6 +5,7 @@ import { NotificationBanner } from '~/views/components/notificationBanner';
 import { useChallengeReporter } from '../challenges/useChallengeReporter';
 import { useNotifications } from '../notifications/useNotifications';
 import { useRecordingRecovery } from './useRecordingRecovery';
+import { useDeadlines } from '../quests/useDeadlines';
 import { useStravaLookBack } from '../strava/useStravaLookBack';
 import { useSync } from '../sync/useSync';
 
@@ -12,6 +13,7 @@ import { useSync } from '../sync/useSync';
 export function Shell(): ReactElement {
   useSync(useProfile().id);
   useRecordingRecovery();
+  useDeadlines();
   useChallengeReporter();
   useNotifications();
   useStravaLookBack();

@@ -4,8 +4,8 @@ import {
   type NotificationPrefs,
 } from '@eqt/core/api/notifications';
 import { t } from 'i18next';
+import { perform } from '../data/perform';
 import { getSingle } from '../data/records';
-import { applyWrite } from '../data/writes';
 import type { Sql } from '../db/database';
 import { localQuery } from '../query';
 
@@ -22,19 +22,11 @@ export async function setPref(
   kind: NotificationKind,
   on: boolean,
 ): Promise<void> {
-  const body = { [kind]: on };
-  const prefs = { ...(await getPrefs(sql, accountId)), ...body };
-  await applyWrite(
+  await perform(
     sql,
     accountId,
-    {
-      subject: 'notificationPrefs',
-      label: t('Notification settings'),
-      method: 'PATCH',
-      path: '/notification-prefs',
-      body,
-    },
-    editor => editor.put('notificationPrefs', prefs),
+    { type: 'editNotificationPrefs', [kind]: on },
+    t('Notification settings'),
   );
 }
 

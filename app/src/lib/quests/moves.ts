@@ -31,13 +31,14 @@ function concerns(enrollment: Enrollment, activity: ActivitySummary): boolean {
   );
 }
 
-/** A finished quest is left out unless the activity's twin counted, and a repeat says nothing of the tries before it. */
+/** A finished quest is left out unless the activity's twin counted or it came too late, and a repeat says nothing of the tries before it. */
 function isWorthTelling(
   { enrollment, reason }: Moves['skipped'][number],
   activity: ActivitySummary,
   all: Enrollment[],
 ): boolean {
-  if (enrollment.completedAt) return reason === 'duplicate';
+  if (enrollment.completedAt)
+    return reason === 'duplicate' || reason === 'arrivedAfterFinish';
   return (
     reason !== 'beforeStart' ||
     Date.parse(activity.startedAt) >=

@@ -44,7 +44,11 @@ function previewHistory(
     accountId,
     sport,
     now,
-    relevantSpan({ startedAt: toInstant(start ?? now), deadline: null }).from,
+    relevantSpan({
+      startedAt: toInstant(start ?? now),
+      deadline: null,
+      abandonedAt: null,
+    }).from,
   );
 }
 

@@ -22,9 +22,10 @@ export const activeEnrollments = async (
 /** Where the starts of its activities lie. Nothing after a completion belongs to it. */
 export function ledgerSpan(enrollment: Enrollment): Span {
   const span = relevantSpan(enrollment);
-  return enrollment.completedAt
-    ? { ...span, to: Date.parse(enrollment.completedAt) }
-    : span;
+  const { completedAt, finish } = enrollment;
+  if (!completedAt) return span;
+  const lastStart = Date.parse(finish?.lastStartedAt ?? completedAt);
+  return { ...span, to: Math.max(Date.parse(completedAt), lastStart) };
 }
 
 export const activitiesOfSport = (

@@ -1,59 +1,60 @@
-import type { Changes } from '@eqt/core/api/sync';
-import { derive } from '../data/derive';
-import {
-  acceptRows,
-  acceptWholeList,
-  restoreOriginals,
-} from '../data/originals';
-import { removeRows, storeRows } from '../data/storage';
-import { listWriteRefs } from '../data/writes';
+import type { SyncedKind, SyncedRows } from '../data/kinds';
+import { acceptRows, knownIds } from '../data/originals';
+import { reapplyQueue } from '../data/perform';
+import { dropSent } from '../data/writes';
 import type { Sql } from '../db/database';
-import { deleteRecording } from '../recorder/erase';
+import { KIND_OF_LIST, LISTS, type Page } from './page';
 
-const idsOf = (rows: { id: string }[]): string[] => rows.map(row => row.id);
-
-/** Inside a transaction: stores one page of the server's changes together with its cursor. */
-export async function acceptChanges(
+/** A recording's points go only once the server has confirmed its deletion. */
+async function erasePoints(
   sql: Sql,
   accountId: string,
-  changes: Changes,
+  ids: string[],
 ): Promise<void> {
-  const subjects = new Set(
-    (await listWriteRefs(sql, accountId)).map(write => write.subject),
+  if (!ids.length) return;
+  await sql.runAsync(
+    'DELETE FROM recordings WHERE account_id = ? AND id IN (SELECT value FROM json_each(?))',
+    accountId,
+    JSON.stringify(ids),
   );
-  const living = changes.activities.filter(activity => !activity.deletedAt);
-  const deletedIds = idsOf(
-    changes.activities.filter(activity => activity.deletedAt),
-  );
+}
 
-  await acceptRows(sql, accountId, 'activity', living, deletedIds);
-  await removeRows(
+/** Inside a transaction: stores one page of the server's changes, with the unconfirmed ones on top. */
+export async function acceptPage(
+  sql: Sql,
+  accountId: string,
+  page: Page,
+): Promise<void> {
+  let news = !page.more && (await dropSent(sql, accountId));
+  async function accept<K extends SyncedKind>(
+    kind: K,
+    rows: SyncedRows[K][],
+    goneIds?: string[],
+  ): Promise<void> {
+    if (await acceptRows(sql, accountId, kind, rows, goneIds)) news = true;
+  }
+
+  // A try that was joined twice is known by one id from now on.
+  const aliases = page.enrollments.rows.flatMap(row => row.aliases);
+  for (const list of LISTS) {
+    const { rows, unreadableIds } = page[list];
+    const merged = list === 'enrollments' || list === 'badges' ? aliases : [];
+    await accept(KIND_OF_LIST[list], rows, [...unreadableIds, ...merged]);
+  }
+  const deleted = page.activities.rows.filter(row => row.deletedAt);
+  await erasePoints(
     sql,
     accountId,
-    'deletion',
-    idsOf(living).filter(id => !subjects.has(id)),
+    deleted.map(row => row.id),
   );
-  // Points go only once the server has confirmed the deletion.
-  for (const id of deletedIds) await deleteRecording(sql, accountId, id);
-  await acceptRows(sql, accountId, 'quest', changes.quests);
-  await acceptRows(sql, accountId, 'enrollment', changes.enrollments);
-  await acceptRows(sql, accountId, 'attempt', changes.attempts);
-  await acceptRows(sql, accountId, 'badge', changes.badges);
-  await acceptWholeList(sql, accountId, 'profile', [changes.profile]);
-  await acceptWholeList(sql, accountId, 'notificationPrefs', [
-    changes.notificationPrefs,
-  ]);
-  await acceptWholeList(
-    sql,
-    accountId,
-    'stravaLink',
-    changes.stravaLink ? [changes.stravaLink] : [],
-  );
-  await acceptWholeList(sql, accountId, 'friendship', changes.friendships);
 
-  await storeRows(sql, accountId, 'position', [
-    { cursor: changes.cursor, epoch: changes.epoch, more: changes.more },
-  ]);
-  if (!changes.more) await restoreOriginals(sql, accountId);
-  if (subjects.size) await derive(sql, accountId, [...subjects]);
+  const { profile, notificationPrefs, stravaLink, friendships } = page;
+  await accept('profile', [profile]);
+  await accept('notificationPrefs', [notificationPrefs]);
+  await accept('stravaLink', stravaLink ? [stravaLink] : [], ['stravaLink']);
+  if (friendships) {
+    const known = await knownIds(sql, accountId, 'friendship');
+    await accept('friendship', friendships, known);
+  }
+  if (news) await reapplyQueue(sql, accountId);
 }

@@ -7,7 +7,8 @@ import {
   type QueueEntry,
 } from '~/store/queue';
 import { ApiError } from '../api/call';
-import { dropWrite, getCall, listWriteRefs, parkWrite } from '../data/writes';
+import { toCall } from '../api/typed';
+import { getChange, listWriteRefs, markSent, parkWrite } from '../data/writes';
 import type { SyncContext } from './context';
 
 /** A write that has crashed the server this often is still retried, but no longer holds up other rows. */
@@ -31,29 +32,38 @@ async function sendWrite(
   { accountId, database, send, store }: SyncContext,
   { seq }: QueueEntry,
 ): Promise<void> {
-  const call = await database.read(sql => getCall(sql, accountId, seq));
+  const change = await database.read(sql => getChange(sql, accountId, seq));
+  if (!change) return;
+  const { type, ...input } = change;
   try {
-    if (call) await send(call, emptySchema);
+    await send(toCall(type, input), emptySchema);
   } catch (error) {
     if (!(error instanceof ApiError) || !isRefusal(error)) throw error;
     if (error.code !== WINDOW_TOO_LATE)
       return database.transact(sql => parkWrite(sql, seq, error.message));
   }
-  await database.transact(sql => dropWrite(sql, seq));
+  await database.transact(sql => markSent(sql, seq));
   store.dispatch(writeSent(seq));
+}
+
+/** Oldest first, without those that the server refused. */
+export async function waitingWrites(
+  context: SyncContext,
+): Promise<QueueEntry[]> {
+  await reloadQueue(context);
+  const { queue } = context.store.getState();
+  return queue.accountId === context.accountId
+    ? queue.entries.filter(entry => entry.refusal === null)
+    : [];
 }
 
 /** Sends the queue in order. Returns the failure of a write that it had to pass over, if any. */
 export async function pushWrites(
   context: SyncContext,
 ): Promise<ApiError | undefined> {
-  await reloadQueue(context);
-  const { queue } = context.store.getState();
   const passedOver = new Map<string, ApiError>();
-  for (const entry of queue.accountId === context.accountId
-    ? queue.entries
-    : []) {
-    if (entry.refusal !== null || passedOver.has(entry.subject)) continue;
+  for (const entry of await waitingWrites(context)) {
+    if (passedOver.has(entry.subject)) continue;
     try {
       await sendWrite(context, entry);
     } catch (error) {

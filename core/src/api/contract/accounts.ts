@@ -10,6 +10,7 @@ import {
   resetSchema,
   sessionSchema,
 } from '../accounts';
+import { madeAt } from '../stamps';
 import type { Calls } from './types';
 
 export const accountCalls = {
@@ -64,7 +65,7 @@ export const accountCalls = {
   editProfile: {
     route: 'patch /profile',
     summary: 'Change the name, units or sports',
-    input: profileFieldsSchema.partial(),
+    input: profileFieldsSchema.partial().extend(madeAt),
     output: profileSchema,
   },
   deleteAccount: {

@@ -5,25 +5,26 @@ import {
   activitySchema,
 } from '../activities';
 import { byIdSchema } from '../common';
+import { aboutRow } from '../stamps';
 import type { Calls } from './types';
 
 export const activityCalls = {
   saveActivity: {
     route: 'put /activities/:id',
     summary: 'Save an activity',
-    input: activityInputSchema.safeExtend(byIdSchema.shape),
+    input: activityInputSchema.safeExtend(aboutRow),
     output: activitySchema,
   },
   editActivity: {
     route: 'patch /activities/:id',
-    summary: 'Edit the title or sport, or rule on a duplicate',
-    input: activityEditSchema.extend(byIdSchema.shape),
+    summary: 'Correct an activity, or rule on a duplicate',
+    input: activityEditSchema.extend(aboutRow),
     output: activitySchema,
   },
   deleteActivity: {
     route: 'delete /activities/:id',
     summary: 'Delete an activity with its duplicates',
-    input: activityDeletionSchema,
+    input: activityDeletionSchema.extend(aboutRow),
     output: activitySchema,
   },
   restoreActivity: {

@@ -5,13 +5,14 @@ import {
   pushTokenSchema,
   receiptSchema,
 } from '../notifications';
+import { madeAt } from '../stamps';
 import type { Calls } from './types';
 
 export const notificationCalls = {
   editNotificationPrefs: {
     route: 'patch /notification-prefs',
     summary: 'Turn kinds of notification on or off',
-    input: notificationPrefsSchema.partial(),
+    input: notificationPrefsSchema.partial().extend(madeAt),
     output: notificationPrefsSchema,
   },
   savePushToken: {

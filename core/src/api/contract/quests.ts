@@ -1,11 +1,13 @@
-import { byIdSchema } from '../common';
+import { z } from 'zod';
 import { expeditionInputSchema, expeditionSchema } from '../expeditions';
 import { placeListSchema, placeQuerySchema } from '../places';
 import {
+  abandonmentSchema,
   enrollmentInputSchema,
   enrollmentSchema,
   questListSchema,
 } from '../quests';
+import { aboutRow } from '../stamps';
 import type { Calls } from './types';
 
 export const questCalls = {
@@ -17,13 +19,20 @@ export const questCalls = {
   joinQuest: {
     route: 'put /enrollments/:id',
     summary: 'Join a quest',
-    input: enrollmentInputSchema.extend(byIdSchema.shape),
+    input: enrollmentInputSchema.extend(aboutRow),
     output: enrollmentSchema,
   },
   abandonQuest: {
     route: 'post /enrollments/:id/abandon',
     summary: 'Give up a quest',
-    input: byIdSchema,
+    input: abandonmentSchema.extend(aboutRow),
+    output: enrollmentSchema,
+  },
+  reopenQuest: {
+    route: 'post /enrollments/:id/reopen',
+    summary:
+      'Take back a finish that the activities no longer reach, and its badge',
+    input: z.object(aboutRow),
     output: enrollmentSchema,
   },
   searchPlaces: {
@@ -35,7 +44,7 @@ export const questCalls = {
   saveExpedition: {
     route: 'put /expeditions/:id',
     summary: 'Save an expedition and join it',
-    input: expeditionInputSchema.extend(byIdSchema.shape),
+    input: expeditionInputSchema.extend(aboutRow),
     output: expeditionSchema,
   },
 } satisfies Calls;

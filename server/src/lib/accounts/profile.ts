@@ -1,10 +1,12 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import type { Profile, ProfileFields } from '@eqt/core/api/accounts';
 import { searchKey } from '@eqt/core/friends/search';
+import { RULES_VERSION } from '@eqt/core/rulesVersion';
 import { toInstant } from '@eqt/core/time';
 import { eq } from 'drizzle-orm';
+import { withLaterSettings } from '../db/laterSettings';
 import { athletes } from '../db/schema/athletes';
-import { withAthlete } from '../db/withAthlete';
+import { takeTurn } from '../db/withAthlete';
 import type { Services } from '../services';
 
 /** No vowels, so that a tag spells nothing, and no look-alikes. */
@@ -20,6 +22,7 @@ export const profileColumns = {
   sports: athletes.sports,
   onboarded: athletes.onboarded,
   createdAt: athletes.createdAt,
+  editedAt: athletes.editedAt,
 };
 
 export const newAthlete = (now: number): typeof athletes.$inferInsert => ({
@@ -28,30 +31,36 @@ export const newAthlete = (now: number): typeof athletes.$inferInsert => ({
     { length: 4 },
     () => TAG_LETTERS[randomInt(TAG_LETTERS.length)],
   ).join(''),
+  rulesVersion: RULES_VERSION,
   createdAt: toInstant(now),
 });
 
-export function updateProfile(
+export const updateProfile = (
   services: Services,
   id: string,
-  { displayName, units, sports }: Partial<ProfileFields>,
-): Promise<Profile> {
-  return withAthlete(services, id, async tx => {
+  edit: Partial<ProfileFields> & { at?: string },
+): Promise<Profile> =>
+  takeTurn(services, id, async (tx, turn) => {
+    const own = eq(athletes.id, id);
+    const [current] = await tx.select(profileColumns).from(athletes).where(own);
+    const { displayName, units, sports } = await withLaterSettings(
+      tx,
+      turn,
+      current!,
+      edit,
+    );
     const [profile] = await tx
       .update(athletes)
       .set({
-        // Keeps the statement valid when nothing is given.
-        id,
         units,
-        sports: sports && [...new Set(sports)],
-        ...(displayName && {
+        sports: [...new Set(sports)],
+        ...(edit.displayName && {
           displayName,
           searchName: searchKey(displayName),
           onboarded: true,
         }),
       })
-      .where(eq(athletes.id, id))
+      .where(own)
       .returning(profileColumns);
     return profile!;
   });
-}

@@ -1,5 +1,6 @@
+import type { Stamps } from '@eqt/core/edits';
 import { sql } from 'drizzle-orm';
-import { bigint, customType } from 'drizzle-orm/pg-core';
+import { bigint, customType, json } from 'drizzle-orm/pg-core';
 
 /** A `timestamptz` that reads and writes as the API's ISO text. */
 export const instant = customType<{ data: string; driverData: string }>({
@@ -15,4 +16,9 @@ export const revised = {
     .notNull()
     .default(NEXT_REVISION)
     .$onUpdate(() => NEXT_REVISION),
+};
+
+/** Spread into each table whose fields the athlete edits one by one. */
+export const edited = {
+  editedAt: json().$type<Stamps>().notNull().default({}),
 };

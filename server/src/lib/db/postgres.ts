@@ -2,7 +2,6 @@ import { SECOND_MS } from '@eqt/core/time';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Logger } from '../logger';
-import { together } from './together';
 import {
   BEGIN_SNAPSHOT,
   type Database,
@@ -45,19 +44,8 @@ async function listen(
   };
 }
 
-const handleOn = (client: Pick<pg.Pool, 'query'>): Db =>
-  drizzle(client as pg.Pool, DRIZZLE_OPTIONS) as unknown as Db;
-
-/** Statements given in one turn of the event loop leave in one packet. */
-function batching(client: pg.PoolClient): Pick<pg.Pool, 'query'> {
-  const { stream } = client.connection;
-  const query = (config: pg.QueryConfig, values?: unknown[]): unknown => {
-    stream.cork();
-    process.nextTick(() => stream.uncork());
-    return client.query(config, values);
-  };
-  return { query: query as pg.Pool['query'] };
-}
+const handleOn = (client: pg.Pool | pg.PoolClient): Db =>
+  drizzle(client, DRIZZLE_OPTIONS) as unknown as Db;
 
 export function openPostgres(
   connectionString: string,
@@ -69,7 +57,7 @@ export function openPostgres(
     connectionTimeoutMillis: 10 * SECOND_MS,
     keepAlive: true,
   };
-  const pool = new pg.Pool({ ...config, max: poolSize, pipeline: true })
+  const pool = new pg.Pool({ ...config, max: poolSize })
     .on('error', err => logger.warn({ err }, 'Lost a database connection'))
     // The query under way rejects too; without a listener the process would end.
     .on('connect', client => client.on('error', () => {}));
@@ -81,22 +69,14 @@ export function openPostgres(
     options?: { snapshot: boolean },
   ): Promise<T> {
     const client = await pool.connect();
-    if (!handles.has(client)) handles.set(client, handleOn(batching(client)));
+    if (!handles.has(client)) handles.set(client, handleOn(client));
     const tx = handles.get(client)!;
     let broken = false;
     try {
-      const [, result] = await together(
-        // Travels with the first statement. Should it fail, nothing more may run on this connection.
-        () =>
-          tx
-            .execute(options?.snapshot ? `begin ${BEGIN_SNAPSHOT}` : 'begin')
-            .execute()
-            .catch(error => {
-              client.connection.stream.destroy();
-              throw error;
-            }),
-        () => work(tx),
+      await client.query(
+        options?.snapshot ? `begin ${BEGIN_SNAPSHOT}` : 'begin',
       );
+      const result = await work(tx);
       await client.query('commit');
       return result;
     } catch (error) {

@@ -14,8 +14,13 @@ type SyncedTable = PgTable & Record<'id' | 'userId' | 'revision', PgColumn>;
  */
 export function rowWriter<Table extends SyncedTable>(
   table: Table,
-): (tx: Db, rows: Omit<Table['$inferSelect'], 'revision'>[]) => Promise<void> {
-  const columns = Object.entries(getTableColumns(table as SyncedTable));
+): (
+  tx: Db,
+  rows: Omit<Table['$inferSelect'], 'revision' | 'bytes'>[],
+) => Promise<void> {
+  const columns = Object.entries(getTableColumns(table as SyncedTable)).filter(
+    ([, column]) => !column.generated,
+  );
   const values = columns.map(([key]) =>
     key === 'revision' ? NEXT_REVISION : sql.identifier(key),
   );

@@ -3,7 +3,6 @@ import { eq, sql } from 'drizzle-orm';
 import type { Services } from '../services';
 import { prepared } from './prepared';
 import { athletes } from './schema/athletes';
-import { together } from './together';
 import type { Db } from './types';
 
 export const ATHLETE_GONE = 'athlete_not_found';
@@ -34,13 +33,10 @@ export async function withAthlete<T>(
   work: (tx: Db) => Promise<T>,
 ): Promise<T> {
   const ids = [athleteIds].flat().sort();
-  // The locks travel with the work's first statement, which the database runs only once they are held.
-  const [, result] = await transaction(tx =>
-    together(
-      () => together(...ids.map(id => () => lock(tx, id))),
-      () => work(tx),
-    ),
-  );
+  const result = await transaction(async tx => {
+    for (const id of ids) await lock(tx, id);
+    return work(tx);
+  });
   live.wake(ids);
   return result;
 }

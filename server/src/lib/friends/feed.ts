@@ -104,7 +104,9 @@ async function badgeEntries(
     })
     .from(badges)
     .innerJoin(athletes, eq(athletes.id, badges.userId))
-    .where(isOnPage(badges, earnedAt, sql`true`, athleteId, before));
+    .where(
+      isOnPage(badges, earnedAt, sql`deleted_at is null`, athleteId, before),
+    );
   return rows.map(row => ({ type: 'badge', ...row }));
 }
 

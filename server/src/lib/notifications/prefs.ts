@@ -1,8 +1,10 @@
 import { ALL_OFF, type NotificationPrefs } from '@eqt/core/api/notifications';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { withLaterSettings } from '../db/laterSettings';
 import { prepared } from '../db/prepared';
 import { notificationPrefs } from '../db/schema/notificationPrefs';
 import type { Db } from '../db/types';
+import type { Turn } from '../db/withAthlete';
 
 const { userId, ...toggles } = getTableColumns(notificationPrefs);
 
@@ -24,13 +26,14 @@ export async function readPrefs(
 
 export async function changePrefs(
   tx: Db,
-  athleteId: string,
-  change: Partial<NotificationPrefs>,
+  turn: Turn,
+  edit: Partial<NotificationPrefs> & { at?: string },
 ): Promise<NotificationPrefs> {
-  const prefs = { ...(await readPrefs(tx, athleteId)), ...change };
+  const current = await readPrefs(tx, turn.userId);
+  const prefs = await withLaterSettings(tx, turn, current, edit);
   await tx
     .insert(notificationPrefs)
-    .values({ userId: athleteId, ...prefs })
+    .values({ userId: turn.userId, ...prefs })
     .onConflictDoUpdate({ target: userId, set: prefs });
   return prefs;
 }

@@ -1,109 +1,163 @@
 import type { Changes } from '@eqt/core/api/sync';
-import { and, between, eq, type SQL, sql } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
+import { type SQL, sql } from 'drizzle-orm';
 import { prepared } from '../db/prepared';
 import { activities } from '../db/schema/activities';
 import { attempts } from '../db/schema/attempts';
 import { badges } from '../db/schema/badges';
 import { enrollments } from '../db/schema/enrollments';
 import { quests } from '../db/schema/quests';
-import { together } from '../db/together';
 import type { Db } from '../db/types';
+import type { Backlog, Place } from './cursor';
 
 const PAGE_ROWS = 500;
-/** Of tracks and routes as stored. A page always takes its first row, however large. */
+/** As sent. A page always takes its first row, however large. */
 const PAGE_BYTES = 1_000_000;
+/** Small, so that a new phone shows its Home at once. */
+const FIRST_PAGE_BYTES = 250_000;
 
 const SYNCED = { activities, quests, enrollments, attempts, badges };
 type List = keyof typeof SYNCED;
-type Row<Name extends List> = (typeof SYNCED)[Name]['$inferSelect'];
 const LISTS = Object.keys(SYNCED) as List[];
 
-const BULKY: Partial<Record<List, PgColumn[]>> = {
-  activities: [activities.polyline, activities.detail],
-  quests: [quests.quest],
+const BYTES: Record<List, SQL> = {
+  activities: sql`bytes`,
+  quests: sql`octet_length(quest::text)`,
+  enrollments: sql`700 + coalesce(octet_length(finish::text), 0)`,
+  attempts: sql`300 + octet_length(results::text)`,
+  badges: sql`300`,
 };
 
-export type Page = Pick<Changes, List | 'more'> & { last: number };
+const BEYOND_ALL: Backlog['before'] = {
+  startedAt: '9999-01-01T00:00:00.000Z',
+  id: '00000000-0000-0000-0000-000000000000',
+};
 
-function changedIn(list: List): SQL {
-  const table = SYNCED[list];
-  const sizes = (BULKY[list] ?? []).map(
-    column => sql` + coalesce(pg_column_size(${column}), 0)`,
+type Entry = { list: List; id: string; revision: number; bytes: number };
+
+const value = sql.placeholder;
+
+const entriesOf = (list: List, rest: SQL): SQL => sql`(
+  select ${sql.raw(`'${list}'`)} as list, id, revision, ${BYTES[list]} as bytes from ${SYNCED[list]}
+  where user_id = ${value('userId')} and ${rest} limit ${sql.raw(String(PAGE_ROWS + 1))})`;
+
+const byRevision = (lists: List[]): SQL =>
+  sql`${sql.join(
+    lists.map(list =>
+      entriesOf(
+        list,
+        sql`revision > ${value('after')} and revision <= ${value('upTo')} order by revision`,
+      ),
+    ),
+    sql` union all `,
+  )} order by revision`;
+
+const listing = (name: string, entries: SQL) =>
+  prepared(db =>
+    db
+      .select({
+        list: sql<List>`list`,
+        id: sql<string>`id`,
+        revision: sql`revision`.mapWith(Number),
+        bytes: sql<number>`bytes`,
+      })
+      .from(sql`(${entries}) as entries`)
+      .prepare(name),
   );
-  return sql`(
-    select ${sql.raw(`'${list}'`)} as list, revision, 0${sql.join(sizes)} as bytes from ${table}
-    where user_id = ${sql.placeholder('userId')} and revision > ${sql.placeholder('after')}
-    order by revision limit ${sql.raw(String(PAGE_ROWS + 1))})`;
+
+const changed = listing('changed_rows', byRevision(LISTS));
+const allButActivities = listing(
+  'backlog_rows',
+  byRevision(LISTS.filter(list => list !== 'activities')),
+);
+const newestActivities = listing(
+  'backlog_activities',
+  entriesOf(
+    'activities',
+    sql`(started_at, id) < (${value('startedAt')}::timestamptz, ${value('id')}::uuid)
+      and revision + 0 <= ${value('upTo')} order by started_at desc, id desc`,
+  ),
+);
+
+async function beginning(db: Db, userId: string): Promise<Place> {
+  const latest = LISTS.map(
+    list =>
+      sql`(select max(revision) from ${SYNCED[list]} where user_id = ${userId})`,
+  );
+  const { rows } = await db.execute<{ revision: string }>(
+    sql`select greatest(0, ${sql.join(latest, sql`, `)}) as revision`,
+  );
+  return {
+    revision: Number(rows[0]!.revision),
+    backlog: { after: 0, before: BEYOND_ALL },
+  };
 }
 
-const nextChanges = prepared(db =>
-  db
-    .select({
-      list: sql<List>`list`,
-      revision: sql`revision`.mapWith(Number),
-      bytes: sql<number>`bytes`,
-    })
-    .from(sql`(${sql.join(LISTS.map(changedIn), sql` union all `)}) as changes`)
-    .orderBy(sql`revision`)
-    .prepare('next_changes'),
-);
+async function entriesAt(
+  db: Db,
+  userId: string,
+  { revision, backlog }: Place,
+): Promise<Entry[]> {
+  if (!backlog) {
+    const upTo = Number.MAX_SAFE_INTEGER;
+    return changed(db).execute({ userId, after: revision, upTo });
+  }
+  const values = { userId, upTo: revision, ...backlog, ...backlog.before };
+  return [
+    ...(await allButActivities(db).execute(values)),
+    ...(await newestActivities(db).execute(values)),
+  ];
+}
 
-const ROWS = new Map(
-  LISTS.map(list => {
-    const table = SYNCED[list];
-    const [userId, first, last] = ['userId', 'first', 'last'].map(
-      sql.placeholder,
-    );
-    const query = prepared(db =>
-      db
-        .select()
-        .from(table)
-        .where(
-          and(
-            eq(table.userId, userId!),
-            between(table.revision, first!, last!),
-          ),
-        )
-        .orderBy(table.revision)
-        .prepare(`changed_${list}`),
-    );
-    return [list, query];
-  }),
-);
+async function rowsOf<Name extends List>(
+  db: Db,
+  list: Name,
+  entries: Entry[],
+): Promise<(typeof SYNCED)[Name]['$inferSelect'][]> {
+  const ids = entries.flatMap(entry => (entry.list === list ? entry.id : []));
+  if (!ids.length) return [];
+  const table: (typeof SYNCED)[List] = SYNCED[list];
+  const rows = await db
+    .select()
+    .from(table)
+    .where(sql`id = any(${sql.param(ids)}::uuid[])`);
+  const byId = new Map(rows.map(row => [row.id, row]));
+  return ids.map(id => byId.get(id)!);
+}
 
-/** The athlete's rows with a revision past `after`, oldest change first. `db` must be one snapshot. */
+export type Page = Pick<Changes, List | 'more'> & { next: Place };
+
+/** The athlete's rows from a place on, or from the beginning. `db` must be one snapshot. */
 export async function readPage(
   db: Db,
   userId: string,
-  after: number,
+  from: Place | null,
 ): Promise<Page> {
-  const changes = await nextChanges(db).execute({ userId, after });
-  let bytes = 0;
-  const taken = changes
+  const place = from ?? (await beginning(db, userId));
+  const entries = await entriesAt(db, userId, place);
+  let room = from ? PAGE_BYTES : FIRST_PAGE_BYTES;
+  const taken = entries
     .slice(0, PAGE_ROWS)
-    .filter((change, index) => (bytes += change.bytes) <= PAGE_BYTES || !index);
-  const last = taken.at(-1)?.revision ?? after;
-
-  const lists = new Set(taken.map(({ list }) => list));
-  const read = async <Name extends List>(list: Name): Promise<Row<Name>[]> =>
-    lists.has(list)
-      ? ROWS.get(list)!(db).execute({ userId, first: after + 1, last })
-      : [];
-  const [activities, quests, enrollments, attempts, badges] = await together(
-    () => read('activities'),
-    () => read('quests'),
-    () => read('enrollments'),
-    () => read('attempts'),
-    () => read('badges'),
-  );
-  return {
-    activities,
-    quests: quests.map(row => row.quest),
-    enrollments,
-    attempts,
-    badges,
-    last,
-    more: taken.length < changes.length,
+    .filter((entry, index) => (room -= entry.bytes) >= 0 || !index);
+  const cut = taken.length < entries.length;
+  const lists = {
+    activities: await rowsOf(db, 'activities', taken),
+    quests: (await rowsOf(db, 'quests', taken)).map(row => row.quest),
+    enrollments: await rowsOf(db, 'enrollments', taken),
+    attempts: await rowsOf(db, 'attempts', taken),
+    badges: await rowsOf(db, 'badges', taken),
   };
+
+  const { revision, backlog } = place;
+  if (!backlog) {
+    const next = { revision: taken.at(-1)?.revision ?? revision };
+    return { ...lists, next, more: cut };
+  }
+  // What changed while the backlog took several pages is still to come.
+  if (!cut) return { ...lists, next: { revision }, more: from !== null };
+  const { startedAt, id } = lists.activities.at(-1) ?? backlog.before;
+  const after =
+    taken.findLast(entry => entry.list !== 'activities')?.revision ??
+    backlog.after;
+  const next = { revision, backlog: { after, before: { startedAt, id } } };
+  return { ...lists, next, more: true };
 }

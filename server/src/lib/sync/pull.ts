@@ -1,61 +1,49 @@
+import { createHash } from 'node:crypto';
 import type { Profile } from '@eqt/core/api/accounts';
 import type { Changes } from '@eqt/core/api/sync';
-import { Refusal } from '@eqt/core/refusal';
 import { toInstant } from '@eqt/core/time';
-import { judgeOverdue } from '../challenges/overdue';
-import { together } from '../db/together';
+import { bringUpToDate } from '../changes/upkeep';
 import { listFriendships } from '../friends/list';
+import { readStravaLink } from '../imports/strava/link';
 import { readEpoch } from '../installation';
 import { readPrefs } from '../notifications/prefs';
-import { failOverdueQuests } from '../quests/deadlines';
 import type { Services } from '../services';
-import { readStravaLink } from '../imports/strava/link';
+import { fromCursor, toCursor } from './cursor';
 import { readPage } from './page';
 
-/** A cursor is `epoch.revision`. One from another epoch starts again from the beginning. */
-function revisionIn(cursor: string | undefined, epoch: string): number {
-  if (!cursor) return 0;
-  const [, itsEpoch, revision] = /^([\w-]+)\.(\d{1,15})$/.exec(cursor) ?? [];
-  if (!revision) {
-    throw new Refusal(
-      400,
-      'invalid_input',
-      'cursor: must come from an earlier reply',
-    );
-  }
-  return itsEpoch === epoch ? Number(revision) : 0;
-}
+const digestOf = (rows: object[]): string =>
+  createHash('sha256')
+    .update(
+      rows
+        .map(row => JSON.stringify(row))
+        .sort()
+        .join(),
+    )
+    .digest('base64url');
 
 export async function pullChanges(
   services: Services,
   profile: Profile,
-  cursor?: string,
+  asked: { cursor?: string; friendsDigest?: string },
 ): Promise<Changes> {
   const { id } = profile;
-  await failOverdueQuests(services, id);
-  await judgeOverdue(services, id);
+  await bringUpToDate(services, id);
   return services.transaction(
     async db => {
-      const [epoch, notificationPrefs, stravaLink, friendships] =
-        await together(
-          () => readEpoch(db),
-          () => readPrefs(db, id),
-          () => readStravaLink(db, id),
-          () => listFriendships(db, id),
-        );
-      const { last, ...page } = await readPage(
-        db,
-        id,
-        revisionIn(cursor, epoch),
-      );
+      const epoch = await readEpoch(db);
+      const place = fromCursor(epoch, asked.cursor);
+      const { next, ...page } = await readPage(db, id, place);
+      const friendships = await listFriendships(db, id);
+      const friendsDigest = digestOf(friendships);
       return {
         ...page,
         profile,
-        notificationPrefs,
-        stravaLink,
-        friendships,
+        notificationPrefs: await readPrefs(db, id),
+        stravaLink: await readStravaLink(db, id),
+        ...(friendsDigest !== asked.friendsDigest && { friendships }),
+        friendsDigest,
         epoch,
-        cursor: `${epoch}.${last}`,
+        cursor: toCursor(epoch, next),
         now: toInstant(services.clock.now()),
       };
     },

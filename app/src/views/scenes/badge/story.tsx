@@ -24,10 +24,8 @@ export function QuestStory({ badge }: { badge: Badge }): ReactElement | null {
   const units = useUnits();
   const { data } = useQuestDetail(badge.sourceId);
   if (!data) return null;
-  const { id, kind, sport, target, startedAt } = data.enrollment;
-  const { steps } = data.ledger;
-  const total = (field: 'movingSec' | 'elevGainM'): number =>
-    steps.reduce((sum, step) => sum + step.activity[field], 0);
+  const { id, kind, sport, target, startedAt, finish } = data.enrollment;
+  const steps = finish?.steps ?? [];
   return (
     <Card>
       <StatRow
@@ -58,19 +56,26 @@ export function QuestStory({ badge }: { badge: Badge }): ReactElement | null {
           />
         </>
       )}
-      {steps.length > 0 && kind === 'distance' && (
+      {!!finish?.steps.length && kind === 'distance' && (
         <>
           <StatRow
             icon="time-outline"
             label={t('Moving time')}
-            value={formatDuration(total('movingSec'))}
+            value={formatDuration(finish.movingSec)}
           />
           <StatRow
             icon="trending-up"
             label={t('Climb')}
-            value={formatHeight(total('elevGainM'), units)}
+            value={formatHeight(finish.elevGainM, units)}
           />
         </>
+      )}
+      {steps.length > data.ledger.steps.length && (
+        <AppText variant="caption" color="muted">
+          {t(
+            'These are the figures of the finish. Some of its activities have since been deleted.',
+          )}
+        </AppText>
       )}
       <Button
         kind="secondary"

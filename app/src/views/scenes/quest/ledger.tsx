@@ -1,4 +1,4 @@
-import { fullAmount } from '@eqt/core/quests/contribution';
+import { closesAt } from '@eqt/core/quests/contribution';
 import { isOpen } from '@eqt/core/quests/progress';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -60,8 +60,8 @@ export function CountedActivities({
             figure={`+${exact(amount)}`}
             subtitle={[
               formatDay(activity.startedAt),
-              amount < fullAmount(enrollment, activity)
-                ? t('the part before the deadline')
+              Date.parse(activity.endedAt) > closesAt(enrollment)
+                ? t('the part before the quest closed')
                 : t('total {{amount}}', { amount: exact(after) }),
             ].join(' · ')}
           />
@@ -73,7 +73,7 @@ export function CountedActivities({
           title={t('{{amount}} stays on your record', {
             amount: exact(untraced),
           })}
-          subtitle={t('From activities since deleted or changed.')}
+          subtitle={t('From activities since deleted.')}
         />
       )}
       {steps.length === 0 && untraced === 0 && (

@@ -3,11 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '~/hooks/useAction';
 import { useConfirm } from '~/hooks/useConfirm';
 import { commit } from '~/lib/data/commit';
-import {
-  discardParked,
-  retryParked,
-  type ParkedWrite,
-} from '~/lib/data/writes';
+import { discardParked } from '~/lib/data/perform';
+import { retryParked, type ParkedWrite } from '~/lib/data/writes';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
 import { Inline } from '~/views/components/layout';

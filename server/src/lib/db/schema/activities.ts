@@ -1,4 +1,3 @@
-import type { BeforeEdits } from '@eqt/core/activities/revise';
 import type { Activity } from '@eqt/core/api/activities';
 import { sql } from 'drizzle-orm';
 import {
@@ -12,7 +11,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { instant, revised } from '../columns';
+import { edited, instant, revised } from '../columns';
 import { owned } from './athletes';
 
 export const LASTS_OVER_A_DAY = sql`ended_at - started_at > interval '24 hours'`;
@@ -41,15 +40,17 @@ export const activities = pgTable(
     sets: json().$type<Activity['sets']>().notNull(),
     duplicateOf: uuid(),
     choice: text().$type<Activity['choice']>(),
-    beforeEdits: json().$type<BeforeEdits>().notNull(),
     deletedAt: instant(),
+    ...edited,
+    /** About its size as JSON, so that a page can be cut without reading any route. */
+    bytes: integer().generatedAlwaysAs(
+      sql`700 + coalesce(octet_length(polyline), 0) + coalesce(octet_length(detail::text), 0) + octet_length(pauses::text) + octet_length(sets::text)`,
+    ),
     ...revised,
   },
   table => [
     index('activities_changes').on(table.userId, table.revision),
-    index('activities_by_start')
-      .on(table.userId, table.startedAt, table.id)
-      .where(sql`deleted_at is null`),
+    index('activities_by_start').on(table.userId, table.startedAt, table.id),
     // The few that an overlap search can't find by looking back a day from its start.
     index('activities_long')
       .on(table.userId, table.endedAt)

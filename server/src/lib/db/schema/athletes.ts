@@ -4,11 +4,12 @@ import {
   bigint,
   boolean,
   index,
+  integer,
   pgTable,
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { instant } from '../columns';
+import { edited, instant } from '../columns';
 
 /** Every other table refers to this one with `onDelete: 'cascade'`, so deleting an account leaves no row. */
 export const athletes = pgTable(
@@ -29,6 +30,9 @@ export const athletes = pgTable(
     onboarded: boolean().notNull().default(false),
     /** Counts the athlete's write transactions. */
     changes: bigint({ mode: 'number' }).notNull().default(0),
+    /** The rules by which their history was last settled and counted. */
+    rulesVersion: integer().notNull().default(1),
+    ...edited,
     createdAt: instant().notNull(),
   },
   table => [

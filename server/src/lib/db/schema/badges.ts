@@ -13,6 +13,7 @@ export const badges = pgTable(
     designId: uuid().notNull(),
     title: text().notNull(),
     earnedAt: instant().notNull(),
+    deletedAt: instant(),
     ...revised,
   },
   table => [index('badges_feed').on(table.userId, table.earnedAt, table.id)],

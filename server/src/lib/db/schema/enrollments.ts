@@ -8,11 +8,8 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { instant, revised } from '../columns';
+import { edited, instant, revised } from '../columns';
 import { owned } from './athletes';
-
-/** What the activities that start in each period contribute, by the period's number. */
-export type Tally = Record<number, number>;
 
 export const enrollments = pgTable(
   'enrollments',
@@ -31,7 +28,12 @@ export const enrollments = pgTable(
     progress: doublePrecision().notNull(),
     state: text().$type<Enrollment['state']>().notNull(),
     completedAt: instant(),
-    tally: json().$type<Tally>().notNull(),
+    joinedAt: instant(),
+    abandonedAt: instant(),
+    aliases: json().$type<Enrollment['aliases']>().notNull().default([]),
+    finish: json().$type<Enrollment['finish']>(),
+    tally: json().$type<Enrollment['tally']>(),
+    ...edited,
     ...revised,
   },
   table => [

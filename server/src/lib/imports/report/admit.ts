@@ -72,6 +72,7 @@ function check(
       duplicateOf: null,
       choice: null,
       deletedAt: null,
+      editedAt: {},
       ...figures,
     }
   );

@@ -1,10 +1,10 @@
 import type { Outcome, QuestMove } from '@eqt/core/api/imports';
 import { eq } from 'drizzle-orm';
-import { takeInActivities } from '../../activities/intake';
+import { takeInActivities } from '../../changes/imports';
 import { imports } from '../../db/schema/imports';
 import type { Db } from '../../db/types';
 import type { Turn } from '../../db/withAthlete';
-import type { QuestNews } from '../../quests/progress';
+import type { Effects } from '@eqt/core/changes/context';
 import type { Services } from '../../services';
 import { admit } from './admit';
 import type { ImportEntry } from './entry';
@@ -19,7 +19,7 @@ import {
 
 export function withMoves(
   earlier: QuestMove[],
-  progress: QuestNews['progress'],
+  progress: Effects['progress'],
 ): QuestMove[] {
   const moves = new Map(earlier.map(move => [move.id, move]));
   for (const { before, after } of progress) {

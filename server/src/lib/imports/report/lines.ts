@@ -1,7 +1,7 @@
 import { instantSchema } from '@eqt/core/api/common';
 import type { ImportRow } from '@eqt/core/api/imports';
 import { and, eq, isNull, sql } from 'drizzle-orm';
-import type { Intake } from '../../activities/intake';
+import type { Intake } from '../../changes/imports';
 import { importRows } from '../../db/schema/imports';
 import type { Db } from '../../db/types';
 import { tidy } from './admit';

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { and, eq } from 'drizzle-orm';
-import { removeActivities } from '../../activities/amend';
+import { removeActivities } from '../../changes/imports';
 import { activities } from '../../db/schema/activities';
 import { imports } from '../../db/schema/imports';
 import { stravaLinks, stravaSightings } from '../../db/schema/strava';

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
-import { removeActivities } from '../../activities/amend';
-import { takeInActivities } from '../../activities/intake';
+import { removeActivities } from '../../changes/imports';
+import { takeInActivities } from '../../changes/imports';
 import { imports } from '../../db/schema/imports';
 import { stravaTasks } from '../../db/schema/strava';
 import type { Db } from '../../db/types';

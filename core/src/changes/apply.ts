@@ -1,0 +1,60 @@
+import * as activities from './activities';
+import * as attempts from './attempts';
+import type { Change, Changes } from './change';
+import type { Context, Effects, Setting } from './context';
+import {
+  abandonQuest,
+  joinQuest,
+  reopenQuest,
+  saveExpedition,
+} from './enrollments';
+import { handBack } from './handBack';
+import { passTime, recount } from './upkeep';
+
+const HANDLERS = {
+  ...activities,
+  joinQuest,
+  abandonQuest,
+  reopenQuest,
+  saveExpedition,
+  startAttempt: attempts.startAttempt,
+  reportWindow: attempts.reportWindow,
+  cancelAttempt: attempts.cancelAttempt,
+  handBack,
+  passTime,
+  recount,
+};
+
+/** What a change answers with, such as the row as it then stands. */
+export type ResultOf<Type extends keyof Changes> = Awaited<
+  ReturnType<(typeof HANDLERS)[Type]>
+>;
+
+const handlers: {
+  [Type in keyof Changes]: (
+    context: Context,
+    change: Change<Type>,
+  ) => Promise<ResultOf<Type>>;
+} = HANDLERS;
+
+export type Applied<Type extends keyof Changes> = Effects & {
+  result: ResultOf<Type>;
+};
+
+/**
+ * The one way to change an athlete's activities, quests, attempts and badges, on the phone and on the
+ * server: it stores the rows, settles duplicates, moves quests and awards. Any change may be repeated.
+ */
+export async function applyChange<Type extends keyof Changes>(
+  setting: Setting,
+  change: Change<Type> & { type: Type },
+): Promise<Applied<Type>> {
+  const effects: Effects = {
+    added: [],
+    resettled: [],
+    progress: [],
+    badges: [],
+  };
+  const result = await handlers[change.type]({ ...setting, effects }, change);
+  return { ...effects, result };
+}

@@ -1,0 +1,100 @@
+import equal from 'fast-deep-equal';
+import type { Enrollment } from '../api/quests';
+import type { Effort } from '../quests/contribution';
+import {
+  badgeFor,
+  evaluateEnrollment,
+  isOpen,
+  relevantSpan,
+  withTally,
+} from '../quests/progress';
+import { periodOf, spansOfPeriods, tallyOf } from '../quests/tally';
+import { RULES_VERSION } from '../rulesVersion';
+import { toInstant } from '../time';
+import type { Context } from './context';
+
+/** `before` is missing for a new enrolment. */
+export type Move = { before?: Enrollment; after: Enrollment };
+
+/** Stores the enrolments that moved. A finish brings its badge, and one that is taken back gives it up. */
+export async function storeMoves(
+  { store, effects, now }: Context,
+  all: Move[],
+): Promise<void> {
+  const moves = all.filter(({ before, after }) => !equal(before, after));
+  await store.putEnrollments(moves.map(({ after }) => after));
+  for (const { before, after } of moves) {
+    effects.progress.push({
+      before: before ?? { ...after, progress: 0 },
+      after,
+    });
+    if (after.completedAt === (before?.completedAt ?? null)) continue;
+    const badge = after.completedAt
+      ? badgeFor(after)
+      : { ...badgeFor(before!), deletedAt: toInstant(now) };
+    await store.putBadges([badge]);
+    if (!before?.completedAt) effects.badges.push(badge);
+  }
+}
+
+/** From every activity that can count. */
+export const countAfresh = async (
+  { store, now }: Context,
+  enrollment: Enrollment,
+): Promise<Enrollment> =>
+  isOpen(enrollment)
+    ? evaluateEnrollment(
+        enrollment,
+        await store.outlines(relevantSpan(enrollment)),
+        now,
+      )
+    : enrollment;
+
+function mayCountToward(enrollment: Enrollment): (effort: Effort) => boolean {
+  const { from, to } = relevantSpan(enrollment);
+  return ({ sport, startedAt }) =>
+    sport === enrollment.sport &&
+    Date.parse(startedAt) >= from &&
+    Date.parse(startedAt) <= to;
+}
+
+/** `touched` holds the changed activities, as they were and as they are. Only their periods are counted again. */
+export async function moveQuests(
+  context: Context,
+  touched: Effort[],
+  { mayFinish }: { mayFinish: boolean },
+): Promise<void> {
+  const { store, now } = context;
+  const periods = new Set<number>();
+  const concerned = (await store.enrollments('unfinished')).filter(
+    enrollment => {
+      if (!isOpen(enrollment)) return false;
+      const own = touched.filter(mayCountToward(enrollment));
+      for (const effort of own) periods.add(periodOf(effort));
+      return own.length > 0;
+    },
+  );
+
+  const efforts = new Map<string, Effort>();
+  for (const span of spansOfPeriods(periods)) {
+    for (const row of await store.outlines(span))
+      if (periods.has(periodOf(row))) efforts.set(row.id, row);
+  }
+
+  const moves: Move[] = [];
+  for (const before of concerned) {
+    const usable = before.tally?.rulesVersion === RULES_VERSION;
+    const kept = usable ? { ...before.tally?.periods } : {};
+    for (const period of periods) delete kept[period];
+    const counted = usable
+      ? [...efforts.values()]
+      : await store.outlines(relevantSpan(before));
+    const after = withTally(before, tallyOf(before, counted, kept), now);
+    const finishes = mayFinish && after.progress >= after.target;
+    moves.push({
+      before,
+      after: finishes ? await countAfresh(context, after) : after,
+    });
+  }
+  await storeMoves(context, moves);
+}
