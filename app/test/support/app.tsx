@@ -1,6 +1,7 @@
 import { createMemoryServer } from '@eqt/utils/memoryServer/index';
 import {
   act,
+  cleanup,
   configure,
   render,
   screen,
@@ -12,6 +13,8 @@ import { navigationRef } from '~/lib/nav/ref';
 import { beginSession, signOut } from '~/lib/session/account';
 import { stopRetrying, syncNow } from '~/lib/sync/scheduler';
 import { Root } from '~/root';
+import { store } from '~/store';
+import { queries } from '~/store/queries';
 import { network } from './network';
 
 configure({ asyncUtilTimeout: 15_000 });
@@ -41,6 +44,9 @@ afterEach(async () => {
     await syncNow();
   });
   stopRetrying();
+  cleanup();
+  // This stops the cache's timers.
+  store.dispatch(queries.util.resetApiState());
 });
 
 /** Makes an onboarded account on the in-memory server and signs the phone in. Returns the server's tables for it. */

@@ -1,5 +1,5 @@
 import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
-import type { SkipToken } from '@reduxjs/toolkit/query/react';
+import { skipToken, type SkipToken } from '@reduxjs/toolkit/query/react';
 import { useMemo } from 'react';
 import { useDispatch } from 'react-redux';
 import { useAction, type Action } from '~/hooks/useAction';
@@ -64,9 +64,7 @@ function hookOf<Cursor, Args extends unknown[], Item>({
     const error = list.error as string | undefined;
     const more = useAction(async () => {
       // A page that is asked for during a reload would never come.
-      await dispatch(
-        queries.util.getRunningQueryThunk(name as never, key as never),
-      );
+      if (key !== skipToken) await dispatch(endpoint.getRunningQuery(key));
       await list.fetchNextPage();
     });
     return {
