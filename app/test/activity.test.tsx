@@ -44,7 +44,7 @@ test('R15: splits follow the unit setting, and the chart is drawn', async () => 
   expect(
     chart.findAll(node => node.props.d?.startsWith?.('M')).length,
   ).toBeGreaterThan(0);
-  expect(screen.queryByText(/battery saving/)).toBeNull();
+  expect(screen.queryByText('Recording quality')).toBeNull();
   expect(screen.queryByText('Trim the end')).toBeNull();
 });
 

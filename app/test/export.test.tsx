@@ -1,9 +1,10 @@
-import { waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { strFromU8, unzipSync } from 'fflate';
 import { storeActivity } from '~/lib/data/activityWrites';
 import { commit } from '~/lib/data/commit';
+import { signOut } from '~/lib/session/account';
 import { openApp, press, signUp } from './support/app';
 import { network } from './support/network';
 
@@ -38,4 +39,33 @@ test('the export is shared as one zip, offline and with unsent work', async () =
     profile: { displayName: 'Ada' },
     activities: [{ id, title, distanceM: 9000 }],
   });
+});
+
+test('an activity whose points are not on this phone is shared as its route, with no times', async () => {
+  await signUp();
+  const id = crypto.randomUUID();
+  await commit(storeActivity, id, {
+    sport: 'ride',
+    source: 'gps',
+    title: 'From the other phone',
+    startedAt: '2026-05-01T06:00:00.000Z',
+    endedAt: '2026-05-01T07:00:00.000Z',
+    movingSec: 3600,
+    distanceM: 20_000,
+    elevGainM: 0,
+    polyline: '_p~iF~ps|U_ulLnnqC',
+  });
+  shareAsync.mockClear();
+
+  await openApp('Activity', { id });
+  await press(/Export as GPX/);
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  const file = new File(shareAsync.mock.calls[0][0]);
+  expect(await file.text()).toContain(
+    '<trkpt lat="38.5" lon="-120.2"></trkpt>\n<trkpt lat="40.7" lon="-120.95"></trkpt>',
+  );
+  expect(screen.queryByText('Share recording log')).toBeNull();
+
+  await act(signOut);
+  expect(file.exists).toBe(false);
 });

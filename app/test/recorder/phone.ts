@@ -1,4 +1,5 @@
 // A phone with no screens, whose app process can be killed and started again.
+import { speaker } from '../support/audio';
 import { clock } from '../support/clock';
 import { gps } from '../support/location';
 import { disk } from '../support/sqlite';
@@ -43,6 +44,7 @@ export function app() {
 function endRuntime() {
   disk.kill();
   gps.endRuntime();
+  speaker.endRuntime();
   const { currentState } = require('react-native').AppState;
   jest.resetModules();
   require('react-native').AppState.currentState = currentState;

@@ -1,5 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 import { AppState, Linking, Platform } from 'react-native';
+import { commit } from '~/lib/data/commit';
 import { navigationRef } from '~/lib/nav/ref';
 import { current } from '~/lib/recorder/current';
 import { discardRecording } from '~/lib/recorder/finish';
@@ -8,11 +11,15 @@ import { beginSession } from '~/lib/session/account';
 import { store } from '~/store';
 import { sessionExpired } from '~/store/session';
 import { choose, openApp, press, signUp, sync } from '../support/app';
+import { speaker } from '../support/audio';
 import { clock } from '../support/clock';
 import { gps } from '../support/location';
 import { centre } from '../support/notifications';
 import { disk } from '../support/sqlite';
 import { expectWithin, fixAt, line, START } from './fixes';
+import { join } from './quests';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 let account;
 const listeners = new Set<(state: string) => void>();
@@ -55,7 +62,7 @@ async function savedActivity() {
 }
 
 beforeEach(async () => {
-  clock.at = START;
+  Object.assign(clock, { at: START, errorMs: 0 });
   gps.set({
     permission: 'always',
     answer: 'always',
@@ -200,6 +207,67 @@ test("Android is asked to show the recording's notification, and a refusal stops
   await waitFor(() =>
     expect(centre.prompts).toBe(Platform.OS === 'android' ? 1 : 0),
   );
+});
+
+test('fixes that are all too vague are said to be so at once', async () => {
+  await start();
+  await move([fixAt(1, 0, { accuracyM: 65 })]);
+  screen.getByText('GPS too weak to measure');
+  await move([fixAt(2, 0)]);
+  screen.getByText('Recording');
+});
+
+test('the elapsed time runs on when the clock is set back', async () => {
+  await start();
+  await move(line({ seconds: 100 }));
+  clock.errorMs = -3_600_000;
+  await move(line({ from: 101, fromM: 252.5, seconds: 99 }));
+  clock.at += 4000;
+  await screen.findByLabelText('Elapsed: 3:24');
+  screen.getByLabelText('Distance: 0.50 km');
+  screen.getByLabelText(/Altitude: 4\d\d m/);
+});
+
+test('before Start, the next checkpoint is named and speech can be turned on', async () => {
+  centre.wipe();
+  speaker.wipe();
+  await act(() =>
+    commit((sql, id) => join(sql, id, 'Western States 100')),
+  );
+  await openApp('Record');
+  await screen.findByText('16.6 km to Lyon Ridge');
+  await waitFor(() => expect(centre.prompts).toBe(1));
+  await press(/In your pocket/);
+  await press('Speak', 'switch');
+  await press('1 km', 'radio');
+  await screen.findByText('Speaks at checkpoints, and every 1 km');
+  await press('Start run');
+  await screen.findByText('Recording');
+  await move(line({ seconds: 410 }));
+  await waitFor(() =>
+    expect(speaker.words()).toEqual([
+      'Spoken cues are on.',
+      '1 kilometre, 6 minutes. 15.6 to Lyon Ridge.',
+    ]),
+  );
+});
+
+test('a finished recording is shared as GPX, and its log without a position', async () => {
+  await start();
+  await move(line({ seconds: 400 }));
+  await holdFinish();
+  await savedActivity();
+  const shared = async label => {
+    shareAsync.mockClear();
+    await press(label);
+    await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+    return new File(shareAsync.mock.calls[0][0]).text();
+  };
+
+  const gpx = await shared(/Export as GPX/);
+  expect(shareAsync.mock.calls[0][0]).toMatch(/2026-0\d-\d\d-\d{4}-run\.gpx$/);
+  expect(gpx.match(/<time>/g)).toHaveLength(401);
+  expect(await shared(/Share recording log/)).toMatch(/deliveries=1 fixes=401/);
 });
 
 test('standing still shows the auto-pause sign', async () => {

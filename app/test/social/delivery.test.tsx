@@ -6,6 +6,7 @@ import { put } from '@eqt/utils/memoryServer/tables';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { navigationRef } from '~/lib/nav/ref';
+import { noteAnnounced } from '~/lib/notifications/announced';
 import { gateway } from '~/lib/notifications/gateway';
 import { signOut } from '~/lib/session/account';
 import { openApp, press, signUp, sync } from '../support/app';
@@ -49,6 +50,29 @@ function startAttempt() {
 const wake = () => act(() => runTask('collect-notifications'));
 const pendingTitles = () =>
   [...centre.pending.values()].map(({ content }) => content.title);
+
+test('a checkpoint that a recording announced is not announced again after Finish', async () => {
+  await turnOn({ milestones: true });
+  const enrollmentId = crypto.randomUUID();
+  await noteAnnounced(account.profile.id, enrollmentId, 'Twin Lakes');
+  const news = {
+    type: 'milestone',
+    enrollmentId,
+    milestone: 'Twin Lakes',
+    title: 'Leadville',
+    kind: 'distance',
+    progress: 61_000,
+    target: 160_000,
+  };
+  outbox.add(news);
+  await wake();
+  expect(outbox.entries).toEqual([]);
+  expect(centre.titles()).toEqual([]);
+
+  outbox.add({ ...news, progress: 101_000 });
+  await wake();
+  expect(centre.titles()).toEqual(['You reached Twin Lakes']);
+});
 
 describe('permission', () => {
   test('is asked for at the first toggle, which then registers the phone', async () => {

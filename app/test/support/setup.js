@@ -2,6 +2,7 @@
 process.env.EXPO_PUBLIC_SERVER_URL = 'https://quests.example';
 require('react-native-gesture-handler/jestSetup');
 require('./sqlite');
+require('./audio');
 require('./battery');
 require('./clock');
 require('./location');

@@ -1,12 +1,15 @@
-import type { DistanceSport } from '../api/common';
+import type { DistanceSport, Point } from '../api/common';
 import { toInstant } from '../time';
 import type { Fix } from '../track/fix';
+
+/** A point of a stored route has only its place. */
+type GpxPoint = Point & Partial<Fix>;
 
 export interface GpxTrack {
   title: string;
   sport: DistanceSport;
   /** One list of fixes for each stretch between pauses. */
-  segments: Fix[][];
+  segments: GpxPoint[][];
 }
 
 const TRACK_TYPES: Record<DistanceSport, string> = {
@@ -28,14 +31,15 @@ const escapeText = (text: string): string =>
 const decimal = (value: number): string =>
   value !== 0 && Math.abs(value) < 1e-6 ? value.toFixed(15) : String(value);
 
-function trackPoint({ t, lat, lon, altM, accuracyM }: Fix): string {
+function trackPoint({ t, lat, lon, altM = null, accuracyM = null }: GpxPoint): string {
+  const time = t === undefined ? '' : `<time>${toInstant(t)}</time>`;
   const height = altM === null ? '' : `<ele>${decimal(altM)}</ele>`;
   // The filter weighs fixes by accuracy, so the same distance needs it back.
   const accuracy =
     accuracyM === null
       ? ''
       : `<extensions><eqt:accuracyM>${decimal(accuracyM)}</eqt:accuracyM></extensions>`;
-  return `<trkpt lat="${decimal(lat)}" lon="${decimal(lon)}">${height}<time>${toInstant(t)}</time>${accuracy}</trkpt>`;
+  return `<trkpt lat="${decimal(lat)}" lon="${decimal(lon)}">${height}${time}${accuracy}</trkpt>`;
 }
 
 export function toGpx({ title, sport, segments }: GpxTrack): string {

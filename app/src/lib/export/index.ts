@@ -1,13 +1,11 @@
 import { syncNow } from '../sync/scheduler';
 import { writeArchive } from './archive';
-import { removeZip, shareZip } from './share';
-
-const NAME = 'endurance-quest-export.zip';
+import { shareFile } from './share';
 
 /** Offline, the export holds what this phone has. */
 export async function exportAccount(accountId: string): Promise<void> {
   await syncNow();
-  await shareZip(NAME, write => writeArchive(accountId, write));
+  await shareFile('endurance-quest-export', 'zip', write =>
+    writeArchive(accountId, write),
+  );
 }
-
-export const removeExport = (): void => removeZip(NAME);

@@ -1,12 +1,17 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { FILE_TYPES, type FileType, type Fill } from './fileTypes';
 
-/** Fills a zip file and offers it in the share sheet. */
-export async function shareZip(
+const folder = (): Directory => new Directory(Paths.cache, 'exports');
+
+/** Fills a file and offers it in the share sheet. */
+export async function shareFile(
   name: string,
-  fill: (write: (bytes: Uint8Array) => void) => Promise<void>,
+  type: FileType,
+  fill: Fill,
 ): Promise<void> {
-  const file = new File(Paths.cache, name);
+  folder().create({ idempotent: true });
+  const file = new File(folder(), `${name}.${type}`);
   file.create({ overwrite: true });
   const handle = file.open();
   try {
@@ -14,14 +19,10 @@ export async function shareZip(
   } finally {
     handle.close();
   }
-  await shareAsync(file.uri, {
-    mimeType: 'application/zip',
-    UTI: 'public.zip-archive',
-  });
+  await shareAsync(file.uri, FILE_TYPES[type]);
 }
 
-/** The share sheet's receiver may read the file late, so it stays until the athlete leaves. */
-export function removeZip(name: string): void {
-  const file = new File(Paths.cache, name);
-  if (file.exists) file.delete();
+/** The share sheet's receiver may read a file late, so they stay until the athlete leaves. */
+export function removeSharedFiles(): void {
+  if (folder().exists) folder().delete();
 }

@@ -1,19 +1,24 @@
+import { FILE_TYPES, type FileType, type Fill } from './fileTypes';
+
 let url = '';
 
-export function removeZip(_name: string): void {
+export function removeSharedFiles(): void {
   URL.revokeObjectURL(url);
 }
 
-export async function shareZip(
+export async function shareFile(
   name: string,
-  fill: (write: (bytes: Uint8Array) => void) => Promise<void>,
+  type: FileType,
+  fill: Fill,
 ): Promise<void> {
   const parts: BlobPart[] = [];
   await fill(bytes => parts.push(bytes.slice()));
-  removeZip(name);
-  url = URL.createObjectURL(new Blob(parts, { type: 'application/zip' }));
+  removeSharedFiles();
+  url = URL.createObjectURL(
+    new Blob(parts, { type: FILE_TYPES[type].mimeType }),
+  );
   Object.assign(document.createElement('a'), {
     href: url,
-    download: name,
+    download: `${name}.${type}`,
   }).click();
 }

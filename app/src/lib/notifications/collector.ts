@@ -6,6 +6,7 @@ import {
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import { api } from '../api/client';
+import { takeAnnounced } from './announced';
 import { gateway } from './gateway';
 import { signedInProfile } from './signedIn';
 import { inTurn } from './turns';
@@ -29,7 +30,8 @@ const raiseOnce = inTurn(
     if (profile?.id !== accountId)
       throw new Error('The athlete has signed out.');
     // Should the app die between these two, the same id replaces the notification.
-    await gateway.raise({ id, ...wordNews(news, profile.units) });
+    if (!(await takeAnnounced(accountId, news)))
+      await gateway.raise({ id, ...wordNews(news, profile.units) });
     await AsyncStorage.setItem(
       RAISED_KEY,
       JSON.stringify([...raised, id].slice(-REMEMBERED)),

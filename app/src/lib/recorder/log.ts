@@ -51,3 +51,15 @@ export async function loadLog(sql: Sql, key: number): Promise<LogEntry[]> {
   );
   return rows.map(({ entry }) => JSON.parse(entry));
 }
+
+export const hasLog = async (
+  sql: Sql,
+  accountId: string,
+  id: string,
+): Promise<boolean> =>
+  !!(await sql.getFirstAsync(
+    `SELECT 1 FROM recordings JOIN recording_log ON recording = key
+     WHERE account_id = ? AND id = ? LIMIT 1`,
+    accountId,
+    id,
+  ));

@@ -3,6 +3,16 @@ import type { LocationAccess } from '../location/access';
 import { startTally, type Tally } from './log';
 import { startTimeline, type Timeline } from './timeline';
 
+/** What has been announced, so that nothing is twice. */
+export interface Cued {
+  /** By enrolment, the amount of the furthest stop. */
+  stops: Record<string, number>;
+  /** The distance and time at the last spoken interval. */
+  interval: { metres: number; ms: number };
+  weakSignalAt: number | null;
+  cutOffAt: number | null;
+}
+
 /**
  * What the task remembers from one delivery to the next. Android may boot a new runtime for each,
  * so it is stored with every one. Times are the recording's own.
@@ -15,6 +25,7 @@ export interface Memory {
   revival: { since: number; lastFixAt: number } | null;
   /** Since when fixes have arrived with no usable one among them. */
   unusableSince: number | null;
+  cued: Cued;
   tally: Tally;
   /** As last logged. */
   access: LocationAccess | null;
@@ -28,6 +39,7 @@ export const startMemory = (
   deliveredAt: lastFixAt ?? startedAt,
   revival: null,
   unusableSince: null,
+  cued: { stops: {}, interval: { metres: 0, ms: 0 }, weakSignalAt: null, cutOffAt: null },
   tally: startTally(startedAt),
   access: null,
 });

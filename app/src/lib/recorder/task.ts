@@ -1,8 +1,9 @@
 import { reportWindows } from '../challenges/reportWindows';
+import { announceCues } from '../cues/announce';
 import { onUpdates } from '../location/updates';
 import { receiveFixes } from './receive';
 
 onUpdates(async fixes => {
   await receiveFixes(fixes);
-  await reportWindows();
+  await Promise.all([announceCues(), reportWindows()]);
 });

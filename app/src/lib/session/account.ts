@@ -9,7 +9,7 @@ import { acceptRows } from '../data/originals';
 import { getSingle } from '../data/records';
 import { eraseRows } from '../data/storage';
 import { transact } from '../db';
-import { removeExport } from '../export';
+import { removeSharedFiles } from '../export/share';
 import { pauseRecording } from '../recorder/controls';
 import { eraseRecordings } from '../recorder/erase';
 import {
@@ -37,7 +37,7 @@ async function endSession(how: SessionState['left']): Promise<void> {
   store.dispatch(signedOut(how));
   store.dispatch(queueCleared());
   await persistor.flush();
-  removeExport();
+  removeSharedFiles();
 }
 
 /** The athlete's data and unsent writes stay on the phone for their return. */

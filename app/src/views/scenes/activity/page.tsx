@@ -11,6 +11,7 @@ import { QuestMoves } from '~/views/components/questMoves';
 import { Screen } from '~/views/components/screen';
 import { Actions } from './actions';
 import { Elevation } from './elevation';
+import { Files } from './files';
 import { Heading } from './heading';
 import { PassedWindows } from './passedWindows';
 import { Quality } from './quality';
@@ -73,6 +74,7 @@ export function ActivityPage({ activity, justFinished }: Props): ReactElement {
         </>
       )}
       <Source activity={activity} />
+      <Files activity={activity} hasPoints={!!span} />
       <Actions
         activity={activity}
         onTrim={

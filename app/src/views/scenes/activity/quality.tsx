@@ -19,10 +19,11 @@ interface Props {
 /** A tunnel or a slow first fix takes less than this. */
 const SUSPICIOUS_SEC = 120;
 
-export function Quality({ detail, isFromPhone }: Props): ReactElement {
+export function Quality({ detail, isFromPhone }: Props): ReactElement | null {
   const { t } = useTranslation();
   const units = useUnits();
   const { noGpsSec, bridgedM } = detail;
+  if (!bridgedM && noGpsSec < SUSPICIOUS_SEC) return null;
   const batterySettings = {
     label: t('Battery settings'),
     onPress: () => openSystemSettings('battery'),
@@ -33,7 +34,7 @@ export function Quality({ detail, isFromPhone }: Props): ReactElement {
       <StatRow
         icon="locate-outline"
         label={t('Time without GPS')}
-        value={noGpsSec ? formatDuration(noGpsSec) : t('None')}
+        value={formatDuration(noGpsSec)}
       />
       {bridgedM > 0 && (
         <>

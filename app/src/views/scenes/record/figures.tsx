@@ -15,7 +15,6 @@ import { deviceNow } from '~/lib/clock';
 import type { LiveRecording } from '~/lib/recorder/live';
 import { Card } from '~/views/components/card';
 import { Column, Inline } from '~/views/components/layout';
-import { StatRow } from '~/views/components/stat';
 import { AppText } from '~/views/components/text';
 import { Sign } from './sign';
 
@@ -55,6 +54,8 @@ function State({
   const { t } = useTranslation();
   if (live.pausedAt !== null)
     return <Sign icon="pause-circle" color="info" label={t('Paused')} />;
+  if (live.weakSignal)
+    return <Sign icon="warning" color="bad" label={t('GPS too weak to measure')} />;
   if (silent)
     return <Sign icon="warning" color="bad" label={t('No GPS signal')} />;
   if (live.figures.autoPaused)
@@ -70,9 +71,9 @@ export function Figures({ live }: { live: LiveRecording }): ReactElement {
     useNow(SECOND_MS, Date.now) - live.heardAt > LOST_SIGNAL_SEC * SECOND_MS;
   const { sport, startedAt, figures } = live;
   // Fixes can be ahead of the last tick, and elapsed time must not trail moving time.
-  const now = Math.max(tick, figures.lastFixAt ?? 0);
+  const now = Math.max(tick + live.clockShiftMs, figures.lastFixAt ?? 0);
   const distance = formatNumber(figures.distanceM / METRES_PER[units], 2);
-  const current = rateParts(sport, silent ? 0 : figures.speed, 1, units);
+  const current = rateParts(sport, silent || live.weakSignal ? 0 : figures.speed, 1, units);
   const average = rateParts(sport, figures.distanceM, figures.movingSec, units);
   const { unit } = average;
 
@@ -118,11 +119,13 @@ export function Figures({ live }: { live: LiveRecording }): ReactElement {
         />
         <Figure label={t('Average {{unit}}', { unit })} value={average.value} />
       </Inline>
-      <StatRow
-        icon="trending-up"
-        label={t('Climb')}
-        value={formatHeight(figures.elevGainM, units)}
-      />
+      <Inline align="flex-start">
+        <Figure label={t('Climb')} value={formatHeight(figures.elevGainM, units)} />
+        <Figure
+          label={t('Altitude')}
+          value={figures.altM === null ? '–' : formatHeight(figures.altM, units)}
+        />
+      </Inline>
     </Card>
   );
 }

@@ -1,22 +1,26 @@
 import { distanceSportSchema, type DistanceSport } from '@eqt/core/api/common';
+import { MINUTE_MS } from '@eqt/core/time';
 import { isUsableFix, type Fix } from '@eqt/core/track/fix';
 import { formatHeight } from '@eqt/core/units/format';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 import { useAction } from '~/hooks/useAction';
+import { useNow } from '~/hooks/useNow';
 import { useProfile, useUnits } from '~/hooks/useProfile';
+import { deviceNow } from '~/lib/clock';
 import { canRecord } from '~/lib/location/access';
-import { gateway } from '~/lib/notifications/gateway';
 import { startRecording } from '~/lib/recorder/controls';
 import { sportChoices } from '~/util/sports';
 import { Button } from '~/views/components/button';
 import { Choices } from '~/views/components/chip/choices';
+import { NextCheckpoint } from '~/views/components/nextCheckpoint';
 import { Notice } from '~/views/components/notice';
 import { AccessNotice, type AccessProps } from './accessNotice';
+import { CueCard } from './cueCard';
 import { LiveMap } from './liveMap';
 import { Page } from './page';
 import { Sign } from './sign';
+import { useAskToNotify } from './useCues';
 import { useGpsSignal } from './useGpsSignal';
 
 function GpsSign({ fix }: { fix: Fix | undefined }): ReactElement {
@@ -53,13 +57,8 @@ export function Ready({ sport: asked, ...accessProps }: Props): ReactElement {
   const allowed = canRecord(accessProps.access);
   const fix = useGpsSignal(allowed);
   const start = useAction(() => startRecording(id, sport));
-
-  // Android 13 hides the recording's notification without this permission, but records all the same.
-  // It is asked for here, so that no dialog holds up Start.
-  useEffect(() => {
-    if (allowed && Platform.OS === 'android')
-      gateway.register().catch(() => {});
-  }, [allowed]);
+  const now = useNow(MINUTE_MS, deviceNow);
+  useAskToNotify(sport, allowed);
 
   return (
     <Page
@@ -89,6 +88,8 @@ export function Ready({ sport: asked, ...accessProps }: Props): ReactElement {
       }
     >
       <AccessNotice {...accessProps} />
+      <NextCheckpoint sport={sport} liveDistanceM={0} startedAt={now} />
+      <CueCard />
       <LiveMap lines={[]} position={fix && isUsableFix(fix) ? fix : null} />
     </Page>
   );

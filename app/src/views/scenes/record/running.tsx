@@ -9,6 +9,7 @@ import { NextCheckpoint } from '~/views/components/nextCheckpoint';
 import { Notice } from '~/views/components/notice';
 import { canRecord } from '~/lib/location/access';
 import { AccessNotice, type AccessProps } from './accessNotice';
+import { CueCard } from './cueCard';
 import { Figures } from './figures';
 import { FinishButton } from './finishButton';
 import { LiveMap } from './liveMap';
@@ -77,6 +78,7 @@ export function Running({ live, finish, ...accessProps }: Props): ReactElement {
         startedAt={live.startedAt}
       />
       <LiveMap lines={lines} position={live.figures.position} />
+      <CueCard />
       {allowed && <AccessNotice {...accessProps} />}
     </Page>
   );

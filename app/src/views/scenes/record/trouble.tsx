@@ -48,7 +48,7 @@ export function RecoveredNotice({
       message={t(
         'The app was closed. Everything up to {{time}} is safe, and the recording is paused.',
         {
-          time: formatClock(live.pausedAt),
+          time: formatClock(live.pausedAt - live.clockShiftMs),
         },
       )}
       action={
