@@ -105,6 +105,19 @@ test('sign-in links to the privacy policy that the build names', async () => {
   );
 });
 
+test("Settings links to the server's own policy, where it has one", async () => {
+  const { handle } = network.server;
+  network.server.handle = async call => {
+    const reply = await handle(call);
+    if (call.path === '/health') reply.body.features.privacyUrl = `${CLUB}/privacy`;
+    return reply;
+  };
+  await signUp();
+  await openApp('Settings');
+  await press('Privacy policy');
+  expect(openBrowserAsync).toHaveBeenLastCalledWith(`${CLUB}/privacy`);
+});
+
 test('the network is not polled, and a change of it in the pocket starts no sync', async () => {
   await signUp();
   await openApp();

@@ -101,6 +101,7 @@ export const healthSchema = z.object({
     strava: z.boolean(),
     apple: z.boolean(),
     mail: z.boolean(),
+    privacyUrl: z.url({ protocol: /^https?$/ }).optional(),
   }),
 });
 export type Health = z.infer<typeof healthSchema>;

@@ -37,6 +37,7 @@ export const accountHandlers: Handlers<typeof accountCalls> = {
         strava: Boolean(settings.STRAVA_CLIENT_ID),
         apple: Boolean(settings.APPLE_BUNDLE_ID),
         mail: Boolean(settings.SMTP_URL),
+        privacyUrl: settings.PRIVACY_URL,
       },
     };
   },

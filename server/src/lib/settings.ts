@@ -15,6 +15,7 @@ const fields = z.object({
   PORT: wholeNumber(0, 65_535).default(3000),
   HOST: z.string().default('127.0.0.1'),
   PUBLIC_URL: webUrl.optional(),
+  PRIVACY_URL: webUrl.optional(),
   /** How many proxies stand in front, and so may say where a request came from. */
   TRUST_PROXY: wholeNumber(0, 10).default(0),
   DATA_DIR: z
