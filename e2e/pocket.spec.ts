@@ -1,5 +1,12 @@
 import { readFile } from 'node:fs/promises';
-import { button, expect, inspect, signIn, test, text } from './support/fixtures';
+import {
+  button,
+  expect,
+  inspect,
+  signIn,
+  test,
+  text,
+} from './support/fixtures';
 import { finishRecording, installGps, runNorth } from './support/gps';
 import { coveredDaysAgo, joinedDaysAgo } from './support/quests';
 
@@ -57,6 +64,8 @@ test('a checkpoint is announced as it is reached, and the run leaves a GPX and a
 
   await finishRecording(page);
   expect(await downloaded(page, /Export as GPX/)).toContain('<trkpt lat="46"');
-  expect(await downloaded(page, /Share recording log/)).toContain('deliveries=2');
+  expect(await downloaded(page, /Share recording log/)).toContain(
+    'deliveries=2',
+  );
   await inspect(page, 'activity-files');
 });

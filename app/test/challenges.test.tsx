@@ -3,7 +3,7 @@ import { createMemoryServer } from '@eqt/utils/memoryServer/index';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { finishRecording } from '~/lib/recorder/finish';
 import { startRecording } from '~/lib/recorder/controls';
-import '~/lib/recorder/task';
+import '~/lib/locationTask';
 import { line, START } from './recorder/fixes';
 import { choose, openApp, press, signUp, sync } from './support/app';
 import { gps } from './support/location';

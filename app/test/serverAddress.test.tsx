@@ -109,7 +109,8 @@ test("Settings links to the server's own policy, where it has one", async () => 
   const { handle } = network.server;
   network.server.handle = async call => {
     const reply = await handle(call);
-    if (call.path === '/health') reply.body.features.privacyUrl = `${CLUB}/privacy`;
+    if (call.path === '/health')
+      reply.body.features.privacyUrl = `${CLUB}/privacy`;
     return reply;
   };
   await signUp();

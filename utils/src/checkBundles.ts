@@ -19,7 +19,7 @@ const TEST_HOOKS = /\bsimulator\b|globalThis\b|\bjest\b|NODE_ENV/;
 const TEST_PACKAGES =
   /node_modules\/(jest[^/]*|@jest|@testing-library|better-sqlite3|fast-check|react-native-web)\//;
 const REQUIRED = [
-  '/app/src/lib/recorder/task.ts',
+  '/app/src/lib/locationTask.ts',
   '/app/src/lib/notifications/task.ts',
   '/app/src/lib/notifications/gateway.ts',
 ];

@@ -83,7 +83,10 @@ test('what an earlier activity passed is not announced, and nor is a quest of an
   await run(0, 100);
   await phone.finish();
   await choose({ alerts: true });
-  for (const [sport, from] of [['ride', 200], ['run', 400]]) {
+  for (const [sport, from] of [
+    ['ride', 200],
+    ['run', 400],
+  ]) {
     expect(centre.titles()).toEqual([]);
     phone.at(from);
     await phone.open();
@@ -142,7 +145,10 @@ test('a phone with no voice records on, and its log says why it was silent', asy
 test('a minute of useless fixes is reported to the pocket, once', async () => {
   const vague = (from, to) =>
     phone.carry(
-      line({ from, seconds: to - from }).map(fix => ({ ...fix, accuracyM: 80 })),
+      line({ from, seconds: to - from }).map(fix => ({
+        ...fix,
+        accuracyM: 80,
+      })),
     );
   await vague(0, 55);
   expect(centre.titles()).toEqual([]);

@@ -30,7 +30,7 @@ let modules;
 /** The running process's modules. It starts as the system starts it: by loading the task. */
 export function app() {
   if (modules) return modules;
-  require('~/lib/recorder/task');
+  require('~/lib/locationTask');
   return (modules = {
     ...require('~/lib/db'),
     ...require('~/lib/data/activities'),

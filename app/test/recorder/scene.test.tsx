@@ -6,7 +6,7 @@ import { commit } from '~/lib/data/commit';
 import { navigationRef } from '~/lib/nav/ref';
 import { current } from '~/lib/recorder/current';
 import { discardRecording } from '~/lib/recorder/finish';
-import '~/lib/recorder/task';
+import '~/lib/locationTask';
 import { beginSession } from '~/lib/session/account';
 import { store } from '~/store';
 import { sessionExpired } from '~/store/session';
@@ -231,9 +231,7 @@ test('the elapsed time runs on when the clock is set back', async () => {
 test('before Start, the next checkpoint is named and speech can be turned on', async () => {
   centre.wipe();
   speaker.wipe();
-  await act(() =>
-    commit((sql, id) => join(sql, id, 'Western States 100')),
-  );
+  await act(() => commit((sql, id) => join(sql, id, 'Western States 100')));
   await openApp('Record');
   await screen.findByText('16.6 km to Lyon Ridge');
   await waitFor(() => expect(centre.prompts).toBe(1));

@@ -31,7 +31,13 @@ const escapeText = (text: string): string =>
 const decimal = (value: number): string =>
   value !== 0 && Math.abs(value) < 1e-6 ? value.toFixed(15) : String(value);
 
-function trackPoint({ t, lat, lon, altM = null, accuracyM = null }: GpxPoint): string {
+function trackPoint({
+  t,
+  lat,
+  lon,
+  altM = null,
+  accuracyM = null,
+}: GpxPoint): string {
   const time = t === undefined ? '' : `<time>${toInstant(t)}</time>`;
   const height = altM === null ? '' : `<ele>${decimal(altM)}</ele>`;
   // The filter weighs fixes by accuracy, so the same distance needs it back.

@@ -44,7 +44,10 @@ async function notify(session: Session, cue: Cue, units: Units): Promise<void> {
   await gateway.raise({
     id: `cue:${id}:${about}`,
     kind: 'milestones',
-    destination: { screen: 'Record' },
+    destination:
+      cue.type === 'stop'
+        ? { screen: 'Quest', id: cue.enrollment.id }
+        : { screen: 'History' },
     ...notice,
   });
   if (cue.type === 'stop' && cue.stop.amount < cue.enrollment.target)

@@ -96,7 +96,10 @@ export function takeDueCues(
     timeline.seenAt,
   );
   const { alerts, speech } = plan.settings;
-  const reached = { metres: figures.distanceM, ms: timeline.seenAt - startedAt };
+  const reached = {
+    metres: figures.distanceM,
+    ms: timeline.seenAt - startedAt,
+  };
   return [
     ...troubleCues(live, memory),
     ...(alerts || speech ? stopCues(plan, moved, cued) : []),

@@ -24,7 +24,10 @@ function sayTime(ms: number): string {
   const minutes = Math.floor((ms % HOUR_MS) / MINUTE_MS);
   return [
     hours &&
-      t('{{count}} hours', { count: hours, defaultValue_one: '{{count}} hour' }),
+      t('{{count}} hours', {
+        count: hours,
+        defaultValue_one: '{{count}} hour',
+      }),
     (minutes || !hours) &&
       t('{{count}} minutes', {
         count: minutes,

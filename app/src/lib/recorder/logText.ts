@@ -26,7 +26,10 @@ export async function logText(
   if (!recording)
     throw new Error(t('Only the phone that recorded an activity has its log.'));
   const { key, sport, startedAt, pauses } = recording;
-  const entries = [...(await loadLog(sql, key)), ...pauses.flatMap(pauseEntries)];
+  const entries = [
+    ...(await loadLog(sql, key)),
+    ...pauses.flatMap(pauseEntries),
+  ];
   return [
     `Endurance Quest Tracker: the log of a ${sport}. Times are from Start.`,
     ...entries.sort((a, b) => a.t - b.t).map(entry => toLine(entry, startedAt)),

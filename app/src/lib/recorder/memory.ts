@@ -39,7 +39,12 @@ export const startMemory = (
   deliveredAt: lastFixAt ?? startedAt,
   revival: null,
   unusableSince: null,
-  cued: { stops: {}, interval: { metres: 0, ms: 0 }, weakSignalAt: null, cutOffAt: null },
+  cued: {
+    stops: {},
+    interval: { metres: 0, ms: 0 },
+    weakSignalAt: null,
+    cutOffAt: null,
+  },
   tally: startTally(startedAt),
   access: null,
 });

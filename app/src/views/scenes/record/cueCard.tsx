@@ -2,6 +2,7 @@ import type { Units } from '@eqt/core/api/common';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useAction } from '~/hooks/useAction';
 import { useUnits } from '~/hooks/useProfile';
 import {
@@ -11,6 +12,7 @@ import {
 } from '~/lib/cues/settings';
 import { say } from '~/lib/cues/voice';
 import { commit } from '~/lib/data/commit';
+import { SPACE } from '~/util/theme';
 import { Card } from '~/views/components/card';
 import { Choices } from '~/views/components/chip/choices';
 import { Icon } from '~/views/components/icon';
@@ -22,7 +24,7 @@ import { useCueSettings } from './useCues';
 const INTERVALS: (Interval | null)[] = [
   null,
   ...[1, 5, 10].map((amount): Interval => ({ of: 'distance', amount })),
-  ...[20, 30, 45, 60].map((amount): Interval => ({ of: 'time', amount })),
+  ...[20, 30, 60].map((amount): Interval => ({ of: 'time', amount })),
 ];
 
 function labelOf(interval: Interval | null, units: Units): string {
@@ -31,7 +33,10 @@ function labelOf(interval: Interval | null, units: Units): string {
   return of === 'time' ? t('{{amount}} min', { amount }) : `${amount} ${units}`;
 }
 
-function summaryOf({ alerts, speech, every }: CueSettings, units: Units): string {
+function summaryOf(
+  { alerts, speech, every }: CueSettings,
+  units: Units,
+): string {
   if (speech && every)
     return t('Speaks at checkpoints, and every {{interval}}', {
       interval: labelOf(every, units),
@@ -56,12 +61,18 @@ export function CueCard(): ReactElement | null {
     <>
       <Card flush>
         <ListRow
-          icon={settings.speech ? 'volume-high-outline' : 'notifications-outline'}
+          icon={
+            settings.speech ? 'volume-high-outline' : 'notifications-outline'
+          }
           title={t('In your pocket')}
           subtitle={summaryOf(settings, units)}
           aria-expanded={open}
           right={
-            <Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} color="muted" />
+            <Icon
+              name={open ? 'chevron-up' : 'chevron-down'}
+              size={18}
+              color="muted"
+            />
           }
           onPress={() => setOpen(!open)}
         />
@@ -89,19 +100,21 @@ export function CueCard(): ReactElement | null {
             title={t('Say distance and time every')}
             subtitle={t('It doubles as a reminder to eat and drink')}
           >
-            <Choices
-              label={t('Say distance and time every')}
-              options={INTERVALS.map(interval => {
-                const label = labelOf(interval, units);
-                return { label, value: label };
-              })}
-              value={labelOf(settings.every, units)}
-              onSelect={label =>
-                change.run({
-                  every: INTERVALS.find(one => labelOf(one, units) === label),
-                })
-              }
-            />
+            <View style={styles.choices}>
+              <Choices
+                label={t('Say distance and time every')}
+                options={INTERVALS.map(interval => {
+                  const label = labelOf(interval, units);
+                  return { label, value: label };
+                })}
+                value={labelOf(settings.every, units)}
+                onSelect={label =>
+                  change.run({
+                    every: INTERVALS.find(one => labelOf(one, units) === label),
+                  })
+                }
+              />
+            </View>
           </ListRow>
         )}
       </Card>
@@ -110,10 +123,14 @@ export function CueCard(): ReactElement | null {
         tone="warning"
         message={
           settings.speech && sample.error
-            ? t("This device could not speak. Check its text-to-speech settings.")
+            ? t(
+                'This device could not speak. Check its text-to-speech settings.',
+              )
             : null
         }
       />
     </>
   );
 }
+
+const styles = StyleSheet.create({ choices: { paddingVertical: SPACE.s } });

@@ -55,7 +55,9 @@ function State({
   if (live.pausedAt !== null)
     return <Sign icon="pause-circle" color="info" label={t('Paused')} />;
   if (live.weakSignal)
-    return <Sign icon="warning" color="bad" label={t('GPS too weak to measure')} />;
+    return (
+      <Sign icon="warning" color="bad" label={t('GPS too weak to measure')} />
+    );
   if (silent)
     return <Sign icon="warning" color="bad" label={t('No GPS signal')} />;
   if (live.figures.autoPaused)
@@ -73,7 +75,12 @@ export function Figures({ live }: { live: LiveRecording }): ReactElement {
   // Fixes can be ahead of the last tick, and elapsed time must not trail moving time.
   const now = Math.max(tick + live.clockShiftMs, figures.lastFixAt ?? 0);
   const distance = formatNumber(figures.distanceM / METRES_PER[units], 2);
-  const current = rateParts(sport, silent || live.weakSignal ? 0 : figures.speed, 1, units);
+  const current = rateParts(
+    sport,
+    silent || live.weakSignal ? 0 : figures.speed,
+    1,
+    units,
+  );
   const average = rateParts(sport, figures.distanceM, figures.movingSec, units);
   const { unit } = average;
 
@@ -120,10 +127,15 @@ export function Figures({ live }: { live: LiveRecording }): ReactElement {
         <Figure label={t('Average {{unit}}', { unit })} value={average.value} />
       </Inline>
       <Inline align="flex-start">
-        <Figure label={t('Climb')} value={formatHeight(figures.elevGainM, units)} />
+        <Figure
+          label={t('Climb')}
+          value={formatHeight(figures.elevGainM, units)}
+        />
         <Figure
           label={t('Altitude')}
-          value={figures.altM === null ? '–' : formatHeight(figures.altM, units)}
+          value={
+            figures.altM === null ? '–' : formatHeight(figures.altM, units)
+          }
         />
       </Inline>
     </Card>

@@ -1,9 +1,0 @@
-import { reportWindows } from '../challenges/reportWindows';
-import { announceCues } from '../cues/announce';
-import { onUpdates } from '../location/updates';
-import { receiveFixes } from './receive';
-
-onUpdates(async fixes => {
-  await receiveFixes(fixes);
-  await Promise.all([announceCues(), reportWindows()]);
-});
