@@ -1,5 +1,6 @@
 import { changeTables } from '../data/changeTables';
 import { dataTables } from '../data/tables';
+import { titleTables } from '../history/tables';
 import { recorderTables } from '../recorder/tables';
 
 /** One entry per released format, in order. Add an entry; never change one. */
@@ -12,4 +13,5 @@ export const MIGRATIONS: readonly string[] = [
    );
    CREATE INDEX recording_log_by_recording ON recording_log (recording)`,
   changeTables,
+  titleTables,
 ];
