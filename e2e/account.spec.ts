@@ -31,6 +31,9 @@ test('Check 1: a new athlete signs up, and Home is empty', async ({ page }) => {
   await expect(text(page, /precise, always-on location/)).toBeVisible();
   await inspect(page, 'onboarding-location');
   await button(page, 'Not now').click();
+  await expect(button(page, /^Pick a quest/)).toBeVisible();
+  await inspect(page, 'onboarding-offer');
+  await button(page, 'Skip').click();
 
   await expect(text(page, 'No activities yet')).toBeVisible();
   await expect(button(page, 'Start')).toBeVisible();

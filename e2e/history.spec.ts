@@ -1,7 +1,14 @@
 import { DAY_MS, toInstant } from '@eqt/core/time';
 import { importFile } from '@eqt/utils/files/drive';
 import { activitiesTable, toCsv } from '@eqt/utils/files/archive';
-import { button, expect, inspect, signIn, test, text } from './support/fixtures';
+import {
+  button,
+  expect,
+  inspect,
+  signIn,
+  test,
+  text,
+} from './support/fixtures';
 
 const NAMES = ['Morning Run', 'Canal and back', 'Hill repeats', 'Long Sunday'];
 
@@ -13,7 +20,12 @@ const EIGHT_YEARS = Array.from({ length: 584 }, (_, n) => {
   return {
     id: 20_900_000_000 + n,
     startMs: Math.floor(Date.now() / 1000) * 1000 - (1 + 5 * n) * DAY_MS,
-    title: n === 500 ? 'Crêtes du Jura, the whole ridge with the club' : isRide ? `Ride ${n}` : NAMES[n % 4],
+    title:
+      n === 500
+        ? 'Crêtes du Jura, the whole ridge with the club'
+        : isRide
+          ? `Ride ${n}`
+          : NAMES[n % 4],
     type: isRide ? 'Ride' : 'Run',
     elapsedSec: movingSec + 200,
     movingSec,

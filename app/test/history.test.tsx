@@ -88,7 +88,10 @@ test('a search finds exactly what is stored, page by page, after any writes', as
   const [ada, bo] = [crypto.randomUUID(), crypto.randomUUID()];
   const rows = dailyHistory(ada, 12, Date.now());
   const text = fc
-    .array(fc.constantFrom('hill', 'Hills', 'hi', 'Col', 'côte', "'%"), { minLength: 1, maxLength: 3 })
+    .array(fc.constantFrom('hill', 'Hills', 'hi', 'Col', 'côte', "'%"), {
+      minLength: 1,
+      maxLength: 3,
+    })
     .map(words => words.join(' '));
   const write = fc.record({
     at: fc.nat(11),
@@ -119,7 +122,7 @@ test('a search finds exactly what is stored, page by page, after any writes', as
       }
       const words = wordsIn(`${typed} h`);
       const found = [];
-      for (let place = [Date.now(), null]; place; ) {
+      for (let place = [Date.now(), null]; place;) {
         const page = await read(sql =>
           searchTitles(sql, ada, { words, sport }, place, 2),
         );

@@ -35,6 +35,7 @@ test('signing up leads through onboarding, and refusing location does not block 
     expect(screen.queryByText(/Not now|Allow location/)).toBeNull();
   gps.set({ permission: 'undetermined', answer: 'denied' });
   await press(Platform.OS === 'ios' ? 'Continue' : 'Not now');
+  await press('Skip');
 
   expect(await screen.findByRole('button', { name: 'Settings' })).toBeVisible();
   gps.wipe();

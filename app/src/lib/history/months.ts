@@ -12,7 +12,8 @@ export interface MonthTotals {
 }
 
 /** Months are the phone's own, and known by their first moment. */
-export const monthEnd = (month: number): number => addMonths(month, 1).getTime();
+export const monthEnd = (month: number): number =>
+  addMonths(month, 1).getTime();
 
 const spansOf = (months: number[]): string =>
   JSON.stringify(

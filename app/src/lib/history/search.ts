@@ -11,7 +11,8 @@ const TITLES_A_TURN = 500;
 const COMMON = 500;
 
 /** Emoji, and the characters of scripts that leave no spaces, are each a word. */
-const LONE_CHARACTER = /[\u2600-\u27bf\u3040-\u30ff\u3400-\u9fff\u{1f000}-\u{1faff}]/gu;
+const LONE_CHARACTER =
+  /[\u2600-\u27bf\u3040-\u30ff\u3400-\u9fff\u{1f000}-\u{1faff}]/gu;
 const BETWEEN_WORDS = /[\s!-/:-@[-`{-~\u2010-\u2027\ufe0f]+/;
 
 export const wordsIn = (text: string): string[] =>

@@ -54,7 +54,8 @@ export function HistoryScene(): ReactElement {
 
   const filter = { words: wordsIn(typed), sport, month };
   const history = useHistory(filter);
-  const isFiltered = filter.words.length > 0 || sport !== null || month !== null;
+  const isFiltered =
+    filter.words.length > 0 || sport !== null || month !== null;
 
   // The last answer stays until the next one comes, so that typing doesn't flash a skeleton.
   const [shown, setShown] = useState<{ key: string; items: HistoryItem[] }>();
@@ -157,7 +158,10 @@ export function HistoryScene(): ReactElement {
     );
   return (
     <Screen fixed header={controls}>
-      <Loaded from={{ ...history, data: history.error ? undefined : shown }} skeleton={<Skeleton rows={8} />}>
+      <Loaded
+        from={{ ...history, data: history.error ? undefined : shown }}
+        skeleton={<Skeleton rows={8} />}
+      >
         {({ key, items }) => (
           <MonthList
             key={key}

@@ -22,13 +22,17 @@ function Header({ month, totals }: MonthHeader): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const units = useUnits();
-  const figures = totals && [
-    totals.distanceM > 0 &&
-      formatDistance(totals.distanceM, units, totals.distanceM < 1e5 ? 1 : 0),
-    totals.movingSec > 0 && formatTimeSpent(totals.movingSec),
-    totals.elevGainM >= 1 &&
-      t('{{height}} climb', { height: formatHeight(totals.elevGainM, units) }),
-  ].filter(Boolean);
+  const figures =
+    totals &&
+    [
+      totals.distanceM > 0 &&
+        formatDistance(totals.distanceM, units, totals.distanceM < 1e5 ? 1 : 0),
+      totals.movingSec > 0 && formatTimeSpent(totals.movingSec),
+      totals.elevGainM >= 1 &&
+        t('{{height}} climb', {
+          height: formatHeight(totals.elevGainM, units),
+        }),
+    ].filter(Boolean);
   return (
     <Column
       gap="none"

@@ -35,14 +35,14 @@ function Months({
   );
   return (
     <>
-        <Choices
-          label={t('Year')}
-          value={year}
-          onSelect={chosen => onJump(lastOfYear.get(chosen)!)}
-          options={[...lastOfYear.keys()]
-            .reverse()
-            .map(value => ({ value, label: String(value) }))}
-        />
+      <Choices
+        label={t('Year')}
+        value={year}
+        onSelect={chosen => onJump(lastOfYear.get(chosen)!)}
+        options={[...lastOfYear.keys()]
+          .reverse()
+          .map(value => ({ value, label: String(value) }))}
+      />
       <Inline gap="none" wrap>
         {months.map(each => (
           <Button

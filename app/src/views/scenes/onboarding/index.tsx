@@ -11,10 +11,12 @@ import { Card } from '~/views/components/card';
 import { ProfileFieldset } from '~/views/components/profileFields';
 import { Screen } from '~/views/components/screen';
 import { LocationStep } from './locationStep';
+import { OfferStep } from './offerStep';
 
 export function OnboardingScene(): ReactElement {
   const { t } = useTranslation();
   const [fields, setFields] = useState<ProfileFields>();
+  const [askedLocation, setAskedLocation] = useState(false);
   const { control, handleSubmit } = useForm<ProfileFields>({
     resolver: zodResolver(profileFieldsSchema),
     defaultValues: { displayName: '', units: 'km', sports: ['run'] },
@@ -22,8 +24,10 @@ export function OnboardingScene(): ReactElement {
 
   return (
     <Screen>
-      {fields ? (
-        <LocationStep fields={fields} />
+      {fields && askedLocation ? (
+        <OfferStep fields={fields} />
+      ) : fields ? (
+        <LocationStep onDone={() => setAskedLocation(true)} />
       ) : (
         <Card title={t('About you')}>
           <ProfileFieldset control={control} />
