@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { readFile, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, utimes, writeFile } from 'node:fs/promises';
 import { expect, onTestFinished, test } from 'vitest';
 import { lockFolder } from '../src/lib/db/folderLock';
 import { removeFolder, tempFolder } from './support/storage';
@@ -46,3 +46,13 @@ test.runIf(process.platform === 'linux')(
     }
   },
 );
+
+test('a crash is recovered from when the clock comes back ten minutes behind', async () => {
+  const folder = await lastHeldBy({ bootedAt: 0 });
+  const ahead = new Date(Date.now() + 600_000);
+  await mkdir(`${folder}/lock`);
+  await utimes(`${folder}/lock`, ahead, ahead);
+  await expect(
+    lockFolder(folder).then(unlock => unlock()),
+  ).resolves.toBeUndefined();
+});

@@ -59,6 +59,13 @@ export async function readRestoredAt(db: Db, now: number): Promise<number> {
   return now;
 }
 
+/** Notes that the server is running, and gives how long ago that was last noted. */
+export async function noteRunning(db: Db, now: number): Promise<number> {
+  const [row] = await byName(db).execute({ name: 'runningAt' });
+  await replace(db, 'runningAt', String(now));
+  return row ? now - Number(row.value) : 0;
+}
+
 /** It lies beside an embedded database, and inside a shared one, where every process finds it. */
 export async function generatedKey(
   db: Db,

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@eqt/core/time';
 import createHttpError from 'http-errors';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Database } from './db/types';
@@ -58,8 +59,9 @@ export function createRateLimits(
     },
     async prune() {
       await query({
-        text: 'delete from limits.counts where expire < $1',
-        values: [Date.now()],
+        // No limit lasts two days, so a later expiry came from a clock that was ahead.
+        text: 'delete from limits.counts where expire not between $1 and $2',
+        values: [Date.now(), Date.now() + 2 * DAY_MS],
       });
     },
   };

@@ -10,13 +10,17 @@ import {
   RESET_MAIL_QUEUE,
   type ResetMailJob,
 } from '../../lib/accounts/reset';
+import {
+  excuseAbsence,
+  expireSessions,
+} from '../../lib/accounts/sessionExpiry';
 import { appleNonces } from '../../lib/db/schema/appleNonces';
 import { resetCodes } from '../../lib/db/schema/resetCodes';
-import { sessions } from '../../lib/db/schema/sessions';
 import type { Services } from '../../lib/services';
 
 export async function registerAccountJobs(services: Services): Promise<void> {
   const { jobs, db, clock, secrets, limits } = services;
+  await excuseAbsence(services);
   await jobs.work<ResetMailJob>(
     RESET_MAIL_QUEUE,
     job => mailResetCode(services, job),
@@ -28,7 +32,8 @@ export async function registerAccountJobs(services: Services): Promise<void> {
     { retryLimit: 16, expireInSeconds: 60 },
   );
   jobs.sweep('expiry', 10 * MINUTE_MS, async () => {
-    for (const table of [sessions, resetCodes, appleNonces]) {
+    await expireSessions(services);
+    for (const table of [resetCodes, appleNonces]) {
       await db.delete(table).where(lt(table.expiresAt, toInstant(clock.now())));
     }
     await limits.prune();

@@ -10,7 +10,7 @@ import type { Services } from '../services';
 import { profileColumns } from './profile';
 
 /** A session ends when it has gone unused for this long. */
-const IDLE_MS = 180 * DAY_MS;
+export const IDLE_MS = 180 * DAY_MS;
 
 const byTokenHash = prepared(db =>
   db

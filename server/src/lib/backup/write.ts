@@ -1,8 +1,10 @@
 import { createWriteStream, existsSync } from 'node:fs';
-import { rename, rm } from 'node:fs/promises';
+import { readdir, rename, rm } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import { sql } from 'drizzle-orm';
+import { isAlive } from '../db/folderLock';
 import type { Database, Db } from '../db/types';
 import { generatedKey } from '../installation';
 import type { Settings } from '../settings';
@@ -37,6 +39,15 @@ async function* rowsOf(tx: Db, table: string): AsyncGenerator<string[]> {
   await tx.execute('close backup');
 }
 
+/** What backups that were killed have left in the folder. */
+async function removeDeadDrafts(folder: string): Promise<void> {
+  for (const name of await readdir(folder)) {
+    const pid = Number(/\.backup-draft-(\d+)\.part$/.exec(name)?.[1]);
+    if (pid && (pid === process.pid || !(await isAlive(pid))))
+      await rm(join(folder, name), { force: true });
+  }
+}
+
 /** Writes one snapshot, so servers on PostgreSQL may keep running. Gives the number of rows. */
 export async function writeBackup(
   database: Database,
@@ -63,7 +74,8 @@ export async function writeBackup(
   }
 
   // Only a finished backup gets the name.
-  const draft = `${file}.${process.pid}.part`;
+  await removeDeadDrafts(dirname(file));
+  const draft = `${file}.backup-draft-${process.pid}.part`;
   try {
     await database.transaction(
       tx =>
