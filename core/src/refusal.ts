@@ -4,6 +4,8 @@ export class Refusal extends Error {
     readonly status: number,
     readonly code: string,
     message: string,
+    /** For a 429: when it is worth trying again. */
+    readonly retryAfterSec?: number,
   ) {
     super(message);
   }

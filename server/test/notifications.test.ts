@@ -2,7 +2,7 @@ import { catalogueQuests } from '@eqt/core/catalogue/quests';
 import { DAY_MS, HOUR_MS } from '@eqt/core/time';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { withAthlete } from '../src/lib/db/withAthlete';
-import { notify, notifyImportFinished } from '../src/lib/notifications/notify';
+import { notify, notifyImportEnded } from '../src/lib/notifications/notify';
 import { ok } from './support/client';
 import { join, RUN_100_KM, runAt, save } from './support/fixtures';
 import { ask, befriend, collect, turnOn } from './support/friends';
@@ -245,7 +245,12 @@ describe('milestones', () => {
         ['a', 8],
         ['b', 0],
       ])
-        await notifyImportFinished(tx, { ...turn, importId, imported });
+        await notifyImportEnded(
+          tx,
+          ann.id,
+          { id: importId, imported, stopped: false },
+          turn.now,
+        );
     });
     expect(await collect(ann)).toEqual([
       { type: 'importFinished', imported: 8 },

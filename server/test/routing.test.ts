@@ -3,7 +3,8 @@ import { challengeTemplates } from '@eqt/core/catalogue/challenges';
 import { HOUR_MS } from '@eqt/core/time';
 import { afterAll, expect, test } from 'vitest';
 import { routing } from '../src/express/routing';
-import { createImport } from '../src/lib/imports/report/lifecycle';
+import { takeTurn } from '../src/lib/db/withAthlete';
+import { beginImport } from '../src/lib/imports/report/lifecycle';
 import { clientFor, ok } from './support/client';
 import { join, RUN_100_KM, runAt, save } from './support/fixtures';
 import { startTestServer } from './support/server';
@@ -21,7 +22,8 @@ const PUBLIC = [
   'post /auth/reset-code',
   'post /auth/reset',
   'get /strava/callback',
-  'get /strava/webhook',
+  'get /strava/webhook/:key',
+  'post /strava/webhook/:key',
   'post /strava/webhook',
 ];
 const privateRoutes = Object.keys(routing).filter(
@@ -69,10 +71,8 @@ const ids = {
       friend.put(`/friendships/${randomUUID()}`, { addresseeId: owner.id }),
     )
   ).id,
-  imports: await createImport(
-    services,
-    { athleteId: owner.id, kind: 'file' },
-    async () => {},
+  imports: await takeTurn(services, owner.id, (tx, turn) =>
+    beginImport(tx, turn, { kind: 'file' }),
   ),
 };
 

@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { errorBodySchema, idSchema, instantSchema } from './common';
+import {
+  errorBodySchema,
+  idSchema,
+  instantSchema,
+  readableRows,
+} from './common';
 import { enrollmentSchema } from './quests';
 
 /** `POST /imports`. `to` is exclusive. */
@@ -7,13 +12,18 @@ export const importRequestSchema = z
   .object({
     from: instantSchema,
     to: instantSchema,
-    includeWalks: z.boolean().default(false),
+    /** Sets the athlete's switch. */
+    includeWalks: z.boolean().optional(),
   })
   .refine(range => range.from < range.to, {
     path: ['to'],
     error: 'must be after "from"',
   });
 export type ImportRequest = z.infer<typeof importRequestSchema>;
+
+/** `GET` and `PUT /import-settings`. */
+export const importSettingsSchema = z.object({ includeWalks: z.boolean() });
+export type ImportSettings = z.infer<typeof importSettingsSchema>;
 
 const outcomeSchema = z.enum([
   'imported',
@@ -33,8 +43,24 @@ export const importSchema = z.object({
   id: idSchema,
   kind: z.enum(['strava', 'file']),
   state: z.enum(['running', 'waiting', 'done', 'failed']),
+  /** An upload's file name. */
+  name: z.string().nullable().default(null),
   imported: z.int(),
+  /** What `imported` adds up to, and its first and last start. Null while there is none. */
+  came: z
+    .object({
+      distanceM: z.number(),
+      elevGainM: z.number(),
+      firstAt: instantSchema,
+      lastAt: instantSchema,
+    })
+    .nullable()
+    .default(null),
   duplicates: z.int(),
+  /** Among `duplicates`: those that were here already, or had been deleted here. */
+  known: z.int().default(0),
+  /** Among `duplicates`: second copies of an outing that another activity counts for. */
+  twice: z.int().default(0),
   unsupported: z.int(),
   unreadable: z.int(),
   /** Walks and hikes among `unsupported`. */
@@ -44,16 +70,21 @@ export const importSchema = z.object({
   /** A cancelled import is `done`, and keeps what it had fetched. */
   cancelled: z.boolean(),
   waiting: z
-    .object({ until: instantSchema, cause: z.enum(['limit', 'outage']) })
+    .object({
+      until: instantSchema,
+      cause: z.enum(['limit', 'outage', 'server']),
+    })
     .optional(),
   error: errorBodySchema.shape.error.optional(),
-  quests: z.array(questMoveSchema),
+  quests: readableRows(questMoveSchema),
   createdAt: instantSchema,
 });
 export type Import = z.infer<typeof importSchema>;
 
 /** `GET /imports`: the latest few, unfinished ones first. */
-export const importListSchema = z.object({ imports: z.array(importSchema) });
+export const importListSchema = z.object({
+  imports: readableRows(importSchema),
+});
 
 const importRowSchema = z.object({
   position: z.int(),
@@ -61,6 +92,8 @@ const importRowSchema = z.object({
   /** Set for `imported` and `duplicates`. */
   activityId: idSchema.nullable(),
   title: z.string(),
+  /** The file that it was read from. */
+  file: z.string().nullable().default(null),
   startedAt: instantSchema.nullable(),
   distanceM: z.number().nullable(),
   /** Why a duplicate is one: here already, deleted by the athlete, or covered by a twin. */
@@ -83,6 +116,6 @@ export const importRowsQuerySchema = z.object({
 });
 
 export const importRowsSchema = z.object({
-  rows: z.array(importRowSchema),
+  rows: readableRows(importRowSchema),
   next: z.int().nullable(),
 });

@@ -52,6 +52,7 @@ export const newsSchema = z.discriminatedUnion('type', [
     }),
   z.object({ type: z.literal('badge'), badgeId: idSchema, title: z.string() }),
   z.object({ type: z.literal('importFinished'), imported: z.int() }),
+  z.object({ type: z.literal('importStopped'), imported: z.int() }),
 ]);
 export type News = z.infer<typeof newsSchema>;
 

@@ -11,7 +11,6 @@ export const stravaLinkSchema = z.object({
   lastImportAt: instantSchema.nullable(),
   /** Set only when reconnecting would help. */
   reconnect: reconnectReasonSchema.nullable().default(null),
-  /** The last import's setting, which later arrivals follow. */
   includeWalks: z.boolean().default(false),
 });
 export type StravaLink = z.infer<typeof stravaLinkSchema>;

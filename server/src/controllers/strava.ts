@@ -7,7 +7,11 @@ import {
 import { readStravaLink } from '../lib/imports/strava/link';
 import { removeApiImports, revokeStrava } from '../lib/imports/strava/revoke';
 import { startLookBack } from '../lib/imports/strava/tasks';
-import { checkHandshake, takeHint } from '../lib/imports/strava/webhook';
+import {
+  checkHandshake,
+  takeHint,
+  warnOfKeylessEvent,
+} from '../lib/imports/strava/webhook';
 import type { Handlers } from './types';
 
 export const stravaHandlers: Handlers<typeof stravaCalls> = {
@@ -40,11 +44,13 @@ export const stravaHandlers: Handlers<typeof stravaCalls> = {
   },
 
   answerStravaHandshake: async ({ input, services }) => {
-    checkHandshake(services.settings, input['hub.verify_token']);
+    checkHandshake(services.settings, input.key);
     return input;
   },
 
   takeStravaEvent: async ({ input, services }) => {
-    await takeHint(services, input);
+    await takeHint(services, input.key, input);
   },
+
+  ignoreStravaEvent: ({ services }) => warnOfKeylessEvent(services),
 };

@@ -54,6 +54,8 @@ export function sendError(
   }
   if (response.headersSent) return void response.destroy();
   if (isHttpError(error) && error.headers) response.set(error.headers);
+  if (refusal?.retryAfterSec)
+    response.set('Retry-After', String(refusal.retryAfterSec));
   response.status(refusal?.status ?? 500).json({
     error: {
       code: refusal?.code ?? 'server_error',

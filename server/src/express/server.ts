@@ -8,6 +8,7 @@ import { migrate, openDatabase } from '../lib/db/open';
 import { ensureEpoch, generatedKey } from '../lib/installation';
 import { startJobs } from '../lib/jobs';
 import { openLive } from '../lib/live';
+import { openLocks } from '../lib/locks';
 import { createLogger, type Logger } from '../lib/logger';
 import { createRateLimits } from '../lib/rateLimits';
 import { createSecrets } from '../lib/secrets';
@@ -79,6 +80,8 @@ export async function startServer({
     await ensureEpoch(db);
     const key = await generatedKey(db, settings);
 
+    const locks = openLocks(settings, logger);
+    opened.push(locks.close);
     const jobs = await startJobs(database, logger);
     opened.push(jobs.stop);
     const live = await openLive({ db, listen: database.listen, logger });
@@ -97,6 +100,7 @@ export async function startServer({
       db,
       transaction,
       jobs,
+      locks,
       live,
       limits: createRateLimits(database, settings),
       secrets: createSecrets(key, settings.SECRET_KEY),

@@ -1,6 +1,5 @@
 import type { Services } from '../lib/services';
 import { registerAccountJobs } from './accounts';
-import { registerFileJobs } from '../lib/imports/uploads/tend';
 import { registerImportJobs } from '../lib/imports/jobs';
 import { registerNotificationJobs } from './notifications';
 import { registerUpkeepJobs } from './upkeep';
@@ -9,6 +8,5 @@ export async function registerJobs(services: Services): Promise<void> {
   await registerAccountJobs(services);
   registerUpkeepJobs(services);
   await registerImportJobs(services);
-  await registerFileJobs(services);
   await registerNotificationJobs(services);
 }

@@ -30,6 +30,8 @@ export type Jobs = {
    * `services.clock`, and checks again under the athlete's lock, so that only one process acts.
    */
   sweep(name: string, everyMs: number, task: () => Promise<void>): void;
+  /** Runs a sweep without waiting for its interval. */
+  hasten(name: string): void;
   /** Starts work that only this process can do. A shutdown waits for it. */
   run(name: string, task: (stopping: AbortSignal) => Promise<void>): void;
   /** Runs every sweep now, and waits for them. */
@@ -53,7 +55,7 @@ export async function startJobs(
 
   const stopping = new AbortController();
   const workerIds = new Map<string, string[]>();
-  const sweeps: (() => Promise<void>)[] = [];
+  const sweeps = new Map<string, () => Promise<void>>();
   const running = new Set<Promise<void>>();
   const timers: NodeJS.Timeout[] = [];
 
@@ -108,10 +110,16 @@ export async function startJobs(
         (latest ??= track(name, task()).finally(() => (latest = undefined)));
       const tick = (): void => void run().catch(() => {});
       timers.push(setInterval(tick, everyMs), setTimeout(tick));
-      sweeps.push(async () => {
+      sweeps.set(name, async () => {
         await latest;
-        await run();
+        if (!stopping.signal.aborted) await run();
       });
+    },
+
+    hasten(name) {
+      sweeps
+        .get(name)?.()
+        .catch(() => {});
     },
 
     run(name, task) {
@@ -119,7 +127,7 @@ export async function startJobs(
     },
 
     async runSweeps() {
-      for (const sweep of sweeps) await sweep();
+      for (const sweep of sweeps.values()) await sweep();
     },
 
     async stop() {

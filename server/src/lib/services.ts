@@ -2,6 +2,7 @@ import type { Clock } from './clock';
 import type { Database, Db } from './db/types';
 import type { Jobs } from './jobs';
 import type { Live } from './live';
+import type { Locks } from './locks';
 import type { Logger } from './logger';
 import type { RateLimits } from './rateLimits';
 import type { Secrets } from './secrets';
@@ -17,6 +18,7 @@ export type Services = {
   db: Db;
   transaction: Database['transaction'];
   jobs: Jobs;
+  locks: Locks;
   limits: RateLimits;
   secrets: Secrets;
   live: Live;

@@ -10,7 +10,6 @@ import { join as joinPath } from 'node:path';
 import { json } from 'node:stream/consumers';
 import { stravaArchive, zipOf } from '@eqt/utils/files/archive';
 import { gpxFile } from '@eqt/utils/files/xmlFiles';
-import { sql } from 'drizzle-orm';
 import {
   afterAll,
   afterEach,
@@ -21,8 +20,9 @@ import {
   test,
   vi,
 } from 'vitest';
-import { uploads } from '../../src/lib/db/schema/uploads';
-import { createImport } from '../../src/lib/imports/report/lifecycle';
+import { importTasks } from '../../src/lib/db/schema/imports';
+import { takeTurn } from '../../src/lib/db/withAthlete';
+import { beginImport } from '../../src/lib/imports/report/lifecycle';
 import { checkRoom } from '../../src/lib/imports/uploads/folder';
 import { athleteOf, ok } from '../support/client';
 import { join, RUN_100_KM } from '../support/fixtures';
@@ -50,7 +50,7 @@ beforeEach(async () => void (ann = await server.signUp('Ann')));
 afterEach(() =>
   eventually(async () => {
     expect(readdirSync(folder)).toEqual([]);
-    expect(await server.services.db.select().from(uploads)).toEqual([]);
+    expect(await server.services.db.select().from(importTasks)).toEqual([]);
   }),
 );
 afterAll(() => server.close());
@@ -237,23 +237,28 @@ test('a restart resumes an import, and each activity comes in once', async () =>
 });
 
 describe('after a process was killed', () => {
-  /** What it leaves: a row whose hold ended some time ago, and the file if its disk is this one. */
-  async function leftBehind({ secondsAgo, onThisDisk, attempts = 1 }) {
-    const id = crypto.randomUUID();
-    if (onThisDisk) writeFileSync(joinPath(folder, id), GPX);
-    const heldUntil = sql`now() - make_interval(secs => ${secondsAgo})`;
-    const upload = {
-      id,
-      userId: ann.id,
-      name: 'a.gpx',
-      includeWalks: false,
-      heldUntil,
-      attempts,
-    };
-    const importId = await createImport(
+  /** What it leaves: a task that is due, and the file if its disk is this one. */
+  async function leftBehind({ onThisDisk, crashes = 1 }) {
+    const subject = crypto.randomUUID();
+    if (onThisDisk) writeFileSync(joinPath(folder, subject), GPX);
+    const longAgo = server.clock.at(-9_000_000);
+    const importId = await takeTurn(
       server.services,
-      { athleteId: ann.id, kind: 'file' },
-      (tx, importId) => tx.insert(uploads).values({ ...upload, importId }),
+      ann.id,
+      async (tx, turn) => {
+        const importId = await beginImport(tx, turn, { kind: 'file' });
+        await tx.insert(importTasks).values({
+          userId: ann.id,
+          kind: 'upload',
+          subject,
+          importId,
+          place: { name: 'a.gpx', from: 0 },
+          crashes,
+          createdAt: longAgo,
+          dueAt: longAgo,
+        });
+        return importId;
+      },
     );
     await server.services.jobs.runSweeps();
     return importId;
@@ -264,7 +269,7 @@ describe('after a process was killed', () => {
   };
 
   test('the process that has the file reads it, however long it was down', async () => {
-    const id = await leftBehind({ secondsAgo: 9000, onThisDisk: true });
+    const id = await leftBehind({ onThisDisk: true });
     expect(await endOfImport(ann, id)).toMatchObject({
       state: 'done',
       imported: 1,
@@ -272,20 +277,17 @@ describe('after a process was killed', () => {
   });
 
   test('a process without the file waits for the other, then fails the import', async () => {
-    const id = await leftBehind({ secondsAgo: 1, onThisDisk: false });
+    const id = await leftBehind({ onThisDisk: false });
     expect((await ok(ann.get(`/imports/${id}`))).state).toBe('running');
-    await server.services.db
-      .update(uploads)
-      .set({ heldUntil: sql`now() - interval '3 minutes'` });
+    server.clock.advance(180_000);
     await server.services.jobs.runSweeps();
     expect(await endOfImport(ann, id)).toMatchObject(FAILED);
   });
 
   test('a file that was being read at three crashes is given up', async () => {
     const id = await leftBehind({
-      secondsAgo: 1,
       onThisDisk: true,
-      attempts: 3,
+      crashes: 3,
     });
     expect(await endOfImport(ann, id)).toMatchObject(FAILED);
   });

@@ -125,7 +125,7 @@ describe('webhooks', () => {
       `Strava sends events to ${world.server.url}/strava/webhook`,
     );
     const reply = await world.server.get(
-      '/strava/webhook?hub.mode=subscribe&hub.challenge=x&hub.verify_token=guess',
+      '/strava/webhook/guess?hub.mode=subscribe&hub.challenge=x&hub.verify_token=guess',
     );
     expect(reply.status).toBe(403);
   });

@@ -138,7 +138,7 @@ test("the specification's short example is enough", async () => {
   ]);
 });
 
-test('walks count as runs only behind the switch, and stay once they are in', async () => {
+test('walks count as runs only behind the switch, which stays as it was set', async () => {
   const ann = await athlete();
   ann.onStrava.upload({ start: hoursAgo(5), sport_type: 'Hike' });
   ann.onStrava.upload({ start: hoursAgo(9), sport_type: 'EBikeRide' });

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { connect, importWhen } from '../../../utils/src/strava/drive';
 import { startStravaStandIn } from '../../../utils/src/strava/standIn';
-import { stravaTasks } from '../../src/lib/db/schema/strava';
+import { importTasks } from '../../src/lib/db/schema/imports';
 import { ok } from '../support/client';
 import { startTestServer, testClock } from '../support/server';
 
@@ -20,7 +20,8 @@ export function useStrava() {
     world.strava = await startStravaStandIn(clock);
     world.server = await startTestServer({ clock, env: world.strava.env });
   });
-  beforeEach(() => {
+  beforeEach(async () => {
+    await world.server.services.db.delete(importTasks);
     days = Math.floor(clock.now() / DAY) + 1;
     clock.set(days * DAY + 10 * HOUR + 2 * MINUTE);
     world.strava.requests.length = 0;
@@ -42,8 +43,8 @@ export function useStrava() {
   async function idle() {
     await world.strava.delivered();
     const { db, jobs } = world.server.services;
-    const isBusy = task => task.dueAt <= clock.at() || task.heldUntil;
-    while ((await db.select().from(stravaTasks)).some(isBusy)) {
+    const isBusy = task => task.dueAt && task.dueAt <= clock.at();
+    while ((await db.select().from(importTasks)).some(isBusy)) {
       await jobs.runSweeps();
       await sleep(15);
     }

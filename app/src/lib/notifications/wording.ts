@@ -77,6 +77,13 @@ export function wordNews(news: News, units: Units): Wording {
         }),
         destination: { screen: 'History' },
       };
+    case 'importStopped':
+      return {
+        kind: 'milestones',
+        title: t('Import stopped'),
+        body: t('It did not get to the end. Open it to see why.'),
+        destination: { screen: 'Import' },
+      };
   }
 }
 

@@ -5,6 +5,7 @@ import {
   importRowsQuerySchema,
   importRowsSchema,
   importSchema,
+  importSettingsSchema,
 } from '../imports';
 import type { Calls } from './types';
 
@@ -44,5 +45,16 @@ export const importCalls = {
     summary: 'Cancel an import, keeping what it has fetched',
     input: byIdSchema,
     output: importSchema,
+  },
+  getImportSettings: {
+    route: 'get /import-settings',
+    summary: 'Read whether imported walks and hikes count',
+    output: importSettingsSchema,
+  },
+  saveImportSettings: {
+    route: 'put /import-settings',
+    summary: 'Count imported walks and hikes as runs, or stop counting them',
+    input: importSettingsSchema,
+    output: importSettingsSchema,
   },
 } satisfies Calls;

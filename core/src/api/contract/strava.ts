@@ -45,17 +45,22 @@ export const stravaCalls = {
     summary: 'Look for late uploads to Strava',
   },
   answerStravaHandshake: {
-    route: 'get /strava/webhook',
+    route: 'get /strava/webhook/:key',
     summary: "Answer Strava's webhook handshake",
     public: true,
-    input: challengeSchema.extend({ 'hub.verify_token': z.string() }),
+    input: challengeSchema.extend({ key: z.string() }),
     output: challengeSchema,
   },
   takeStravaEvent: {
-    route: 'post /strava/webhook',
+    route: 'post /strava/webhook/:key',
     summary: 'Take an event from Strava',
     public: true,
     // Strava repeats whatever is not answered with 200, so an unknown event is no error.
-    input: z.looseObject({}),
+    input: z.looseObject({ key: z.string() }),
+  },
+  ignoreStravaEvent: {
+    route: 'post /strava/webhook',
+    summary: 'Ignore an event that lacks the key, and warn the operator',
+    public: true,
   },
 } satisfies Calls;

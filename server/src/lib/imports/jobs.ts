@@ -1,23 +1,31 @@
 import { HOUR_MS, SECOND_MS } from '@eqt/core/time';
-import { forgetOldReports } from './report/lifecycle';
 import type { Services } from '../services';
+import { forgetOldReports } from './report/lifecycle';
 import { REVOKE_QUEUE, revokeLater, type RevokeJob } from './strava/revoke';
-import { TASK_QUEUE } from './strava/tasks';
-import { runTask, wakeReadyTasks } from './strava/run';
+import { stravaSource } from './strava/steps';
+import { checkTokensOpen } from './strava/tokens';
+import { runTasks } from './tasks/runner';
+import type { Source } from './tasks/source';
+import { deleteUnwantedFiles, uploadSource } from './uploads/source';
+import { walksSource } from './walks/switch';
 
 export async function registerImportJobs(services: Services): Promise<void> {
   const { jobs, settings } = services;
-  jobs.sweep('old-reports', HOUR_MS, () => forgetOldReports(services));
-  if (!settings.STRAVA_CLIENT_ID) return;
-
-  // A task keeps its own back-off, on the clock that Strava's limits are judged by.
-  await jobs.work<{ id: number }>(
-    TASK_QUEUE,
-    ({ id }, stopping) => runTask(services, id, stopping),
-    { policy: 'short', retryLimit: 0, workers: 4 },
+  const sources: Source[] = [uploadSource, walksSource];
+  if (settings.STRAVA_CLIENT_ID) {
+    sources.push(stravaSource(services));
+    await checkTokensOpen(services);
+    await jobs.work<RevokeJob>(
+      REVOKE_QUEUE,
+      job => revokeLater(services, job),
+      {
+        retryLimit: 15,
+      },
+    );
+  }
+  runTasks(services, sources);
+  jobs.sweep('unwanted-files', 5 * SECOND_MS, () =>
+    deleteUnwantedFiles(services),
   );
-  await jobs.work<RevokeJob>(REVOKE_QUEUE, job => revokeLater(services, job), {
-    retryLimit: 15,
-  });
-  jobs.sweep('strava-tasks', SECOND_MS, () => wakeReadyTasks(services));
+  jobs.sweep('old-reports', HOUR_MS, () => forgetOldReports(services));
 }

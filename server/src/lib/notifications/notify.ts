@@ -68,22 +68,22 @@ export async function notify(tx: Db, happenings: Happenings): Promise<void> {
   await notifyFriends(tx, happenings);
 }
 
-export async function notifyImportFinished(
+export async function notifyImportEnded(
   tx: Db,
-  {
-    athleteId,
-    importId,
-    imported,
-    now,
-  }: { athleteId: string; importId: string; imported: number; now: number },
+  athleteId: string,
+  { id, imported, stopped }: { id: string; imported: number; stopped: boolean },
+  now: number,
 ): Promise<void> {
-  if (!imported) return;
-  await tellAthlete(
-    tx,
-    athleteId,
-    [{ key: `import:${importId}`, news: { type: 'importFinished', imported } }],
-    now,
-  );
+  const entry = stopped
+    ? {
+        key: `import:${id}:${now}`,
+        news: { type: 'importStopped' as const, imported },
+      }
+    : {
+        key: `import:${id}`,
+        news: { type: 'importFinished' as const, imported },
+      };
+  if (stopped || imported) await tellAthlete(tx, athleteId, [entry], now);
 }
 
 /** Tells of a new request or an acceptance. Asking over and over rings only once while the outbox remembers. */

@@ -3,18 +3,26 @@ import {
   bigint,
   boolean,
   index,
-  integer,
   json,
   pgTable,
   primaryKey,
   text,
-  unique,
-  uuid,
 } from 'drizzle-orm/pg-core';
-import type { Budget, Reads } from '../../imports/strava/allowance';
 import { instant } from '../columns';
 import { owned } from './athletes';
-import { imports } from './imports';
+
+/** Reads in each of Strava's periods, as of an instant. */
+export interface Reads {
+  at: number;
+  used: number[];
+}
+
+export interface Budget extends Reads {
+  /** Null until Strava has stated them. */
+  limits: number[] | null;
+  /** Set by a 429. */
+  closedUntil?: number;
+}
 
 export const stravaLinks = pgTable(
   'strava_links',
@@ -24,14 +32,8 @@ export const stravaLinks = pgTable(
     scope: text().notNull(),
     /** Sealed. Null once Strava has refused them. */
     tokens: text(),
-    /** In the database's own time: while it lies ahead, one process is using the refresh token. */
-    heldUntil: instant(),
     reconnect: text().$type<ReconnectReason>(),
-    includeWalks: boolean().notNull().default(false),
     reads: json().$type<Reads>(),
-    lastImportAt: instant(),
-    /** When the last look-back that got through began. */
-    lookedAt: instant(),
   },
   table => [
     primaryKey({ columns: [table.userId] }),
@@ -52,37 +54,6 @@ export const stravaBudget = pgTable('strava_budget', {
   budget: json().$type<Budget>().notNull(),
 });
 
-/** Work that remains to be done at Strava, with its place, so that any process can carry on. */
-export const stravaTasks = pgTable(
-  'strava_tasks',
-  {
-    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
-    ...owned,
-    kind: text()
-      .$type<'import' | 'lookBack' | 'activity' | 'access'>()
-      .notNull(),
-    /** Tells tasks of one kind apart: an import's id, or Strava's id for an activity. */
-    subject: text().notNull().default(''),
-    importId: uuid().references(() => imports.id, { onDelete: 'cascade' }),
-    range: json().$type<{ from: number; to: number }>(),
-    includeWalks: boolean().notNull(),
-    /** The next page to list. Null when the listing has ended, or there is none. */
-    page: integer(),
-    rereadBefore: integer().notNull().default(1),
-    /** Rises when an event repeats, since the answer that is on its way may predate it. */
-    repeats: integer().notNull().default(0),
-    failures: integer().notNull().default(0),
-    createdAt: instant().notNull(),
-    dueAt: instant().notNull(),
-    /** In the database's own time: while it lies ahead, a process is at work on the task. */
-    heldUntil: instant(),
-  },
-  table => [
-    unique('strava_tasks_once').on(table.userId, table.kind, table.subject),
-    index('strava_tasks_due').on(table.dueAt),
-  ],
-);
-
 /** Under what terms the API showed an activity, which decides whether a 404 for it means anything. */
 export const stravaSightings = pgTable(
   'strava_sightings',
@@ -91,9 +62,10 @@ export const stravaSightings = pgTable(
     externalId: text().notNull(),
     athleteId: bigint({ mode: 'number' }).notNull(),
     seesPrivate: boolean().notNull(),
-    walk: boolean().notNull(),
     /** The newest task that found it still there. */
     taskId: bigint({ mode: 'number' }).notNull(),
+    /** Strava has no track for it, so nobody need ask. */
+    trackless: boolean().notNull().default(false),
   },
   table => [primaryKey({ columns: [table.userId, table.externalId] })],
 );

@@ -66,6 +66,7 @@ export function entryFor(
   return {
     key,
     activity: { ...measure({ ...outing, startMs }, sport), ...identity },
+    walk: isWalk(kind.type) || undefined,
     note: kind.bySpeed
       ? `The file names no sport that we know, so it came in as a ${sport} from its speed. You can change that on the activity.`
       : note,

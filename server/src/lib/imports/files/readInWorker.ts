@@ -44,10 +44,11 @@ export async function* readInWorker(
   upload: Upload,
   {
     heapMb = FILE_LIMITS.heapMb,
+    from = 0,
     signal,
-  }: { heapMb?: number; signal?: AbortSignal } = {},
+  }: { heapMb?: number; from?: number; signal?: AbortSignal } = {},
 ): AsyncGenerator<Step> {
-  const task: ReaderTask = { upload, progress: { from: 0, oversized: null } };
+  const task: ReaderTask = { upload, progress: { from, oversized: null } };
   const { progress } = task;
   for (let attempt = 0; attempt <= MAX_OVERSIZED; attempt++) {
     try {

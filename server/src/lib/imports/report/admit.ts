@@ -10,9 +10,8 @@ import {
   type LeftOut,
 } from './entry';
 
-type Admitted = { key: string } & (
-  { activity: Activity; note?: string } | LeftOut
-);
+export type Admitted = Pick<ImportEntry, 'key' | 'file'> &
+  ({ activity: Activity; note?: string; walk?: boolean } | LeftOut);
 
 /** Cuts text to length, and drops what PostgreSQL can't store. */
 export const tidy = (text: string, length = 255): string =>
@@ -85,6 +84,7 @@ export function admit(entry: ImportEntry, turn: Turn): Admitted {
   return typeof checked === 'string'
     ? {
         key: entry.key,
+        file: entry.file,
         outcome: 'unreadable',
         title: entry.activity.title,
         reason: checked,

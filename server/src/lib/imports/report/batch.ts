@@ -1,23 +1,24 @@
-import type { Outcome, QuestMove } from '@eqt/core/api/imports';
+import type { Import, Outcome, QuestMove } from '@eqt/core/api/imports';
+import type { Effects } from '@eqt/core/changes/context';
 import { eq } from 'drizzle-orm';
-import { takeInActivities } from '../../changes/imports';
+import { removeActivities, takeInActivities } from '../../changes/imports';
 import { imports } from '../../db/schema/imports';
 import type { Db } from '../../db/types';
 import type { Turn } from '../../db/withAthlete';
-import type { Effects } from '@eqt/core/changes/context';
-import type { Services } from '../../services';
-import { admit } from './admit';
+import { admit, type Admitted } from './admit';
 import type { ImportEntry } from './entry';
-import { whileUnfinished, type StoredImport } from './lifecycle';
+import { sortOutWalks } from './heldWalks';
+import { findUnfinished, type StoredImport } from './lifecycle';
 import {
   leftOutLine,
+  type Line,
   reviseLines,
   seenKeys,
   storedLine,
   writeLines,
 } from './lines';
 
-export function withMoves(
+function withMoves(
   earlier: QuestMove[],
   progress: Effects['progress'],
 ): QuestMove[] {
@@ -37,70 +38,131 @@ export function withMoves(
   return [...moves.values()].filter(move => move.before !== move.after);
 }
 
-/** Stores the entries that the import has not seen, and adds them to its report. */
-export async function tallyBatch(
+function cameWith(
+  earlier: Import['came'],
+  added: Line[],
+  covered: Line[],
+): Import['came'] {
+  const starts = [
+    ...(earlier ? [earlier.firstAt, earlier.lastAt] : []),
+    ...added.map(line => line.startedAt!),
+  ].sort();
+  const total = (figure: 'distanceM' | 'elevGainM'): number => {
+    const sum = (lines: Line[]): number =>
+      lines.reduce((sum, line) => sum + (line[figure] ?? 0), 0);
+    return Math.max(0, (earlier?.[figure] ?? 0) + sum(added) - sum(covered));
+  };
+  return {
+    distanceM: total('distanceM'),
+    elevGainM: total('elevGainM'),
+    firstAt: starts[0]!,
+    lastAt: starts.at(-1)!,
+  };
+}
+
+async function store(tx: Db, turn: Turn, entries: ImportEntry[]) {
+  const walks = await sortOutWalks(
+    tx,
+    turn,
+    entries.map(entry => admit(entry, turn)),
+  );
+  const intake = await takeInActivities(
+    tx,
+    turn,
+    walks.entries.flatMap(entry => ('activity' in entry ? entry.activity : [])),
+  );
+  return {
+    ...intake,
+    entries: walks.entries,
+    progress: [...walks.progress, ...intake.progress],
+  };
+}
+
+const isWalkLeftOut = (entry: Admitted): boolean =>
+  'outcome' in entry && Boolean(entry.walk);
+
+async function tally(
   tx: Db,
   turn: Turn,
   report: StoredImport,
-  entries: ImportEntry[],
+  given: ImportEntry[],
 ): Promise<void> {
-  const keyed = new Map(entries.map(entry => [entry.key, entry]));
+  const keyed = new Map(given.map(entry => [entry.key, entry]));
   const seen = await seenKeys(tx, report.id, [...keyed.keys()]);
-  const fresh = [...keyed.values()].flatMap(entry =>
-    seen.has(entry.key) ? [] : admit(entry, turn),
-  );
+  const fresh = [...keyed.values()].filter(({ key }) => !seen.has(key));
   if (fresh.length === 0) return;
 
-  const { rows, resettled, progress } = await takeInActivities(
-    tx,
-    { ...turn, bulk: true },
-    fresh.flatMap(entry => ('activity' in entry ? entry.activity : [])),
-  );
+  const { entries, rows, resettled, progress } = await store(tx, turn, fresh);
   let next = 0;
-  const lines = fresh.map(entry =>
-    'activity' in entry
-      ? storedLine(entry.key, rows[next++]!, entry.note)
-      : leftOutLine(entry.key, entry),
+  const lines = entries.map(entry =>
+    'activity' in entry ? storedLine(entry, rows[next++]!) : leftOutLine(entry),
   );
   const added = new Set(
     rows.flatMap(row => (row.isNew ? row.activity.id : [])),
   );
-  const freed = await reviseLines(
+  const { freed, covered } = await reviseLines(
     tx,
     report.id,
     resettled.filter(({ id, source }) => source !== 'gps' && !added.has(id)),
   );
-  const { imported, duplicates, unsupported, unreadable } = report;
-  await writeLines(
-    tx,
-    report.id,
-    imported + duplicates + unsupported + unreadable,
-    lines,
-  );
+  const before =
+    report.imported +
+    report.duplicates +
+    report.unsupported +
+    report.unreadable;
+  await writeLines(tx, report.id, before, lines);
 
+  const those = (outcome: Outcome): Line[] =>
+    lines.filter(line => line.outcome === outcome);
   const total = (outcome: Outcome): number =>
-    report[outcome] + lines.filter(line => line.outcome === outcome).length;
+    report[outcome] + those(outcome).length;
+  const gained = freed.length - covered.length;
+  const imported = total('imported') + gained;
+  const twins = lines.filter(({ match }) => match === 'covered');
   await tx
     .update(imports)
     .set({
-      imported: total('imported') + freed,
-      duplicates: total('duplicates') - freed,
+      imported,
+      came: imported
+        ? cameWith(report.came, [...those('imported'), ...freed], covered)
+        : null,
+      duplicates: total('duplicates') - gained,
+      twice: report.twice + twins.length - gained,
       unsupported: total('unsupported'),
       unreadable: total('unreadable'),
-      walks:
-        report.walks +
-        fresh.filter(entry => 'walk' in entry && entry.walk).length,
+      walks: report.walks + entries.filter(isWalkLeftOut).length,
       quests: withMoves(report.quests, progress),
     })
     .where(eq(imports.id, report.id));
 }
 
-/** One transaction. False means that the import has been cancelled, and its job should stop. */
-export const takeInBatch = (
-  services: Services,
-  importId: string,
+/** Stores what a source gave. Under an import, each entry is taken once and gets a line in its report. */
+export async function takeIn(
+  tx: Db,
+  turn: Turn,
+  importId: string | null,
   entries: ImportEntry[],
-): Promise<boolean> =>
-  whileUnfinished(services, importId, (tx, turn, report) =>
-    tallyBatch(tx, turn, report, entries),
-  );
+): Promise<void> {
+  const report = importId && (await findUnfinished(tx, importId));
+  await (report ? tally(tx, turn, report, entries) : store(tx, turn, entries));
+}
+
+/** Removes the activities that their source has withdrawn. */
+export async function takeBack(
+  tx: Db,
+  turn: Turn,
+  importId: string | null,
+  ids: string[],
+): Promise<void> {
+  if (ids.length === 0) return;
+  const { progress } = await removeActivities(tx, turn, ids);
+  const report = importId && (await findUnfinished(tx, importId));
+  if (!report) return;
+  await tx
+    .update(imports)
+    .set({
+      removed: report.removed + ids.length,
+      quests: withMoves(report.quests, progress),
+    })
+    .where(eq(imports.id, report.id));
+}

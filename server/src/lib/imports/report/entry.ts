@@ -33,6 +33,6 @@ export interface LeftOut {
 }
 
 /** One line of a report. A `key` that the import has seen is ignored, so a job may start over. */
-export type ImportEntry = { key: string } & (
-  { activity: ImportedActivity; note?: string } | LeftOut
+export type ImportEntry = { key: string; file?: string } & (
+  { activity: ImportedActivity; note?: string; walk?: boolean } | LeftOut
 );

@@ -1,16 +1,15 @@
-import type { Import } from '@eqt/core/api/imports';
 import { Refusal } from '@eqt/core/refusal';
 import { DAY_MS, toInstant } from '@eqt/core/time';
-import { and, eq, isNull, lt, sql } from 'drizzle-orm';
+import { and, eq, isNull, lt, notExists, sql } from 'drizzle-orm';
 import { prepared } from '../../db/prepared';
-import { imports } from '../../db/schema/imports';
-import { stravaTasks } from '../../db/schema/strava';
+import { imports, importTasks } from '../../db/schema/imports';
 import type { Db } from '../../db/types';
-import { takeTurn, type Turn } from '../../db/withAthlete';
-import { notifyImportFinished } from '../../notifications/notify';
+import type { Turn } from '../../db/withAthlete';
+import { notifyImportEnded } from '../../notifications/notify';
 import type { Services } from '../../services';
 
 const MAX_UNFINISHED = 20;
+const RETRY_AFTER_SEC = 5;
 const REPORTS_KEPT_MS = 30 * DAY_MS;
 
 export type StoredImport = typeof imports.$inferSelect;
@@ -34,7 +33,7 @@ export const findUnfinished = async (
 export async function beginImport(
   tx: Db,
   { userId, now }: Turn,
-  kind: Import['kind'],
+  about: Pick<typeof imports.$inferInsert, 'kind' | 'name'>,
 ): Promise<string> {
   const running = await tx.$count(
     imports,
@@ -45,11 +44,12 @@ export async function beginImport(
       429,
       'too_many_imports',
       `${MAX_UNFINISHED} imports are under way. Wait for one to finish, or cancel it.`,
+      RETRY_AFTER_SEC,
     );
   }
   const [row] = await tx
     .insert(imports)
-    .values({ userId, kind, createdAt: toInstant(now) })
+    .values({ ...about, userId, createdAt: toInstant(now) })
     .returning({ id: imports.id });
   return row!.id;
 }
@@ -64,60 +64,25 @@ export async function endImport(
     .update(imports)
     .set({ ...ending, waiting: null, finishedAt: toInstant(now) })
     .where(and(eq(imports.id, id), unfinished))
-    .returning({ imported: imports.imported });
-  if (!ended) return;
-  await tx.delete(stravaTasks).where(eq(stravaTasks.importId, id));
-  await notifyImportFinished(tx, {
-    athleteId: userId,
-    importId: id,
-    now,
-    ...ended,
-  });
+    .returning({ id: imports.id, imported: imports.imported });
+  if (!ended || ending.cancelled) return;
+  const stopped = Boolean(ending.error);
+  await notifyImportEnded(tx, userId, { ...ended, stopped }, now);
 }
 
-/** Runs `work` in the athlete's turn, unless the import has ended. Says whether it ran. */
-export async function whileUnfinished(
-  services: Services,
-  id: string,
-  work: (tx: Db, turn: Turn, report: StoredImport) => Promise<void>,
-): Promise<boolean> {
-  const found = await findUnfinished(services.db, id);
-  if (!found) return false;
-  return takeTurn(services, found.userId, async (tx, turn) => {
-    const report = await findUnfinished(tx, id);
-    if (report) await work(tx, turn, report);
-    return report !== undefined;
-  });
-}
-
-export const createImport = (
-  services: Services,
-  { athleteId, kind }: { athleteId: string; kind: Import['kind'] },
-  alongside: (tx: Db, importId: string) => Promise<unknown>,
-): Promise<string> =>
-  takeTurn(services, athleteId, async (tx, turn) => {
-    const id = await beginImport(tx, turn, kind);
-    await alongside(tx, id);
-    return id;
-  });
-
-export const isUnfinished = async (
-  { db }: Services,
-  id: string,
-): Promise<boolean> => (await findUnfinished(db, id)) !== undefined;
-
-export async function finishImport(
-  services: Services,
-  id: string,
-  error?: Import['error'],
-): Promise<void> {
-  await whileUnfinished(services, id, (tx, turn) =>
-    endImport(tx, turn, id, { error }),
-  );
-}
-
+/** A stopped import that can still carry on keeps its report. */
 export async function forgetOldReports({ db, clock }: Services): Promise<void> {
   await db
     .delete(imports)
-    .where(lt(imports.finishedAt, toInstant(clock.now() - REPORTS_KEPT_MS)));
+    .where(
+      and(
+        lt(imports.finishedAt, toInstant(clock.now() - REPORTS_KEPT_MS)),
+        notExists(
+          db
+            .select()
+            .from(importTasks)
+            .where(eq(importTasks.importId, imports.id)),
+        ),
+      ),
+    );
 }

@@ -1,23 +1,33 @@
 import { instantSchema } from '@eqt/core/api/common';
-import type { ImportRow } from '@eqt/core/api/imports';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Intake } from '../../changes/imports';
 import { importRows } from '../../db/schema/imports';
 import type { Db } from '../../db/types';
 import { tidy } from './admit';
-import type { LeftOut } from './entry';
+import type { ImportEntry, LeftOut } from './entry';
 
-export type Line = Omit<ImportRow, 'position'> & { key: string };
+export type Line = Omit<
+  typeof importRows.$inferSelect,
+  'importId' | 'position'
+>;
+
+type Source = Pick<ImportEntry, 'key' | 'file'>;
 
 const REASON_LENGTH = 500;
 
-export const leftOutLine = (key: string, entry: LeftOut): Line => ({
+const sourceOf = ({ key, file }: Source): Pick<Line, 'key' | 'file'> => ({
   key,
+  file: file ? tidy(file) : null,
+});
+
+export const leftOutLine = (entry: Source & LeftOut): Line => ({
+  ...sourceOf(entry),
   outcome: entry.outcome,
   activityId: null,
   title: tidy(entry.title),
   startedAt: instantSchema.safeParse(entry.startedAt).data ?? null,
   distanceM: null,
+  elevGainM: null,
   match: null,
   reason: tidy(entry.reason, REASON_LENGTH),
 });
@@ -29,21 +39,21 @@ function matchOf({ activity, isNew }: Intake['rows'][number]): Line['match'] {
 }
 
 export function storedLine(
-  key: string,
+  entry: Source & { note?: string },
   row: Intake['rows'][number],
-  note?: string,
 ): Line {
-  const { id, title, startedAt, distanceM } = row.activity;
+  const { id, title, startedAt, distanceM, elevGainM } = row.activity;
   const match = matchOf(row);
   return {
-    key,
+    ...sourceOf(entry),
     outcome: match ? 'duplicates' : 'imported',
     activityId: id,
     title,
     startedAt,
     distanceM,
+    elevGainM,
     match,
-    reason: note ? tidy(note, REASON_LENGTH) : null,
+    reason: entry.note ? tidy(entry.note, REASON_LENGTH) : null,
   };
 }
 
@@ -71,22 +81,22 @@ export async function writeLines(
   }));
   await tx.insert(importRows).select(sql`
     select ${importId}::uuid, * from json_to_recordset(${JSON.stringify(rows)}::text::json)
-    as given(key text, position int, outcome text, "activityId" uuid, title text,
-      "startedAt" timestamptz, "distanceM" float8, match text, reason text)`);
+    as given(key text, position int, outcome text, "activityId" uuid, title text, file text,
+      "startedAt" timestamptz, "distanceM" float8, "elevGainM" float8, match text, reason text)`);
 }
 
-/** A later batch can cover what an earlier one brought, or free it. Gives the change in `imported`. */
+/** A later batch can cover what an earlier one brought, or free it. Gives the lines that moved. */
 export async function reviseLines(
   tx: Db,
   importId: string,
   resettled: Intake['resettled'],
-): Promise<number> {
-  async function move(covered: boolean): Promise<number> {
+): Promise<{ freed: Line[]; covered: Line[] }> {
+  async function move(covered: boolean): Promise<Line[]> {
     const ids = resettled.flatMap(row =>
       Boolean(row.duplicateOf) === covered ? row.id : [],
     );
-    if (ids.length === 0) return 0;
-    const moved = await tx
+    if (ids.length === 0) return [];
+    return tx
       .update(importRows)
       .set(
         covered
@@ -101,8 +111,7 @@ export async function reviseLines(
           covered ? isNull(importRows.match) : eq(importRows.match, 'covered'),
         ),
       )
-      .returning({ key: importRows.key });
-    return moved.length;
+      .returning();
   }
-  return (await move(false)) - (await move(true));
+  return { freed: await move(false), covered: await move(true) };
 }

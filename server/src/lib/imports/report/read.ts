@@ -20,6 +20,7 @@ function stateOf({
 const describe = (row: StoredImport): Import => ({
   ...row,
   state: stateOf(row),
+  known: row.duplicates - row.twice,
   waiting: row.waiting ?? undefined,
   error: row.error ?? undefined,
 });

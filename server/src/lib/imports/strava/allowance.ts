@@ -1,26 +1,11 @@
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '@eqt/core/time';
+import { DAY_MS, MINUTE_MS } from '@eqt/core/time';
+import type { Budget, Reads } from '../../db/schema/strava';
 
 /** Strava counts reads by the quarter-hour and by the UTC day, in this order. */
 const PERIODS_MS = [15 * MINUTE_MS, DAY_MS];
 
-/** Strava's clock may run a little behind ours. */
-const SKEW_MS = 3 * SECOND_MS;
-
 /** An athlete stops with a quarter as many reads left as they took: alone, at 80 of 100. */
 const SHARE_TO_LEAVE = 0.25;
-
-/** Reads in each period, as of an instant. */
-export interface Reads {
-  at: number;
-  used: number[];
-}
-
-export interface Budget extends Reads {
-  /** Null until Strava has stated them. */
-  limits: number[] | null;
-  /** Set by a 429. */
-  closedUntil?: number;
-}
 
 export type Usage = { limits: number[]; used: number[] };
 
@@ -66,8 +51,6 @@ export function limitLiftsAt(usage: Usage | null, now: number): number {
   const dayIsSpent = usage && usage.used[1]! >= usage.limits[1]!;
   return periodEnd(now, PERIODS_MS[dayIsSpent ? 1 : 0]!);
 }
-
-export const safelyAfter = (periodEnd: number): number => periodEnd + SKEW_MS;
 
 /** The tighter of the read limit and the overall limit, for each period. */
 export function readUsage(header: (name: string) => unknown): Usage | null {

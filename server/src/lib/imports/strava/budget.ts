@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { eq, sql } from 'drizzle-orm';
 import { prepared } from '../../db/prepared';
-import { stravaBudget, stravaLinks } from '../../db/schema/strava';
+import { type Budget, stravaBudget, stravaLinks } from '../../db/schema/strava';
 import type { Db } from '../../db/types';
 import type { Services } from '../../services';
 import {
@@ -10,7 +10,6 @@ import {
   nextTurn,
   UNKNOWN_BUDGET,
   withOneMore,
-  type Budget,
 } from './allowance';
 import type { Reply } from './client';
 import { StravaFailure } from './failure';
@@ -60,7 +59,7 @@ export async function spendRead(
     const budget = budgetAt(stored, now);
     const own = (await readsOf(tx).execute({ userId }))[0]?.reads ?? null;
     const until = nextTurn(budget, own, now);
-    if (until) throw new StravaFailure('limit', { until });
+    if (until) throw new StravaFailure('limit', { until, now });
     await tx
       .update(stravaLinks)
       .set({ reads: withOneMore(own, now) })
@@ -81,6 +80,6 @@ export async function spendRead(
       closedUntil: until ?? budget.closedUntil,
     }));
   }
-  if (until) throw new StravaFailure('limit', { until });
+  if (until) throw new StravaFailure('limit', { until, now });
   return reply;
 }

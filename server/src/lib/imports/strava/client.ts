@@ -5,7 +5,7 @@ import type { Settings } from '../../settings';
 import { readUsage, type Usage } from './allowance';
 import { StravaFailure, type FailureKind } from './failure';
 
-export const OAUTH_TIMEOUT_MS = 10 * SECOND_MS;
+const OAUTH_TIMEOUT_MS = 10 * SECOND_MS;
 const READ_TIMEOUT_MS = 60 * SECOND_MS;
 const MAX_REPLY_BYTES = 64 * 1024 * 1024;
 const SCOPES = 'read,activity:read,activity:read_all';
@@ -44,15 +44,15 @@ function faultIn({ body }: Reply): string {
   return [resource, field, code].join(' ').trim();
 }
 
+/** Goes by the resource, since Strava names the field of one error in several ways. */
 function failureKind(reply: Reply): FailureKind {
   const { status } = reply;
   const fault = faultIn(reply);
   if (status === 429) return 'limit';
   if (status < 400 || status === 408 || status >= 500) return 'outage';
-  if (/client_(id|secret)/.test(fault)) return 'unavailable';
-  if (/permission missing/.test(fault)) return 'scope';
-  if (/refresh_token/.test(fault)) return 'revoked';
-  if (/ code invalid/.test(fault)) return 'badCode';
+  if (/^AccessToken .*permission missing/.test(fault)) return 'scope';
+  if (/^RefreshToken /.test(fault)) return 'revoked';
+  if (/^(AuthorizationCode|RequestToken) /.test(fault)) return 'badCode';
   return 'unavailable';
 }
 

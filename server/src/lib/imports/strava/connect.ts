@@ -1,18 +1,23 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { STRAVA_RETURN, type LinkRequest } from '@eqt/core/api/strava';
 import { Refusal } from '@eqt/core/refusal';
-import { DAY_MS, toInstant } from '@eqt/core/time';
+import { seesActivities } from '@eqt/core/strava/scope';
+import { DAY_MS, SECOND_MS, toInstant } from '@eqt/core/time';
 import { and, eq, gte, lt } from 'drizzle-orm';
 import { stravaLinks, stravaStates } from '../../db/schema/strava';
 import { takeTurn } from '../../db/withAthlete';
 import { digest, randomToken } from '../../secrets';
 import type { Services } from '../../services';
+import { resumeStopped, wakeTasks } from '../tasks/task';
 import { stravaClient } from './client';
-import { findLink, seesActivities } from './link';
+import { failedWith } from './failure';
+import { findLink } from './link';
 import { revokeTokens } from './revoke';
-import { dropTasks } from './tasks';
-import { sealTokens } from './tokens';
+import { addLook, dropStravaTasks } from './tasks';
+import { sealTokens, withTokens } from './tokens';
 
 const STATE_LIFE_MS = DAY_MS;
+const SECOND_TRY_MS = 2 * SECOND_MS;
 const CONNECTS = { name: 'strava-connects', points: 100, seconds: 3600 };
 
 type ReturnTo = keyof typeof STRAVA_RETURN;
@@ -78,27 +83,35 @@ export async function completeLink(
 ): Promise<void> {
   const client = stravaClient(services.settings);
   await spendState(services, userId, request.state);
-  const grant = await client.exchange(request.code);
+  const grant = await client.exchange(request.code).catch(async error => {
+    // Strava sometimes refuses a fresh code, and takes it a moment later.
+    if (!failedWith(error, 'badCode', 'outage')) throw error;
+    await sleep(SECOND_TRY_MS);
+    return client.exchange(request.code);
+  });
   const scope = grant.scope ?? request.scope;
   const link = {
     athleteId: grant.athlete.id,
     scope,
     tokens: await sealTokens(services, grant),
-    heldUntil: null,
     reconnect: seesActivities(scope) ? null : ('scope' as const),
   };
-  const replaced = await takeTurn(services, userId, async (tx, turn) => {
-    const earlier = await findLink(tx, userId);
-    const other = earlier?.athleteId === link.athleteId ? undefined : earlier;
-    if (other) await dropTasks(tx, turn);
-    await tx
-      .insert(stravaLinks)
-      .values({ userId, ...link })
-      .onConflictDoUpdate({
-        target: stravaLinks.userId,
-        set: { ...link, ...(other && { lastImportAt: null, lookedAt: null }) },
-      });
-    return other;
-  });
+  const replaced = await withTokens(services, userId, () =>
+    takeTurn(services, userId, async (tx, turn) => {
+      const earlier = await findLink(tx, userId);
+      const other = earlier?.athleteId === link.athleteId ? undefined : earlier;
+      if (other) await dropStravaTasks(tx, turn);
+      await tx
+        .insert(stravaLinks)
+        .values({ userId, ...link })
+        .onConflictDoUpdate({ target: stravaLinks.userId, set: link });
+      if (!link.reconnect && (!earlier || earlier.reconnect)) {
+        await resumeStopped(tx, turn);
+        await addLook(tx, turn, 'catchUp');
+      }
+      return other;
+    }),
+  );
+  wakeTasks(services);
   if (replaced) await revokeTokens(services, replaced);
 }

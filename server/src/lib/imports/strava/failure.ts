@@ -1,4 +1,7 @@
 import { Refusal } from '@eqt/core/refusal';
+import { MINUTE_MS, SECOND_MS } from '@eqt/core/time';
+
+const LIMIT_PERIOD_MS = 15 * MINUTE_MS;
 
 /** Never a 401: the app takes that to mean that its own session has ended. */
 const FAILURES = {
@@ -28,10 +31,15 @@ const FAILURES = {
     'strava_unavailable',
     'Strava import is unavailable: Strava is refusing this server. Whoever runs it can mend that, and your connection stays.',
   ],
+  sealed: [
+    503,
+    'strava_unavailable',
+    'Strava import is unavailable: this server was started with the wrong secret key. Whoever runs it can mend that, and your connection stays.',
+  ],
   limit: [
     429,
     'strava_limit',
-    'Strava is over its limit of calls. Try again in 15 minutes.',
+    'Strava is over its limit of calls. Try again later.',
   ],
   outage: [503, 'strava_down', 'Strava is not answering. Try again later.'],
 } as const;
@@ -41,11 +49,14 @@ export type FailureKind = keyof typeof FAILURES;
 export class StravaFailure extends Refusal {
   constructor(
     readonly kind: FailureKind,
-    /** `until` is when a limit lifts. `cause` is for the operator's log, and holds no secret. */
-    readonly detail: { until?: number; cause?: string } = {},
+    /** `until` is when a limit lifts, as seen at `now`. `cause` is for the operator's log, and holds no secret. */
+    readonly detail: { until?: number; now?: number; cause?: string } = {},
   ) {
     const [status, code, message] = FAILURES[kind];
-    super(status, code, message);
+    const { now = 0, until = now + LIMIT_PERIOD_MS } = detail;
+    const retryAfterSec =
+      kind === 'limit' ? Math.ceil((until - now) / SECOND_MS) : undefined;
+    super(status, code, message, retryAfterSec);
   }
 }
 

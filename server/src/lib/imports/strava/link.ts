@@ -5,18 +5,11 @@ import { stravaLinks } from '../../db/schema/strava';
 import type { Db } from '../../db/types';
 import { withAthlete } from '../../db/withAthlete';
 import type { Services } from '../../services';
+import { readImportSettings } from '../report/settings';
 import { StravaFailure } from './failure';
 
 export type StoredLink = typeof stravaLinks.$inferSelect;
 export type WorkingLink = StoredLink & { tokens: string };
-
-const scopes = (scope: string): string[] => scope.split(/[, ]+/);
-
-export const seesPrivate = (scope: string): boolean =>
-  scopes(scope).includes('activity:read_all');
-
-export const seesActivities = (scope: string): boolean =>
-  seesPrivate(scope) || scopes(scope).includes('activity:read');
 
 const linkOfAthlete = prepared(db =>
   db
@@ -50,7 +43,8 @@ export async function readStravaLink(
 ): Promise<StravaLink | null> {
   const link = await findLink(db, userId);
   if (!link) return null;
-  const { athleteId, scope, lastImportAt, reconnect, includeWalks } = link;
+  const { athleteId, scope, reconnect } = link;
+  const { lastImportAt, includeWalks } = await readImportSettings(db, userId);
   return { athleteId, scope, lastImportAt, reconnect, includeWalks };
 }
 

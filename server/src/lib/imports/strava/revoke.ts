@@ -2,17 +2,17 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { and, eq } from 'drizzle-orm';
 import { removeActivities } from '../../changes/imports';
 import { activities } from '../../db/schema/activities';
-import { imports } from '../../db/schema/imports';
+import { importedWalks, imports } from '../../db/schema/imports';
 import { stravaLinks, stravaSightings } from '../../db/schema/strava';
 import { takeTurn } from '../../db/withAthlete';
 import type { Services } from '../../services';
+import { saveImportSettings } from '../report/settings';
 import { stravaClient } from './client';
 import { failedWith } from './failure';
-import { isFree } from './lease';
-import { findLink, type StoredLink } from './link';
-import { apiImportsOf } from './sightings';
-import { dropTasks } from './tasks';
-import { openTokens, TOKEN_POLL_MS } from './tokens';
+import type { StoredLink } from './link';
+import { apiImportsOf, HELD_FROM_API } from './sightings';
+import { dropStravaTasks } from './tasks';
+import { openTokens, withTokens } from './tokens';
 
 export const REVOKE_QUEUE = 'strava-revoke';
 const REMOVALS_AT_ONCE = 500;
@@ -21,8 +21,7 @@ export type RevokeJob = { athleteId: number; tokens: string };
 
 async function revoke(services: Services, sealed: string): Promise<void> {
   const tokens = await openTokens(services, sealed);
-  if (tokens)
-    await stravaClient(services.settings).revoke(tokens.refresh_token);
+  await stravaClient(services.settings).revoke(tokens.refresh_token);
 }
 
 /** Does nothing if the athlete has connected again, since revoking would end that connection too. */
@@ -37,7 +36,7 @@ export async function revokeLater(
   if (links === 0) await revoke(services, tokens);
 }
 
-/** If Strava is down, a job keeps trying. */
+/** If that can't be done now, a job keeps trying. */
 export async function revokeTokens(
   services: Services,
   { athleteId, tokens }: StoredLink,
@@ -46,7 +45,7 @@ export async function revokeTokens(
   try {
     await revoke(services, tokens);
   } catch (error) {
-    if (!failedWith(error, 'outage', 'limit')) {
+    if (!failedWith(error, 'outage', 'limit', 'sealed')) {
       return services.logger.warn(
         { err: error },
         'A Strava token could not be revoked',
@@ -64,20 +63,16 @@ export async function revokeStrava(
   services: Services,
   userId: string,
 ): Promise<void> {
-  while (await findLink(services.db, userId)) {
-    const link = await takeTurn(services, userId, async (tx, turn) => {
-      await dropTasks(tx, turn);
-      const [deleted] = await tx
+  const [link] = await withTokens(services, userId, () =>
+    takeTurn(services, userId, async (tx, turn) => {
+      await dropStravaTasks(tx, turn);
+      return tx
         .delete(stravaLinks)
-        .where(
-          and(eq(stravaLinks.userId, userId), isFree(stravaLinks.heldUntil)),
-        )
+        .where(eq(stravaLinks.userId, userId))
         .returning();
-      return deleted;
-    });
-    if (link) return revokeTokens(services, link);
-    await sleep(TOKEN_POLL_MS);
-  }
+    }),
+  );
+  if (link) await revokeTokens(services, link);
 }
 
 /** Takes back all that the API brought, with its reports, in turns short enough to let others in. */
@@ -86,6 +81,15 @@ export async function removeApiImports(
   userId: string,
 ): Promise<void> {
   const { db } = services;
+  await takeTurn(services, userId, async tx => {
+    await saveImportSettings(tx, userId, {
+      lastImportAt: null,
+      lookedAt: null,
+    });
+    await tx
+      .delete(importedWalks)
+      .where(and(eq(importedWalks.userId, userId), HELD_FROM_API));
+  });
   const rows = await db
     .select({ id: activities.id })
     .from(activities)

@@ -21,6 +21,7 @@ const headSchema = z
     type: optionalText,
     start_date: optionalTime,
     start_date_local: optionalTime,
+    manual: z.boolean().optional().catch(false),
   })
   .catch({});
 
@@ -45,7 +46,8 @@ export interface Listed {
   entry: ImportEntry;
   /** Strava's id. */
   id: string | null;
-  walk: boolean;
+  /** It was typed in, so Strava has no track for it. */
+  manual: boolean;
   /** The earliest and latest that its true start can be, by which Strava sorts and filters. */
   start: Span | null;
 }
@@ -55,11 +57,7 @@ function timeOf(text?: string | null): number | null {
   return ms >= 0 && ms < LAST_INSTANT ? ms : null;
 }
 
-function readRow(
-  row: unknown,
-  keyWithoutId: (row: unknown) => string,
-  includeWalks: boolean,
-): Listed {
+function readRow(row: unknown, keyWithoutId: (row: unknown) => string): Listed {
   const head = headSchema.parse(row);
   const id = head.id ? String(head.id) : null;
   const stated = timeOf(head.start_date);
@@ -72,7 +70,7 @@ function readRow(
         ? behindHiddenStart(stated)
         : { from: stated, to: stated };
   const sportType = head.sport_type ?? head.type;
-  const walk = isWalk(sportType ?? '');
+  const manual = head.manual ?? false;
   const key = id ?? keyWithoutId(row);
   const title = head.name?.trim() || (sportType ?? 'Untitled');
   const leaveOut = (
@@ -80,7 +78,7 @@ function readRow(
     reason: string,
   ): Listed => ({
     id,
-    walk,
+    manual,
     start,
     entry: {
       key,
@@ -88,12 +86,11 @@ function readRow(
       title,
       reason,
       startedAt: stated === null ? undefined : toInstant(stated),
-      walk: walk && outcome === 'unsupported',
     },
   });
 
   if (!sportType) return leaveOut('unreadable', 'Strava gave no sport.');
-  const sport = sportFromStrava(sportType, includeWalks);
+  const sport = sportFromStrava(sportType, true);
   if (!sport)
     return leaveOut('unsupported', `${sportType} is not a run or a ride.`);
   if (!id) return leaveOut('unreadable', 'Strava gave no id.');
@@ -124,16 +121,21 @@ function readRow(
     polyline: figures.map?.summary_polyline || null,
     deviceName: figures.device_name ?? null,
   };
-  return { id, walk, start, entry: { key, activity } };
+  return {
+    id,
+    manual,
+    start,
+    entry: { key, activity, walk: isWalk(sportType) },
+  };
 }
 
 /** Reads Strava's activities. One with no id is known by its content, since two pages may both show it. */
-export function readRows(rows: unknown[], includeWalks: boolean): Listed[] {
+export function readRows(rows: unknown[]): Listed[] {
   const copies = new Map<string, number>();
   function keyWithoutId(row: unknown): string {
     const digest = hash('sha256', JSON.stringify(row));
     copies.set(digest, (copies.get(digest) ?? 0) + 1);
     return `${digest} ${copies.get(digest)}`;
   }
-  return rows.map(row => readRow(row, keyWithoutId, includeWalks));
+  return rows.map(row => readRow(row, keyWithoutId));
 }

@@ -1,13 +1,20 @@
+import type { Span } from '@eqt/core/duplicates/spans';
+import { seesPrivate } from '@eqt/core/strava/scope';
 import { toInstant } from '@eqt/core/time';
 import { and, eq, gte, isNull, lt, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import { activities } from '../../db/schema/activities';
+import { importedWalks as walks } from '../../db/schema/imports';
 import { stravaSightings as sightings } from '../../db/schema/strava';
 import type { Db } from '../../db/types';
-import { seesPrivate, type StoredLink } from './link';
+import { walksAmong } from '../report/heldWalks';
+import type { Task } from '../tasks/task';
+import type { StoredLink } from './link';
 import type { Listed } from './rows';
-import type { Task } from './tasks';
 
 const SUSPECTS_AT_ONCE = 20;
+
+export const HELD_FROM_API = sql`${walks.held} ->> 'origin' = 'api'`;
 
 export const apiImportsOf = (userId: string): SQL =>
   and(
@@ -16,13 +23,13 @@ export const apiImportsOf = (userId: string): SQL =>
     isNull(activities.deletedAt),
   )!;
 
-/** Imports that this link would still be shown, if Strava had them, and that meet `condition`. */
-function visibleImports(
+/** This link would still be shown the activity if Strava had it, and its sighting meets `condition`. */
+function isVisible(
   db: Db,
   link: StoredLink,
-  which: SQL | undefined,
-  condition: SQL = sql`true`,
-) {
+  externalId: PgColumn,
+  condition?: SQL,
+): SQL {
   // A subquery for each row is an index look-up, whatever the planner believes about the tables' sizes.
   const sighted = db
     .select({
@@ -36,90 +43,93 @@ function visibleImports(
     .where(
       and(
         eq(sightings.userId, link.userId),
-        eq(sightings.externalId, activities.externalId),
+        eq(sightings.externalId, externalId),
       ),
     );
-  return db
-    .select({ id: activities.id, externalId: activities.externalId })
-    .from(activities)
-    .where(and(apiImportsOf(link.userId), which, sql`${sighted}`));
+  return sql`${sighted}`;
 }
 
-const among = (externalIds: string[]): SQL =>
-  sql`${activities.externalId} = any(${sql.param(externalIds)}::text[])`;
-
-/** Strava's ids of the imports in the task's range that its listing did not show. */
+/** Strava's ids of the imports in `range` that the task's listing did not show. */
 export async function unlisted(
   db: Db,
   link: StoredLink,
-  { id, range }: Task,
+  taskId: number,
+  range: Span,
 ): Promise<string[]> {
-  const rows = await visibleImports(
-    db,
-    link,
-    and(
-      gte(activities.startedAt, toInstant(range!.from)),
-      lt(activities.startedAt, toInstant(range!.to)),
-    ),
-    lt(sightings.taskId, id),
-  ).limit(SUSPECTS_AT_ONCE);
+  const rows = await db
+    .select({ externalId: activities.externalId })
+    .from(activities)
+    .where(
+      and(
+        apiImportsOf(link.userId),
+        gte(activities.startedAt, toInstant(range.from)),
+        lt(activities.startedAt, toInstant(range.to)),
+        isVisible(
+          db,
+          link,
+          activities.externalId,
+          lt(sightings.taskId, taskId),
+        ),
+      ),
+    )
+    .limit(SUSPECTS_AT_ONCE);
   return rows.map(row => row.externalId!);
 }
 
-/** Our ids of the imports that a 404 for `externalId` proves to be gone. */
-export async function provenGone(
-  db: Db,
+/**
+ * Strava has told this link that these are gone, or no longer runs or rides. Forgets those among
+ * the held walks, and gives our ids of the activities to remove.
+ */
+export async function withdrawn(
+  tx: Db,
   link: StoredLink,
-  externalId: string,
+  externalIds: string[],
 ): Promise<string[]> {
-  return (await visibleImports(db, link, among([externalId]))).map(
-    row => row.id,
-  );
-}
-
-/** Our ids of the imports that Strava now gives as another sport. A walk that was let in stays. */
-export async function nowOtherSports(
-  db: Db,
-  link: StoredLink,
-  listed: Listed[],
-): Promise<string[]> {
-  const others = listed.filter(
-    ({ id, entry }) =>
-      id && 'outcome' in entry && entry.outcome === 'unsupported',
-  );
-  if (others.length === 0) return [];
-  const walks = others.flatMap(({ id, walk }) => (walk ? id! : []));
-  const rows = await visibleImports(
-    db,
-    link,
-    among(others.map(({ id }) => id!)),
-    sql`not (${sightings.walk} and ${among(walks)})`,
-  );
+  if (externalIds.length === 0) return [];
+  await tx
+    .delete(walks)
+    .where(
+      and(
+        walksAmong(link.userId, externalIds),
+        HELD_FROM_API,
+        isVisible(tx, link, walks.externalId),
+      ),
+    );
+  const rows = await tx
+    .select({ id: activities.id })
+    .from(activities)
+    .where(
+      and(
+        apiImportsOf(link.userId),
+        sql`${activities.externalId} = any(${sql.param(externalIds)}::text[])`,
+        isVisible(tx, link, activities.externalId),
+      ),
+    );
   return rows.map(row => row.id);
 }
 
 export async function recordSightings(
   tx: Db,
   link: StoredLink,
-  task: Task,
+  taskId: number,
   listed: Listed[],
 ): Promise<void> {
-  const walkById = new Map(
-    listed.flatMap(({ id, walk }) => (id ? [[id, walk]] : [])),
+  const manualById = new Map(
+    listed.flatMap(({ id, manual }) => (id ? [[id, manual]] : [])),
   );
   await tx
     .insert(sightings)
     .select(
       sql`
       select ${link.userId}::uuid, key, ${link.athleteId}::bigint, ${seesPrivate(link.scope)}::boolean,
-        value::boolean, ${task.id}::bigint
-      from json_each_text(${JSON.stringify(Object.fromEntries(walkById))}::text::json)`,
+        ${taskId}::bigint, value::boolean
+      from json_each_text(${JSON.stringify(Object.fromEntries(manualById))}::text::json)`,
     )
     .onConflictDoUpdate({
       target: [sightings.userId, sightings.externalId],
       set: {
         seesPrivate: sql`${sightings.seesPrivate} or excluded.sees_private`,
-        walk: sql`excluded.walk`,
+        trackless: sql`${sightings.trackless} or excluded.trackless`,
         taskId: sql`greatest(${sightings.taskId}, excluded.task_id)`,
       },
     });

@@ -1,74 +1,94 @@
 import type { Span } from '@eqt/core/duplicates/spans';
-import { and, eq } from 'drizzle-orm';
-import { stravaLinks, stravaTasks } from '../../db/schema/strava';
-import { endImport } from '../report/lifecycle';
+import { toInstant } from '@eqt/core/time';
+import type { Db } from '../../db/types';
+import type { Turn } from '../../db/withAthlete';
+import type { Services } from '../../services';
+import { takeBack, takeIn } from '../report/batch';
+import { saveImportSettings } from '../report/settings';
+import type { Setback, Source } from '../tasks/source';
+import { advance, complete, resumeStopped, type Task } from '../tasks/task';
+import { limitLiftsAt } from './allowance';
 import { failedWith, StravaFailure } from './failure';
-import { workingLink } from './link';
+import { workingLink, type StoredLink } from './link';
+import { placeAfter, placeToResume, stillToList, type Listing } from './paging';
 import { checkAccess, listPage, readActivity, type Reader } from './reads';
 import { readRows, type Listed } from './rows';
-import { markChecked, provenGone, unlisted } from './sightings';
-import type { Task } from './tasks';
-import { placeAfter, stillToList } from './paging';
-import { advance, takeBack, takeIn } from './store';
+import { markChecked, recordSightings, unlisted, withdrawn } from './sightings';
+import { STRAVA_KINDS } from './tasks';
 
 /** A million activities: only a listing that never ends gets this far. */
 const MAX_PAGES = 5000;
 
-/** Gives the task as it then stands, or nothing if it has ended. */
-type Step = (reader: Reader, task: Task) => Promise<Task | undefined>;
+/** With the waits between them, about three hours. */
+const OUTAGE_RETRIES = 20;
+
+/** Only a listing has a place. */
+type StravaTask = Task<Listing | null>;
+type Step = (
+  reader: Reader,
+  task: StravaTask,
+) => Promise<StravaTask | undefined>;
 
 const mayLieIn = ({ start }: Listed, { from, to }: Span): boolean =>
   !start || (start.to >= from && start.from < to);
 
+async function store(
+  tx: Db,
+  turn: Turn,
+  { id, importId }: StravaTask,
+  link: StoredLink,
+  listed: Listed[],
+): Promise<void> {
+  if (listed.length === 0) return;
+  const otherSports = listed.flatMap(({ id, entry }) =>
+    id && 'outcome' in entry && entry.outcome === 'unsupported' ? id : [],
+  );
+  await takeBack(tx, turn, importId, await withdrawn(tx, link, otherSports));
+  await recordSightings(tx, link, id, listed);
+  await takeIn(
+    tx,
+    turn,
+    importId,
+    listed.map(({ entry }) => entry),
+  );
+}
+
 const list: Step = async (reader, task) => {
-  const [page, range] = [task.page!, task.range!];
-  if (page > MAX_PAGES)
-    throw new StravaFailure('unavailable', { cause: 'endless listing' });
-  const { link, body } = await listPage(reader, stillToList(range), page);
-  const listed = readRows(body, task.includeWalks);
-  const wanted = listed.filter(row => mayLieIn(row, range));
-  return advance(reader.services, task, placeAfter(task, listed), (tx, turn) =>
-    takeIn(tx, turn, task, link, wanted),
+  const listing = task.place!;
+  const page = listing.page!;
+  if (page > MAX_PAGES) throw new Error('Strava’s listing never ends');
+  const { link, body } = await listPage(reader, stillToList(listing), page);
+  const listed = readRows(body);
+  const wanted = listed.filter(row => mayLieIn(row, listing));
+  const place = placeAfter(listing, listed);
+  return advance(reader.services, task, { place }, (tx, turn) =>
+    store(tx, turn, task, link, wanted),
   );
 };
 
 async function mirror(
   reader: Reader,
-  task: Task,
+  task: StravaTask,
   id: string,
-): Promise<Task | undefined> {
+): Promise<StravaTask | undefined> {
   const { link, body } = await readActivity(reader, id);
   return advance(reader.services, task, {}, async (tx, turn) => {
-    if (body)
-      await takeIn(tx, turn, task, link, readRows([body], task.includeWalks));
-    else await takeBack(tx, turn, task, await provenGone(tx, link, id));
+    if (body) await store(tx, turn, task, link, readRows([body]));
+    else
+      await takeBack(tx, turn, task.importId, await withdrawn(tx, link, [id]));
     await markChecked(tx, task, id);
   });
 }
 
 const finish: Step = async ({ services }, task) => {
   await advance(services, task, {}, async (tx, turn) => {
-    const ownLink = eq(stravaLinks.userId, task.userId);
-    if (task.importId) {
-      await tx
-        .update(stravaLinks)
-        .set({ lastImportAt: task.createdAt })
-        .where(ownLink);
-      return endImport(tx, turn, task.importId, {});
-    }
-    if (task.kind === 'lookBack') {
-      await tx
-        .update(stravaLinks)
-        .set({ lookedAt: task.createdAt })
-        .where(ownLink);
-    }
-    // An event that came again meanwhile keeps its task, for another look.
-    const answered = task.range
-      ? undefined
-      : eq(stravaTasks.repeats, task.repeats);
-    await tx
-      .delete(stravaTasks)
-      .where(and(eq(stravaTasks.id, task.id), answered));
+    await complete(tx, turn, task);
+    if (task.kind === 'lookBack')
+      await saveImportSettings(tx, task.userId, {
+        lookedAt: toInstant(turn.now),
+      });
+    // Strava answers again, so whatever stopped an import is over.
+    await resumeStopped(tx, turn);
   });
   return undefined;
 };
@@ -76,7 +96,8 @@ const finish: Step = async ({ services }, task) => {
 /** Absence from a listing proves nothing, so each missing import is asked for by its id. */
 const checkUnlisted: Step = async (reader, task) => {
   const { db } = reader.services;
-  const ids = await unlisted(db, await workingLink(db, task.userId), task);
+  const link = await workingLink(db, task.userId);
+  const ids = await unlisted(db, link, task.id, task.place!);
   if (ids.length === 0) return finish(reader, task);
   for (const id of ids) {
     try {
@@ -90,9 +111,40 @@ const checkUnlisted: Step = async (reader, task) => {
   return task;
 };
 
-export const takeStep: Step = async (reader, task) => {
-  if (task.range) return (task.page ? list : checkUnlisted)(reader, task);
-  if (task.kind === 'access') await checkAccess(reader);
-  else await mirror(reader, task, task.subject);
-  return finish(reader, task);
-};
+function setbackOf(failure: StravaFailure, now: number): Setback {
+  const { kind, code, message, detail } = failure;
+  return {
+    error: { code, message },
+    until:
+      kind === 'limit' ? (detail.until ?? limitLiftsAt(null, now)) : undefined,
+    retries: kind === 'outage' ? OUTAGE_RETRIES : 0,
+    mendable: true,
+  };
+}
+
+export const stravaSource = ({
+  clock,
+  logger,
+}: Services): Source<Listing | null> => ({
+  kinds: STRAVA_KINDS,
+  slots: 4,
+  lockOf: ({ userId }) => `strava tasks ${userId}`,
+  placeToResume: place => place && placeToResume(place),
+
+  async step(services, task, signal) {
+    const { userId, createdAt, kind, place, subject } = task;
+    const reader = { services, userId, signal, askedAt: Date.parse(createdAt) };
+    if (place) return (place.page ? list : checkUnlisted)(reader, task);
+    if (kind === 'access') await checkAccess(reader);
+    else await mirror(reader, task, subject);
+    return finish(reader, task);
+  },
+
+  setbackOf(error) {
+    if (!(error instanceof StravaFailure)) return undefined;
+    const { kind, detail } = error;
+    if (detail.cause)
+      logger.warn({ kind, cause: detail.cause }, 'Strava could not be read');
+    return setbackOf(error, clock.now());
+  },
+});
