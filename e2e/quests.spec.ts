@@ -40,7 +40,7 @@ test('a quest from Join, through its checkpoints, to the badge', async ({
   await inspect(page, 'join-earlier');
   await page.getByRole('radio', { name: 'Now' }).click();
   await button(page, 'Join').click();
-  await expect(text(page, '11 km to Cireglio')).toBeVisible();
+  await expect(text(page, 'About 70 m up, 11 km to Cireglio')).toBeVisible();
   await inspect(page, 'quest-joined');
 
   await button(page, 'Back').click();
@@ -54,7 +54,7 @@ test('a quest from Join, through its checkpoints, to the badge', async ({
   await finishRecording(page);
   await expect(text(page, 'From 0 to 15/50 km (30%)')).toBeVisible();
   await card(page, /Cireglio.*Le Piastre/).click();
-  await expect(card(page, /Le Piastre.*run/i)).toBeVisible();
+  await expect(card(page, /^Le Piastre.*\d{4}/)).toBeVisible();
   await inspect(page, 'quest-midway');
 
   await page.goto('/');

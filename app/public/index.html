@@ -20,7 +20,7 @@
         flex: 1;
         display: grid;
         place-items: center;
-        background: #e86a1e;
+        background: #cf4a00;
         color: #fff;
         font:
           bold 22px system-ui,
@@ -29,9 +29,6 @@
       @media (prefers-color-scheme: dark) {
         body {
           background: #121316;
-        }
-        #splash {
-          background: #8f4010;
         }
       }
     </style>

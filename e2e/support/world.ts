@@ -71,10 +71,14 @@ export async function livedInAccount(server, olderActivities = 0) {
   await ok(athlete.put(friendship, { state: 'accepted' }));
   await coveredDaysAgo(friend, 'ride', 84, 2);
 
+  const course = `courses/${questNamed('Western States 100').id}`;
   const screens = {
     quests: 'quests',
     join: `join/${questNamed('Race Across America').id}`,
     quest: `quests/${enrollmentId}`,
+    course: `${course}?enrollmentId=${enrollmentId}`,
+    checkpoint: `${course}/6?enrollmentId=${enrollmentId}`,
+    share: `share/${badgeId}`,
     activity: `activities/${activityId}`,
     history: 'history',
     profile: 'profile',

@@ -2,9 +2,9 @@ import { moderateScale } from 'react-native-size-matters';
 
 const light = {
   brand: '#e86a1e',
-  chrome: '#e86a1e',
-  fill: '#b25115',
-  accent: '#b25115',
+  /** The lightest orange that small white text can stand on. */
+  fill: '#cf4a00',
+  accent: '#bd4400',
   wash: '#fdf0e7',
   onFill: '#ffffff',
   page: '#f6f5f5',
@@ -24,7 +24,6 @@ export const PALETTES: Record<'light' | 'dark', Colors> = {
   light,
   dark: {
     ...light,
-    chrome: '#8f4010',
     accent: '#ff9a5c',
     wash: '#33241b',
     page: '#121316',
@@ -51,4 +50,5 @@ export const SPACE = {
 };
 export const RADIUS = 4;
 export const TAP_TARGET = 44;
+export const HEADER_HEIGHT = 54;
 export const PRESSED_OPACITY = 0.6;

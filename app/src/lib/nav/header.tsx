@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '~/hooks/useTheme';
-import { SPACE, TAP_TARGET } from '~/util/theme';
+import { HEADER_HEIGHT, SPACE, TAP_TARGET } from '~/util/theme';
 import { IconButton } from '~/views/components/button/iconButton';
 import { Inline } from '~/views/components/layout';
 import { Mark } from '~/views/components/mark';
@@ -21,7 +21,7 @@ export function Header({ title, onBack, action }: Props): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
-    <View style={{ backgroundColor: colors.chrome, paddingTop: insets.top }}>
+    <View style={{ backgroundColor: colors.fill, paddingTop: insets.top }}>
       <Inline style={styles.bar}>
         <View style={styles.side}>
           {onBack ? (
@@ -53,6 +53,6 @@ export function Header({ title, onBack, action }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { height: 54, paddingHorizontal: SPACE.s },
+  bar: { height: HEADER_HEIGHT, paddingHorizontal: SPACE.s },
   side: { minWidth: TAP_TARGET, alignItems: 'center' },
 });

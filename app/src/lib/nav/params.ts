@@ -20,7 +20,11 @@ export type StackParams = {
   ManualActivity: undefined;
   Join: { questId: string };
   Quest: { enrollmentId: string };
+  Course: { questId: string; enrollmentId?: string };
+  Checkpoint: { questId: string; enrollmentId?: string; index: number };
   Badge: { badgeId: string };
+  /** A badge, or an enrolment with one of its checkpoints. */
+  Share: { id: string; checkpoint?: number };
   ExpeditionBuilder: undefined;
   Challenges: undefined;
   LiveChallenge: { id: string };

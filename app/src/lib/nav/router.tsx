@@ -14,6 +14,8 @@ import { AddFriendScene } from '~/views/scenes/addFriend';
 import { BadgeScene } from '~/views/scenes/badge';
 import { ChallengesScene } from '~/views/scenes/challenges';
 import { ChangePasswordScene } from '~/views/scenes/changePassword';
+import { CheckpointScene } from '~/views/scenes/checkpoint';
+import { CourseScene } from '~/views/scenes/course';
 import { ExpeditionBuilderScene } from '~/views/scenes/expeditionBuilder';
 import { FeedScene } from '~/views/scenes/feed';
 import { HistoryScene } from '~/views/scenes/history';
@@ -27,6 +29,7 @@ import { QuestScene } from '~/views/scenes/quest';
 import { RecordScene } from '~/views/scenes/record';
 import { ResetPasswordScene } from '~/views/scenes/resetPassword';
 import { SettingsScene } from '~/views/scenes/settings';
+import { ShareScene } from '~/views/scenes/share';
 import { SignInScene } from '~/views/scenes/signIn';
 import { StravaReturnScene } from '~/views/scenes/stravaReturn';
 import { SyncScene } from '~/views/scenes/sync';
@@ -127,6 +130,21 @@ function Routes({ stage }: { stage: Stage }): ReactElement {
               name="Quest"
               component={QuestScene}
               options={{ title: t('Quest') }}
+            />
+            <Stack.Screen
+              name="Course"
+              component={CourseScene}
+              options={{ title: t('Map') }}
+            />
+            <Stack.Screen
+              name="Checkpoint"
+              component={CheckpointScene}
+              options={{ title: t('Checkpoint') }}
+            />
+            <Stack.Screen
+              name="Share"
+              component={ShareScene}
+              options={{ title: t('Share') }}
             />
             <Stack.Screen
               name="Badge"

@@ -1,6 +1,6 @@
 import { useId, type ReactElement } from 'react';
 
-import Svg, { Circle, Defs, Path, Text, TextPath } from 'react-native-svg';
+import Svg, { Circle, Defs, G, Path, Text, TextPath } from 'react-native-svg';
 import { SVG_FONT } from '~/util/svgFont';
 import type { Design } from './design';
 import { VIEW_BOX, WINDOW_RADIUS } from './geometry';
@@ -21,18 +21,19 @@ function lettering(title: string): string {
     : letters.join('');
 }
 
-export function Medal({
+/** Drawn about the origin, 120 units across. */
+export function MedalFace({
   design,
-  size,
+  titled,
 }: {
   design: Design;
-  size: number;
+  titled: boolean;
 }): ReactElement {
   const arc = useId();
   const { ink, metal, far } = design.scenery;
   const title = lettering(design.title);
   return (
-    <Svg width={size} height={size} viewBox={VIEW_BOX}>
+    <G>
       <Defs>
         <Path id={arc} d={TITLE_ARC} />
       </Defs>
@@ -45,7 +46,7 @@ export function Medal({
       <Circle r={52.5} fill={ink} />
       <Circle r={WINDOW_RADIUS + 1} fill={metal} />
       <Picture {...design} />
-      {size >= TITLE_FROM_SIZE && (
+      {titled && (
         <Text
           fill={CREAM}
           fontFamily={SVG_FONT}
@@ -77,6 +78,18 @@ export function Medal({
         strokeWidth={1.4}
         strokeLinecap="round"
       />
-    </Svg>
+    </G>
   );
 }
+
+export const Medal = ({
+  design,
+  size,
+}: {
+  design: Design;
+  size: number;
+}): ReactElement => (
+  <Svg width={size} height={size} viewBox={VIEW_BOX}>
+    <MedalFace design={design} titled={size >= TITLE_FROM_SIZE} />
+  </Svg>
+);

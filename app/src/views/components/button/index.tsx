@@ -7,7 +7,7 @@ import { Tappable, type TappableProps } from '../tappable';
 import { AppText } from '../text';
 
 const KINDS = {
-  primary: { ink: 'onFill', ground: 'brand', edge: 'brand' },
+  primary: { ink: 'onFill', ground: 'fill', edge: 'fill' },
   secondary: { ink: 'accent', ground: 'surface', edge: 'brand' },
   danger: { ink: 'bad', ground: 'surface', edge: 'bad' },
   link: { ink: 'accent' },
@@ -18,8 +18,6 @@ interface Look {
   ground?: ColorName;
   edge?: ColorName;
 }
-
-const SMALL_PRIMARY: Look = { ink: 'onFill', ground: 'fill', edge: 'fill' };
 
 interface Props extends Omit<TappableProps, 'children'> {
   label: string;
@@ -43,8 +41,7 @@ export function Button({
   ...rest
 }: Props): ReactElement {
   const { colors } = useTheme();
-  const { ink, ground, edge }: Look =
-    small && kind === 'primary' ? SMALL_PRIMARY : KINDS[kind];
+  const { ink, ground, edge }: Look = KINDS[kind];
   return (
     <Tappable
       aria-label={label}

@@ -1,7 +1,15 @@
 import type { Size } from '@eqt/core/geo/camera';
 import type { Trail } from '@eqt/core/trail/trail';
 import { useId, type ReactElement } from 'react';
-import { Circle, Defs, G, Path, Rect } from 'react-native-svg';
+import {
+  Circle,
+  Defs,
+  G,
+  LinearGradient,
+  Path,
+  Rect,
+  Stop,
+} from 'react-native-svg';
 import { farRange, Haze, starField, Sun } from '../scenery/backdrop';
 import { fade } from '../scenery/fade';
 import { randomFrom } from '../scenery/random';
@@ -17,12 +25,15 @@ export function Sky({
   size: { width, height },
   frame: { top, base },
   bare,
+  sunless,
 }: {
   questId: string;
   size: Size;
   frame: Pick<Frame, 'top' | 'base'>;
   /** No course will stand in front, so it needs a foreground of its own. */
   bare?: boolean;
+  /** A medal will take the sun's place. */
+  sunless?: boolean;
 }): ReactElement {
   const id = useId();
   const { sky, far, ink, jagged, snowy, relief } = sceneryFor(questId);
@@ -34,13 +45,16 @@ export function Sky({
   return (
     <G>
       <Defs>
-        {fade(
-          id,
-          mix(ink, sky[0], 0.35),
-          sky[0],
-          mix(sky[0], sky[1], 0.7),
-          sky[1],
-        )}
+        <LinearGradient id={id} x1="0" y1="0" x2="0" y2="1">
+          <Stop offset={0} stopColor={mix(ink, sky[0], 0.35)} />
+          <Stop offset={(0.6 * top) / base} stopColor={sky[0]} />
+          <Stop offset={top / base} stopColor={mix(sky[0], sky[1], 0.28)} />
+          <Stop
+            offset={(top + 0.4 * depth) / base}
+            stopColor={mix(sky[0], sky[1], 0.72)}
+          />
+          <Stop offset={1} stopColor={sky[1]} />
+        </LinearGradient>
       </Defs>
       <Rect width={width} height={height} fill={ink} />
       <Rect width={width} height={base} fill={`url(#${id})`} />
@@ -51,11 +65,13 @@ export function Sky({
         strokeLinecap="round"
         opacity={0.3}
       />
-      <Sun
-        x={width * (0.2 + 0.45 * random())}
-        y={foot - rise - depth * 0.06}
-        radius={depth * 0.1}
-      />
+      {!sunless && (
+        <Sun
+          x={width * (0.48 + 0.22 * random())}
+          y={foot - rise}
+          radius={depth * 0.1}
+        />
+      )}
       {farRange({
         skyline: { width, foot, rise, base },
         jagged,

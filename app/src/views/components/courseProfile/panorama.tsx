@@ -104,9 +104,7 @@ function Legend({
         y={top - 6}
         textAnchor={flagIsLeft ? 'end' : 'start'}
       >
-        {relief?.climbedM
-          ? height
-          : t('Schematic, to about {{height}}', { height })}
+        {relief?.climbedM ? height : t('Schematic profile')}
       </Text>
       <Text x={west} y={caption}>
         {shortened(places[0]?.name)}
@@ -129,6 +127,8 @@ interface Props {
   height: number;
   /** Adds the checkpoints, the top height and the names of the ends. */
   detailed?: boolean;
+  /** The setting for a medal: it takes the spare height, and has no sun. */
+  stage?: boolean;
 }
 
 const Drawing = memo(function Drawing({
@@ -137,12 +137,14 @@ const Drawing = memo(function Drawing({
   progress,
   height,
   detailed,
+  stage,
   size,
 }: Props & { size: Size }): ReactElement {
   const units = useUnits();
   const captioned = detailed && !!trail?.relief;
   const base = size.height - (captioned ? CAPTION_HEIGHT : 0);
-  const flagged = captioned || (!!trail?.relief && progress !== undefined);
+  const flagged =
+    captioned || (!!trail?.relief && progress !== undefined && !stage);
   const frame = {
     left: 0,
     right: size.width,
@@ -154,7 +156,7 @@ const Drawing = memo(function Drawing({
     trail?.relief && shapeOf(trail.relief, [0, trail.lengthM], frame);
   return (
     <Svg {...size}>
-      <Sky {...{ questId, size, frame }} bare={!shape} />
+      <Sky {...{ questId, size, frame }} bare={!shape} sunless={stage} />
       {shape && (
         <>
           {detailed && <Legend {...{ trail, shape, frame, progress }} />}
@@ -184,7 +186,10 @@ export function Panorama({
     <View
       testID="panorama"
       onLayout={onLayout}
-      style={{ backgroundColor: ink, paddingBottom: props.height }}
+      style={[
+        { backgroundColor: ink, paddingBottom: props.height },
+        props.stage && styles.stage,
+      ]}
     >
       <View aria-hidden style={StyleSheet.absoluteFill}>
         {size && <Drawing {...props} size={size} />}
@@ -193,3 +198,5 @@ export function Panorama({
     </View>
   );
 }
+
+const styles = StyleSheet.create({ stage: { flexGrow: 1 } });

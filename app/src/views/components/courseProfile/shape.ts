@@ -21,8 +21,10 @@ export interface Shape {
   area(stretch: Stretch): string;
 }
 
-const PIXELS_PER_POINT = 2.5;
-/** A range of heights under this does not fill the frame, so that a flat course looks flat. */
+const PIXELS_PER_POINT = 3;
+/** Heights that differ by less than this share of the distance don't fill the frame, so that flat looks flat. */
+const FULL_SLOPE = 0.02;
+/** Nor do they need to differ by more than this, however long the distance. */
 const FULL_RANGE_M = 900;
 const LEAST_RANGE_M = 20;
 
@@ -51,14 +53,13 @@ const tenths = (value: number): number => Math.round(value * 10) / 10;
 
 export function shapeOf(relief: Relief, view: Stretch, frame: Frame): Shape {
   const perMetre = (frame.right - frame.left) / (view[1] - view[0]);
-  const drawn = thinned(
-    heightsAlong(relief, view),
-    PIXELS_PER_POINT / perMetre,
-  );
-  const lowestM = Math.min(...drawn.heightsM);
-  const highestM = Math.max(...drawn.heightsM);
+  const pairs = heightsAlong(relief, view);
+  const drawn = thinned(pairs, PIXELS_PER_POINT / perMetre);
+  const heightsM = pairs.map(pair => pair[1]);
+  const [lowestM, highestM] = [Math.min(...heightsM), Math.max(...heightsM)];
   const rangeM = Math.max(LEAST_RANGE_M, highestM - lowestM);
-  const filled = Math.min(1, Math.sqrt(rangeM / FULL_RANGE_M));
+  const fullM = Math.min(FULL_RANGE_M, FULL_SLOPE * (view[1] - view[0]));
+  const filled = Math.min(1, Math.sqrt(rangeM / fullM));
 
   const x = (amount: number): number =>
     frame.left + (amount - view[0]) * perMetre;

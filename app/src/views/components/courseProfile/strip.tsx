@@ -87,7 +87,7 @@ function Drawing({
               strokeWidth={2}
             />
           ))}
-      {progress !== undefined && (
+      {progress === to && (
         <Circle
           testID="profile-marker"
           cx={shape.x(to)}

@@ -17,10 +17,11 @@ import Svg, {
   Stop,
 } from 'react-native-svg';
 import type { Badge } from '@eqt/core/api/quests';
-import { useTheme } from '~/hooks/useTheme';
 import { BadgeArt } from '../badgeArt';
 import { randomFrom } from '../scenery/random';
+import { CREAM } from '../scenery/sceneries';
 
+const COLORS = ['#ffb03a', CREAM, '#f0701c', '#7fc79e'];
 const LARGEST_BADGE = 230;
 const FLIGHT_MS = 2200;
 
@@ -68,9 +69,14 @@ function Piece({
 }
 
 /** The badge springs in over rays and confetti. With reduced motion, it is simply there. */
-export function Burst({ badge }: { badge: Badge }): ReactElement {
-  const { colors } = useTheme();
-  const size = Math.min(LARGEST_BADGE, 0.28 * useWindowDimensions().height);
+export function Burst({
+  badge,
+  confetti,
+}: {
+  badge: Badge;
+  confetti: boolean;
+}): ReactElement {
+  const size = Math.min(LARGEST_BADGE, 0.25 * useWindowDimensions().height);
   const arrival = useSharedValue(0);
   const flight = useSharedValue(0);
   useEffect(() => {
@@ -93,10 +99,9 @@ export function Burst({ badge }: { badge: Badge }): ReactElement {
     opacity: Math.min(1, 5 * flight.get()),
     transform: [{ rotate: `${-30 * (1 - flight.get()) ** 2}deg` }],
   }));
-  const confetti = [colors.brand, colors.info, colors.good, colors.accent];
 
   return (
-    <View aria-hidden style={[styles.stage, { height: 1.5 * size }]}>
+    <View aria-hidden style={[styles.stage, { minHeight: 1.15 * size }]}>
       <Animated.View style={[styles.layer, raysStyle]}>
         <Svg width={1.9 * size} height={1.9 * size} viewBox="-1 -1 2 2">
           <Defs>
@@ -107,22 +112,23 @@ export function Burst({ badge }: { badge: Badge }): ReactElement {
               r={1}
               gradientUnits="userSpaceOnUse"
             >
-              <Stop offset={0.3} stopColor={colors.brand} stopOpacity={0.4} />
-              <Stop offset={0.95} stopColor={colors.brand} stopOpacity={0} />
+              <Stop offset={0.3} stopColor={CREAM} stopOpacity={0.3} />
+              <Stop offset={0.95} stopColor={CREAM} stopOpacity={0} />
             </RadialGradient>
           </Defs>
           <Circle r={1} fill="url(#glow)" opacity={0.4} />
           <Path d={RAYS} fill="url(#glow)" />
         </Svg>
       </Animated.View>
-      {PIECES.map((piece, index) => (
-        <Piece
-          key={index}
-          {...piece}
-          color={confetti[index % confetti.length] ?? colors.brand}
-          flight={flight}
-        />
-      ))}
+      {confetti &&
+        PIECES.map((piece, index) => (
+          <Piece
+            key={index}
+            {...piece}
+            color={COLORS[index % COLORS.length] ?? CREAM}
+            flight={flight}
+          />
+        ))}
       <Animated.View style={badgeStyle}>
         <BadgeArt badge={badge} size={size} />
       </Animated.View>
@@ -132,6 +138,7 @@ export function Burst({ badge }: { badge: Badge }): ReactElement {
 
 const styles = StyleSheet.create({
   stage: {
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     pointerEvents: 'none',

@@ -1,39 +1,41 @@
+import type { Units } from '@eqt/core/api/common';
 import type { Badge } from '@eqt/core/api/quests';
 import { formatAmount } from '@eqt/core/quests/format';
+import { trailOf } from '@eqt/core/trail/trail';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useUnits } from '~/hooks/useProfile';
+import { useProfile } from '~/hooks/useProfile';
 import { useTheme } from '~/hooks/useTheme';
 import { navigationRef } from '~/lib/nav/ref';
-import { useQuestDetail } from '~/lib/quests/detail';
+import { useQuestDetail, type QuestDetail } from '~/lib/quests/detail';
 import { formatDay } from '~/util/dates';
 import { activitiesText, daysTakenText } from '~/util/questWords';
+import { SPACE } from '~/util/theme';
+import { fromHistoryNote } from '~/util/trailWords';
 import { Button } from '../button';
-import { Column } from '../layout';
+import { Panorama } from '../courseProfile/panorama';
+import { Column, Inline } from '../layout';
+import { sceneryFor } from '../scenery/sceneries';
 import { AppText } from '../text';
 import { Burst } from './burst';
 import { Cover } from './cover';
+import { NextQuest } from './nextQuest';
 
-/** "161.3 km · 14 activities · 23 days", or the date for a challenge. */
-function Summary({ badge }: { badge: Badge }): ReactElement {
-  const units = useUnits();
-  const { data } = useQuestDetail(badge.sourceId);
-  return (
-    <AppText color="muted" center>
-      {data
-        ? [
-            formatAmount(data.enrollment.kind, data.enrollment.target, units),
-            activitiesText(data.ledger.steps.length),
-            daysTakenText(data.enrollment.startedAt, badge.earnedAt),
-          ].join(' · ')
-        : formatDay(badge.earnedAt)}
-    </AppText>
-  );
-}
+/** "161.3 km · 14 activities · 23 days". */
+const summaryOf = (
+  { enrollment, ledger }: QuestDetail,
+  badge: Badge,
+  units: Units,
+): string =>
+  [
+    formatAmount(enrollment.kind, enrollment.target, units),
+    activitiesText(ledger.steps.length),
+    daysTakenText(enrollment.startedAt, badge.earnedAt),
+  ].join(' · ');
 
 interface Props {
   badge: Badge;
@@ -49,11 +51,18 @@ export function Celebration({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { displayName, units } = useProfile();
   const insets = useSafeAreaInsets();
   useEffect(() => {
     // Some devices have no motor.
     notificationAsync(NotificationFeedbackType.Success).catch(() => {});
   }, [badge.id]);
+
+  const detail = useQuestDetail(badge.sourceId).data;
+  const enrollment = detail?.enrollment;
+  const trail = trailOf(detail?.quest, enrollment?.target);
+  const fromHistory = false;
+  const { ink } = sceneryFor(badge.designId);
 
   function view(): void {
     onClose();
@@ -62,44 +71,92 @@ export function Celebration({
 
   return (
     <Cover label={t('Badge earned')} onClose={onClose}>
-      <StatusBar style="auto" />
-      <View
-        style={[
-          styles.page,
-          {
-            backgroundColor: colors.page,
-            paddingTop: insets.top,
-            paddingBottom: insets.bottom,
-          },
-        ]}
-      >
-        <ScrollView contentContainerStyle={styles.content}>
-          <View style={styles.middle}>
-            <Burst key={badge.id} badge={badge} />
-            <Column gap="s" padded>
-              <AppText variant="large" color="accent" center>
+      <StatusBar style="light" />
+      <View style={[styles.page, { backgroundColor: ink }]}>
+        <ScrollView bounces={false} contentContainerStyle={styles.content}>
+          <Panorama
+            questId={badge.designId}
+            trail={trail}
+            progress={trail?.lengthM}
+            height={110}
+            stage
+          >
+            <Column
+              gap="xs"
+              padded
+              style={{ paddingTop: insets.top + SPACE.xl, paddingBottom: 0 }}
+            >
+              <AppText
+                variant="small"
+                color="onFill"
+                bold
+                center
+                style={styles.headline}
+              >
                 {badge.sourceType === 'quest'
                   ? t('Quest complete')
                   : t('Challenge complete')}
               </AppText>
-              <AppText variant="figure" role="heading" center>
+              <AppText variant="figure" color="onFill" role="heading" center>
                 {badge.title}
               </AppText>
-              <Summary badge={badge} />
             </Column>
-          </View>
-          <Column gap="s" padded>
+            <Burst
+              key={badge.id}
+              badge={badge}
+              confetti={detail !== undefined && !fromHistory}
+            />
+          </Panorama>
+          <Column gap="xs" padded>
+            <AppText variant="title" color="onFill" center>
+              {displayName}
+            </AppText>
+            <AppText color="onFill" center>
+              {formatDay(badge.earnedAt)}
+            </AppText>
+            {detail && (
+              <AppText variant="small" color="onFill" center>
+                {summaryOf(detail, badge, units)}
+              </AppText>
+            )}
+            {fromHistory && (
+              <AppText variant="small" color="onFill" italic center>
+                {fromHistoryNote()}
+              </AppText>
+            )}
+          </Column>
+          {enrollment && !onSkipRest && (
+            <NextQuest after={enrollment} onLeave={onClose} />
+          )}
+        </ScrollView>
+        <Column
+          gap="none"
+          padded
+          style={{
+            backgroundColor: colors.surface,
+            paddingBottom: insets.bottom + SPACE.xs,
+          }}
+        >
+          <Inline align="stretch">
             <Button
+              kind="secondary"
+              grow
+              icon="share-outline"
+              label={t('Share')}
+              onPress={() => navigationRef.navigate('Share', { id: badge.id })}
+            />
+            <Button
+              grow
               label={onSkipRest ? t('Next badge') : t('Continue')}
               onPress={onClose}
             />
-            <Button
-              kind="link"
-              label={onSkipRest ? t('Skip the rest') : t('View badge')}
-              onPress={onSkipRest ?? view}
-            />
-          </Column>
-        </ScrollView>
+          </Inline>
+          <Button
+            kind="link"
+            label={onSkipRest ? t('Skip the rest') : t('View badge')}
+            onPress={onSkipRest ?? view}
+          />
+        </Column>
       </View>
     </Cover>
   );
@@ -108,5 +165,5 @@ export function Celebration({
 const styles = StyleSheet.create({
   page: { flex: 1, overflow: 'hidden' },
   content: { flexGrow: 1 },
-  middle: { flexGrow: 1, justifyContent: 'center' },
+  headline: { textTransform: 'uppercase', letterSpacing: 2 },
 });

@@ -16,13 +16,14 @@ import { Celebration } from './celebration';
 
 const onNavigation = (listener: () => void): (() => void) =>
   navigationRef.addListener('state', listener);
-const isRecordOpen = (): boolean =>
-  navigationRef.isReady() && navigationRef.getCurrentRoute()?.name === 'Record';
+const isHeldBack = (): boolean =>
+  navigationRef.isReady() &&
+  ['Record', 'Share'].includes(navigationRef.getCurrentRoute()?.name ?? '');
 
-/** Celebrates each new badge once, and waits while Record is open. */
+/** Celebrates each new badge once. It waits while Record is open, and steps aside for Share. */
 export function FinishMoment(): ReactElement | null {
   const { data } = useCelebrations();
-  const recordOpen = useSyncExternalStore(onNavigation, isRecordOpen);
+  const heldBack = useSyncExternalStore(onNavigation, isHeldBack);
   const [dismissed, setDismissed] = useState<string[]>([]);
 
   useEffect(() => {
@@ -32,7 +33,7 @@ export function FinishMoment(): ReactElement | null {
 
   const [badge, ...queued] =
     data?.due.filter(({ id }) => !dismissed.includes(id)) ?? [];
-  if (!badge || recordOpen) return null;
+  if (!badge || heldBack) return null;
 
   const close = (badges: Badge[]): void => {
     // It closes even when the phone can't store that they were seen.

@@ -63,17 +63,19 @@ export function projectContent(
   return content;
 }
 
-export const viewOfAll = (
+type Framing = Pick<
+  SurfaceProps,
+  'size' | 'minSpanM' | 'interactive' | 'focus'
+>;
+
+/** Fits the focus where there is one, and else everything. */
+export function viewOfAll(
   { box }: MapContent,
-  {
-    size,
-    minSpanM,
-    interactive,
-  }: Pick<SurfaceProps, 'size' | 'minSpanM' | 'interactive'>,
-): Viewport =>
-  fitView(
-    box ?? INHABITED_WORLD,
-    size,
-    interactive ? INTERACTIVE_MARGIN : MARGIN,
-    minSpanM,
-  );
+  { size, minSpanM, interactive, focus }: Framing,
+): Viewport {
+  const margin = interactive ? INTERACTIVE_MARGIN : MARGIN;
+  const whole = fitView(box ?? INHABITED_WORLD, size, margin, minSpanM);
+  if (!focus) return whole;
+  const part = fitView(boxAround(projectLine(focus)), size, margin, minSpanM);
+  return { ...part, ...nearestCopy(part, whole.x) };
+}

@@ -1,6 +1,6 @@
-import type { Size } from '@eqt/core/geo/camera';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSize } from '~/hooks/useSize';
 import { useMapColors } from './look';
 import { MapSurface } from './surface';
 import type { SurfaceProps } from './types';
@@ -18,7 +18,7 @@ export function RouteMap({
   height,
   ...rest
 }: Props): ReactElement {
-  const [size, setSize] = useState<Size>();
+  const [size, onLayout] = useSize();
   const { land } = useMapColors();
   return (
     <View
@@ -28,12 +28,7 @@ export function RouteMap({
         height === undefined ? styles.fill : { height },
         { backgroundColor: land },
       ]}
-      onLayout={({ nativeEvent: { layout } }) => {
-        // A screen that is covered in the browser reports no size.
-        if (layout.width > 0 && layout.height > 0) {
-          setSize({ width: layout.width, height: layout.height });
-        }
-      }}
+      onLayout={onLayout}
     >
       {size && <MapSurface {...{ lines, markers, minSpanM, size }} {...rest} />}
     </View>

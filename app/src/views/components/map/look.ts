@@ -31,13 +31,17 @@ export const DASHES = [2, 8];
 
 /** Pins of a higher rank are drawn on top, and have first pick of where their label goes. */
 export const PINS: Record<MapMarker['kind'], { size: number; rank: number }> = {
-  position: { size: 30, rank: 4 },
+  position: { size: 30, rank: 5 },
+  next: { size: 16, rank: 4 },
   finish: { size: 20, rank: 3 },
   start: { size: 16, rank: 3 },
   checkpoint: { size: 10, rank: 1 },
   passed: { size: 10, rank: 2 },
   waypoint: { size: 12, rank: 1 },
 };
+
+export const isNamed = ({ kind, named }: Omit<MapMarker, 'point'>): boolean =>
+  kind === 'position' || !!named;
 
 export const isMajor = (kind: MapMarker['kind']): boolean =>
   PINS[kind].rank > PINS.passed.rank;

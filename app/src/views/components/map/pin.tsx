@@ -8,6 +8,7 @@ import { isMajor, PINS, useMapColors } from './look';
 import type { MapMarker } from './types';
 
 export const LABEL_HEIGHT = 18;
+export const LABEL_SIZE = 11;
 
 const disc = (size: number, fill: string, ring?: string): ViewStyle => ({
   width: size,
@@ -39,6 +40,8 @@ export function Pin({ kind }: Pick<MapMarker, 'kind'>): ReactElement {
       );
     case 'start':
       return <View style={disc(size, colors.good, casing)} />;
+    case 'next':
+      return <View style={[disc(size, casing, colors.fill), styles.thick]} />;
     case 'checkpoint':
       return <View style={disc(size, casing, ahead)} />;
     default:
@@ -49,6 +52,8 @@ export function Pin({ kind }: Pick<MapMarker, 'kind'>): ReactElement {
 export function PinLabel({
   kind,
   label,
+  named,
+  chosen,
 }: Omit<MapMarker, 'point'>): ReactElement {
   const { colors } = useTheme();
   const { plate } = useMapColors();
@@ -56,12 +61,15 @@ export function PinLabel({
   return (
     <AppText
       variant="caption"
-      color={own ? 'onFill' : 'text'}
-      bold={isMajor(kind)}
+      color={own ? 'onFill' : chosen ? 'surface' : 'text'}
+      bold={isMajor(kind) || named}
       numberOfLines={1}
       allowFontScaling={false}
       selectable={false}
-      style={[styles.label, { backgroundColor: own ? colors.fill : plate }]}
+      style={[
+        styles.label,
+        { backgroundColor: own ? colors.fill : chosen ? colors.text : plate },
+      ]}
     >
       {label}
     </AppText>
@@ -70,8 +78,9 @@ export function PinLabel({
 
 const styles = StyleSheet.create({
   raised: { borderWidth: 3, boxShadow: '0 1px 3px rgba(0, 0, 0, 0.4)' },
+  thick: { borderWidth: 4 },
   label: {
-    fontSize: 11,
+    fontSize: LABEL_SIZE,
     lineHeight: LABEL_HEIGHT,
     maxWidth: '100%',
     paddingHorizontal: 4,

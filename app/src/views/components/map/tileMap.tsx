@@ -17,8 +17,9 @@ import MapView, {
   type Region,
 } from 'react-native-maps';
 import { useTheme } from '~/hooks/useTheme';
+import { TAP_TARGET } from '~/util/theme';
 import { projectContent, viewOfAll } from './content';
-import { DASHES, LINE_WIDTH, PINS, useMapColors } from './look';
+import { DASHES, isNamed, LINE_WIDTH, PINS, useMapColors } from './look';
 import { LABEL_HEIGHT, Pin, PinLabel } from './pin';
 import type { MapMarker, SurfaceProps } from './types';
 
@@ -46,18 +47,27 @@ function regionOf(view: Viewport): Region {
   };
 }
 
-/** The athlete's own label is always shown; the others open as callouts. */
-function TilePin({ point, kind, label }: MapMarker): ReactElement {
-  const labelled = kind === 'position' && !!label;
+/** Named pins always show their labels: the athlete's above, the others below. The rest open as callouts. */
+function TilePin({ point, onPress, ...pin }: MapMarker): ReactElement {
+  const { kind, label } = pin;
+  const labelled = isNamed(pin) && !!label;
   return (
     <Marker
       coordinate={toLatLng(point)}
       anchor={CENTRE}
       zIndex={PINS[kind].rank}
-      title={labelled ? undefined : label}
+      title={labelled || onPress ? undefined : label}
+      accessibilityLabel={label}
+      onPress={onPress}
     >
-      <View collapsable={false} style={labelled && styles.labelled}>
-        {labelled && <PinLabel kind={kind} label={label} />}
+      <View
+        collapsable={false}
+        style={[
+          onPress && styles.target,
+          labelled && (kind === 'position' ? styles.above : styles.below),
+        ]}
+      >
+        {labelled && <PinLabel {...pin} />}
         <Pin kind={kind} />
       </View>
     </Marker>
@@ -90,8 +100,17 @@ export function TileMap({
     if (!touched.current) map.current?.animateToRegion(region, GLIDE_MS);
   });
   useEffect(() => {
+    touched.current = false;
+  }, [frame.focus]);
+  useEffect(() => {
     if (ready) follow();
-  }, [ready, region.latitude, region.longitude, region.longitudeDelta]);
+  }, [
+    ready,
+    frame.focus,
+    region.latitude,
+    region.longitude,
+    region.longitudeDelta,
+  ]);
 
   const stall = useEffectEvent(onStall);
   useEffect(() => {
@@ -127,16 +146,18 @@ export function TileMap({
           key={index}
           geodesic
           coordinates={line.points.map(toLatLng)}
-          strokeColor={line.muted ? ahead : colors.brand}
+          strokeColor={
+            line.muted ? ahead : line.latest ? colors.info : colors.brand
+          }
           strokeWidth={LINE_WIDTH}
           lineDashPattern={line.dashed ? TILE_DASHES : undefined}
-          zIndex={line.muted ? 0 : 1}
+          zIndex={line.muted ? 0 : line.latest ? 2 : 1}
         />
       ))}
       {markers.map((marker, index) => (
         // Google's map draws a pin once, so a new look needs a new pin.
         <TilePin
-          key={[index, marker.kind, marker.label, dark].join()}
+          key={[index, marker.kind, marker.label, marker.chosen, dark].join()}
           {...marker}
         />
       ))}
@@ -145,5 +166,16 @@ export function TileMap({
 }
 
 const styles = StyleSheet.create({
-  labelled: { alignItems: 'center', paddingBottom: LABEL_HEIGHT },
+  target: {
+    minWidth: TAP_TARGET,
+    minHeight: TAP_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  above: { alignItems: 'center', paddingBottom: LABEL_HEIGHT },
+  below: {
+    alignItems: 'center',
+    flexDirection: 'column-reverse',
+    paddingTop: LABEL_HEIGHT,
+  },
 });

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { gateway } from '~/lib/notifications/gateway';
 import { openPush } from '~/lib/notifications/open';
 import type { Push } from '~/lib/notifications/push';
-import { SPACE } from '~/util/theme';
+import { HEADER_HEIGHT, SPACE } from '~/util/theme';
 import { IconButton } from '../button/iconButton';
 import { Card } from '../card';
 import { Icon } from '../icon';
@@ -70,7 +70,8 @@ export function NotificationBanner(): ReactElement | null {
 const styles = StyleSheet.create({
   banner: {
     position: 'absolute',
-    top: SPACE.s,
+    // Below the header, so that Back stays in reach.
+    top: HEADER_HEIGHT + SPACE.s,
     left: SPACE.s,
     right: SPACE.s,
     boxShadow: '0 4px 16px rgba(0, 0, 0, 0.3)',

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { useTheme } from '~/hooks/useTheme';
 import { MIST } from './palette';
+import { Postmark } from './postmark';
 import { CARD, PlaceView } from './view';
 
 interface Props {
@@ -11,6 +12,7 @@ interface Props {
   place: Place;
   /** It is grey until then. */
   reached: boolean;
+  stampedAt?: number;
 }
 
 /** A checkpoint's picture, as wide as its parent. Screen readers skip it, so put the name beside it. */
@@ -18,6 +20,7 @@ export const Postcard = memo(function Postcard({
   trail,
   place,
   reached,
+  stampedAt,
 }: Props): ReactElement {
   const { dark } = useTheme();
   return (
@@ -37,6 +40,9 @@ export const Postcard = memo(function Postcard({
           place={place}
           palette={reached ? undefined : MIST[dark ? 'dark' : 'light']}
         />
+        {stampedAt !== undefined && (
+          <Postmark at={stampedAt} x={CARD.width - 32} y={32} />
+        )}
       </Svg>
     </View>
   );

@@ -69,5 +69,5 @@ function mistOf(light: string, dark: string): Palette {
 
 export const MIST = {
   light: mistOf('#fbfbfc', '#80858f'),
-  dark: mistOf('#5b5f69', '#16171b'),
+  dark: mistOf('#767a86', '#16171b'),
 };

@@ -10,39 +10,45 @@ import { Chip } from '../chip';
 import { Column, Inline } from '../layout';
 import { AppText } from '../text';
 
-/** A quest as it is offered: its badge, name, target, sport and time limit. */
-export function QuestFacts({
-  quest,
-  joined,
-}: {
+interface Props {
   quest: Quest;
   joined?: boolean;
-}): ReactElement {
+}
+
+/** A quest's target, sport and time limit. */
+export function QuestTerms({ quest, joined }: Props): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
-  const { id, title, kind, target, sport, timeLimitDays } = quest;
+  const { kind, target, sport, timeLimitDays } = quest;
   return (
-    <Inline gap="m">
-      <QuestArt id={id} title={title} size={88} />
-      <Column gap="xs" grow>
-        <AppText bold>{title}</AppText>
-        <AppText variant="large" color="accent">
-          {formatAmount(kind, target, units)}
-        </AppText>
-        <Inline gap="xs" wrap>
-          <Chip
-            color="muted"
-            icon={SPORT_ICONS[sport]}
-            label={sportName(sport)}
-          />
-          {timeLimitDays ? (
-            <Chip icon="time-outline" label={daysText(timeLimitDays)} />
-          ) : (
-            <Chip color="muted" label={t('No time limit')} />
-          )}
-          {joined && <Chip color="good" icon="checkmark" label={t('Joined')} />}
-        </Inline>
-      </Column>
+    <Inline justify="space-between" wrap>
+      <AppText variant="large" color="accent">
+        {formatAmount(kind, target, units)}
+      </AppText>
+      <Inline gap="xs" wrap style={{ flexShrink: 1 }}>
+        <Chip
+          color="muted"
+          icon={SPORT_ICONS[sport]}
+          label={sportName(sport)}
+        />
+        {timeLimitDays ? (
+          <Chip icon="time-outline" label={daysText(timeLimitDays)} />
+        ) : (
+          <Chip color="muted" label={t('No time limit')} />
+        )}
+        {joined && <Chip color="good" icon="checkmark" label={t('Joined')} />}
+      </Inline>
     </Inline>
   );
 }
+
+/** A quest as it is offered: its badge, name and terms. */
+export const QuestFacts = (props: Props): ReactElement => (
+  <Inline gap="m">
+    <QuestArt id={props.quest.id} title={props.quest.title} size={88} />
+    <Column gap="xs" grow>
+      <AppText bold>{props.quest.title}</AppText>
+      <QuestTerms {...props} />
+    </Column>
+  </Inline>
+);

@@ -1,4 +1,6 @@
 import type { Quest } from '@eqt/core/api/quests';
+import { creditOf } from '@eqt/core/catalogue/courses';
+import { raceFactsOf } from '@eqt/core/catalogue/quests';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { affiliationNote } from '~/util/questWords';
@@ -12,9 +14,21 @@ export function RouteNote({
 }): ReactElement | null {
   const { t } = useTranslation();
   if (!quest?.inspiredBy) return null;
+  const credit = creditOf(quest);
+  const notes = [
+    credit
+      ? t(
+          'The course is simplified, and not for navigation. From {{source}}.',
+          { source: [credit.source, ...credit.notices].join('; ') },
+        )
+      : t('The route is schematic, and not for navigation.'),
+    !raceFactsOf(quest.id)?.climbM &&
+      t('Its profile is sketched from rough checkpoint heights.'),
+    affiliationNote(),
+  ];
   return (
     <AppText variant="caption" color="muted" italic>
-      {t('The route is schematic, and not for navigation.')} {affiliationNote()}
+      {notes.filter(Boolean).join(' ')}
     </AppText>
   );
 }

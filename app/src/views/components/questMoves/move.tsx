@@ -6,11 +6,13 @@ import {
   progressParts,
 } from '@eqt/core/quests/format';
 import { milestonesPassed } from '@eqt/core/quests/milestones';
+import { trailOf } from '@eqt/core/trail/trail';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useUnits } from '~/hooks/useProfile';
+import { useQuest } from '~/hooks/useRows';
 import { useTheme } from '~/hooks/useTheme';
 import type { Moves } from '~/lib/quests/moves';
 import { courseFor, exactAmount, nextStopText } from '~/util/questWords';
@@ -19,6 +21,7 @@ import { Chip } from '../chip';
 import { Column, Inline } from '../layout';
 import { Tappable } from '../tappable';
 import { AppText } from '../text';
+import { CoveredStretch } from './stretch';
 
 /** What was done before in a quiet colour, and this activity's part in orange. */
 function MoveBar({
@@ -57,6 +60,7 @@ export function Move({
   const navigation = useNavigation();
   const units = useUnits();
   const { id, questId, title, kind, target } = enrollment;
+  const trail = trailOf(useQuest(questId).data, target);
   const after = { ...enrollment, progress: step.after };
   const passed = milestonesPassed(
     courseFor(enrollment),
@@ -84,7 +88,14 @@ export function Move({
               style={styles.whole}
             >{`+${gain ?? exactAmount(kind, step.amount, units)}`}</AppText>
           </Inline>
-          <MoveBar before={step.before / target} after={step.after / target} />
+          {trail?.relief ? (
+            <CoveredStretch trail={trail} stretch={[step.before, step.after]} />
+          ) : (
+            <MoveBar
+              before={step.before / target}
+              after={step.after / target}
+            />
+          )}
           <AppText variant="small">
             {gain
               ? t('From {{before}} to {{after}} ({{percent}}%)', {

@@ -63,19 +63,22 @@ export const SCENERIES: Record<string, Scenery> = {
   ),
   moor: scenery('#474477 #c6a5cf #6b5688 #26213d #cfc6dc', 13, 'leaf'),
   night: scenery('#0b1437 #3f5fc0 #24357c #0a102b #e9b949', 8, 'leaf'),
-  olive: scenery('#3d6030 #e2cf6b #697b2e #252f14 #e6c766', 14, 'cypress'),
-  savanna: scenery('#96480f #f2c14e #7e6418 #33270d #efc35a', 11, 'leaf'),
+  olive: scenery('#1f5c80 #f6e08c #697b2e #252f14 #e6c766', 14, 'cypress'),
+  savanna: scenery('#9c3c26 #ffd06a #a8652a #3a1f12 #efc35a', 11, 'leaf'),
   winter: scenery('#2c3e55 #a9bfd4 #566f8c #182230 #ccd6df', 13, 'pine'),
+  sage: scenery('#17506e #ffd9a0 #47787c #12262e #efc35a', 20, 'pine', 'snowy'),
 };
+
+/** An earned medal must keep its colours, so sceneries added after these stay out of the draw. */
+const DRAWN = Object.values(SCENERIES).slice(0, 13);
 
 export const CREAM = '#fff8ea';
 
 /** Challenges take the sceneries in turn, and an athlete's own quest draws one by its id. */
 export function sceneryFor(id: string): Scenery {
-  const all = Object.values(SCENERIES);
   const turn = challengeTemplates.findIndex(template => template.id === id);
-  const index = turn < 0 ? Math.floor(randomFrom(id)() * all.length) : turn;
-  return SCENERIES[sceneryOf(id) ?? ''] ?? all[index % all.length]!;
+  const index = turn < 0 ? Math.floor(randomFrom(id)() * DRAWN.length) : turn;
+  return SCENERIES[sceneryOf(id) ?? ''] ?? DRAWN[index % DRAWN.length]!;
 }
 
 export const mix = (from: string, to: string, share: number): string =>

@@ -60,7 +60,6 @@ const variants = StyleSheet.create({
   },
   title: { fontSize: scaled(22), fontWeight: '700' },
   heading: { fontSize: scaled(17), fontWeight: '700' },
-  /** The smallest size at which white may stand on the main orange. */
   large: { fontSize: 19, fontWeight: '700' },
   body: { fontSize: 16, lineHeight: 22 },
   small: { fontSize: 14, lineHeight: 19 },

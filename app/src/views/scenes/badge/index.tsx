@@ -3,17 +3,15 @@ import { useTranslation } from 'react-i18next';
 import type { SceneProps } from '~/lib/nav/params';
 import { repeatsOf, useBadges } from '~/lib/quests/badges';
 import { formatDay } from '~/util/dates';
-import { BadgeArt } from '~/views/components/badgeArt';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
 import { Icon } from '~/views/components/icon';
-import { Column } from '~/views/components/layout';
 import { ListRow } from '~/views/components/list/row';
 import { Loaded } from '~/views/components/loaded';
 import { QuestNotFound } from '~/views/components/questFacts/notes';
 import { Screen } from '~/views/components/screen';
 import { NumberCircle } from '~/views/components/stat/numberCircle';
-import { AppText } from '~/views/components/text';
+import { Showcase } from './showcase';
 import { QuestStory } from './story';
 
 export function BadgeScene({
@@ -31,15 +29,12 @@ export function BadgeScene({
           const repeats = repeatsOf(badge, badges);
           return (
             <>
-              <Column gap="xs" align="center">
-                <BadgeArt badge={badge} size={240} />
-                <AppText variant="title" center>
-                  {badge.title}
-                </AppText>
-                <AppText color="muted" italic center>
-                  {t('Earned {{day}}', { day: formatDay(badge.earnedAt) })}
-                </AppText>
-              </Column>
+              <Showcase badge={badge} />
+              <Button
+                icon="share-outline"
+                label={t('Share')}
+                onPress={() => navigation.navigate('Share', { id: badge.id })}
+              />
               {badge.sourceType === 'quest' ? (
                 <QuestStory badge={badge} />
               ) : (

@@ -1,5 +1,6 @@
 import { earliestStart } from '@eqt/core/quests/join';
 import { DAY_MS, MINUTE_MS, toInstant } from '@eqt/core/time';
+import { trailOf } from '@eqt/core/trail/trail';
 import { isSameDay } from 'date-fns/isSameDay';
 import { startOfDay } from 'date-fns/startOfDay';
 import { randomUUID } from 'expo-crypto';
@@ -17,10 +18,12 @@ import { SPACE } from '~/util/theme';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
 import { Choices } from '~/views/components/chip/choices';
+import { QuestHero } from '~/views/components/courseProfile/hero';
 import { DateField } from '~/views/components/field/dateField';
 import { Loaded } from '~/views/components/loaded';
 import { Notice } from '~/views/components/notice';
-import { QuestFacts } from '~/views/components/questFacts';
+import { Album } from '~/views/components/postcard/album';
+import { QuestTerms } from '~/views/components/questFacts';
 import { QuestNotFound, RouteNote } from '~/views/components/questFacts/notes';
 import { QuestMap } from '~/views/components/questMap';
 import { Screen } from '~/views/components/screen';
@@ -41,6 +44,7 @@ function JoinForm({
   // On the day of the last finish, a repeat starts right after it.
   const start =
     day || earliest > now ? Math.max(day?.getTime() ?? 0, earliest) : null;
+  const trail = trailOf(quest);
   const tooSoon = earliest > now + DAY_MS;
 
   // The choice of a date sits low on the page, so it moves to the top as it unfolds.
@@ -82,14 +86,11 @@ function JoinForm({
   return (
     <Screen fixed footer={footer}>
       <ScrollView ref={page} tabIndex={0} onContentSizeChange={showChoice}>
-        <QuestMap quest={quest} />
+        <QuestHero questId={quest.id} title={quest.title} trail={trail} />
         <Column padded>
           <Card>
-            <QuestFacts quest={quest} joined={!!active} />
-            {!!quest.description && (
-              <AppText variant="small">{quest.description}</AppText>
-            )}
-            <RouteNote quest={quest} />
+            <QuestTerms quest={quest} joined={!!active} />
+            {!!quest.description && <AppText>{quest.description}</AppText>}
           </Card>
         </Column>
         {!active && (
@@ -154,6 +155,11 @@ function JoinForm({
             </Card>
           </Column>
         )}
+        <Column padded style={{ paddingTop: 0 }}>
+          {trail && <QuestMap trail={trail} />}
+          {!!trail?.places.length && <Album trail={trail} steps={[]} />}
+          <RouteNote quest={quest} />
+        </Column>
       </ScrollView>
     </Screen>
   );

@@ -1,4 +1,8 @@
 import { percentDone, progressParts } from '@eqt/core/quests/format';
+import { climbAlong, legAt } from '@eqt/core/trail/along';
+import { ownClimbM } from '@eqt/core/trail/ownClimb';
+import type { Trail } from '@eqt/core/trail/trail';
+import { formatHeight } from '@eqt/core/units/format';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,38 +10,77 @@ import { useUnits } from '~/hooks/useProfile';
 import type { QuestDetail } from '~/lib/quests/detail';
 import { formatDay } from '~/util/dates';
 import { nextStopText } from '~/util/questWords';
-import { QuestArt } from '~/views/components/badgeArt';
+import { climbText, whereText } from '~/util/trailWords';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
+import { LegProfile } from '~/views/components/courseProfile/leg';
 import { Icon } from '~/views/components/icon';
 import { Column, Inline } from '~/views/components/layout';
 import { QuestBar } from '~/views/components/questCard/bar';
 import { StateChip } from '~/views/components/questCard/stateChip';
-import { RouteNote } from '~/views/components/questFacts/notes';
+import { StatRow } from '~/views/components/stat';
 import { SyncChip } from '~/views/components/sync/chip';
 import { AppText } from '~/views/components/text';
 
-export function Standing({ enrollment, quest }: QuestDetail): ReactElement {
+type Props = QuestDetail & { trail: Trail | null };
+
+/** The leg that the athlete is on, and their own climb beside the course's. */
+function Whereabouts({ enrollment, ledger, trail }: Props): ReactElement {
+  const { t } = useTranslation();
+  const units = useUnits();
+  const { state, target } = enrollment;
+  const progress = Math.min(enrollment.progress, target);
+  const leg = trail?.relief && legAt(trail, progress);
+  const climb = trail && climbAlong(trail, [0, progress]);
+  return (
+    <>
+      {state === 'active' && (
+        <Inline align="flex-start">
+          <Icon name="location" size={20} />
+          <AppText bold>
+            {trail?.relief
+              ? whereText(trail, enrollment, units)
+              : nextStopText(enrollment, units)}
+          </AppText>
+        </Inline>
+      )}
+      {state === 'active' && leg && (
+        <LegProfile {...{ trail, progress }} {...leg} />
+      )}
+      {trail && progress > 0 && (
+        <Column gap="xs">
+          <StatRow
+            icon="person-outline"
+            label={t('Your climb')}
+            value={formatHeight(ownClimbM(ledger.steps, progress), units)}
+          />
+          {climb && (
+            <StatRow
+              icon="trending-up"
+              label={
+                progress < target ? t('Course climb so far') : t('Course climb')
+              }
+              value={(progress < target ? climbText : formatHeight)(
+                climb.upM,
+                units,
+              )}
+            />
+          )}
+        </Column>
+      )}
+    </>
+  );
+}
+
+export function Standing(props: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const units = useUnits();
-  const { id, questId, title, state, startedAt } = enrollment;
+  const { enrollment } = props;
+  const { id, state, startedAt } = enrollment;
   const { value, target, unit } = progressParts(enrollment, units);
   return (
     <Card>
-      <Inline gap="m">
-        <Column gap="xs" grow>
-          <AppText variant="title">{title}</AppText>
-          <Inline wrap>
-            <AppText variant="small" color="muted" italic>
-              {t('Started {{day}}', { day: formatDay(startedAt) })}
-            </AppText>
-            <StateChip enrollment={enrollment} />
-            <SyncChip subject={id} />
-          </Inline>
-        </Column>
-        <QuestArt id={questId} title={title} size={76} />
-      </Inline>
       <Column gap="s">
         <Inline justify="space-between" align="baseline">
           <AppText variant="large" color="muted">
@@ -51,21 +94,33 @@ export function Standing({ enrollment, quest }: QuestDetail): ReactElement {
             color="accent"
           >{`${percentDone(enrollment)}%`}</AppText>
         </Inline>
-        <QuestBar enrollment={enrollment} height={14} />
-      </Column>
-      {state === 'active' && (
-        <Inline>
-          <Icon name="location" size={20} />
-          <AppText bold>{nextStopText(enrollment, units)}</AppText>
+        <QuestBar enrollment={enrollment} height={10} />
+        <Inline wrap>
+          <AppText variant="small" color="muted" italic>
+            {t('Started {{day}}', { day: formatDay(startedAt) })}
+          </AppText>
+          <StateChip enrollment={enrollment} />
+          <SyncChip subject={id} />
         </Inline>
-      )}
+      </Column>
+      <Whereabouts {...props} />
       {state === 'completed' && (
-        <Button
-          kind="secondary"
-          icon="ribbon"
-          label={t('View badge')}
-          onPress={() => navigation.navigate('Badge', { badgeId: id })}
-        />
+        <Inline align="stretch">
+          <Button
+            kind="secondary"
+            grow
+            icon="ribbon"
+            label={t('View badge')}
+            onPress={() => navigation.navigate('Badge', { badgeId: id })}
+          />
+          <Button
+            kind="secondary"
+            grow
+            icon="share-outline"
+            label={t('Share')}
+            onPress={() => navigation.navigate('Share', { id })}
+          />
+        </Inline>
       )}
       {state === 'failed' && (
         <AppText variant="small" color="muted">
@@ -74,7 +129,6 @@ export function Standing({ enrollment, quest }: QuestDetail): ReactElement {
           )}
         </AppText>
       )}
-      <RouteNote quest={quest} />
     </Card>
   );
 }

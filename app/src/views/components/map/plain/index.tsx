@@ -16,7 +16,7 @@ import type { SurfaceProps } from '../types';
 import { Controls, controlsBox } from './controls';
 import { Ground } from './ground';
 import { Lines } from './lines';
-import { Pins } from './pins';
+import { layOutPins, pinAt, Pins } from './pins';
 import { Grid, ScaleBar, scaleBarBox, scaleOf } from './scale';
 
 const TAP_SLOP = 8;
@@ -35,6 +35,11 @@ export function PlainMap({
     [lines, markers],
   );
   const [chosen, setChosen] = useState<Camera>();
+  const [focus, setFocus] = useState(frame.focus);
+  if (focus !== frame.focus) {
+    setFocus(frame.focus);
+    setChosen(undefined);
+  }
   const fitted = viewOfAll(content, { ...frame, interactive });
   const viewFrom = (camera: Camera = fitted): Viewport => ({
     ...camera,
@@ -49,6 +54,7 @@ export function PlainMap({
     scaleBarBox(view, scale),
     ...(interactive ? [controlsBox(view)] : []),
   ];
+  const layout = layOutPins(content, view, reserved);
 
   const picture = (
     <View
@@ -70,7 +76,7 @@ export function PlainMap({
             <Lines lines={content.lines} view={view} />
           </Svg>
           <ScaleBar {...scale} />
-          <Pins content={content} view={view} reserved={reserved} />
+          <Pins {...layout} />
         </View>
       )}
     </View>
@@ -94,6 +100,7 @@ export function PlainMap({
     .withTestId('map-tap')
     .maxDistance(TAP_SLOP)
     .onStart(pixel => {
+      pinAt(layout, pixel)?.onPress?.();
       if (!onPressPoint) return;
       // The ground must not jump from under the finger as the route grows.
       setChosen(view);
@@ -109,7 +116,12 @@ export function PlainMap({
       </GestureDetector>
       <Controls
         onZoom={factor => move(from => zoomView(from, factor))}
-        onFit={() => setChosen(undefined)}
+        onFit={() =>
+          setChosen(
+            focus &&
+              viewOfAll(content, { ...frame, interactive, focus: undefined }),
+          )
+        }
       />
     </>
   );

@@ -1,7 +1,8 @@
 import type { Size } from '@eqt/core/geo/camera';
 import { boxesMeet, type Box, type Spot } from '@eqt/core/geo/mercator';
-import { isMajor, PINS } from '../look';
-import { LABEL_HEIGHT } from '../pin';
+import { textWidth } from '~/util/svgFont';
+import { isMajor, isNamed, PINS } from '../look';
+import { LABEL_HEIGHT, LABEL_SIZE } from '../pin';
 import type { MapMarker } from '../types';
 
 export type PlacedPin = MapMarker & { pixel: Spot };
@@ -26,21 +27,11 @@ const DIRECTIONS = [
   [-1, 1],
 ] as const;
 
-/** A little more than system typefaces take at the label's size. */
-function widthOf({ label = '', kind }: MapMarker): number {
-  const letters = [...label].reduce(
-    (sum, letter) =>
-      sum +
-      (/[ .,'iljtfrI-]/.test(letter)
-        ? 4
-        : /[a-ln-vx-z\d]/.test(letter)
-          ? 6.6
-          : 9.5),
-    0,
+const widthOf = ({ label = '', kind, named }: MapMarker): number =>
+  Math.min(
+    MAX_WIDTH,
+    LABEL_SIZE * textWidth(label, isMajor(kind) || named) + 12,
   );
-  const weight = isMajor(kind) ? 1.12 : 1;
-  return Math.min(MAX_WIDTH, letters * weight + 12);
-}
 
 const boxAt = ({ x, y }: Spot, width: number, height: number): Box => ({
   left: x - width / 2,
@@ -54,7 +45,7 @@ const pinBox = ({ pixel, kind }: PlacedPin): Box =>
 
 /** A loop or an out-and-back comes by twice, and one name is enough. */
 const isSamePlace = (named: PlacedPin, pin: PlacedPin): boolean =>
-  named.kind !== 'position' &&
+  (named.kind !== 'position' || named.label === pin.label) &&
   Math.hypot(named.pixel.x - pin.pixel.x, named.pixel.y - pin.pixel.y) < 2;
 
 function placesFor(pin: PlacedPin, size: Size): PlacedLabel[] {
@@ -76,7 +67,7 @@ function placesFor(pin: PlacedPin, size: Size): PlacedLabel[] {
   );
 }
 
-const countInside = (box: Box, pixels: readonly Spot[]): number =>
+export const countInside = (box: Box, pixels: readonly Spot[]): number =>
   pixels.reduce(
     (count, { x, y }) =>
       count +
@@ -86,7 +77,7 @@ const countInside = (box: Box, pixels: readonly Spot[]): number =>
 
 /**
  * Gives each label, by rank, the free place that covers least of the route. A label with no free place is
- * left out, except the athlete's own, and the lesser ones also yield to the route.
+ * left out, except the named ones, and the lesser ones also yield to the route.
  */
 export function placeLabels(
   pins: readonly PlacedPin[],
@@ -98,10 +89,15 @@ export function placeLabels(
   const placed: PlacedLabel[] = [];
   const labelled = pins
     .filter(pin => pin.label)
-    .sort((a, b) => PINS[b.kind].rank - PINS[a.kind].rank);
+    .sort(
+      (a, b) =>
+        Number(isNamed(b)) - Number(isNamed(a)) ||
+        PINS[b.kind].rank - PINS[a.kind].rank,
+    );
 
   for (const pin of labelled) {
-    if (placed.some(other => isSamePlace(other.pin, pin))) continue;
+    if (!isNamed(pin) && placed.some(other => isSamePlace(other.pin, pin)))
+      continue;
     const [best] = placesFor(pin, size)
       .map(place => ({
         place,
@@ -112,7 +108,7 @@ export function placeLabels(
     if (!best) continue;
     const blocked =
       best.clashes > 0 || (!isMajor(pin.kind) && best.covered > 1);
-    if (blocked && pin.kind !== 'position') continue;
+    if (blocked && !isNamed(pin)) continue;
     placed.push(best.place);
     taken.push(best.place.box);
   }

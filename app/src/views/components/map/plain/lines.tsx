@@ -4,15 +4,18 @@ import { G, Path } from 'react-native-svg';
 import { useTheme } from '~/hooks/useTheme';
 import type { MapContent } from '../content';
 import { DASHES, LINE_WIDTH, useMapColors } from '../look';
+import type { MapLine } from '../types';
 import { flatten, pathOf } from './path';
 
 /** From the bottom up. Lines of one look share a path, however many pauses split a track. */
-const LOOKS = [
+const LOOKS: Omit<MapLine, 'points'>[] = [
   { muted: true, dashed: true },
-  { muted: true, dashed: false },
-  { muted: false, dashed: true },
-  { muted: false, dashed: false },
+  { muted: true },
+  { dashed: true },
+  {},
+  { latest: true },
 ];
+const TRAITS = ['muted', 'dashed', 'latest'] as const;
 
 export function Lines({
   lines,
@@ -25,9 +28,10 @@ export function Lines({
   const { casing, ahead } = useMapColors();
   return (
     <G fill="none" strokeLinecap="round" strokeLinejoin="round">
-      {LOOKS.map(({ muted, dashed }, index) => {
+      {LOOKS.map((look, index) => {
+        const { muted, dashed, latest } = look;
         const path = lines
-          .filter(line => !!line.muted === muted && !!line.dashed === dashed)
+          .filter(line => TRAITS.every(trait => !line[trait] === !look[trait]))
           .map(line => pathOf(flatten(line.spots), view))
           .join('');
         if (!path) return null;
@@ -38,9 +42,15 @@ export function Lines({
               <Path d={path} stroke={casing} strokeWidth={width + 3} />
             )}
             <Path
-              testID={muted ? 'map-line-muted' : 'map-line'}
+              testID={
+                muted
+                  ? 'map-line-muted'
+                  : latest
+                    ? 'map-line-latest'
+                    : 'map-line'
+              }
               d={path}
-              stroke={muted ? ahead : colors.brand}
+              stroke={muted ? ahead : latest ? colors.info : colors.brand}
               strokeWidth={width}
               strokeDasharray={dashed ? DASHES : undefined}
             />

@@ -2,10 +2,16 @@ import { toPixel, type Viewport } from '@eqt/core/geo/camera';
 import type { Box, Spot } from '@eqt/core/geo/mercator';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { TAP_TARGET } from '~/util/theme';
 import type { MapContent } from '../content';
 import { PINS } from '../look';
 import { Pin, PinLabel } from '../pin';
-import { placeLabels } from './labels';
+import {
+  countInside,
+  placeLabels,
+  type PlacedLabel,
+  type PlacedPin,
+} from './labels';
 
 const SAMPLE_STEP = 5;
 const MAX_LEG_SAMPLES = 300;
@@ -35,14 +41,17 @@ function samplesOf(lines: MapContent['lines'], view: Viewport): Spot[] {
   return samples;
 }
 
-interface Props {
-  content: MapContent;
-  view: Viewport;
-  /** Where the map's own furniture stands. */
-  reserved: Box[];
+export interface PinLayout {
+  pins: PlacedPin[];
+  labels: PlacedLabel[];
 }
 
-export function Pins({ content, view, reserved }: Props): ReactElement {
+/** `reserved` is where the map's own furniture stands. */
+export function layOutPins(
+  content: MapContent,
+  view: Viewport,
+  reserved: Box[],
+): PinLayout {
   const pins = content.markers
     .map(marker => ({ ...marker, pixel: toPixel(view, marker.spot) }))
     .filter(
@@ -53,7 +62,26 @@ export function Pins({ content, view, reserved }: Props): ReactElement {
   const labels = pins.some(pin => pin.label)
     ? placeLabels(pins, samplesOf(content.lines, view), reserved, view)
     : [];
+  return { pins, labels };
+}
 
+/** The pin that a tap means: the one whose label it hits, or else the nearest within a thumb's reach. */
+export function pinAt(
+  { pins, labels }: PinLayout,
+  tap: Spot,
+): PlacedPin | undefined {
+  const gap = ({ pixel }: PlacedPin): number =>
+    Math.hypot(pixel.x - tap.x, pixel.y - tap.y);
+  return (
+    labels.find(({ pin, box }) => pin.onPress && countInside(box, [tap]))
+      ?.pin ??
+    pins
+      .filter(pin => pin.onPress && gap(pin) <= TAP_TARGET / 2)
+      .sort((a, b) => gap(a) - gap(b))[0]
+  );
+}
+
+export function Pins({ pins, labels }: PinLayout): ReactElement {
   return (
     <>
       {pins.map(({ kind, pixel }, index) => (
@@ -84,7 +112,7 @@ export function Pins({ content, view, reserved }: Props): ReactElement {
               : 'center',
           }}
         >
-          <PinLabel kind={pin.kind} label={pin.label} />
+          <PinLabel {...pin} />
         </View>
       ))}
     </>
