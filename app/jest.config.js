@@ -13,6 +13,9 @@ const UNTRANSPILED = [
   'internmap',
 ].join('|');
 
+// These reach no adapter and draw nothing, so a second platform would only repeat them.
+const SAME_ON_BOTH = ['restart', 'storedSamples'];
+
 const project = platform => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
@@ -21,6 +24,8 @@ const project = platform => ({
       ? '<rootDir>/bench/*.bench.ts'
       : '<rootDir>/test/**/*.test.{ts,tsx}',
   ],
+  testPathIgnorePatterns:
+    platform === 'android' ? SAME_ON_BOTH.map(name => `/${name}.test`) : [],
   // Reading a global through jest's sandbox is slow, which would skew the benchmarks.
   sandboxInjectedGlobals: process.env.BENCH ? ['Math', 'String'] : [],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],

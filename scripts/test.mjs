@@ -1,5 +1,5 @@
 // Every check. `npm test -- lint unit` runs only the steps named.
-import { attempt, EXPO_ENV } from './shell.mjs';
+import { runSideBySide } from './lanes.mjs';
 import { prepareTestTools } from './testTools.mjs';
 
 const CYCLES =
@@ -22,6 +22,8 @@ const STEPS = {
   browser: ['npx playwright test -c e2e'],
 };
 
+const TESTS = ['unit', 'phone', 'browser'];
+
 const chosen =
   process.argv.length > 2 ? process.argv.slice(2) : Object.keys(STEPS);
 const unknown = chosen.find(name => !Object.hasOwn(STEPS, name));
@@ -32,15 +34,13 @@ if (unknown) {
   process.exit(2);
 }
 
-if (chosen.some(name => ['unit', 'phone', 'browser'].includes(name)))
-  prepareTestTools();
+if (chosen.some(name => TESTS.includes(name))) prepareTestTools();
 
-const failed = chosen
-  .flatMap(name => STEPS[name])
-  .filter(command => {
-    console.log(`\n$ ${command}`);
-    return !attempt(command, { env: EXPO_ENV });
-  });
+const commandsOf = names => names.flatMap(name => STEPS[name]);
+const failed = await runSideBySide({
+  front: commandsOf(chosen.filter(name => TESTS.includes(name))),
+  behind: commandsOf(chosen.filter(name => !TESTS.includes(name))),
+});
 console.log(
   failed.length ? `\nFailed:\n${failed.join('\n')}` : '\nEvery step passed.',
 );
