@@ -146,6 +146,7 @@ test('a strength session in pounds is saved in kilograms, with the last set pref
       exercise: 'deadlift',
       reps: 5,
       loadKg: expect.closeTo(102.06),
+      loadUnit: 'lb',
     }),
   );
 });

@@ -5,11 +5,18 @@ import {
   suggestExercises,
 } from '../src/strength/exercises';
 import { formatLoad } from '../src/strength/format';
-import { strengthLogSchema } from '../src/strength/log';
+import { asStrengthLog, strengthLogSchema } from '../src/strength/log';
 import { totalVolumeKg } from '../src/strength/totals';
 
 const read = (sets, name = 'Squat', unit = 'kg') =>
-  strengthLogSchema(unit).safeParse({ exercises: [{ name, sets }] });
+  readLog({
+    unit,
+    day: new Date(0),
+    startTime: '',
+    exercises: [{ name, sets }],
+  });
+const readLog = log =>
+  strengthLogSchema(log.unit, { now: Date.now() }).safeParse(log);
 
 test.each([
   ['pull-up', ['Pull-up', 'pullups', ' PULL UPS ', 'pull_up', 'Pull‑Ups']],
@@ -34,8 +41,8 @@ test('Y2: 10 × 100 kg and 10 × 100 lb are 1,453.59 kg of volume', () => {
     { reps: '10', load: '100' },
     { reps: '10', load: '100 lb' },
   ]);
-  expect(formatLoad(totalVolumeKg(data), 'km')).toBe('1,453.59 kg');
-  expect(data.map(set => formatLoad(set.loadKg, 'mi'))).toEqual([
+  expect(formatLoad(totalVolumeKg(data.sets), 'km')).toBe('1,453.59 kg');
+  expect(data.sets.map(set => formatLoad(set.loadKg, 'mi'))).toEqual([
     '220.46 lb',
     '100 lb',
   ]);
@@ -49,9 +56,9 @@ test('a typed set becomes a stored one', () => {
         { reps: '8', load: '' },
       ],
       'pullups',
-    ).data,
+    ).data.sets,
   ).toEqual([
-    { exercise: 'pull-up', reps: 8, loadKg: 62.5 },
+    { exercise: 'pull-up', reps: 8, loadKg: 62.5, loadUnit: 'kg' },
     { exercise: 'pull-up', reps: 8, loadKg: 0 },
   ]);
 });
@@ -68,4 +75,19 @@ test.each([
   expect(
     read([{ reps, load }]).error.issues.map(issue => issue.message),
   ).toEqual([expect.stringMatching(message)]);
+});
+
+test('sets read back as they were typed, each in its own unit', () => {
+  const sets = [
+    { reps: '5', load: '135' },
+    { reps: '5', load: '62.5 kg' },
+    { reps: '12', load: '' },
+  ];
+  const { data } = read(sets, 'Squat', 'lb');
+  const log = asStrengthLog(data, 'kg');
+  expect(log).toMatchObject({
+    unit: 'lb',
+    exercises: [{ name: 'Squat', sets }],
+  });
+  expect(readLog(log).data).toEqual(data);
 });

@@ -18,8 +18,14 @@ const sample = name => join(import.meta.dirname, 'samples', name);
 test('a released phone’s unsent writes outlast the update, and reach a released server’s data', async () => {
   vi.useFakeTimers({ toFake: ['Date'], now: Date.UTC(2026, 5, 1, 1) });
   const storage = await blankStorage();
-  await operate(readSettings(storage.env), ['restore', sample('queue-1.backup')]);
-  const server = await startTestServer({ storage, clock: { now: () => Date.now() } });
+  await operate(readSettings(storage.env), [
+    'restore',
+    sample('queue-1.backup'),
+  ]);
+  const server = await startTestServer({
+    storage,
+    clock: { now: () => Date.now() },
+  });
   onTestFinished(() => server.close().then(storage.remove));
 
   const phone = new Phone(axios.create({ baseURL: server.url, proxy: false }), {
@@ -44,9 +50,11 @@ test('a released phone’s unsent writes outlast the update, and reach a release
   await phone.sync();
   expect(await phone.run(listWriteRefs)).toEqual([]);
   expect(await shownOn(phone)).toMatchObject(expected);
-  expect(await athleteOf(() => server.url, phone.session).pull()).toMatchObject({
-    profile: { displayName: 'Ada' },
-    notificationPrefs: { milestones: true },
-    friendships: [{ state: 'pending' }],
-  });
+  expect(await athleteOf(() => server.url, phone.session).pull()).toMatchObject(
+    {
+      profile: { displayName: 'Ada' },
+      notificationPrefs: { milestones: true },
+      friendships: [{ state: 'pending' }],
+    },
+  );
 });

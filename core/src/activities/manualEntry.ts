@@ -12,23 +12,22 @@ import {
 import { DAY_MS, SECOND_MS, toInstant } from '../time';
 import { MAX_SPEED } from '../track/fix';
 import { METRES_PER_FOOT } from '../units/measures';
-import {
-  parseCount,
-  parseDistance,
-  parseDuration,
-  parseTimeOfDay,
-} from '../units/parse';
+import { parseCount, parseDistance, parseDuration } from '../units/parse';
 import { AMBIGUOUS_THOUSANDS, filledIn, typedNumber } from '../units/typed';
+import {
+  readStart,
+  typedStartShape,
+  type Calendar,
+  type TypedStart,
+} from './typedStart';
 
-/** A run or ride as it is typed. `day` is any moment of the chosen local day. */
-export type ManualEntry = {
+/** A run or ride as it is typed. */
+export type ManualEntry = TypedStart & {
   sport: DistanceSport;
   title: string;
   distance: string;
   duration: string;
   climb: string;
-  day: Date;
-  startTime: string;
 };
 
 /** `title` is empty when the athlete gave none. */
@@ -42,21 +41,9 @@ const MOST_CLIMB = 100_000;
 
 const positive = filledIn.positive('must be more than 0');
 
-/** With no start time, an entry for today has just ended, and one for an earlier day began at noon. */
-function startOf(
-  day: Date,
-  minutes: number | null,
-  seconds: number,
-  now: number,
-): number {
-  const isToday = day.toDateString() === new Date(now).toDateString();
-  if (minutes === null && isToday) return now - seconds * SECOND_MS;
-  return new Date(day).setHours(0, minutes ?? 12 * 60, 0, 0);
-}
-
 export function manualEntrySchema(
   units: Units,
-  now: number,
+  calendar: Calendar,
 ): z.ZodType<ManualActivity, ManualEntry> {
   return z
     .object({
@@ -87,25 +74,18 @@ export function manualEntrySchema(
       }).pipe(
         z.number().max(MOST_CLIMB, 'is too high for one activity').nullable(),
       ),
-      day: z.date(),
-      startTime: typedNumber(parseTimeOfDay, {
-        invalid: 'must look like 06:30',
-      }),
+      ...typedStartShape,
     })
     .transform(
-      (
-        { sport, title, distance, duration, climb, day, startTime },
-        context,
-      ) => {
-        const refuse = (field: keyof ManualEntry, message: string): void =>
-          context.addIssue({ code: 'custom', path: [field], message });
-        const start = startOf(day, startTime, duration, now);
+      ({ sport, title, distance, duration, climb, ...when }, context) => {
+        const start = readStart(when, duration, calendar, context);
         if (distance / duration > MAX_SPEED[sport])
-          refuse(
-            'duration',
-            'is too short for that distance: an hour and five minutes is 1:05:00',
-          );
-        if (start > now) refuse('startTime', 'must not be in the future');
+          context.addIssue({
+            code: 'custom',
+            path: ['duration'],
+            message:
+              'is too short for that distance: an hour and five minutes is 1:05:00',
+          });
         return {
           sport,
           title: title ?? '',

@@ -63,6 +63,8 @@ export const strengthSetSchema = z.object({
     .min(1, 'must be at least 1')
     .max(10_000, 'must be at most 10,000'),
   loadKg: amount(2000).default(0),
+  /** The unit that the load was typed in. */
+  loadUnit: z.enum(['kg', 'lb']).optional(),
 });
 export type StrengthSet = z.infer<typeof strengthSetSchema>;
 

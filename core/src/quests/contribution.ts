@@ -35,14 +35,16 @@ export type Exclusion =
   | 'otherExercise'
   | 'nothingToAdd';
 
-const matchingSets = (measure: Measure, effort: Effort): Effort['sets'] => {
+type Work = Pick<Effort, 'sport' | 'distanceM' | 'sets'>;
+
+const matchingSets = (measure: Measure, effort: Work): Effort['sets'] => {
   if (measure.exercise === null) return effort.sets;
   const wanted = exerciseId(measure.exercise);
   return effort.sets.filter(set => exerciseId(set.exercise) === wanted);
 };
 
 /** The activity's whole worth in the quest's unit, whenever it took place. */
-export function fullAmount(measure: Measure, effort: Effort): number {
+export function fullAmount(measure: Measure, effort: Work): number {
   if (effort.sport !== measure.sport) return 0;
   if (measure.kind === 'distance') return effort.distanceM;
   const total = measure.kind === 'volume' ? totalVolumeKg : totalReps;

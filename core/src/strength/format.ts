@@ -8,8 +8,11 @@ export const loadUnitOf = (units: Units): LoadUnit =>
   units === 'km' ? 'kg' : 'lb';
 
 /** "62.5 kg", "135 lb": as many decimals as it needs, up to two. */
-export function formatLoad(kg: number, units: Units): string {
-  const unit = loadUnitOf(units);
+export function formatLoad(
+  kg: number,
+  units: Units,
+  unit = loadUnitOf(units),
+): string {
   const amount = formatNumber(unit === 'kg' ? kg : kg / KG_PER_LB, 2);
   return `${amount.replace(/\.?0+$/, '')} ${unit}`;
 }

@@ -1,51 +1,109 @@
 import { z } from 'zod';
 import {
+  asTypedStart,
+  readStart,
+  typedStartShape,
+  type Calendar,
+  type TypedStart,
+} from '../activities/typedStart';
+import {
   ACTIVITY_LIMITS,
   strengthSetSchema,
+  type Activity,
   type StrengthSet,
 } from '../api/activities';
-import { parseCount, parseLoad, type LoadUnit } from '../units/parse';
-import { AMBIGUOUS_THOUSANDS, filledIn, typedNumber } from '../units/typed';
-import { findExercise } from './exercises';
+import { toInstant } from '../time';
+import { KG_PER_LB } from '../units/measures';
+import {
+  loadUnitIn,
+  parseCount,
+  parseLoad,
+  type LoadUnit,
+} from '../units/parse';
+import {
+  AMBIGUOUS_THOUSANDS,
+  asTyped,
+  filledIn,
+  typedNumber,
+} from '../units/typed';
+import { exerciseName, findExercise } from './exercises';
 
 type TypedSet = { reps: string; load: string };
 
 /** A strength session as it is typed. */
-export type StrengthLog = { exercises: { name: string; sets: TypedSet[] }[] };
+export type StrengthLog = TypedStart & {
+  unit: LoadUnit;
+  exercises: { name: string; sets: TypedSet[] }[];
+};
+
+export type Workout = { startedAt: string; sets: StrengthSet[] };
 
 const { shape } = strengthSetSchema;
 
-/** Reads a typed session into its sets. An empty load is body weight alone. */
+/** Reads a typed session whose bare loads are in `unit`. An empty load is body weight alone. */
 export function strengthLogSchema(
   unit: LoadUnit,
-): z.ZodType<StrengthSet[], StrengthLog> {
-  const set = z.object({
-    reps: typedNumber(parseCount, { invalid: 'must be a whole number' })
-      .pipe(filledIn)
-      .pipe(shape.reps),
-    load: typedNumber(text => parseLoad(text, unit), {
-      invalid: 'must be a number, such as 62.5',
-      ambiguous: AMBIGUOUS_THOUSANDS,
-    })
-      .transform(kg => kg ?? undefined)
-      .pipe(shape.loadKg),
-  });
+  calendar: Calendar,
+): z.ZodType<Workout, StrengthLog> {
+  const loadKg = typedNumber(text => parseLoad(text, unit), {
+    invalid: 'must be a number, such as 62.5',
+    ambiguous: AMBIGUOUS_THOUSANDS,
+  })
+    .transform(kg => kg ?? undefined)
+    .pipe(shape.loadKg);
+  const set = z
+    .custom<TypedSet>()
+    .transform(typed => ({ ...typed, loadUnit: loadUnitIn(typed.load, unit) }))
+    .pipe(
+      z.object({
+        reps: typedNumber(parseCount, { invalid: 'must be a whole number' })
+          .pipe(filledIn)
+          .pipe(shape.reps),
+        load: loadKg,
+        loadUnit: shape.loadUnit.unwrap(),
+      }),
+    );
   return z
     .object({
+      ...typedStartShape,
+      unit: shape.loadUnit.unwrap(),
       exercises: z.array(
         z.object({ name: shape.exercise, sets: z.array(set) }),
       ),
     })
-    .transform(({ exercises }) =>
-      exercises.flatMap(({ name, sets }) =>
-        sets.map(({ reps, load }) => ({
+    .transform((log, context) => ({
+      startedAt: toInstant(readStart(log, 0, calendar, context)),
+      sets: log.exercises.flatMap(({ name, sets }) =>
+        sets.map(({ reps, load, loadUnit }) => ({
           exercise: findExercise(name)?.id ?? name,
           reps,
           loadKg: load,
+          ...(load > 0 && { loadUnit }),
         })),
       ),
-    );
+    }));
 }
 
-export const isLogFull = ({ exercises }: StrengthLog): boolean =>
+/** The form that would have made this workout. `usual` is for sets that don't say how they were typed. */
+export function asStrengthLog(
+  { startedAt, sets }: Pick<Activity, 'startedAt' | 'sets'>,
+  usual: LoadUnit,
+): StrengthLog {
+  const unit = sets.find(set => set.loadUnit)?.loadUnit ?? usual;
+  const exercises: StrengthLog['exercises'] = [];
+  for (const { exercise, reps, loadKg, loadUnit = unit } of sets) {
+    const name = exerciseName(exercise);
+    if (exercises.at(-1)?.name !== name) exercises.push({ name, sets: [] });
+    const amount = asTyped(loadUnit === 'kg' ? loadKg : loadKg / KG_PER_LB);
+    const load = loadUnit === unit ? amount : `${amount} ${loadUnit}`;
+    exercises
+      .at(-1)!
+      .sets.push({ reps: String(reps), load: loadKg ? load : '' });
+  }
+  return { ...asTypedStart(startedAt), unit, exercises };
+}
+
+export const isLogFull = ({
+  exercises,
+}: Pick<StrengthLog, 'exercises'>): boolean =>
   exercises.flatMap(({ sets }) => sets).length >= ACTIVITY_LIMITS.sets;

@@ -71,6 +71,14 @@ const LIKELY_MAX_KG = 2000;
 export const parseLoad = (text: string, unit: LoadUnit): Parsed =>
   parseMeasure(text, LOADS, unit === 'kg' ? 1 : KG_PER_LB, LIKELY_MAX_KG);
 
+/** The unit that `parseLoad` reads it in. */
+export function loadUnitIn(text: string, unit: LoadUnit): LoadUnit {
+  const typed = /[a-z].*/.exec(tidy(text))?.[0];
+  const factor = typed && LOADS.find(([spelling]) => spelling.test(typed))?.[1];
+  if (!factor) return unit;
+  return factor === 1 ? 'kg' : 'lb';
+}
+
 const DISTANCES: Scale[] = [
   [/^(k|kms?|kilomet(re|er)s?)\.?$/, METRES_PER.km],
   [/^(mi|miles?)\.?$/, METRES_PER.mi],

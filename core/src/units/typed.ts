@@ -23,3 +23,7 @@ export const filledIn = z.number('must be filled in');
 
 export const AMBIGUOUS_THOUSANDS =
   'could be read two ways: write it like 1000 or 1.5';
+
+/** A stored amount for a text field: at most two decimals, so that it can't be read as thousands. */
+export const asTyped = (amount: number): string =>
+  String(Math.round(amount * 100) / 100);

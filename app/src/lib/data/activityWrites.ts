@@ -7,7 +7,8 @@ import { Refusal } from '@eqt/core/refusal';
 import { t } from 'i18next';
 import type { z } from 'zod';
 import type { Sql } from '../db/database';
-import { getActivity } from './activities';
+import { duplicatesOf, getActivity } from './activities';
+import { setNote } from './notes';
 import { discardParked, perform } from './perform';
 import { dropWritesAbout, listParked } from './writes';
 
@@ -20,6 +21,26 @@ async function requireActivity(
   if (!activity)
     throw new Refusal(404, 'not_found', t('This activity has been deleted.'));
   return activity;
+}
+
+export const LAST_CORRECTION = 'lastCorrection';
+
+/** Kept until the athlete has heard what it did to finished quests. */
+export interface Correction {
+  activityIds: string[];
+  isDeletion: boolean;
+}
+
+async function noteCorrection(
+  sql: Sql,
+  accountId: string,
+  id: string,
+  isDeletion: boolean,
+): Promise<void> {
+  const setAside = await duplicatesOf(sql, accountId, id);
+  const activityIds = [id, ...setAside.map(row => row.id)];
+  const correction: Correction = { activityIds, isDeletion };
+  await setNote(sql, accountId, LAST_CORRECTION, correction);
 }
 
 /** Saves a new activity. */
@@ -45,6 +66,8 @@ export async function changeActivity(
   const { title } = await requireActivity(sql, accountId, id);
   const change = { type: 'editActivity', id, ...edit } as const;
   await perform(sql, accountId, change, edit.title ?? title);
+  if (Object.keys(edit).some(field => field !== 'title'))
+    await noteCorrection(sql, accountId, id, false);
 
   // The server has no such activity if it refused the first save, so it gets the corrected one whole.
   const refused = (await listParked(sql, accountId)).some(
@@ -70,4 +93,5 @@ export async function deleteActivity(
   const { title } = await requireActivity(sql, accountId, id);
   await discardParked(sql, accountId, id);
   await perform(sql, accountId, { type: 'deleteActivity', id, keep }, title);
+  await noteCorrection(sql, accountId, id, true);
 }

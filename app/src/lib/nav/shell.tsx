@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useProfile } from '~/hooks/useProfile';
+import { useReopenOffer } from '~/hooks/useReopenOffer';
 import { FinishMoment } from '~/views/components/finishMoment';
 import { NotificationBanner } from '~/views/components/notificationBanner';
 import { useChallengeReporter } from '../challenges/useChallengeReporter';
@@ -14,6 +15,7 @@ export function Shell(): ReactElement {
   useSync(useProfile().id);
   useRecordingRecovery();
   useDeadlines();
+  useReopenOffer();
   useChallengeReporter();
   useNotifications();
   useStravaLookBack();

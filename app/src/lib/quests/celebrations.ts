@@ -7,6 +7,7 @@ import { localQuery } from '../query';
 /**
  * A badge is celebrated only if this phone saw its quest or attempt unfinished.
  * So a new phone replays nothing, while a badge that an import dates years back still gets its moment.
+ * A quest that is reopened is awaited again.
  */
 type Stages = Record<string, 'awaited' | 'shown'>;
 
@@ -22,8 +23,8 @@ export async function awaitBadges(
 ): Promise<void> {
   const awaited = Object.fromEntries(sourceIds.map(id => [id, 'awaited']));
   await setNote(sql, accountId, NOTE, {
-    ...awaited,
     ...(await readStages(sql, accountId)),
+    ...awaited,
   });
 }
 
@@ -55,7 +56,9 @@ export async function celebrations(
     unnoted: sources
       .filter(
         ({ id, state }) =>
-          !stages[id] && state !== 'completed' && state !== 'finished',
+          stages[id] !== 'awaited' &&
+          state !== 'completed' &&
+          state !== 'finished',
       )
       .map(({ id }) => id),
   };

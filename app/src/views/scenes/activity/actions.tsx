@@ -3,12 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '~/hooks/useAction';
 import { useConfirm } from '~/hooks/useConfirm';
+import { useUnits } from '~/hooks/useProfile';
+import { outlookLines } from '~/lib/corrections/wording';
 import { changeActivity } from '~/lib/data/activityWrites';
-import { commit } from '~/lib/data/commit';
+import { commit, readOnce } from '~/lib/data/commit';
+import { foresee } from '~/lib/data/foresee';
 import { SPORT_ICONS } from '~/util/sports';
 import { Card } from '~/views/components/card';
 import { ListRow } from '~/views/components/list/row';
 import { Notice } from '~/views/components/notice';
+import { EditRow } from './editRow';
 import { useDelete } from './useDelete';
 
 interface Props {
@@ -19,15 +23,25 @@ interface Props {
 
 export function Actions({ activity, onTrim }: Props): ReactElement {
   const { t } = useTranslation();
+  const units = useUnits();
   const confirm = useConfirm();
   const remove = useDelete(activity);
   const other = activity.sport === 'run' ? 'ride' : 'run';
   const changeLabel =
     other === 'ride' ? t('Change to a ride') : t('Change to a run');
   const changeSport = useAction(async () => {
+    const change = {
+      type: 'editActivity',
+      id: activity.id,
+      sport: other,
+    } as const;
+    const outlook = await readOnce(foresee, change);
     const agreed = await confirm({
       title: other === 'ride' ? t('Was this a ride?') : t('Was this a run?'),
-      message: t('Its distance moves to the quests of that sport.'),
+      message: [
+        t('Its distance moves to the quests of that sport.'),
+        ...outlookLines(outlook, units),
+      ].join(' '),
       confirm: changeLabel,
       destructive: false,
     });
@@ -37,6 +51,7 @@ export function Actions({ activity, onTrim }: Props): ReactElement {
   return (
     <>
       <Card flush>
+        <EditRow activity={activity} />
         {activity.sport !== 'strength' && (
           <ListRow
             icon={SPORT_ICONS[other]}

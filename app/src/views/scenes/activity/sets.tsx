@@ -14,7 +14,7 @@ export function Sets({ sets }: { sets: StrengthSet[] }): ReactElement {
   const units = useUnits();
   return (
     <Card flush title={t('Sets')}>
-      {sets.map(({ exercise, reps, loadKg }, index) => (
+      {sets.map(({ exercise, reps, loadKg, loadUnit }, index) => (
         <ListRow
           key={index}
           left={<NumberCircle value={index + 1} />}
@@ -22,7 +22,7 @@ export function Sets({ sets }: { sets: StrengthSet[] }): ReactElement {
           right={
             <AppText color="accent" bold>
               {loadKg > 0
-                ? `${reps} × ${formatLoad(loadKg, units)}`
+                ? `${reps} × ${formatLoad(loadKg, units, loadUnit)}`
                 : t('{{count}} reps', {
                     count: reps,
                     defaultValue_one: '{{count}} rep',

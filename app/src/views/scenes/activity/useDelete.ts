@@ -1,8 +1,9 @@
 import type { Activity } from '@eqt/core/api/activities';
 import { formatDistance } from '@eqt/core/units/format';
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAction, type Action } from '~/hooks/useAction';
+import { unguarded } from '~/hooks/useLeaveGuard';
 import { useMenu } from '~/hooks/useMenu';
 import { useUnits } from '~/hooks/useProfile';
 import { duplicatesOf } from '~/lib/data/activities';
@@ -48,6 +49,6 @@ export function useDelete({ id, title }: Activity): Action<[]> {
     });
     if (!answer) return;
     await commit(deleteActivity, id, answer.keep);
-    navigation.goBack();
+    navigation.dispatch(unguarded(CommonActions.goBack()));
   });
 }

@@ -10,6 +10,7 @@ import { ListRow } from '~/views/components/list/row';
 import { Loaded } from '~/views/components/loaded';
 import { QuestNotFound } from '~/views/components/questFacts/notes';
 import { Screen } from '~/views/components/screen';
+import { Shortfalls } from '~/views/components/shortfall';
 import { NumberCircle } from '~/views/components/stat/numberCircle';
 import { Showcase } from './showcase';
 import { QuestStory } from './story';
@@ -30,6 +31,7 @@ export function BadgeScene({
           return (
             <>
               <Showcase badge={badge} />
+              <Shortfalls id={badge.sourceId} onReopened={navigation.goBack} />
               <Button
                 icon="share-outline"
                 label={t('Share')}

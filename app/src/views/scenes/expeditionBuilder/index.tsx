@@ -1,10 +1,11 @@
 import { expeditionInputSchema } from '@eqt/core/api/expeditions';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { StackActions } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useAction } from '~/hooks/useAction';
-import { useLeaveGuard } from '~/hooks/useLeaveGuard';
+import { unguarded, useLeaveGuard } from '~/hooks/useLeaveGuard';
 import { useProfile } from '~/hooks/useProfile';
 import { commit } from '~/lib/data/commit';
 import { storeExpedition } from '~/lib/expeditions/writes';
@@ -21,7 +22,7 @@ export function ExpeditionBuilderScene({
   const { sports } = useProfile();
   const [waypoints, setWaypoints] = useState<Waypoint[]>([]);
   const [naming, setNaming] = useState(false);
-  const allowLeaving = useLeaveGuard(waypoints.length > 1);
+  useLeaveGuard(waypoints.length > 1);
   const form = useForm<Details>({
     resolver: zodResolver(detailsSchema),
     defaultValues: {
@@ -33,8 +34,9 @@ export function ExpeditionBuilderScene({
   const save = useAction(async (details: Details) => {
     const id = randomUUID();
     await commit(storeExpedition, id, { ...details, waypoints });
-    allowLeaving();
-    navigation.replace('Quest', { enrollmentId: id });
+    navigation.dispatch(
+      unguarded(StackActions.replace('Quest', { enrollmentId: id })),
+    );
   });
 
   return naming ? (

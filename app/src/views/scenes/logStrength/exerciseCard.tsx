@@ -1,6 +1,5 @@
-import type { StrengthSet } from '@eqt/core/api/activities';
 import { findExercise, suggestExercises } from '@eqt/core/strength/exercises';
-import type { StrengthLog } from '@eqt/core/strength/log';
+import type { StrengthLog, Workout } from '@eqt/core/strength/log';
 import type { LoadUnit } from '@eqt/core/units/parse';
 import type { ReactElement } from 'react';
 import {
@@ -18,12 +17,14 @@ import { Choices } from '~/views/components/chip/choices';
 import { FormField } from '~/views/components/field/formField';
 import { Column, Inline } from '~/views/components/layout';
 import { NumberCircle } from '~/views/components/stat/numberCircle';
+import { QuestsMoved } from './questsMoved';
 
 interface Props {
-  control: Control<StrengthLog, unknown, StrengthSet[]>;
+  control: Control<StrengthLog, unknown, Workout>;
   index: number;
   unit: LoadUnit;
   isFull: boolean;
+  isNew: boolean;
   onRemove?: () => void;
 }
 
@@ -36,6 +37,7 @@ export function ExerciseCard({
   index,
   unit,
   isFull,
+  isNew,
   onRemove,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -124,6 +126,12 @@ export function ExerciseCard({
           </Inline>
         );
       })}
+      {isNew && (
+        <QuestsMoved
+          exercise={name.value}
+          isLoaded={sets.some(set => /[1-9]/.test(set.load))}
+        />
+      )}
       <Inline>
         <Button
           grow

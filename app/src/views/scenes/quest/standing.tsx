@@ -18,6 +18,7 @@ import { Icon } from '~/views/components/icon';
 import { Column, Inline } from '~/views/components/layout';
 import { QuestBar } from '~/views/components/questCard/bar';
 import { StateChip } from '~/views/components/questCard/stateChip';
+import { Shortfalls } from '~/views/components/shortfall';
 import { StatRow } from '~/views/components/stat';
 import { SyncChip } from '~/views/components/sync/chip';
 import { AppText } from '~/views/components/text';
@@ -103,6 +104,7 @@ export function Standing(props: Props): ReactElement {
           <SyncChip subject={id} />
         </Inline>
       </Column>
+      {state === 'completed' && <Shortfalls id={id} />}
       <Whereabouts {...props} />
       {state === 'completed' && (
         <Inline align="stretch">

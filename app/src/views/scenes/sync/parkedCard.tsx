@@ -1,10 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '~/hooks/useAction';
 import { useConfirm } from '~/hooks/useConfirm';
+import { useActivity } from '~/hooks/useRows';
 import { commit } from '~/lib/data/commit';
 import { discardParked } from '~/lib/data/perform';
 import { retryParked, type ParkedWrite } from '~/lib/data/writes';
+import { editRouteOf } from '~/lib/nav/editRoute';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
 import { Inline } from '~/views/components/layout';
@@ -13,6 +16,8 @@ import { Notice } from '~/views/components/notice';
 export function ParkedCard({ write }: { write: ParkedWrite }): ReactElement {
   const { t } = useTranslation();
   const confirm = useConfirm();
+  const navigation = useNavigation();
+  const { data: activity } = useActivity(write.subject);
   const retry = useAction(() => commit(retryParked, write.subject));
   const discard = useAction(async () => {
     const sure = await confirm({
@@ -33,6 +38,16 @@ export function ParkedCard({ write }: { write: ParkedWrite }): ReactElement {
         message={write.refusal}
       />
       <Notice tone="error" message={retry.error ?? discard.error} />
+      {activity && !activity.origin && (
+        <Button
+          label={t('Correct it')}
+          onPress={() =>
+            navigation.navigate(
+              ...(editRouteOf(activity) as unknown as ['Sync']),
+            )
+          }
+        />
+      )}
       <Inline>
         <Button
           grow
