@@ -63,8 +63,11 @@ export function newActivity({
     status: 'finished',
     deviceName: null,
     hiddenStart: false,
+    sportGuessed: false,
     duplicateOf: null,
+    twins: null,
     choice: null,
+    sameAs: null,
     deletedAt: null,
     editedAt: {},
   };

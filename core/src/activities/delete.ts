@@ -12,7 +12,9 @@ export function deleteActivity(activity: Activity, at: string): Activity {
     ...activity,
     ...(activity.origin ? {} : { polyline: null, detail: null }),
     duplicateOf: null,
+    twins: null,
     choice: null,
+    sameAs: null,
     deletedAt: at,
   };
 }

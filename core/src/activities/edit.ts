@@ -19,12 +19,13 @@ function sinceStart(pauses: Pause[], startedAt: string): [number, number][] {
 
 function fieldsOf(activity: Activity): Edited<Fields> {
   const { startedAt, endedAt, polyline, detail, pauses, editedAt } = activity;
-  const { title, sport, choice, movingSec, distanceM, elevGainM, sets } =
-    activity;
+  const { title, sport, movingSec, distanceM, elevGainM, sets } = activity;
+  const { choice, sameAs } = activity;
   return {
     editedAt,
     fields: {
-      ...{ title, sport, choice, movingSec, distanceM, elevGainM, sets },
+      ...{ title, sport, movingSec, distanceM, elevGainM, sets },
+      ...{ choice, sameAs },
       startedAt,
       elapsedSec: (Date.parse(endedAt) - Date.parse(startedAt)) / SECOND_MS,
       track: { polyline, detail, pauses: sinceStart(pauses, startedAt) },
@@ -50,6 +51,7 @@ function withLater(
     })),
     endedAt: after(elapsedSec * SECOND_MS),
     hiddenStart: activity.hiddenStart && !editedAt.startedAt,
+    sportGuessed: activity.sportGuessed && !editedAt.sport,
     editedAt,
   };
 }
@@ -63,7 +65,7 @@ function checkFits({ sport }: Activity, edit: ActivityEdit): void {
     throw new Refusal(400, 'not_a_workout', 'A run or a ride has no sets.');
   if (
     sport === 'strength' &&
-    (edit.sport || edit.choice || edit.distanceM || edit.track)
+    (edit.sport || edit.choice || edit.sameAs || edit.distanceM || edit.track)
   ) {
     throw new Refusal(
       400,

@@ -7,7 +7,7 @@ const isLater = (stamp: string, a: Activity, b: Activity): boolean =>
 
 /** One row from two copies of it that have been apart. Nothing older replaces something newer. */
 export function mergeActivity(own: Activity, other: Activity): Activity {
-  const { id, duplicateOf } = own;
+  const { id, duplicateOf, twins } = own;
   if (own.editedAt.withdrawn) return own;
   if (other.editedAt.withdrawn) return { ...other, id };
   if (other.deletedAt) return deleteActivity(own, other.deletedAt);
@@ -24,5 +24,5 @@ export function mergeActivity(own: Activity, other: Activity): Activity {
       restored: older.editedAt.restored!,
     }),
   };
-  return { ...merged, id, duplicateOf, deletedAt: null, editedAt };
+  return { ...merged, id, duplicateOf, twins, deletedAt: null, editedAt };
 }

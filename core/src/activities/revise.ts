@@ -6,12 +6,10 @@ import { withEditsOf } from './edit';
 
 /** The source's new word on a row, under the athlete's edits. */
 function revised(stored: Activity, source: Activity, at: string): Activity {
-  const { id, duplicateOf, choice, editedAt } = stored;
+  const { id, duplicateOf, twins, choice, sameAs, editedAt } = stored;
+  const kept = { id, duplicateOf, twins, choice, sameAs };
   const row = {
-    ...withEditsOf(
-      { ...source, id, duplicateOf, choice, editedAt: {} },
-      stored,
-    ),
+    ...withEditsOf({ ...source, ...kept, editedAt: {} }, stored),
     editedAt,
   };
   return equal(row, stored)

@@ -7,6 +7,7 @@ import {
   textSchema,
 } from './common';
 import { stampsSchema } from './stamps';
+import { twinsSchema } from './twins';
 
 export const ACTIVITY_LIMITS = {
   distanceM: 20_000_000,
@@ -72,8 +73,8 @@ export const titleSchema = textSchema(1, 255);
 
 const sourceSchema = z.enum(['gps', 'manual', 'strava', 'file']);
 
-/** The athlete's ruling on a duplicate: it counts in place of its twin, or beside it. */
-const choiceSchema = z.enum(['instead', 'both']);
+/** The athlete's ruling: it counts in place of its twin, or beside it. `checked` only closes a question. */
+const choiceSchema = z.enum(['instead', 'both', 'checked']);
 
 /** `PUT /activities/:id`. */
 export const activityInputSchema = z
@@ -112,6 +113,8 @@ export const activityEditSchema = z
     title: titleSchema,
     sport: distanceSportSchema,
     choice: choiceSchema.nullable(),
+    /** Another activity, within two days, that is the same outing. */
+    sameAs: idSchema.nullable(),
     /** The end and the pauses move with it. */
     startedAt: instantSchema,
     /** From the start to the end. For a hand entry it follows `movingSec`. */
@@ -144,8 +147,12 @@ export const activitySchema = activityInputSchema.safeExtend({
   deviceName: z.string().nullable(),
   /** Strava hid the start time: `startedAt` is one second into the athlete's local day. */
   hiddenStart: z.boolean(),
+  /** Its file named no sport, its speed could be either, and the athlete has not said. */
+  sportGuessed: z.boolean().default(false),
   duplicateOf: idSchema.nullable(),
   choice: choiceSchema.nullable(),
+  sameAs: idSchema.nullable().default(null),
+  twins: twinsSchema.nullable().default(null),
   deletedAt: instantSchema.nullable(),
   editedAt: stampsSchema.default({}),
 });

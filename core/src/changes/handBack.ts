@@ -27,7 +27,7 @@ async function mergeActivities(
     known.map(row => [row.id, { before: row, after: row }]),
   );
   for (const given of offered) {
-    const row = { ...given, userId, duplicateOf: null };
+    const row = { ...given, userId, duplicateOf: null, twins: null };
     const sameImport = [...revisions.values()].find(
       ({ after }) => row.externalId && after.externalId === row.externalId,
     );

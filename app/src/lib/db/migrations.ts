@@ -2,6 +2,7 @@ import { changeTables } from '../data/changeTables';
 import { dataTables } from '../data/tables';
 import { titleTables } from '../history/tables';
 import { recorderTables } from '../recorder/tables';
+import { twinTables } from '../twins/tables';
 
 /** One entry per released format, in order. Add an entry; never change one. */
 export const MIGRATIONS: readonly string[] = [
@@ -14,4 +15,5 @@ export const MIGRATIONS: readonly string[] = [
    CREATE INDEX recording_log_by_recording ON recording_log (recording)`,
   changeTables,
   titleTables,
+  twinTables,
 ];

@@ -31,6 +31,7 @@ export const activities = pgTable(
     startedAt: instant().notNull(),
     endedAt: instant().notNull(),
     hiddenStart: boolean().notNull(),
+    sportGuessed: boolean().notNull().default(false),
     movingSec: integer().notNull(),
     distanceM: doublePrecision().notNull(),
     elevGainM: doublePrecision().notNull(),
@@ -40,6 +41,8 @@ export const activities = pgTable(
     sets: json().$type<Activity['sets']>().notNull(),
     duplicateOf: uuid(),
     choice: text().$type<Activity['choice']>(),
+    sameAs: uuid(),
+    twins: json().$type<Activity['twins']>(),
     deletedAt: instant(),
     ...edited,
     /** About its size as JSON, so that a page can be cut without reading any route. */
