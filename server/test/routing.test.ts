@@ -92,6 +92,7 @@ const BODIES = {
   'put /attempts/:id': [attempt],
   'post /attempts/:id/results': [{ index: 1, loopMarkedAt: clock.at() }],
   'post /attempts/:id/cancel': [{}],
+  'post /activities/:id/streams': [undefined],
   'get /imports/:id': [undefined],
   'get /imports/:id/rows': [undefined],
   'post /imports/:id/cancel': [undefined],

@@ -59,8 +59,11 @@ export function reviseByImport(
   if (stored.deletedAt) return stored;
   const [figures, other] =
     imported.origin === 'api' ? [imported, stored] : [stored, imported];
+  // Splits that came from Strava's streams are stale once the route is cropped there.
+  const isStale =
+    stored.origin === 'api' && stored.polyline !== imported.polyline;
   const track =
-    imported.detail || (!stored.detail && imported.polyline)
+    imported.detail || ((!stored.detail || isStale) && imported.polyline)
       ? imported
       : stored;
   const best = {

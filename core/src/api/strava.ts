@@ -42,3 +42,12 @@ export type LinkRequest = z.infer<typeof linkRequestSchema>;
 export const disconnectRequestSchema = z.object({
   removeImports: z.boolean().default(false),
 });
+
+/**
+ * `POST /activities/:id/streams`: the activity now has its `detail`, or Strava has no track for it,
+ * or shows none to this connection, which has another athlete or a narrower scope than the import had.
+ */
+export const detailReplySchema = z.object({
+  outcome: z.enum(['stored', 'none', 'hidden']),
+});
+export type DetailOutcome = z.infer<typeof detailReplySchema>['outcome'];

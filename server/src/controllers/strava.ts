@@ -4,6 +4,7 @@ import {
   completeLink,
   returnAddress,
 } from '../lib/imports/strava/connect';
+import { fetchDetail } from '../lib/imports/strava/detail';
 import { readStravaLink } from '../lib/imports/strava/link';
 import { removeApiImports, revokeStrava } from '../lib/imports/strava/revoke';
 import { startLookBack } from '../lib/imports/strava/tasks';
@@ -42,6 +43,10 @@ export const stravaHandlers: Handlers<typeof stravaCalls> = {
     if (services.settings.STRAVA_CLIENT_ID)
       await startLookBack(services, athlete.id);
   },
+
+  fetchStravaStreams: async ({ input, services, athlete }) => ({
+    outcome: await fetchDetail(services, athlete.id, input.id),
+  }),
 
   answerStravaHandshake: async ({ input, services }) => {
     checkHandshake(services.settings, input.key);

@@ -181,3 +181,37 @@ test('an import sends one summary, and no milestone', async () => {
     { type: 'importFinished', imported: 250 },
   ]);
 });
+
+test('the report tells "already here" from "recorded twice", and sums what came in', async () => {
+  const ann = await athlete();
+  const [, oldest] = ann.uploadMany(2);
+  await ann.runImport();
+  ann.onStrava.remove(oldest);
+  // The longer copy of the last pair comes on the second page, and covers one that was counted.
+  for (let n = 1; n <= 199; n++)
+    ann.onStrava.upload({ start: hoursAgo(2 * n + 10) });
+  ann.onStrava.upload({ start: hoursAgo(12) - 4000, distance: 9990 });
+  const last = hoursAgo(2 * 198 + 10) - 4000;
+  ann.onStrava.upload({
+    start: last,
+    distance: 10_100,
+    total_elevation_gain: 100,
+  });
+  expect(await ann.runImport()).toMatchObject({
+    imported: 199,
+    duplicates: 3,
+    known: 1,
+    twice: 2,
+    came: {
+      distanceM: 1_990_100,
+      elevGainM: 198 * 85 + 100,
+      firstAt: clock.at(-408 * 3_600_000),
+      lastAt: clock.at(-12 * 3_600_000),
+    },
+  });
+  expect(await ann.runImport()).toMatchObject({
+    came: null,
+    known: 202,
+    twice: 0,
+  });
+});

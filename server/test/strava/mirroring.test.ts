@@ -186,15 +186,48 @@ describe('webhooks', () => {
   });
 
   test('events about strangers, and nonsense, get 200 and cost no read', async () => {
-    await ok(world.server.post('/strava/webhook', { object_type: 'club' }));
-    await ok(
-      world.server.post('/strava/webhook', {
-        object_type: 'activity',
-        object_id: 5,
-        owner_id: 2,
-      }),
-    );
+    const statuses = [
+      await world.strava.sendEvent({ object_type: 'club' }),
+      await event({ onStrava: { id: 2 } }, 5, 'create'),
+    ];
+    await idle();
+    expect([statuses, world.strava.requests]).toEqual([[[200], [200]], []]);
+  });
+
+  test('events that Strava did not send cost nothing, and hold up no true one', async () => {
+    const ann = await athlete();
+    world.strava.requests.length = 0;
+    for (let object_id = 1; object_id <= 110; object_id++) {
+      const address = `/strava/webhook${object_id % 2 ? '' : '/guess'}`;
+      await ok(
+        world.server.post(address, {
+          object_type: 'activity',
+          aspect_type: 'create',
+          object_id,
+          owner_id: ann.onStrava.id,
+          subscription_id: 5001,
+        }),
+      );
+    }
     await idle();
     expect(world.strava.requests).toEqual([]);
+    expect(
+      world.server.logs.filter(line =>
+        line.includes('strava-webhook subscribe'),
+      ),
+    ).toHaveLength(1);
+    ann.uploadMany(1);
+    await idle();
+    expect(await ann.totalKm()).toBe(10);
+  });
+
+  test('subscribing again replaces a subscription that lacks the key', async () => {
+    world.strava.conditions.callbackUrl = `${world.server.url}/strava/webhook`;
+    expect(await operator('status')).toMatch(/Subscribe again/);
+    await operator('subscribe');
+    const ann = await athlete();
+    ann.uploadMany(1);
+    await idle();
+    expect(await ann.totalKm()).toBe(10);
   });
 });

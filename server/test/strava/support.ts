@@ -21,6 +21,7 @@ export function useStrava() {
     world.server = await startTestServer({ clock, env: world.strava.env });
   });
   beforeEach(async () => {
+    await idle();
     await world.server.services.db.delete(importTasks);
     days = Math.floor(clock.now() / DAY) + 1;
     clock.set(days * DAY + 10 * HOUR + 2 * MINUTE);

@@ -5,6 +5,7 @@ import { chown, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { type AddressInfo, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
 
 const run = promisify(execFile);
@@ -12,7 +13,7 @@ const run = promisify(execFile);
 export type Cluster = {
   url: string;
   /** Stops with no checkpoint, as a crash would, and starts again. */
-  crashAndRestart(): Promise<void>;
+  crashAndRestart(downMs?: number): Promise<void>;
   /** Stops it and deletes its data. */
   remove(): Promise<void>;
 };
@@ -75,7 +76,10 @@ export async function startCluster(): Promise<Cluster> {
   await start();
   return {
     url: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`,
-    crashAndRestart: () => halt().then(start),
+    crashAndRestart: (downMs = 0) =>
+      halt()
+        .then(() => sleep(downMs))
+        .then(start),
     remove: () => halt().then(() => rm(folder, { recursive: true })),
   };
 }

@@ -6,6 +6,7 @@ import {
 } from 'express';
 import type { Grant, Stored, StravaAthlete } from './athlete';
 import { rateLimits } from './limits';
+import { streamsOf } from './streams';
 import { bearerToken, findGrant, refuse, type World } from './world';
 
 type Read = (
@@ -84,7 +85,23 @@ export function apiRoutes(world: World): Router {
     }
   };
 
+  const streams: Read = (request, response, { athlete, grant }) => {
+    const stored = athlete.activities.get(Number(request.params.id));
+    if (stored && isVisible(grant, stored) && !stored.row.manual) {
+      response.json(
+        streamsOf(stored.row, String(request.query.keys).split(',')),
+      );
+    } else {
+      refuse(response, 404, 'Resource Not Found', [
+        'Activity',
+        '',
+        'not found',
+      ]);
+    }
+  };
+
   return Router()
+    .get('/activities/:id/streams', read(streams))
     .get('/athlete/activities', read(list))
     .get('/activities/:id', read(one));
 }

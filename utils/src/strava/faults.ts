@@ -8,6 +8,16 @@ const FAULTS = {
   outage: (_request, response) => response.status(503).send(outagePage),
   597: (_request, response) => response.status(597).send(outagePage),
   drop: request => request.socket.destroy(),
+  expiredCode: (_request, response) =>
+    refuse(response, 400, 'Bad Request', ['AuthorizationCode', '', 'expired']),
+  deadRefreshToken: (_request, response) =>
+    refuse(response, 400, 'Bad Request', ['RefreshToken', 'code', 'invalid']),
+  refusedCode: (_request, response) =>
+    refuse(response, 400, 'Bad Request', [
+      'AuthorizationCode',
+      'code',
+      'invalid',
+    ]),
   limit: (_request, response) =>
     refuse(response, 429, 'Rate Limit Exceeded', [
       'Application',

@@ -40,7 +40,7 @@ async function shakesHands(
 }
 
 export function createWebhooks(world: World): Webhooks & { routes: Router } {
-  let callbackUrl: string | null = null;
+  const { conditions } = world;
   let queue: Promise<number[]> = Promise.resolve([]);
 
   async function deliver(url: string, event: WebhookEvent): Promise<number[]> {
@@ -67,19 +67,21 @@ export function createWebhooks(world: World): Webhooks & { routes: Router } {
     })
     .get('/', (_request, response) => {
       response.json(
-        callbackUrl ? [{ id: SUBSCRIPTION_ID, callback_url: callbackUrl }] : [],
+        conditions.callbackUrl
+          ? [{ id: SUBSCRIPTION_ID, callback_url: conditions.callbackUrl }]
+          : [],
       );
     })
     .post('/', async (request, response) => {
       const url = param(request, 'callback_url');
-      if (callbackUrl) {
+      if (conditions.callbackUrl) {
         refuse(response, 400, 'Bad Request', [
           'PushSubscription',
           '',
           'already exists',
         ]);
       } else if (await shakesHands(url, param(request, 'verify_token'))) {
-        callbackUrl = url;
+        conditions.callbackUrl = url;
         response.status(201).json({ id: SUBSCRIPTION_ID });
       } else {
         refuse(response, 400, 'Bad Request', [
@@ -90,7 +92,7 @@ export function createWebhooks(world: World): Webhooks & { routes: Router } {
       }
     })
     .delete(`/${SUBSCRIPTION_ID}`, (_request, response) => {
-      callbackUrl = null;
+      conditions.callbackUrl = null;
       response.status(204).end();
     });
 
@@ -98,7 +100,7 @@ export function createWebhooks(world: World): Webhooks & { routes: Router } {
     routes,
     delivered: () => queue,
     sendEvent(event) {
-      const url = callbackUrl;
+      const url = conditions.callbackUrl;
       if (!url) return Promise.resolve([]);
       queue = queue.then(() => deliver(url, event));
       return queue;

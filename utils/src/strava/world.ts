@@ -10,6 +10,8 @@ export interface Conditions {
   readLimits: [number, number];
   /** The app's owner has no subscription. */
   inactive: boolean;
+  /** Where events go, if the app has subscribed. */
+  callbackUrl: string | null;
   athleteCapacity: number;
 }
 

@@ -1,7 +1,9 @@
 import { z } from 'zod';
+import { byIdSchema } from '../common';
 import {
   connectReplySchema,
   connectRequestSchema,
+  detailReplySchema,
   disconnectRequestSchema,
   linkRequestSchema,
   stravaLinkSchema,
@@ -43,6 +45,12 @@ export const stravaCalls = {
   lookBackOnStrava: {
     route: 'post /strava/look-back',
     summary: 'Look for late uploads to Strava',
+  },
+  fetchStravaStreams: {
+    route: 'post /activities/:id/streams',
+    summary: 'Fetch the splits and heights of an import from Strava',
+    input: byIdSchema,
+    output: detailReplySchema,
   },
   answerStravaHandshake: {
     route: 'get /strava/webhook/:key',

@@ -7,6 +7,9 @@ const PERIODS_MS = [15 * MINUTE_MS, DAY_MS];
 /** An athlete stops with a quarter as many reads left as they took: alone, at 80 of 100. */
 const SHARE_TO_LEAVE = 0.25;
 
+/** Streams are fetched only while less than this share of a limit is used. The rest is for imports. */
+const SHARE_TO_SPARE = 0.5;
+
 export type Usage = { limits: number[]; used: number[] };
 
 export const UNKNOWN_BUDGET: Budget = { at: 0, used: [0, 0], limits: null };
@@ -44,6 +47,12 @@ export function nextTurn(
       : periodEnd(now, PERIODS_MS[period]!);
   });
   return ends.at(-1) ?? null;
+}
+
+/** When a read that no total depends on may be made, or null for at once. */
+export function nextSpareTurn(budget: Budget, now: number): number | null {
+  const limits = budget.limits?.map(limit => limit * SHARE_TO_SPARE) ?? null;
+  return nextTurn({ ...budget, limits }, null, now);
 }
 
 /** When the limit behind a 429 lifts. Strava sends no `Retry-After`. */

@@ -7,6 +7,7 @@ import type { Services } from '../../services';
 import {
   budgetAt,
   limitLiftsAt,
+  nextSpareTurn,
   nextTurn,
   UNKNOWN_BUDGET,
   withOneMore,
@@ -51,19 +52,22 @@ async function changeBudget(
 /** Makes one read from the budget that all athletes and processes share, or says when to come back. */
 export async function spendRead(
   services: Services,
-  userId: string,
+  { userId, yielding }: { userId: string; yielding?: boolean },
   read: () => Promise<Reply>,
 ): Promise<Reply> {
   const now = services.clock.now();
   const { limits, used } = await changeBudget(services, async (stored, tx) => {
     const budget = budgetAt(stored, now);
     const own = (await readsOf(tx).execute({ userId }))[0]?.reads ?? null;
-    const until = nextTurn(budget, own, now);
+    const until = yielding
+      ? nextSpareTurn(budget, now)
+      : nextTurn(budget, own, now);
     if (until) throw new StravaFailure('limit', { until, now });
-    await tx
-      .update(stravaLinks)
-      .set({ reads: withOneMore(own, now) })
-      .where(eq(stravaLinks.userId, userId));
+    if (!yielding)
+      await tx
+        .update(stravaLinks)
+        .set({ reads: withOneMore(own, now) })
+        .where(eq(stravaLinks.userId, userId));
     return { ...budget, ...withOneMore(budget, now) };
   });
 

@@ -108,7 +108,7 @@ interface StravaClient {
   refresh(refreshToken: string): Promise<Tokens>;
   revoke(refreshToken: string): Promise<void>;
   /** Counts against the app's limits: go through `readAs`. */
-  read(path: string, accessToken: string, signal: AbortSignal): Promise<Reply>;
+  read(path: string, accessToken: string, signal?: AbortSignal): Promise<Reply>;
   subscriptions(): Promise<Subscription[]>;
   subscribe(callbackUrl: string, verifyToken: string): Promise<Subscription>;
   unsubscribe(id: number): Promise<void>;

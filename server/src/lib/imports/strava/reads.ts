@@ -10,6 +10,7 @@ import {
   type Reply,
 } from './client';
 import { askToReconnect, type WorkingLink } from './link';
+import { STREAM_KEYS, streamsSchema } from './streams';
 import { accessFor, type Access } from './tokens';
 
 export const PAGE_SIZE = 200;
@@ -19,7 +20,9 @@ export interface Reader {
   userId: string;
   /** When the work was asked for. */
   askedAt: number;
-  signal: AbortSignal;
+  signal?: AbortSignal;
+  /** It gives way to imports when reads are short. */
+  yielding?: boolean;
 }
 
 /** What Strava said, and the link that it said it to. */
@@ -36,7 +39,7 @@ async function readAs(
   const { services, userId, signal } = reader;
   const client = stravaClient(services.settings);
   const access = await accessFor(services, userId, refused);
-  const reply = await spendRead(services, userId, () =>
+  const reply = await spendRead(services, reader, () =>
     client.read(path, access.token, signal),
   );
   if (reply.status !== 401) return { link: access.link, body: reply };
@@ -77,6 +80,18 @@ export async function readActivity(
     link,
     body: saysGone(body) ? null : bodyOf(body, z.looseObject({})),
   };
+}
+
+/** Null if Strava has none to show. */
+export async function readStreams(
+  reader: Reader,
+  id: string,
+): Promise<Answer<z.infer<typeof streamsSchema> | null>> {
+  const { link, body } = await readAs(
+    reader,
+    `/activities/${encodeURIComponent(id)}/streams?keys=${STREAM_KEYS}&key_by_type=true`,
+  );
+  return { link, body: saysGone(body) ? null : bodyOf(body, streamsSchema) };
 }
 
 /** Marks the link for reconnecting if Strava no longer honours it. */

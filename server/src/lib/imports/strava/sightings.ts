@@ -23,7 +23,16 @@ export const apiImportsOf = (userId: string): SQL =>
     isNull(activities.deletedAt),
   )!;
 
-/** This link would still be shown the activity if Strava had it, and its sighting meets `condition`. */
+const sightingFor = (userId: string, externalId: string | PgColumn): SQL =>
+  and(eq(sightings.userId, userId), eq(sightings.externalId, externalId))!;
+
+/** This link would still be shown the activity, if Strava had it. */
+const shownTo = (link: StoredLink): SQL =>
+  and(
+    eq(sightings.athleteId, link.athleteId),
+    seesPrivate(link.scope) ? undefined : eq(sightings.seesPrivate, false),
+  )!;
+
 function isVisible(
   db: Db,
   link: StoredLink,
@@ -32,20 +41,9 @@ function isVisible(
 ): SQL {
   // A subquery for each row is an index look-up, whatever the planner believes about the tables' sizes.
   const sighted = db
-    .select({
-      holds: and(
-        eq(sightings.athleteId, link.athleteId),
-        seesPrivate(link.scope) ? undefined : eq(sightings.seesPrivate, false),
-        condition,
-      )!,
-    })
+    .select({ holds: and(shownTo(link), condition)! })
     .from(sightings)
-    .where(
-      and(
-        eq(sightings.userId, link.userId),
-        eq(sightings.externalId, externalId),
-      ),
-    );
+    .where(sightingFor(link.userId, externalId));
   return sql`${sighted}`;
 }
 
@@ -56,21 +54,34 @@ export async function unlisted(
   taskId: number,
   range: Span,
 ): Promise<string[]> {
+  const [from, to] = [toInstant(range.from), toInstant(range.to)];
+  const isUnseen = (externalId: PgColumn): SQL =>
+    isVisible(db, link, externalId, lt(sightings.taskId, taskId));
+  const heldStart = sql`${walks.held} ->> 'startedAt'`;
   const rows = await db
     .select({ externalId: activities.externalId })
     .from(activities)
     .where(
       and(
         apiImportsOf(link.userId),
-        gte(activities.startedAt, toInstant(range.from)),
-        lt(activities.startedAt, toInstant(range.to)),
-        isVisible(
-          db,
-          link,
-          activities.externalId,
-          lt(sightings.taskId, taskId),
-        ),
+        gte(activities.startedAt, from),
+        lt(activities.startedAt, to),
+        isUnseen(activities.externalId),
       ),
+    )
+    .unionAll(
+      db
+        .select({ externalId: walks.externalId })
+        .from(walks)
+        .where(
+          and(
+            eq(walks.userId, link.userId),
+            HELD_FROM_API,
+            gte(heldStart, from),
+            lt(heldStart, to),
+            isUnseen(walks.externalId),
+          ),
+        ),
     )
     .limit(SUSPECTS_AT_ONCE);
   return rows.map(row => row.externalId!);
@@ -135,6 +146,13 @@ export async function recordSightings(
     });
 }
 
+export const sightingOf = async (
+  db: Db,
+  userId: string,
+  externalId: string,
+): Promise<typeof sightings.$inferSelect | undefined> =>
+  (await db.select().from(sightings).where(sightingFor(userId, externalId)))[0];
+
 /** Keeps the task from asking about this activity again. */
 export async function markChecked(
   db: Db,
@@ -144,10 +162,19 @@ export async function markChecked(
   await db
     .update(sightings)
     .set({ taskId: sql`greatest(${sightings.taskId}, ${task.id})` })
-    .where(
-      and(
-        eq(sightings.userId, task.userId),
-        eq(sightings.externalId, externalId),
-      ),
-    );
+    .where(sightingFor(task.userId, externalId));
+}
+
+/** Remembers that Strava gave no streams. False if it may only be hiding them from this link. */
+export async function markTrackless(
+  db: Db,
+  link: StoredLink,
+  externalId: string,
+): Promise<boolean> {
+  const marked = await db
+    .update(sightings)
+    .set({ trackless: true })
+    .where(and(sightingFor(link.userId, externalId), shownTo(link)))
+    .returning({ externalId: sightings.externalId });
+  return marked.length > 0;
 }

@@ -104,7 +104,7 @@ const checkUnlisted: Step = async (reader, task) => {
       if (!(await mirror(reader, task, id))) return undefined;
     } catch (error) {
       // One activity can fail for days. It stays, and the next import asks again.
-      if (reader.signal.aborted || !failedWith(error, 'outage')) throw error;
+      if (reader.signal?.aborted || !failedWith(error, 'outage')) throw error;
       await markChecked(db, task, id);
     }
   }
