@@ -56,8 +56,8 @@ test.each(
         },
       },
       { activity: { sport: 'ride', distanceM: 5432.1 } },
-      { outcome: 'unsupported', walk: false },
-      { outcome: 'unsupported', walk: true },
+      { outcome: 'unsupported' },
+      { walk: true, file: 'activities/3.fit.gz' },
     ]);
   },
 );

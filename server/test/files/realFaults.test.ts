@@ -73,6 +73,12 @@ test('a sport word that we lack gives way to the speed, but not in FIT, whose sp
   expect((await activityIn(fitFile([gym]))).sport).toBe('run');
 });
 
+test('a drive that names no sport is not a ride', async () => {
+  expect(await read('a', gpxFile({ segments: [line({ speed: 20 })] }))).toMatchObject([
+    { outcome: 'unsupported', reason: expect.stringMatching(/car or a train/) },
+  ]);
+});
+
 test.each(['es-419', 'id', 'it', 'pt-BR', 'ru', 'zh-Hans', 'zh-Hant'])(
   'every month and hour is read as %s writes it',
   async locale => {

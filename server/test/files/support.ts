@@ -1,12 +1,9 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { northward } from '@eqt/utils/files/course';
-import { afterAll } from 'vitest';
+import { onTestFinished } from 'vitest';
 import { readUpload } from '../../src/lib/imports/files/readUpload';
-
-const folder = mkdtempSync(join(tmpdir(), 'eqt-files-'));
-afterAll(() => rmSync(folder, { recursive: true }));
 
 export const START = Date.parse('2026-07-04T06:00:00Z');
 export const HOUR = 3_600_000;
@@ -27,10 +24,11 @@ export const row = (n = 0, changes = {}) => ({
   ...changes,
 });
 
-export function upload(name, content, includeWalks = false) {
-  const path = join(folder, crypto.randomUUID());
+export function upload(name, content) {
+  const path = join(tmpdir(), `eqt-file-${crypto.randomUUID()}`);
+  onTestFinished(() => rmSync(path));
   writeFileSync(path, content);
-  return { path, name, includeWalks };
+  return { path, name };
 }
 
 export async function collect(steps) {
@@ -39,5 +37,5 @@ export async function collect(steps) {
   return entries;
 }
 
-export const read = (name, content, includeWalks = false) =>
-  collect(readUpload(upload(name, content, includeWalks)));
+export const read = (name, content) =>
+  collect(readUpload(upload(name, content)));

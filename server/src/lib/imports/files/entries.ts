@@ -1,3 +1,4 @@
+import type { DistanceSport } from '@eqt/core/api/common';
 import { isWalk, sportFromStrava } from '@eqt/core/strava/sports';
 import { toInstant } from '@eqt/core/time';
 import type { ImportedActivity, ImportEntry, LeftOut } from '../report/entry';
@@ -27,20 +28,22 @@ export function kindOf(outing: Outing): Kind {
   return { type, name: type, bySpeed: isClear ? 'clear' : 'unclear' };
 }
 
-export function otherSport(
-  { type, name }: Kind,
+/** Walks are always read. The athlete's switch decides afterwards whether they count. */
+export const sportOf = ({ type }: Kind): DistanceSport | null =>
+  sportFromStrava(type, true);
+
+export const otherSport = (
+  { name, bySpeed }: Kind,
   title: string,
   startMs: number | null,
-): LeftOut {
-  const walk = isWalk(type);
-  return {
-    outcome: 'unsupported',
-    title,
-    reason: walk ? 'A walk or hike.' : `Another sport: ${quoted(name)}.`,
-    startedAt: startMs === null ? undefined : toInstant(startMs),
-    walk,
-  };
-}
+): LeftOut => ({
+  outcome: 'unsupported',
+  title,
+  reason: bySpeed
+    ? 'It names no sport, and its speed is that of a car or a train.'
+    : `Another sport: ${quoted(name)}.`,
+  startedAt: startMs === null ? undefined : toInstant(startMs),
+});
 
 export function unreadable(title: string, error: unknown): LeftOut {
   if (!(error instanceof Unreadable)) throw error;
@@ -54,13 +57,12 @@ export function entryFor(
     key: string;
     /** What the report calls it if it is left out. */
     label: string;
-    includeWalks: boolean;
     note?: string;
   },
 ): ImportEntry {
-  const { key, label, includeWalks, note, ...identity } = context;
+  const { key, label, note, ...identity } = context;
   const { startMs } = outing;
-  const sport = sportFromStrava(kind.type, includeWalks);
+  const sport = sportOf(kind);
   if (!sport) return { key, ...otherSport(kind, label, startMs) };
   if (startMs === null) throw new Unreadable('It has no start time.');
   return {

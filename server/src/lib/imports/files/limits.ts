@@ -8,6 +8,8 @@ export const FILE_LIMITS = {
   csvBytes: 64 * MB,
   csvRowBytes: MB,
   rows: 50_000,
+  exportBytes: 4 * GB,
+  exportedActivities: 200_000,
   fitBytes: 64 * MB,
   xmlBytes: 512 * MB,
   xmlDepth: 32,

@@ -3,20 +3,22 @@ import { stat } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 import { archiveParts } from './archive/archive';
 import { allowanceFor } from './bytes';
+import { exportParts } from './ownExport';
 import { Unreadable, UploadRefused } from './problems';
 import { singleFilePart } from './singleFile';
 import type { Parts, Progress, Step, Upload } from './upload';
 import { zipParts } from './zipParts';
 
-async function* partsOf({ path, name, includeWalks }: Upload): Parts {
+async function* partsOf({ path, name }: Upload): Parts {
   const allowance = allowanceFor((await stat(path)).size);
-  const reading = { includeWalks, allowance };
+  const reading = { allowance };
   const file = { name, open: () => createReadStream(path) };
   const signature = await buffer(createReadStream(path, { end: 1 }));
 
   if (signature.toString('latin1') === 'PK') yield* zipParts(path, reading);
   else if (/\.csv$/i.test(name))
     yield* archiveParts(file, () => undefined, reading);
+  else if (/\.json$/i.test(name)) yield* exportParts(file, reading);
   else yield singleFilePart(file, reading);
 }
 

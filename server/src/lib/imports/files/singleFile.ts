@@ -28,8 +28,10 @@ function believable(outing: Outing): Outing {
 
 async function readFile(
   { name, open }: NamedFile,
-  { includeWalks, allowance }: Reading,
+  { allowance }: Reading,
+  oversized: boolean,
 ): Promise<Step> {
+  if (oversized) throw new Unreadable(TOO_BIG_TO_READ);
   const { outings, hasRoute, sha256, note } = await readActivityFile(
     open(),
     allowance,
@@ -48,7 +50,6 @@ async function readFile(
         label: name,
         origin: 'file',
         externalId: `sha256:${sha256}:${index}`,
-        includeWalks,
         note,
       });
     } catch (error) {
@@ -60,10 +61,8 @@ async function readFile(
 export const singleFilePart =
   (file: NamedFile, reading: Reading): Part =>
   async oversized => {
-    try {
-      if (oversized) throw new Unreadable(TOO_BIG_TO_READ);
-      return await readFile(file, reading);
-    } catch (error) {
-      return [{ key: 'file', ...unreadable(file.name, error) }];
-    }
+    const step = await readFile(file, reading, oversized).catch(error => [
+      { key: 'file', ...unreadable(file.name, error) },
+    ]);
+    return step.map(entry => ({ ...entry, file: file.name }));
   };

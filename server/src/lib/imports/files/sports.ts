@@ -69,6 +69,8 @@ export const statesSport = (name: string | null): name is string =>
 
 /** In m/s, for the fastest fifth of an outing. Between the outer two it could be a quick run or a slow ride. */
 const SPEED = { clearlyRun: 3.2, likelierRide: 4.9, clearlyRide: 6.5 };
+/** No rider is this fast for a fifth of an outing, or for half of it. */
+const DRIVING = { fastestFifth: 17, median: 12.5 };
 const STANDING_SPEED = 0.5;
 
 function minuteSpeeds(fixes: Fix[]): number[] {
@@ -85,7 +87,7 @@ function minuteSpeeds(fixes: Fix[]): number[] {
 
 /** Judged by the faster minutes, since climbs and stops bring a rider's average down to a runner's. */
 export function typeFromSpeed(outing: Outing): {
-  type: 'Run' | 'Ride';
+  type: 'Run' | 'Ride' | 'Drive';
   isClear: boolean;
 } {
   const speeds = outing.segments
@@ -95,6 +97,9 @@ export function typeFromSpeed(outing: Outing): {
   const speed =
     speeds[Math.floor(speeds.length * 0.8)] ??
     (outing.distanceM ?? 0) / (outing.movingSec || Infinity);
+  const median = speeds[Math.floor(speeds.length / 2)] ?? speed;
+  if (speed > DRIVING.fastestFifth || median > DRIVING.median)
+    return { type: 'Drive', isClear: true };
   return {
     type: speed > SPEED.likelierRide ? 'Ride' : 'Run',
     isClear: speed < SPEED.clearlyRun || speed > SPEED.clearlyRide,

@@ -1,4 +1,4 @@
-import type { ImportEntry } from '../report/entry';
+import type { UploadEntry } from '../report/entry';
 import type { Allowance } from './bytes';
 
 /** A file that an athlete sent, waiting on this server's disk. */
@@ -6,7 +6,6 @@ export interface Upload {
   path: string;
   /** As the athlete's device gave it: shown in the report, and never used as a path. */
   name: string;
-  includeWalks: boolean;
 }
 
 /** Where reading goes on after a track has used up the reader's memory. */
@@ -18,7 +17,7 @@ export interface Progress {
 }
 
 /** The report's lines for one row of an archive, or for a whole single file. */
-export type Step = ImportEntry[];
+export type Step = UploadEntry[];
 
 /** Reads one step. Steps that were read before are skipped by never calling it. */
 export type Part = (oversized: boolean) => Promise<Step>;
@@ -26,7 +25,6 @@ export type Parts = AsyncIterable<Part>;
 
 /** What the readers of one upload share. */
 export interface Reading {
-  includeWalks: boolean;
   allowance: Allowance;
   /** Inside a zip that lay in the upload's own. */
   nested?: boolean;

@@ -4,12 +4,14 @@ import { archiveParts } from './archive/archive';
 import { atMost, watched } from './bytes';
 import { unreadable } from './entries';
 import { FILE_LIMITS } from './limits';
+import { exportParts } from './ownExport';
 import { asProblem, Unreadable } from './problems';
 import { singleFilePart } from './singleFile';
 import type { Part, Parts, Reading } from './upload';
 import { type NamedFile, openZip } from './zip';
 
 const STRAVA_LIST = /(^|\/)activities\.csv$/i;
+const OWN_EXPORT = /(^|\/)endurance-quest\.json$/i;
 /** Tracks that no reader here knows. They get a line in the report, where a photo gets none. */
 const OTHER_TRACK = /\.(km[lz]|pwx|hrm|sml|srm|fitlog)(\.gz)?$/i;
 
@@ -72,21 +74,23 @@ async function* looseParts(files: NamedFile[], reading: Reading): Parts {
   }
 }
 
-/** A Strava archive, or any number of activity files. `source` is a path, or the zip's bytes. */
+/** A Strava archive, the app's own export, or any number of activity files. `source` is a path, or the zip's bytes. */
 export async function* zipParts(
   source: string | Buffer,
   reading: Reading,
 ): Parts {
   const { files, close } = await openZip(source);
   try {
-    const [list, another] = files.filter(({ name }) => STRAVA_LIST.test(name));
+    const [list, another] = files.filter(
+      ({ name }) => STRAVA_LIST.test(name) || OWN_EXPORT.test(name),
+    );
     if (another)
       throw new Unreadable(
-        'This zip has more than one activities.csv. Import one archive at a time.',
+        'This zip holds more than one archive or export. Import one archive at a time.',
       );
-    yield* list
-      ? stravaParts(list, files, reading)
-      : looseParts(files, reading);
+    if (!list) yield* looseParts(files, reading);
+    else if (OWN_EXPORT.test(list.name)) yield* exportParts(list, reading);
+    else yield* stravaParts(list, files, reading);
   } finally {
     close();
   }

@@ -5,8 +5,9 @@ import { removeActivities, takeInActivities } from '../../changes/imports';
 import { imports } from '../../db/schema/imports';
 import type { Db } from '../../db/types';
 import type { Turn } from '../../db/withAthlete';
-import { admit, type Admitted } from './admit';
-import type { ImportEntry } from './entry';
+import type { Admitted } from './admit';
+import { admitAll, type Known } from './copies';
+import type { UploadEntry } from './entry';
 import { sortOutWalks } from './heldWalks';
 import { findUnfinished, type StoredImport } from './lifecycle';
 import {
@@ -60,11 +61,12 @@ function cameWith(
   };
 }
 
-async function store(tx: Db, turn: Turn, entries: ImportEntry[]) {
+async function store(tx: Db, turn: Turn, entries: UploadEntry[]) {
+  const admitted = await admitAll(tx, turn, entries);
   const walks = await sortOutWalks(
     tx,
     turn,
-    entries.map(entry => admit(entry, turn)),
+    admitted.flatMap(entry => ('known' in entry ? [] : entry)),
   );
   const intake = await takeInActivities(
     tx,
@@ -73,19 +75,19 @@ async function store(tx: Db, turn: Turn, entries: ImportEntry[]) {
   );
   return {
     ...intake,
-    entries: walks.entries,
+    entries: [...walks.entries, ...admitted.filter(entry => 'known' in entry)],
     progress: [...walks.progress, ...intake.progress],
   };
 }
 
-const isWalkLeftOut = (entry: Admitted): boolean =>
+const isWalkLeftOut = (entry: Admitted | Known): boolean =>
   'outcome' in entry && Boolean(entry.walk);
 
 async function tally(
   tx: Db,
   turn: Turn,
   report: StoredImport,
-  given: ImportEntry[],
+  given: UploadEntry[],
 ): Promise<void> {
   const keyed = new Map(given.map(entry => [entry.key, entry]));
   const seen = await seenKeys(tx, report.id, [...keyed.keys()]);
@@ -94,9 +96,13 @@ async function tally(
 
   const { entries, rows, resettled, progress } = await store(tx, turn, fresh);
   let next = 0;
-  const lines = entries.map(entry =>
-    'activity' in entry ? storedLine(entry, rows[next++]!) : leftOutLine(entry),
-  );
+  const lines = entries.map(entry => {
+    if ('known' in entry)
+      return storedLine(entry, { activity: entry.known, isNew: false });
+    return 'activity' in entry
+      ? storedLine(entry, rows[next++]!)
+      : leftOutLine(entry);
+  });
   const added = new Set(
     rows.flatMap(row => (row.isNew ? row.activity.id : [])),
   );
@@ -141,7 +147,7 @@ export async function takeIn(
   tx: Db,
   turn: Turn,
   importId: string | null,
-  entries: ImportEntry[],
+  entries: UploadEntry[],
 ): Promise<void> {
   const report = importId && (await findUnfinished(tx, importId));
   await (report ? tally(tx, turn, report, entries) : store(tx, turn, entries));

@@ -36,3 +36,8 @@ export interface LeftOut {
 export type ImportEntry = { key: string; file?: string } & (
   { activity: ImportedActivity; note?: string; walk?: boolean } | LeftOut
 );
+
+/** A row of the app's own export, whole. */
+export type CopyEntry = Pick<ImportEntry, 'key' | 'file'> & { copy: Activity };
+
+export type UploadEntry = ImportEntry | CopyEntry;

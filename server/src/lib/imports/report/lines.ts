@@ -44,16 +44,19 @@ export function storedLine(
 ): Line {
   const { id, title, startedAt, distanceM, elevGainM } = row.activity;
   const match = matchOf(row);
+  // Only an import can be restored, so this line leads nowhere.
+  const isGone = match === 'deleted' && !row.activity.origin;
+  const note = isGone ? 'Deleted by you.' : entry.note;
   return {
     ...sourceOf(entry),
     outcome: match ? 'duplicates' : 'imported',
-    activityId: id,
+    activityId: isGone ? null : id,
     title,
     startedAt,
     distanceM,
     elevGainM,
     match,
-    reason: entry.note ? tidy(entry.note, REASON_LENGTH) : null,
+    reason: note ? tidy(note, REASON_LENGTH) : null,
   };
 }
 

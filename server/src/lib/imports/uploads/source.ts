@@ -7,7 +7,7 @@ import type { Services } from '../../services';
 import { UploadRefused } from '../files/problems';
 import { readInWorker } from '../files/readInWorker';
 import { takeIn } from '../report/batch';
-import type { ImportEntry } from '../report/entry';
+import type { UploadEntry } from '../report/entry';
 import { stop } from '../tasks/setback';
 import type { Source } from '../tasks/source';
 import { advance, complete, type Task } from '../tasks/task';
@@ -47,14 +47,14 @@ async function storeEntries(
   const path = uploadPath(services.settings, task.subject);
   const { name } = task.place;
   let { from } = task.place;
-  const batch: ImportEntry[] = [];
+  const batch: UploadEntry[] = [];
   const storeBatch = (): Promise<UploadTask | undefined> =>
     advance(services, task, { place: { name, from } }, (tx, turn) =>
       takeIn(tx, turn, task.importId, batch.splice(0)),
     );
 
   let storedAt = performance.now();
-  const upload = { path, name, includeWalks: true };
+  const upload = { path, name };
   for await (const step of readInWorker(upload, { from, signal })) {
     batch.push(...step);
     from++;

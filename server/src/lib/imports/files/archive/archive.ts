@@ -1,10 +1,10 @@
-import { sportFromStrava } from '@eqt/core/strava/sports';
 import { readActivityFile } from '../activityFile';
 import {
   entryFor,
   type Kind,
   kindOf,
   otherSport,
+  sportOf,
   TOO_BIG_TO_READ,
   unreadable,
 } from '../entries';
@@ -77,7 +77,7 @@ async function readRow(
   row: CsvRow,
   oversized: boolean,
 ): Promise<Step> {
-  const { includeWalks, reader, listName } = archive;
+  const { reader, listName } = archive;
   const key = String(row.number);
   const label = row.title || row.file || listName;
   const step: Step = [];
@@ -87,7 +87,7 @@ async function readRow(
     const externalId = stravaIdOf(row);
     const starts = reader.starts(row.date);
     const named = kindInRow(archive, row);
-    if (named && !sportFromStrava(named.type, includeWalks)) {
+    if (named && !sportOf(named)) {
       const startMs = starts.length === 1 ? (starts[0] ?? null) : null;
       return [{ key, ...otherSport(named, label, startMs) }];
     }
@@ -107,7 +107,6 @@ async function readRow(
       entryFor(outing, named ?? kindInTrack(track), {
         key,
         label,
-        includeWalks,
         origin: 'archive',
         externalId,
         hiddenStart,
@@ -137,5 +136,9 @@ export async function* archiveParts(
     reader: rowReader(table.rows),
   };
   for (const row of table.rows)
-    yield oversized => readRow(archive, row, oversized);
+    yield async oversized => {
+      const file = find(row.file) ? row.file : undefined;
+      const step = await readRow(archive, row, oversized);
+      return step.map(entry => ({ ...entry, file }));
+    };
 }
