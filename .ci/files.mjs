@@ -37,8 +37,7 @@ function checkEntry(entry, sport, stated) {
 async function check(name, expected) {
   const path = join(folder, name);
   const entries = [];
-  for await (const step of readUpload({ path, name }))
-    entries.push(...step);
+  for await (const step of readUpload({ path, name })) entries.push(...step);
 
   const sessions = expected.sessions ?? [expected];
   assert.equal(entries.length, sessions.length);

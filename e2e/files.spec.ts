@@ -35,7 +35,7 @@ function run(daysAgo, km, title, damaged = false) {
 
 async function choose(page, name, content) {
   const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose a file').click();
+  await button(page, 'Choose files').click();
   await (
     await chooser
   ).setFiles({
@@ -51,7 +51,7 @@ test('an archive moves a backdated quest', async ({ page, server }) => {
   await signIn(page, ada);
   await expect(text(page, /^0\/100 km/)).toBeVisible();
   await button(page, /^Import/).click();
-  await button(page, 'Choose a file').scrollIntoViewIfNeeded();
+  await button(page, 'Choose files').scrollIntoViewIfNeeded();
   await inspect(page, 'files-empty');
 
   await choose(
@@ -107,7 +107,7 @@ test('an upload shows its progress, can be cancelled, and says why it failed', a
   await page.route('**/imports/file', route => route.abort(), { times: 1 });
   await choose(page, 'run.fit', 'anything');
   await expect(text(page, /Can't reach the server. Check/)).toBeVisible();
-  await button(page, 'Choose a file').scrollIntoViewIfNeeded();
+  await button(page, 'Choose files').scrollIntoViewIfNeeded();
   await inspect(page, 'files-upload-failed');
 
   await choose(

@@ -261,7 +261,7 @@ base(
   async ({ page, server }) => {
     await openImport(page, await server.signUp('Ada'));
     await expect(text(page, /no Strava keys/)).toBeVisible();
-    await expect(button(page, 'Choose a file')).toBeVisible();
+    await expect(button(page, 'Choose files')).toBeVisible();
     await inspect(page, 'import-no-keys');
   },
 );

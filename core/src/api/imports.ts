@@ -81,9 +81,20 @@ export const importSchema = z.object({
 });
 export type Import = z.infer<typeof importSchema>;
 
-/** `GET /imports`: the latest few, unfinished ones first. */
+/** `GET /imports`. `before` is the last reply's `next`. */
+export const importListQuerySchema = z.object({
+  before: z.coerce
+    .number()
+    .int()
+    .min(0)
+    .max(2 ** 31 - 1)
+    .optional(),
+});
+
+/** The unfinished imports, then the others from the newest. */
 export const importListSchema = z.object({
   imports: readableRows(importSchema),
+  next: z.int().nullable().default(null),
 });
 
 const importRowSchema = z.object({

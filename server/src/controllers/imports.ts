@@ -2,11 +2,7 @@ import type { importCalls } from '@eqt/core/api/contract/imports';
 import { uploadFieldsSchema } from '@eqt/core/api/uploads';
 import { InputValidationError } from 'express-zod-api';
 import { takeTurn } from '../lib/db/withAthlete';
-import {
-  latestImports,
-  readImport,
-  readRows,
-} from '../lib/imports/report/read';
+import { listImports, readImport, readRows } from '../lib/imports/report/read';
 import { readImportSettings } from '../lib/imports/report/settings';
 import { startImport } from '../lib/imports/strava/tasks';
 import { cancelImport, wakeTasks } from '../lib/imports/tasks/task';
@@ -41,9 +37,8 @@ export const importHandlers: Handlers<typeof importCalls> = {
     id: await startImport(services, athlete.id, input),
   }),
 
-  getImports: async ({ services, athlete }) => ({
-    imports: await latestImports(services.db, athlete.id),
-  }),
+  getImports: ({ input, services, athlete }) =>
+    listImports(services.db, athlete.id, input),
 
   getImport: ({ input, services, athlete }) =>
     readImport(services.db, athlete.id, input.id),

@@ -74,7 +74,9 @@ test('a sport word that we lack gives way to the speed, but not in FIT, whose sp
 });
 
 test('a drive that names no sport is not a ride', async () => {
-  expect(await read('a', gpxFile({ segments: [line({ speed: 20 })] }))).toMatchObject([
+  expect(
+    await read('a', gpxFile({ segments: [line({ speed: 20 })] })),
+  ).toMatchObject([
     { outcome: 'unsupported', reason: expect.stringMatching(/car or a train/) },
   ]);
 });

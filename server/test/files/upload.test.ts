@@ -20,7 +20,7 @@ import {
   test,
   vi,
 } from 'vitest';
-import { importTasks } from '../../src/lib/db/schema/imports';
+import { imports, importTasks } from '../../src/lib/db/schema/imports';
 import { takeTurn } from '../../src/lib/db/withAthlete';
 import { beginImport } from '../../src/lib/imports/report/lifecycle';
 import { checkRoom } from '../../src/lib/imports/uploads/folder';
@@ -111,6 +111,52 @@ test("a file that can't be read is reported under the name that the phone gave",
   ]);
 });
 
+test('the file may be the whole body, with its name in the query', async () => {
+  const reply = await fetch(
+    `${server.url}/imports/file?name=Cr%C3%AAte%20%26.zip`,
+    {
+      method: 'POST',
+      headers: {
+        authorization: `Bearer ${ann.token}`,
+        'content-type': 'application/octet-stream',
+      },
+      body: zipOf({ 'a.gpx': GPX, 'again/b.gpx': GPX }),
+    },
+  );
+  const report = await endOfImport(ann, (await reply.json()).id);
+  expect(report).toMatchObject({
+    name: 'Crête &.zip',
+    imported: 1,
+    duplicates: 1,
+  });
+  for (const [outcome, file] of [
+    ['imported', 'a.gpx'],
+    ['duplicates', 'again/b.gpx'],
+  ])
+    expect(
+      await ok(ann.get(`/imports/${report.id}/rows?outcome=${outcome}`)),
+    ).toMatchObject({ rows: [{ file }] });
+});
+
+test('older reports follow page by page', async () => {
+  const names = Array.from({ length: 23 }, (_, n) => `${n}.fit`);
+  await server.services.db.insert(imports).values(
+    names.map((name, n) => ({
+      userId: ann.id,
+      kind: 'file',
+      name,
+      createdAt: server.clock.at(),
+      finishedAt: n === 0 ? null : server.clock.at(),
+    })),
+  );
+  const first = await ok(ann.get('/imports'));
+  const second = await ok(ann.get(`/imports?before=${first.next}`));
+  expect([...first.imports, ...second.imports].map(({ name }) => name)).toEqual(
+    ['0.fit', ...names.slice(1).reverse()],
+  );
+  expect(second.next).toBeNull();
+});
+
 test('a zip that is no archive fails with its cause', async () => {
   expect(await importFile(ann, 'a.zip', zipOf({ 'a.txt': 'a' }))).toMatchObject(
     {
@@ -189,13 +235,16 @@ describe('a bad request', () => {
     sending.destroy();
   });
 
-  test('whose sender hangs up leaves nothing behind', async () => {
-    const sending = begin();
-    sending.write(OPENING + ' '.repeat(100_000));
-    await eventually(() => expect(readdirSync(folder)).toHaveLength(1));
-    sending.destroy();
-    await eventually(() => expect(readdirSync(folder)).toEqual([]));
-  });
+  test.each([{}, { 'content-type': 'application/octet-stream' }])(
+    'whose sender hangs up leaves nothing behind (%#)',
+    async headers => {
+      const sending = begin(headers);
+      sending.write(OPENING + ' '.repeat(100_000));
+      await eventually(() => expect(readdirSync(folder)).toHaveLength(1));
+      sending.destroy();
+      await eventually(() => expect(readdirSync(folder)).toEqual([]));
+    },
+  );
 });
 
 test('an upload that would fill the disk is refused', async () => {

@@ -29,9 +29,15 @@ const unreachable = (): ApiError =>
 /** Only our own error body is a refusal. A hotel's Wi-Fi page or a proxy's 404 is no answer. */
 export function errorFrom(status: number | undefined, body: unknown): ApiError {
   const error = errorBodySchema.safeParse(body).data?.error;
-  return status && error
-    ? new ApiError(status, error.code, error.message)
-    : unreachable();
+  if (status && error) return new ApiError(status, error.code, error.message);
+  if (status !== 413) return unreachable();
+  return new ApiError(
+    null,
+    'too_large_for_proxy',
+    t(
+      "That is more than the server's proxy lets through. Ask whoever runs the server to raise its limit.",
+    ),
+  );
 }
 
 export function createSend(http: AxiosInstance, token?: string): Send {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useProfile } from '~/hooks/useProfile';
 import { useReopenOffer } from '~/hooks/useReopenOffer';
 import { FinishMoment } from '~/views/components/finishMoment';
@@ -9,6 +9,7 @@ import { useRecordingRecovery } from './useRecordingRecovery';
 import { useDeadlines } from '../quests/useDeadlines';
 import { useStravaLookBack } from '../strava/useStravaLookBack';
 import { useSync } from '../sync/useSync';
+import { clearCopies } from '../upload/copies';
 
 /** What runs for a signed-in athlete, whichever screen is open. */
 export function Shell(): ReactElement {
@@ -19,6 +20,7 @@ export function Shell(): ReactElement {
   useChallengeReporter();
   useNotifications();
   useStravaLookBack();
+  useEffect(clearCopies, []);
   return (
     <>
       <FinishMoment />

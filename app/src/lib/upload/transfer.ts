@@ -3,7 +3,6 @@ import type { DocumentPickerAsset } from 'expo-document-picker';
 /** One file on its way to the server. */
 export interface Transfer {
   asset: DocumentPickerAsset;
-  fields: Record<string, string>;
   signal: AbortSignal;
   /** From 0 to 1. */
   onProgress: (share: number) => void;

@@ -1,5 +1,6 @@
 import { byIdSchema } from '../common';
 import {
+  importListQuerySchema,
   importListSchema,
   importRequestSchema,
   importRowsQuerySchema,
@@ -12,9 +13,10 @@ import type { Calls } from './types';
 export const importCalls = {
   importFile: {
     route: 'post /imports/file',
-    summary: 'Import a Strava archive or an activity file',
+    summary:
+      'Import an activity file, a zip of them, a Strava archive or an export',
     description:
-      'Takes multipart/form-data: `file`, and optionally `includeWalks` (true or false) and `name` for the report.',
+      'Takes multipart/form-data: `file`, and optionally `includeWalks` (true or false) and `name` for the report. Or takes the file as an application/octet-stream body, with those fields in the query.',
     output: byIdSchema,
   },
   importFromStrava: {
@@ -25,7 +27,8 @@ export const importCalls = {
   },
   getImports: {
     route: 'get /imports',
-    summary: 'List the latest imports',
+    summary: 'List imports, from the latest',
+    input: importListQuerySchema,
     output: importListSchema,
   },
   getImport: {

@@ -10,20 +10,19 @@ import { UploadProgress } from './uploadProgress';
 import { useFileUpload } from './useFileUpload';
 
 interface Props {
-  includeWalks: boolean;
   onStarted: (importId: string) => void;
 }
 
-export function FileSection({ includeWalks, onStarted }: Props): ReactElement {
+export function FileSection({ onStarted }: Props): ReactElement {
   const { t } = useTranslation();
-  const { choose, sending, error } = useFileUpload(includeWalks, onStarted);
+  const { choose, sending, error } = useFileUpload(onStarted);
   const steps = [
     t('On strava.com, open Settings, then My Account.'),
     t('Under "Download your account", request your archive.'),
     t('Save the zip that Strava mails you, and choose it here.'),
   ];
   return (
-    <Card title={t('Import a Strava archive or a file')}>
+    <Card title={t('Import a Strava archive or files')}>
       {steps.map((step, index) => (
         <Inline key={step} gap="m">
           <NumberCircle value={index + 1} />
@@ -34,7 +33,7 @@ export function FileSection({ includeWalks, onStarted }: Props): ReactElement {
       ))}
       <AppText variant="small" color="muted">
         {t(
-          "Or choose a watch's FIT, GPX or TCX file. Nothing counts twice, and the upload is deleted once it has been read.",
+          'Or choose FIT, GPX or TCX files, a zip of them, or an export from this app. Nothing counts twice, and uploads are deleted once they have been read.',
         )}
       </AppText>
       <Notice tone="error" message={error} />
@@ -44,7 +43,7 @@ export function FileSection({ includeWalks, onStarted }: Props): ReactElement {
         <Button
           kind="secondary"
           icon="document-attach-outline"
-          label={t('Choose a file')}
+          label={t('Choose files')}
           onPress={() => choose()}
         />
       )}

@@ -12,13 +12,11 @@ import { Notice } from '~/views/components/notice';
 import { Screen } from '~/views/components/screen';
 import { Skeleton } from '~/views/components/skeleton';
 import { StravaConnect } from '~/views/components/stravaConnect';
-import { EarlierImport } from './earlier';
+import { EarlierImports } from './earlier';
 import { FileSection } from './fileSection';
 import { Report } from './report';
 import { StravaForm, type Range } from './stravaForm';
 import { isUnfinished, useImports } from './useImports';
-
-const EARLIER_SHOWN = 5;
 
 const isCurrent = (report: Import): boolean =>
   isUnfinished(report) || serverNow() - Date.parse(report.createdAt) < DAY_MS;
@@ -29,16 +27,14 @@ export function ImportScene(): ReactElement {
   const link = useStravaLink();
   const { data: imports = [], error, reload } = useImports();
   const [chosenId, setChosenId] = useState<string>();
+  const [older, setOlder] = useState<Import>();
   const [range, setRange] = useState<Range>('month');
   const [walks, setWalks] = useState<boolean>();
 
   const includeWalks = walks ?? link?.includeWalks ?? false;
-  const shown = imports.find(each =>
+  const shown = [...imports, ...(older ? [older] : [])].find(each =>
     chosenId ? each.id === chosenId : isCurrent(each),
   );
-  const earlier = imports
-    .filter(each => each !== shown)
-    .slice(0, EARLIER_SHOWN);
   function show(id: string): void {
     setChosenId(id);
     reload();
@@ -84,18 +80,15 @@ export function ImportScene(): ReactElement {
             onChange={setWalks}
           />
         </Card>
-        <FileSection includeWalks={includeWalks} onStarted={show} />
-        {earlier.length > 0 && (
-          <Card title={t('Other imports')} flush>
-            {earlier.map(report => (
-              <EarlierImport
-                key={report.id}
-                report={report}
-                onPress={() => show(report.id)}
-              />
-            ))}
-          </Card>
-        )}
+        <FileSection onStarted={show} />
+        <EarlierImports
+          latest={imports}
+          shownId={shown?.id}
+          onChoose={report => {
+            setOlder(report);
+            show(report.id);
+          }}
+        />
       </ScrollView>
     </Screen>
   );

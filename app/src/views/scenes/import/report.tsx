@@ -11,8 +11,11 @@ import { Column, Inline } from '~/views/components/layout';
 import { ListRow } from '~/views/components/list/row';
 import { Notice } from '~/views/components/notice';
 import { AppText } from '~/views/components/text';
+import { Came } from './came';
+import { NextStep } from './nextStep';
 import { ReportRows } from './reportRows';
 import { Status } from './status';
+import { isUnfinished } from './useImports';
 
 /** When nothing came in from a file, the reason is all that there is to read. */
 function wholeAnswer(report: Import): Outcome | null {
@@ -69,6 +72,7 @@ export function Report({
     <>
       <Card flush>
         <Status report={report} onChanged={onChanged} />
+        {report.came && <Came {...report.came} />}
         {outcomes.map(([outcome, icon, title]) => {
           const count = report[outcome];
           const isOpen = open === outcome;
@@ -133,6 +137,7 @@ export function Report({
           ))}
         </Card>
       )}
+      {report.came && !isUnfinished(report) && <NextStep />}
     </>
   );
 }

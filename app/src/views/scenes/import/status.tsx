@@ -81,6 +81,11 @@ export function Status({
         )}
         <Column gap="none" grow>
           <AppText variant="heading">{useHeadline(report)}</AppText>
+          {!!report.name && (
+            <AppText variant="small" numberOfLines={2}>
+              {report.name}
+            </AppText>
+          )}
           <AppText variant="small" color="muted">
             {!fruitless && `${read} · `}
             {formatMoment(report.createdAt)}

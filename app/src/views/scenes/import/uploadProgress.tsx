@@ -15,6 +15,7 @@ export function UploadProgress({
   name,
   bytes,
   share,
+  waiting,
   cancel,
 }: Sending): ReactElement {
   const { t } = useTranslation();
@@ -29,6 +30,8 @@ export function UploadProgress({
           sent: megabytes(share * bytes),
           total: megabytes(bytes),
         })}
+        {waiting > 0 &&
+          ` ${t('{{number}} more to send.', { number: waiting })}`}
       </AppText>
       <Button kind="secondary" label={t('Cancel upload')} onPress={cancel} />
     </Column>

@@ -13,7 +13,7 @@ export const isUnfinished = ({ state }: Import): boolean =>
 export const tallyOf = (report: Import): number =>
   report.imported + report.duplicates + report.unsupported + report.unreadable;
 
-const useImportList = query(async () => (await api('getImports')).imports, {
+const useImportList = query(async () => (await api('getImports', {})).imports, {
   pollMs({ data = [], error }) {
     if (!error && data.some(({ state }) => state === 'running'))
       return RUNNING_POLL_MS;

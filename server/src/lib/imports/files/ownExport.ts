@@ -15,7 +15,9 @@ const NOT_OURS =
 function checkFormat(version: unknown): void {
   if (typeof version !== 'number') throw new Unreadable(NOT_OURS);
   if (version > NEWEST_FORMAT)
-    throw new Unreadable('A newer version of the app made it. This server must be updated to read it.');
+    throw new Unreadable(
+      'A newer version of the app made it. This server must be updated to read it.',
+    );
 }
 
 function entryOf(row: unknown, index: number, file: string): UploadEntry {
@@ -28,7 +30,10 @@ function entryOf(row: unknown, index: number, file: string): UploadEntry {
   return {
     key,
     outcome: 'unreadable',
-    title: 'title' in fields && typeof fields.title === 'string' ? fields.title : file,
+    title:
+      'title' in fields && typeof fields.title === 'string'
+        ? fields.title
+        : file,
     reason: `Activity ${index + 1} has a bad ${path.join('.')}: ${message}.`,
   };
 }
@@ -52,7 +57,9 @@ export async function* exportParts(
 
   try {
     const chunks = atMost(open(), FILE_LIMITS.exportBytes);
-    for await (const chunk of watched(chunks, ({ length }) => allowance(length))) {
+    for await (const chunk of watched(chunks, ({ length }) =>
+      allowance(length),
+    )) {
       parser.write(chunk);
       if (version === undefined) continue;
       checkFormat(version);

@@ -23,7 +23,9 @@ function idIn(userId: string, id: string, ownerId: string): string {
   return id.replace(/./g, (kept, at: number) =>
     FIXED.has(at)
       ? kept
-      : (digits(id, at) ^ digits(ownerId, at) ^ digits(userId, at)).toString(16),
+      : (digits(id, at) ^ digits(ownerId, at) ^ digits(userId, at)).toString(
+          16,
+        ),
   );
 }
 
@@ -64,8 +66,15 @@ export async function admitAll(
   );
   const [sameId, sameSource] = copies.length
     ? [
-        await findActivities(tx, copies.map(({ id }) => id)),
-        await findImported(tx, userId, copies.flatMap(({ externalId }) => externalId ?? [])),
+        await findActivities(
+          tx,
+          copies.map(({ id }) => id),
+        ),
+        await findImported(
+          tx,
+          userId,
+          copies.flatMap(({ externalId }) => externalId ?? []),
+        ),
       ]
     : [];
   const byId = new Map(sameId?.map(row => [row.id, row]));

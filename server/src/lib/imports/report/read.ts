@@ -1,11 +1,20 @@
 import type { Import, ImportRow, Outcome } from '@eqt/core/api/imports';
-import { and, desc, eq, gt, isNotNull } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  gt,
+  isNotNull,
+  isNull,
+  lt,
+  type SQL,
+} from 'drizzle-orm';
 import { ownRow } from '../../db/ownership';
 import { importRows, imports } from '../../db/schema/imports';
 import type { Db } from '../../db/types';
 import type { StoredImport } from './lifecycle';
 
-const LATEST = 20;
+const IMPORTS_A_PAGE = 20;
 const ROWS_A_PAGE = 50;
 
 function stateOf({
@@ -34,14 +43,35 @@ export async function readImport(
   return describe(ownRow(row, userId, 'import'));
 }
 
-export async function latestImports(db: Db, userId: string): Promise<Import[]> {
-  const rows = await db
-    .select()
-    .from(imports)
-    .where(eq(imports.userId, userId))
-    .orderBy(isNotNull(imports.finishedAt), desc(imports.number))
-    .limit(LATEST);
-  return rows.map(describe);
+export async function listImports(
+  db: Db,
+  userId: string,
+  { before }: { before?: number },
+): Promise<{ imports: Import[]; next: number | null }> {
+  const newest = (...conditions: SQL[]) =>
+    db
+      .select()
+      .from(imports)
+      .where(and(eq(imports.userId, userId), ...conditions))
+      .orderBy(desc(imports.number));
+  const isFirstPage = before === undefined;
+  const unfinished = isFirstPage
+    ? await newest(isNull(imports.finishedAt))
+    : [];
+  const found = await newest(
+    isNotNull(imports.finishedAt),
+    ...(isFirstPage ? [] : [lt(imports.number, before)]),
+  ).limit(IMPORTS_A_PAGE + 1);
+  const page = found.slice(0, IMPORTS_A_PAGE);
+  // One may have finished between the two reads.
+  const rows = [
+    ...unfinished.filter(row => !page.some(({ id }) => id === row.id)),
+    ...page,
+  ];
+  return {
+    imports: rows.map(describe),
+    next: found.length > page.length ? page.at(-1)!.number : null,
+  };
 }
 
 export async function readRows(

@@ -23,17 +23,19 @@ export async function openFolder(settings: Settings): Promise<void> {
 export const deleteFile = (settings: Settings, id: string): Promise<void> =>
   rm(uploadPath(settings, id), { force: true });
 
+export const noRoom = (): Refusal =>
+  new Refusal(
+    413,
+    'no_room',
+    'The server has no room for this file. Send the archive without its media folder, or try again later.',
+  );
+
 export async function checkRoom(
   settings: Settings,
   bytes: number,
 ): Promise<void> {
   const { bavail, bsize } = await statfs(folderOf(settings));
-  if (bavail * bsize < bytes + KEEP_FREE_BYTES)
-    throw new Refusal(
-      413,
-      'no_room',
-      'The server has no room for this file. Send the archive without its media folder, or try again later.',
-    );
+  if (bavail * bsize < bytes + KEEP_FREE_BYTES) throw noRoom();
 }
 
 export async function listFiles(

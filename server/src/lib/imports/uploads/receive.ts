@@ -1,13 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
 import type { IncomingMessage } from 'node:http';
+import { PassThrough, type Readable } from 'node:stream';
 import { finished, pipeline } from 'node:stream/promises';
 import { MAX_UPLOAD_BYTES, MAX_UPLOAD_GB } from '@eqt/core/api/uploads';
 import { Refusal } from '@eqt/core/refusal';
 import busboy from 'busboy';
 import type { Chunks } from '../files/bytes';
 import type { Settings } from '../../settings';
-import { checkRoom, deleteFile, openFolder, uploadPath } from './folder';
+import {
+  checkRoom,
+  deleteFile,
+  noRoom,
+  openFolder,
+  uploadPath,
+} from './folder';
 
 const ROOM_CHECK_BYTES = 50e6;
 
@@ -21,7 +28,7 @@ const invalid = (problem: string): Refusal =>
   new Refusal(
     400,
     'invalid_input',
-    `${problem} Send one file as multipart/form-data, in the field "file".`,
+    `${problem} Send one file as multipart/form-data, in the field "file", or as an application/octet-stream body. Zip several.`,
   );
 
 async function checkSize(
@@ -64,50 +71,85 @@ function formParser({ headers }: IncomingMessage): busboy.Busboy {
   }
 }
 
-/** Streams the form's file to disk under a name of our own. Nothing stays behind if it fails. */
+const brokeOff = (): Refusal => invalid('The upload broke off.');
+
+type Save = (file: Readable) => Promise<void>;
+
+function receiveForm(
+  request: IncomingMessage,
+  received: Received,
+  save: Save,
+): Promise<void> {
+  const form = formParser(request);
+  let saving: Promise<void> | undefined;
+  return new Promise<void>((resolve, reject) => {
+    const onError = (): void => reject(brokeOff());
+    form
+      .on('field', (name, value) => (received.fields[name] = value))
+      .on('filesLimit', () => reject(invalid('There are several files.')))
+      .on('file', (field, stream, { filename }) => {
+        if (field !== 'file') return void stream.on('error', onError).resume();
+        received.fileName = filename ?? '';
+        saving = save(stream);
+        saving.catch(reject);
+      })
+      .on('error', onError)
+      .on('finish', () =>
+        saving ? resolve(saving) : reject(invalid('There is no file.')),
+      );
+    finished(request).catch(onError);
+    request.pipe(form);
+  }).catch(async (error: unknown) => {
+    request.unpipe(form);
+    form.destroy();
+    await saving?.catch(() => {});
+    throw error;
+  });
+}
+
+/** The body is the file, and the fields are in the query. */
+function receiveBody(
+  request: IncomingMessage,
+  received: Received,
+  save: Save,
+): Promise<void> {
+  const query = new URLSearchParams(request.url?.replace(/^[^?]*/, ''));
+  received.fields = Object.fromEntries(query);
+  const body = request.pipe(new PassThrough());
+  finished(request).catch(() => body.destroy(brokeOff()));
+  return save(body);
+}
+
+const isDiskFull = (error: unknown): boolean =>
+  error instanceof Error &&
+  'code' in error &&
+  (error.code === 'ENOSPC' || error.code === 'EDQUOT');
+
+/** Streams the file to disk under a name of our own. Nothing stays behind if it fails. */
 export async function receiveUpload(
   settings: Settings,
   request: IncomingMessage,
 ): Promise<Received> {
-  const form = formParser(request);
-  const declared = Number(request.headers['content-length'] ?? 0);
-  await openFolder(settings);
-  await checkSize(settings, declared, declared);
-
   const received: Received = { id: randomUUID(), fileName: '', fields: {} };
-  let saving: Promise<void> | undefined;
+  const { 'content-length': length = 0, 'content-type': type } =
+    request.headers;
+  const receive =
+    type === 'application/octet-stream' ? receiveBody : receiveForm;
   try {
-    await new Promise((resolve, reject) => {
-      const brokeOff = (): void => reject(invalid('The upload broke off.'));
-      form
-        .on('field', (name, value) => (received.fields[name] = value))
-        .on('filesLimit', () => reject(invalid('There are several files.')))
-        .on('file', (field, stream, { filename }) => {
-          if (field !== 'file')
-            return void stream.on('error', brokeOff).resume();
-          received.fileName = filename ?? '';
-          saving = pipeline(
-            stream,
-            chunks => withinLimits(settings, chunks),
-            createWriteStream(uploadPath(settings, received.id), {
-              mode: 0o600,
-            }),
-          );
-          saving.catch(reject);
-        })
-        .on('error', brokeOff)
-        .on('finish', () => resolve(saving));
-      // `pipeline` would destroy the socket on a refusal, before the athlete hears of it.
-      finished(request).catch(brokeOff);
-      request.pipe(form);
-    });
-    if (!saving) throw invalid('There is no file.');
+    await openFolder(settings);
+    await checkSize(settings, Number(length), Number(length));
+    // The request itself stays out of the pipeline, which would destroy the socket before the athlete hears of a refusal.
+    await receive(request, received, file =>
+      pipeline(
+        file,
+        chunks => withinLimits(settings, chunks),
+        createWriteStream(uploadPath(settings, received.id), { mode: 0o600 }),
+      ),
+    );
     return received;
   } catch (error) {
-    request.unpipe(form).resume();
-    form.destroy();
-    await saving?.catch(() => {});
+    request.unpipe().resume();
     await deleteFile(settings, received.id);
-    throw error;
+    throw isDiskFull(error) ? noRoom() : error;
   }
 }
