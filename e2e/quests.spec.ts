@@ -30,6 +30,7 @@ test('a quest from Join, through its checkpoints, to the badge', async ({
   await button(page, 'Pick a quest').click();
   await expect(text(page, /Not affiliated/)).toBeVisible();
   await inspect(page, 'catalogue');
+  await page.getByLabel('Search quests').fill('Italy 50 km');
   await card(page, 'Pistoia-Abetone').click();
   await expect(text(page, /schematic/)).toBeVisible();
   await inspect(page, 'join');

@@ -5,6 +5,7 @@ import { button, expect, tab, text } from './fixtures';
 export async function joinFirstHundred(page: Page): Promise<void> {
   await tab(page, 'Quests').click();
   await page.getByRole('radio', { name: 'Catalogue' }).click();
+  await page.getByLabel('Search quests').fill('first hundred');
   await text(page, 'The First Hundred').click();
   await button(page, 'Join').click();
   await expect(page).toHaveURL(/quests\/./);

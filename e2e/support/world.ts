@@ -10,7 +10,7 @@ import type { Page } from '@playwright/test';
 import { coveredDaysAgo, joinedDaysAgo, questNamed } from './quests';
 
 /** An hour and a half around a hill. */
-function hillLoop(start) {
+export function hillLoop(start) {
   const fixes = Array.from({ length: 5400 }, (_, second) => {
     const turn = (2 * Math.PI * second) / 5400;
     const radius = 0.02 + 0.003 * Math.sin(5 * turn);

@@ -48,6 +48,7 @@ const expedition = {
     { lat: 2, lon: 2 },
   ],
 };
+const goal = { title: 'Private goal', sport: 'run', targetM: 5000 };
 const attempt = {
   templateId: challengeTemplates.find(each => each.requireLoop).id,
   startAt: clock.at(),
@@ -65,6 +66,7 @@ const ids = {
   enrollments: (await join(owner, RUN_100_KM, clock.at())).id,
   expeditions: (await ok(owner.put(`/expeditions/${randomUUID()}`, expedition)))
     .quest.id,
+  goals: (await ok(owner.put(`/goals/${randomUUID()}`, goal))).quest.id,
   attempts: (await ok(owner.put(`/attempts/${randomUUID()}`, attempt))).id,
   friendships: (
     await ok(
@@ -83,6 +85,8 @@ const BODIES = {
   'delete /activities/:id': [undefined],
   'post /activities/:id/restore': [undefined],
   'put /enrollments/:id': [{ questId: RUN_100_KM.id, startedAt: clock.at() }],
+  'patch /enrollments/:id': [{ finishBy: null }],
+  'put /goals/:id': [goal],
   'post /enrollments/:id/abandon': [undefined],
   'post /enrollments/:id/reopen': [undefined],
   'put /expeditions/:id': [

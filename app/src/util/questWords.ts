@@ -9,7 +9,6 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@eqt/core/time';
 import { formatDistance } from '@eqt/core/units/format';
 import { t } from 'i18next';
 
-/** Only catalogue quests have checkpoints, so this needs no query. */
 export const courseFor = (enrollment: Enrollment): Course =>
   courseOf(enrollment, findCatalogueQuest(enrollment.questId));
 

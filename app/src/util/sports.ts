@@ -2,7 +2,7 @@ import type { Sport } from '@eqt/core/api/common';
 import { t } from 'i18next';
 
 export const SPORT_ICONS = {
-  run: 'walk',
+  run: 'run',
   ride: 'bicycle',
   strength: 'barbell',
 } as const;

@@ -1,6 +1,5 @@
 import { HOUR_MS } from '@eqt/core/time';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { notificationAsync } from 'expo-haptics';
 import { deleteActivity, storeActivity } from '~/lib/data/activityWrites';
 import { commit } from '~/lib/data/commit';
@@ -68,6 +67,7 @@ test('the detail traces checkpoints to activities, and says why others did not c
   await shows('16.2/100.2 mi');
   await shows(/ ft up, 8.2 mi and .* to Duncan Canyon$/);
   await shows('3 of 13 cards');
+  await press('Not counted');
   await shows(/Before the quest started/);
   await press('Show other sports');
   await shows(/Another sport/);
@@ -188,7 +188,7 @@ test('an earlier start previews what counts, and can earn the badge at once', as
   await shows(/Only activities from now on count/);
   await press('An earlier date', 'radio');
   await shows(/All of today's activities count/);
-  await shows(/Joining earns the badge at once/);
+  await shows(/This start earns the badge at once/);
   await press('Join');
   await shows('Quest complete');
 });
@@ -209,24 +209,11 @@ test('an activity names only the quests that it could have moved, and how to mak
   await shows('+0.07 km');
   await shows('Now at 60.2/100 km (60%)');
   await shows(/^Not counted toward .*JFK 50 Mile/);
-  await shows(/abandon the quest and join again from an earlier date/);
+  await shows('Move the start earlier');
   expect(screen.queryByText(/Thousand Month|After the quest/)).toBeNull();
 
   await open('Activity', { id: squats });
   await shows('Your active quests are for other sports.');
-});
-
-test('Home adds up the running and riding since Monday', async () => {
-  const account = await signUp();
-  const monday = startOfISOWeek(Date.now()).getTime();
-  for (const fields of [
-    activity(7, monday - 2 * HOUR_MS),
-    activity(12.5, monday),
-    activity(30, monday + 2 * HOUR_MS, { sport: 'ride' }),
-  ])
-    await putElsewhere(account, 'activities', fields);
-  await openApp();
-  await shows('Run 12.5 km · Ride 30 km');
 });
 
 test('History lists activities newest first, and Home only the latest', async () => {

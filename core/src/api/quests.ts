@@ -70,6 +70,12 @@ export const abandonmentSchema = z.object({
   abandonedAt: instantSchema.optional(),
 });
 
+/** `PATCH /enrollments/:id`. A null `finishBy` takes the date away. */
+export const planEditSchema = z.object({
+  startedAt: instantSchema.optional(),
+  finishBy: instantSchema.nullable().optional(),
+});
+
 /** What a quest was finished with. What arrives or is deleted later doesn't rewrite it. */
 const finishSchema = z.object({
   steps: z.array(
@@ -105,6 +111,10 @@ export const enrollmentSchema = termsSchema.extend({
   abandonedAt: instantSchema.nullable().default(null),
   /** The ids under which other phones joined the same try. */
   aliases: z.array(idSchema).default([]),
+  /** The athlete's own date, which sets the pace and fails nothing. */
+  finishBy: instantSchema.nullable().default(null),
+  /** Those of the athlete's own race, so that its milestones need no other row. The catalogue's are bundled. */
+  checkpoints: z.array(checkpointSchema).default([]),
   finish: finishSchema.nullable().default(null),
   tally: tallySchema.nullable().default(null),
   editedAt: stampsSchema.default({}),

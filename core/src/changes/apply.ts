@@ -2,12 +2,8 @@ import * as activities from './activities';
 import * as attempts from './attempts';
 import type { Change, Changes } from './change';
 import type { Context, Effects, Setting } from './context';
-import {
-  abandonQuest,
-  joinQuest,
-  reopenQuest,
-  saveExpedition,
-} from './enrollments';
+import { abandonQuest, joinQuest, reopenQuest } from './enrollments';
+import { editEnrollment, saveExpedition, saveGoal } from './goals';
 import { handBack } from './handBack';
 import { passTime, recount } from './upkeep';
 
@@ -16,7 +12,9 @@ const HANDLERS = {
   joinQuest,
   abandonQuest,
   reopenQuest,
+  editEnrollment,
   saveExpedition,
+  saveGoal,
   startAttempt: attempts.startAttempt,
   reportWindow: attempts.reportWindow,
   cancelAttempt: attempts.cancelAttempt,

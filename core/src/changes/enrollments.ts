@@ -1,7 +1,5 @@
-import type { Expedition } from '../api/expeditions';
 import type { Enrollment, Quest } from '../api/quests';
 import { findCatalogueQuest } from '../catalogue/quests';
-import { expeditionQuest } from '../expeditions/plan';
 import {
   abandon,
   checkStart,
@@ -41,7 +39,7 @@ export async function storeTry(
   return after;
 }
 
-/** Two joins of one try become one, from the earlier start. */
+/** Two joins of one try become one, from the earlier start, unless the athlete has since chosen one. */
 export function joinedTwice(
   first: Enrollment,
   second: Enrollment,
@@ -50,14 +48,17 @@ export function joinedTwice(
   const aliases = [
     ...new Set([...first.aliases, second.id, ...second.aliases]),
   ].filter(id => id !== first.id);
-  const sooner = !first.completedAt && second.startedAt < first.startedAt;
+  const sooner =
+    !first.completedAt &&
+    !first.editedAt.startedAt &&
+    second.startedAt < first.startedAt;
   return {
     ...(sooner ? startingAt(first, second.startedAt, existing) : first),
     aliases,
   };
 }
 
-async function enrol(
+export async function enrol(
   context: Context,
   quest: Quest,
   { id, startedAt, at }: { id: string; startedAt: string; at?: string },
@@ -86,24 +87,6 @@ export async function joinQuest(
   const quest =
     findCatalogueQuest(questId) ?? (await context.store.quest(questId));
   return enrol(context, found(quest, 'quest'), change);
-}
-
-/** A repeat gives back what it made. */
-export async function saveExpedition(
-  context: Context,
-  change: Change<'saveExpedition'>,
-): Promise<Expedition> {
-  const { store, userId, now } = context;
-  const { id, enrollmentId = id, startedAt = toInstant(now), at } = change;
-  const drawn = expeditionQuest(id, userId, change);
-  const known = findCatalogueQuest(id) ?? (await store.quest(id));
-  const shapeOf = ({ ownerId, title, sport, routeGeoJson }: Quest): string =>
-    JSON.stringify([ownerId, title, sport, routeGeoJson]);
-  if (known && shapeOf(known) !== shapeOf(drawn)) throw idTaken('quest');
-  const quest = known ?? drawn;
-  if (!known) await store.putQuests([quest]);
-  const join = { id: enrollmentId, startedAt, at };
-  return { quest, enrollment: await enrol(context, quest, join) };
 }
 
 export async function abandonQuest(

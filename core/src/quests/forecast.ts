@@ -1,6 +1,7 @@
 import type { Enrollment } from '../api/quests';
 import { DAY_MS } from '../time';
 import { fullAmount, type Effort, type Measure } from './contribution';
+import { paceEnd } from './plan';
 
 export const RATE_WINDOW_MS = 56 * DAY_MS;
 const SHORTEST_WINDOW_MS = 7 * DAY_MS;
@@ -35,16 +36,17 @@ export type Forecast = {
   left: number;
   /** When the rate would reach the target; null with no rate, or beyond ten years. */
   finishAt: number | null;
-  /** The rest is for quests with a deadline. */
+  /** The rest is for quests with a deadline or a finish-by date. */
+  endAt: number | null;
   neededPerDay: number | null;
-  /** How far ahead of an even pace from the start to the deadline; negative when behind. */
+  /** How far ahead of an even pace from the start to that end; negative when behind. */
   lead: number | null;
 };
 
 export function forecast(
   enrollment: Pick<
     Enrollment,
-    'target' | 'progress' | 'startedAt' | 'deadline'
+    'target' | 'progress' | 'startedAt' | 'deadline' | 'finishBy'
   >,
   ratePerDay: number,
   now: number,
@@ -56,15 +58,15 @@ export function forecast(
   const days = left / ratePerDay;
   const finishAt =
     days <= HORIZON_DAYS ? Math.round(from + days * DAY_MS) : null;
-  if (enrollment.deadline === null)
-    return { left, finishAt, neededPerDay: null, lead: null };
-
-  const deadline = Date.parse(enrollment.deadline);
+  const end = paceEnd(enrollment, now);
+  if (end === null)
+    return { left, finishAt, endAt: null, neededPerDay: null, lead: null };
   return {
     left,
     finishAt,
+    endAt: end,
     // On the last day, all that is left is needed.
-    neededPerDay: left / Math.max(1, (deadline - from) / DAY_MS),
-    lead: progress - target * Math.min(1, (from - start) / (deadline - start)),
+    neededPerDay: left / Math.max(1, (end - from) / DAY_MS),
+    lead: progress - target * Math.min(1, (from - start) / (end - start)),
   };
 }

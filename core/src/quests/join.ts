@@ -42,7 +42,9 @@ export function checkStart({
   startedAt,
   existing,
   now,
-}: JoinRequest): void {
+}: Pick<JoinRequest, 'startedAt' | 'existing' | 'now'> & {
+  quest: Pick<Quest, 'id'>;
+}): void {
   const start = Date.parse(startedAt);
   if (start > now + DAY_MS)
     throw new Refusal(
@@ -121,6 +123,15 @@ export function newEnrollment(request: JoinRequest): Enrollment {
     joinedAt: toInstant(now),
     abandonedAt: null,
     aliases: [],
+    finishBy: null,
+    checkpoints: quest.ownerId
+      ? quest.checkpoints.map(({ name, km, lat, lon }) => ({
+          name,
+          km,
+          lat,
+          lon,
+        }))
+      : [],
     finish: null,
     tally: null,
     editedAt: {},

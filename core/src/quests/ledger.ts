@@ -55,7 +55,8 @@ export function stepsOf<A extends Effort>(
   );
 }
 
-function reasonFor(enrollment: Enrollment, activity: Effort): Reason {
+/** Why an activity that is no step of the quest adds nothing. */
+export function reasonFor(enrollment: Enrollment, activity: Effort): Reason {
   const excluded = exclusion(enrollment, activity);
   if (excluded) return excluded;
   const { completedAt, state } = enrollment;

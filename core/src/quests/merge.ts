@@ -1,5 +1,6 @@
 import type { Enrollment } from '../api/quests';
 import { abandon, replace } from './join';
+import { planOf, replanned } from './plan';
 import { unfinished } from './reopen';
 
 const reopenedAt = ({ editedAt }: Enrollment): string =>
@@ -9,7 +10,7 @@ const reopenedAt = ({ editedAt }: Enrollment): string =>
  * One try from the server's copy, if it has one, and a phone's. A finish from before the restore was the
  * server's own word, so it stands unless the athlete has taken it back. Any other is left to be counted.
  */
-export function mergeEnrollment(
+function mergeOutcome(
   own: Enrollment | undefined,
   given: Enrollment,
   existing: readonly Enrollment[],
@@ -32,4 +33,17 @@ export function mergeEnrollment(
   return other.abandonedAt
     ? abandon(own, other.abandonedAt)
     : replace({ ...own, progress: other.progress });
+}
+
+/** How the try ended, and the later of each of its dates. */
+export function mergeEnrollment(
+  own: Enrollment | undefined,
+  given: Enrollment,
+  existing: readonly Enrollment[],
+  restoredAt: number,
+): Enrollment {
+  return [own ?? given, given].reduce(
+    (merged, copy) => replanned(merged, planOf(copy), existing),
+    mergeOutcome(own, given, existing, restoredAt),
+  );
 }

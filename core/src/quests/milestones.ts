@@ -12,11 +12,11 @@ export type Milestone = {
 
 /** A quest on the terms of one enrolment, which keeps the target it began with. */
 export const courseOf = (
-  enrollment: Pick<Course, 'target'>,
+  enrollment: Course,
   quest: Pick<Course, 'checkpoints'> | undefined,
 ): Course => ({
   target: enrollment.target,
-  checkpoints: quest?.checkpoints ?? [],
+  checkpoints: quest?.checkpoints ?? enrollment.checkpoints,
 });
 
 /** The milestones between the start and the finish, in order. */

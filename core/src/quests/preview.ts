@@ -16,10 +16,10 @@ export type JoinPreview = {
 
 /** What joining would give, by the rules that joining itself follows. Refuses as it does. */
 export function previewJoin(
-  request: JoinRequest,
+  request: JoinRequest & { finishBy?: string | null },
   activities: readonly Effort[],
 ): JoinPreview {
-  const joined = joinQuest(request);
+  const joined = { ...joinQuest(request), finishBy: request.finishBy ?? null };
   const enrollment = evaluateEnrollment(joined, activities, request.now);
   const ratePerDay = dailyRate(joined, activities, request.now);
   return {

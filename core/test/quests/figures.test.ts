@@ -96,6 +96,7 @@ describe('forecast', () => {
       forecast({ ...eightDays, progress: 200_000 }, 50_000, day(4)),
     ).toEqual({
       left: 300_000,
+      endAt: day(8),
       finishAt: day(10),
       neededPerDay: 75_000,
       lead: -50_000,

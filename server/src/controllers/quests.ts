@@ -20,7 +20,9 @@ export const questHandlers: Handlers<typeof questCalls> = {
   joinQuest: changing('joinQuest'),
   abandonQuest: changing('abandonQuest'),
   reopenQuest: changing('reopenQuest'),
+  editEnrollment: changing('editEnrollment'),
   saveExpedition: changing('saveExpedition'),
+  saveGoal: changing('saveGoal'),
 
   searchPlaces: async ({ input }) => ({
     places: await searchPlaces(input.q),

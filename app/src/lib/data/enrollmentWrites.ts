@@ -15,7 +15,7 @@ export async function storeEnrollment(
   const { id, quest, startedAt } = request;
   const existing = await listRecords(sql, accountId, 'enrollment');
   if (findTry(existing, id)) return;
-  checkStart({ ...request, userId: accountId, existing, now: deviceNow() });
+  checkStart({ ...request, existing, now: deviceNow() });
   await perform(
     sql,
     accountId,

@@ -21,6 +21,7 @@ const EDITED_KIND: Partial<Record<Queued['type'], SyncedKind>> = {
   editActivity: 'activity',
   deleteActivity: 'activity',
   reopenQuest: 'enrollment',
+  editEnrollment: 'enrollment',
   editProfile: 'profile',
   editNotificationPrefs: 'profile',
 };

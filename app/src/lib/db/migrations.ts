@@ -1,6 +1,7 @@
 import { changeTables } from '../data/changeTables';
 import { dataTables } from '../data/tables';
 import { titleTables } from '../history/tables';
+import { goalTables } from '../quests/tables';
 import { recorderTables } from '../recorder/tables';
 import { twinTables } from '../twins/tables';
 
@@ -16,4 +17,5 @@ export const MIGRATIONS: readonly string[] = [
   changeTables,
   titleTables,
   twinTables,
+  goalTables,
 ];

@@ -22,6 +22,8 @@ export const linking: LinkingOptions<StackParams> = {
       Quest: 'quests/:enrollmentId',
       Course: 'courses/:questId',
       Checkpoint: { path: 'courses/:questId/:index', parse: { index: Number } },
+      QuestDates: 'quests/:enrollmentId/dates',
+      OwnGoal: 'new-goal',
       Badge: 'badges/:badgeId',
       Share: { path: 'share/:id', parse: { checkpoint: Number } },
       ExpeditionBuilder: 'new-expedition',

@@ -22,6 +22,8 @@ export type StackParams = {
   Quest: { enrollmentId: string };
   Course: { questId: string; enrollmentId?: string };
   Checkpoint: { questId: string; enrollmentId?: string; index: number };
+  QuestDates: { enrollmentId: string };
+  OwnGoal: undefined;
   Badge: { badgeId: string };
   /** A badge, or an enrolment with one of its checkpoints. */
   Share: { id: string; checkpoint?: number };

@@ -18,6 +18,7 @@ import { CheckpointScene } from '~/views/scenes/checkpoint';
 import { CourseScene } from '~/views/scenes/course';
 import { ExpeditionBuilderScene } from '~/views/scenes/expeditionBuilder';
 import { FeedScene } from '~/views/scenes/feed';
+import { OwnGoalScene } from '~/views/scenes/goal';
 import { HistoryScene } from '~/views/scenes/history';
 import { ImportScene } from '~/views/scenes/import';
 import { JoinScene } from '~/views/scenes/join';
@@ -26,6 +27,7 @@ import { LogStrengthScene } from '~/views/scenes/logStrength';
 import { ManualActivityScene } from '~/views/scenes/manualActivity';
 import { OnboardingScene } from '~/views/scenes/onboarding';
 import { QuestScene } from '~/views/scenes/quest';
+import { QuestDatesScene } from '~/views/scenes/questDates';
 import { RecordScene } from '~/views/scenes/record';
 import { ResetPasswordScene } from '~/views/scenes/resetPassword';
 import { SettingsScene } from '~/views/scenes/settings';
@@ -145,6 +147,16 @@ function Routes({ stage }: { stage: Stage }): ReactElement {
               name="Share"
               component={ShareScene}
               options={{ title: t('Share') }}
+            />
+            <Stack.Screen
+              name="QuestDates"
+              component={QuestDatesScene}
+              options={{ title: t('Dates') }}
+            />
+            <Stack.Screen
+              name="OwnGoal"
+              component={OwnGoalScene}
+              options={{ title: t('My own goal') }}
             />
             <Stack.Screen
               name="Badge"

@@ -1,9 +1,9 @@
 import type { ActivitySummary } from '@eqt/core/api/activities';
 import type { Enrollment } from '@eqt/core/api/quests';
+import { spanAround, stepsAmong } from '@eqt/core/quests/excerpt';
 import { earliestStart } from '@eqt/core/quests/join';
-import { ledgerOf, type Reason } from '@eqt/core/quests/ledger';
+import { reasonFor, type Reason } from '@eqt/core/quests/ledger';
 import type { Step } from '@eqt/core/quests/steps';
-import { DAY_MS } from '@eqt/core/time';
 import { selectActivities } from '../data/activities';
 import { listEnrollments } from '../data/enrollments';
 import type { Sql } from '../db/database';
@@ -64,27 +64,25 @@ export async function questMoves(
   moves.otherSports = all.some(
     ({ state, sport }) => state === 'active' && sport !== activity.sport,
   );
-  const enrollments = all.filter(enrollment => concerns(enrollment, activity));
-  const to = Date.parse(activity.endedAt) + DAY_MS;
-  const from = Math.min(
-    to,
-    ...enrollments.map(enrollment => ledgerSpan(enrollment).from),
-  );
-  const others = await activitiesOfSport(sql, accountId, activity.sport, {
-    from,
-    to,
-  });
-  const activities = others.map(other =>
-    other.id === activityId ? activity : other,
-  );
-  if (!activities.includes(activity)) activities.push(activity);
-
-  for (const enrollment of enrollments) {
-    const ledger = ledgerOf(enrollment, activities);
-    const step = ledger.steps.find(entry => entry.activity === activity);
-    const skip = ledger.skipped.find(entry => entry.activity === activity);
+  // Most quests ask for the same span: the activity's own period.
+  const read = new Map<string, ActivitySummary[]>();
+  for (const enrollment of all.filter(each => concerns(each, activity))) {
+    const span = spanAround(enrollment, activity);
+    const key = JSON.stringify(span);
+    if (span && !read.has(key))
+      read.set(
+        key,
+        await activitiesOfSport(sql, accountId, activity.sport, span),
+      );
+    const step = stepsAmong(enrollment, read.get(key) ?? [activity]).find(
+      entry => entry.activity.id === activityId,
+    );
     if (step) moves.counted.push({ enrollment, step });
-    if (skip) moves.skipped.push({ enrollment, reason: skip.reason });
+    else
+      moves.skipped.push({
+        enrollment,
+        reason: reasonFor(enrollment, activity),
+      });
   }
   return {
     ...moves,

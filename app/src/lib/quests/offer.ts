@@ -3,11 +3,12 @@ import type { Effort } from '@eqt/core/quests/contribution';
 import { relevantSpan } from '@eqt/core/quests/progress';
 import { toInstant } from '@eqt/core/time';
 import { deviceNow } from '../clock';
-import { getQuest, listEnrollments } from '../data/enrollments';
+import { getEnrollment, getQuest, listEnrollments } from '../data/enrollments';
 import { storeEnrollment } from '../data/enrollmentWrites';
 import type { Sql } from '../db/database';
 import { localQuery } from '../query';
 import { awaitBadges } from './celebrations';
+import { changePlan } from './goals';
 import { rateHistory } from './queries';
 
 export interface Offer {
@@ -27,6 +28,24 @@ async function questOffer(
     quest && {
       quest,
       existing: enrollments.filter(other => other.questId === questId),
+    }
+  );
+}
+
+/** A try, and its quest as if it were on offer again on the same terms. */
+async function ownOffer(
+  sql: Sql,
+  accountId: string,
+  enrollmentId: string,
+): Promise<(Offer & { enrollment: Enrollment }) | null> {
+  const enrollment = await getEnrollment(sql, accountId, enrollmentId);
+  const offer =
+    enrollment && (await questOffer(sql, accountId, enrollment.questId));
+  return (
+    offer && {
+      enrollment,
+      quest: { ...offer.quest, target: enrollment.target },
+      existing: offer.existing.filter(other => other.id !== enrollment.id),
     }
   );
 }
@@ -57,11 +76,17 @@ export async function acceptOffer(
   sql: Sql,
   accountId: string,
   request: Parameters<typeof storeEnrollment>[2],
+  finishBy: string | null = null,
 ): Promise<void> {
   await awaitBadges(sql, accountId, [request.id]);
   await storeEnrollment(sql, accountId, request);
+  const { id, quest } = request;
+  if (finishBy)
+    await changePlan(sql, accountId, { id, title: quest.title }, { finishBy });
 }
 
 export const useOffer = localQuery(['quest', 'enrollment'], questOffer);
+
+export const useOwnOffer = localQuery(['quest', 'enrollment'], ownOffer);
 
 export const usePreviewHistory = localQuery(['activity'], previewHistory);

@@ -39,20 +39,4 @@ async function totalsSince(
   return totals!;
 }
 
-export type Distances = Pick<Totals, 'runM' | 'rideM'>;
-
-export async function distancesSince(
-  sql: Sql,
-  accountId: string,
-  since: number,
-): Promise<Distances> {
-  const [distances] = await sql.getAllAsync<Distances>(
-    `SELECT ${distanceOf('run')} AS runM, ${distanceOf('ride')} AS rideM
-     FROM activities INDEXED BY activities_by_start WHERE ${COUNTING} AND started_at >= ?`,
-    accountId,
-    toInstant(since),
-  );
-  return distances!;
-}
-
 export const useTotalsSince = localQuery(['activity'], totalsSince);

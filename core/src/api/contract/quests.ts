@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import { expeditionInputSchema, expeditionSchema } from '../expeditions';
+import { goalInputSchema } from '../goals';
 import { placeListSchema, placeQuerySchema } from '../places';
 import {
   abandonmentSchema,
   enrollmentInputSchema,
   enrollmentSchema,
+  planEditSchema,
   questListSchema,
 } from '../quests';
 import { aboutRow } from '../stamps';
@@ -20,6 +22,12 @@ export const questCalls = {
     route: 'put /enrollments/:id',
     summary: 'Join a quest',
     input: enrollmentInputSchema.extend(aboutRow),
+    output: enrollmentSchema,
+  },
+  editEnrollment: {
+    route: 'patch /enrollments/:id',
+    summary: "Move a quest's start, or set the date to finish it by",
+    input: planEditSchema.extend(aboutRow),
     output: enrollmentSchema,
   },
   abandonQuest: {
@@ -45,6 +53,12 @@ export const questCalls = {
     route: 'put /expeditions/:id',
     summary: 'Save an expedition and join it',
     input: expeditionInputSchema.extend(aboutRow),
+    output: expeditionSchema,
+  },
+  saveGoal: {
+    route: 'put /goals/:id',
+    summary: "Save a distance goal, or the athlete's own race, and join it",
+    input: goalInputSchema.extend(aboutRow),
     output: expeditionSchema,
   },
 } satisfies Calls;

@@ -8,6 +8,8 @@ import { formatDay } from '~/util/dates';
 import { StatRow } from '../stat';
 import { AppText } from '../text';
 
+const WEEKLY_FROM_DAYS = 14;
+
 interface Props {
   enrollment: Enrollment;
   ratePerDay: number;
@@ -17,21 +19,25 @@ interface Props {
 export function ForecastRows({
   enrollment: { kind, deadline },
   ratePerDay,
-  forecast: { neededPerDay, finishAt },
+  forecast: { left, neededPerDay, finishAt, endAt },
 }: Props): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
-  const late =
-    deadline !== null && (finishAt ?? Infinity) > Date.parse(deadline);
+  const late = endAt !== null && (finishAt ?? Infinity) > endAt;
+  const byDeadline = !!deadline && endAt === Date.parse(deadline);
+  // A long plan is trained by the week.
+  const weekly =
+    !byDeadline && !!neededPerDay && left / neededPerDay > WEEKLY_FROM_DAYS;
+  const needed = (neededPerDay ?? 0) * (weekly ? 7 : 1);
   return (
     <>
       {neededPerDay !== null && (
         <StatRow
           icon="trending-up"
-          label={t('Needed each day')}
+          label={weekly ? t('Needed each week') : t('Needed each day')}
           value={formatAmount(
             kind,
-            kind === 'distance' ? neededPerDay : Math.ceil(neededPerDay),
+            kind === 'distance' ? needed : Math.ceil(needed),
             units,
           )}
         />
@@ -57,11 +63,15 @@ export function ForecastRows({
           ? t(
               'A forecast appears once you have matching activities in the last eight weeks.',
             )
-          : late
-            ? t(
-                'At the rate of your last eight weeks, you would miss the deadline.',
-              )
-            : t('The forecast follows your last eight weeks.')}
+          : !late
+            ? t('The forecast follows your last eight weeks.')
+            : byDeadline
+              ? t(
+                  'At the rate of your last eight weeks, you would miss the deadline.',
+                )
+              : t(
+                  'At the rate of your last eight weeks, you would finish after your date.',
+                )}
       </AppText>
     </>
   );

@@ -2,8 +2,9 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTheme } from '~/hooks/useTheme';
 import type { ColorName } from '~/util/theme';
+import { Runner } from './runner';
 
-export type IconName = ComponentProps<typeof Ionicons>['name'];
+export type IconName = ComponentProps<typeof Ionicons>['name'] | 'run';
 
 interface Props {
   name: IconName;
@@ -16,6 +17,10 @@ export function Icon({
   size = 22,
   color = 'brand',
 }: Props): ReactElement {
-  const { colors } = useTheme();
-  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+  const look = { size, color: useTheme().colors[color] };
+  return name === 'run' ? (
+    <Runner {...look} />
+  ) : (
+    <Ionicons name={name} {...look} aria-hidden />
+  );
 }

@@ -4,10 +4,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUnits } from '~/hooks/useProfile';
+import { useTrail } from '~/hooks/useTrail';
 import { formatDay } from '~/util/dates';
 import { nextStopText } from '~/util/questWords';
 import { QuestArt } from '../badgeArt';
 import { Card } from '../card';
+import { ProfileStrip } from '../courseProfile/strip';
 import { Column, Inline } from '../layout';
 import { AppText } from '../text';
 import { QuestBar } from './bar';
@@ -22,6 +24,7 @@ export function QuestCard({
   const navigation = useNavigation();
   const units = useUnits();
   const { id, questId, title, state, completedAt, startedAt } = enrollment;
+  const trail = useTrail(enrollment);
   return (
     <Card onPress={() => navigation.navigate('Quest', { enrollmentId: id })}>
       <Inline gap="m">
@@ -39,6 +42,13 @@ export function QuestCard({
               bold
             >{`${percentDone(enrollment)}%`}</AppText>
           </Inline>
+          {trail && state === 'active' && (
+            <ProfileStrip
+              trail={trail}
+              progress={enrollment.progress}
+              height={44}
+            />
+          )}
           <QuestBar enrollment={enrollment} />
           <Inline justify="space-between" gap="xs" wrap>
             <AppText variant="small" color="muted" italic>

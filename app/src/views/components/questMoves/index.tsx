@@ -1,7 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useMenu } from '~/hooks/useMenu';
 import { useQuestMoves, type Moves } from '~/lib/quests/moves';
 import { reasonText } from '~/util/questWords';
+import { Button } from '../button';
 import { Card } from '../card';
 import { Column } from '../layout';
 import { Loaded } from '../loaded';
@@ -12,6 +15,26 @@ import { Move } from './move';
 /** One line a reason, so that ten quests take little room. */
 function Skipped({ skipped }: Pick<Moves, 'skipped'>): ReactElement[] {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const menu = useMenu();
+  const movable = skipped
+    .filter(
+      ({ reason, enrollment }) =>
+        reason === 'beforeStart' && enrollment.state === 'active',
+    )
+    .map(({ enrollment }) => ({
+      value: enrollment.id,
+      label: enrollment.title,
+    }));
+
+  async function moveStart(): Promise<void> {
+    const enrollmentId =
+      movable.length === 1
+        ? movable[0]?.value
+        : await menu({ title: t('Of which quest?'), options: movable });
+    if (enrollmentId) navigation.navigate('QuestDates', { enrollmentId });
+  }
+
   return [...new Set(skipped.map(entry => entry.reason))].map(reason => (
     <Column key={reason} gap="none">
       <AppText variant="small">
@@ -25,17 +48,16 @@ function Skipped({ skipped }: Pick<Moves, 'skipped'>): ReactElement[] {
       <AppText variant="small" color="muted" italic>
         {reasonText(reason)}
       </AppText>
-      {reason === 'beforeStart' &&
-        skipped.some(
-          entry =>
-            entry.reason === reason && entry.enrollment.state === 'active',
-        ) && (
-          <AppText variant="small" color="muted" italic>
-            {t(
-              'To count it, abandon the quest and join again from an earlier date. Your activities stay.',
-            )}
-          </AppText>
-        )}
+      {reason === 'beforeStart' && movable.length > 0 && (
+        <Button
+          kind="link"
+          small
+          icon="calendar-outline"
+          label={t('Move the start earlier')}
+          style={{ alignSelf: 'flex-start', paddingHorizontal: 0 }}
+          onPress={moveStart}
+        />
+      )}
     </Column>
   ));
 }

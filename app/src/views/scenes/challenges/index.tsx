@@ -40,7 +40,7 @@ export function ChallengesScene({
         {challengeTemplates.map(template => (
           <ListRow
             key={template.id}
-            icon={template.requireLoop ? 'repeat' : 'walk'}
+            icon={template.requireLoop ? 'repeat' : 'run'}
             title={template.title}
             subtitle={ruleOf(template, units)}
             onPress={() => setChosen(template)}

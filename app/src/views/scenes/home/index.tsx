@@ -15,9 +15,11 @@ import { EmptyState } from '~/views/components/emptyState';
 import { Column } from '~/views/components/layout';
 import { ListRow } from '~/views/components/list/row';
 import { Loaded } from '~/views/components/loaded';
-import { QuestCard } from '~/views/components/questCard';
 import { Screen } from '~/views/components/screen';
+import { Arrivals } from './arrivals';
 import { QuestInvitation } from './invitation';
+import { LeadQuest } from './leadQuest';
+import { OtherQuests } from './otherQuests';
 import { Shortcuts } from './shortcuts';
 import { StartButton } from './startButton';
 import { StravaNotice } from './stravaNotice';
@@ -37,11 +39,13 @@ export function HomeScene(): ReactElement {
       footer={!empty && (home.data ?? home.error) && <StartButton />}
     >
       <Loaded from={home}>
-        {({ week, enrollments, activities }) => (
+        {({ week, enrollments: [lead, ...others], arrivals, activities }) => (
           <>
             <Column padded>
               <StravaNotice />
-              {!empty && <ThisWeek {...week} />}
+              <Arrivals arrivals={arrivals} />
+              {lead && <LeadQuest enrollment={lead} others={others} />}
+              <OtherQuests enrollments={others} />
               {empty && (
                 <Card flush>
                   <EmptyState
@@ -61,10 +65,8 @@ export function HomeScene(): ReactElement {
                   </EmptyState>
                 </Card>
               )}
-              {enrollments.length === 0 && <QuestInvitation />}
-              {enrollments.map(enrollment => (
-                <QuestCard key={enrollment.id} enrollment={enrollment} />
-              ))}
+              {!lead && <QuestInvitation />}
+              {!empty && <ThisWeek activities={week} monday={monday} />}
               <Shortcuts withImport={!empty} />
             </Column>
             {withDayHeaders(activities).map(item => (

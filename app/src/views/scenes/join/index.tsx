@@ -26,10 +26,11 @@ import { Album } from '~/views/components/postcard/album';
 import { QuestTerms } from '~/views/components/questFacts';
 import { QuestNotFound, RouteNote } from '~/views/components/questFacts/notes';
 import { QuestMap } from '~/views/components/questMap';
+import { FinishByField } from '~/views/components/questPlan/finishBy';
+import { PlanPreview } from '~/views/components/questPlan/preview';
 import { Screen } from '~/views/components/screen';
 import { AppText } from '~/views/components/text';
 import { Column } from '~/views/components/layout';
-import { Preview } from './preview';
 
 function JoinForm({
   quest,
@@ -39,6 +40,7 @@ function JoinForm({
   const { t } = useTranslation();
   const now = useNow(MINUTE_MS, deviceNow);
   const [day, setDay] = useState<Date | null>(null);
+  const [finishBy, setFinishBy] = useState<string | null>(null);
   const active = existing.find(({ state }) => state === 'active');
   const earliest = earliestStart(quest.id, existing) ?? 0;
   // On the day of the last finish, a repeat starts right after it.
@@ -51,16 +53,21 @@ function JoinForm({
   const page = useRef<ScrollView>(null);
   const choiceTop = useRef(0);
   const showChoice = (): void => {
-    if (day) page.current?.scrollTo({ y: choiceTop.current - SPACE.m });
+    if (day && !finishBy)
+      page.current?.scrollTo({ y: choiceTop.current - SPACE.m });
   };
 
   const join = useAction(async () => {
     const id = randomUUID();
-    await commit(acceptOffer, {
-      id,
-      quest,
-      startedAt: toInstant(start ?? deviceNow()),
-    });
+    await commit(
+      acceptOffer,
+      {
+        id,
+        quest,
+        startedAt: toInstant(start ?? deviceNow()),
+      },
+      finishBy,
+    );
     onOpen(id);
   });
 
@@ -145,14 +152,18 @@ function JoinForm({
                 />
               )}
               {!tooSoon && (
-                <Preview
-                  quest={quest}
-                  existing={existing}
-                  start={start}
-                  now={now}
-                />
+                <PlanPreview {...{ quest, existing, start, finishBy, now }} />
               )}
             </Card>
+            {!quest.timeLimitDays && (
+              <Card title={t('Finish by')}>
+                <FinishByField
+                  value={finishBy}
+                  onChange={setFinishBy}
+                  now={now}
+                />
+              </Card>
+            )}
           </Column>
         )}
         <Column padded style={{ paddingTop: 0 }}>

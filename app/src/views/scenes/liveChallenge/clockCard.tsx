@@ -60,7 +60,7 @@ export function ClockCard(open: OpenAttempt): ReactElement {
         value={requiredM ? formatDistance(requiredM, units) : t('One loop')}
       />
       <StatRow
-        icon="walk"
+        icon="run"
         label={requiredM ? t('Done in this window') : t('Distance so far')}
         value={doneOf(doneM, requiredM ?? 0, units)}
       />

@@ -1,3 +1,4 @@
+import type { Enrollment } from '@eqt/core/api/quests';
 import { formatProgress } from '@eqt/core/quests/format';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -7,11 +8,14 @@ import { useConfirm } from '~/hooks/useConfirm';
 import { useUnits } from '~/hooks/useProfile';
 import { commit } from '~/lib/data/commit';
 import { abandonEnrollment } from '~/lib/data/enrollmentWrites';
-import type { QuestDetail } from '~/lib/quests/detail';
 import { Button } from '~/views/components/button';
 import { Notice } from '~/views/components/notice';
 
-export function Actions({ enrollment }: QuestDetail): ReactElement {
+export function Actions({
+  enrollment,
+}: {
+  enrollment: Enrollment;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -22,7 +26,7 @@ export function Actions({ enrollment }: QuestDetail): ReactElement {
     const sure = await confirm({
       title: t('Abandon {{title}}?', { title: enrollment.title }),
       message: t(
-        'It stops at {{progress}}. Your activities stay, and you can join again from an earlier date.',
+        'It stops at {{progress}}. Your activities stay. To count from another day instead, change its dates.',
         { progress: formatProgress(enrollment, units) },
       ),
       confirm: t('Abandon'),

@@ -1,6 +1,7 @@
+import type { Level } from '@eqt/core/quests/excerpt';
 import { formatAmount } from '@eqt/core/quests/format';
 import { scaleLinear } from 'd3-scale';
-import { area, curveStepAfter, line } from 'd3-shape';
+import { area, line } from 'd3-shape';
 import { format } from 'date-fns/format';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +12,7 @@ import { useTheme } from '~/hooks/useTheme';
 import { SVG_FONT } from '~/util/svgFont';
 import { Column, Inline } from '~/views/components/layout';
 import { AppText } from '~/views/components/text';
-import { chartSeries, type ChartInput, type Reading } from './chartSeries';
+import { chartSeries, type ChartInput } from './chartSeries';
 
 const HEIGHT = 170;
 const TOP = 18;
@@ -37,7 +38,7 @@ function Key({ label, look }: { label: string; look: Stroke }): ReactElement {
   );
 }
 
-/** Progress over time, against the even pace that a deadline needs and the forecast. */
+/** Progress over time, against the even pace that its date needs and the forecast. */
 export function ProgressChart(input: ChartInput): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -48,8 +49,8 @@ export function ProgressChart(input: ChartInput): ReactElement {
 
   const x = scaleLinear([from, to], [INSET, width - INSET]);
   const y = scaleLinear([0, enrollment.target], [BASE, TOP]);
-  const xOf = ([at]: Reading): number => x(at);
-  const yOf = ([, amount]: Reading): number => y(amount);
+  const xOf = ([at]: Level): number => x(at);
+  const yOf = ([, amount]: Level): number => y(amount);
   const tip = done.at(-1);
   const looks = {
     done: { stroke: colors.brand, strokeWidth: 2.5 },
@@ -89,7 +90,7 @@ export function ProgressChart(input: ChartInput): ReactElement {
               />
             ))}
             <Path
-              d={area(xOf, BASE, yOf).curve(curveStepAfter)(done) ?? ''}
+              d={area(xOf, BASE, yOf)(done) ?? ''}
               fill={colors.brand}
               opacity={0.14}
             />
@@ -100,10 +101,7 @@ export function ProgressChart(input: ChartInput): ReactElement {
               {expected.length > 0 && (
                 <Path d={line(xOf, yOf)(expected) ?? ''} {...looks.expected} />
               )}
-              <Path
-                d={line(xOf, yOf).curve(curveStepAfter)(done) ?? ''}
-                {...looks.done}
-              />
+              <Path d={line(xOf, yOf)(done) ?? ''} {...looks.done} />
             </G>
             {tip && (
               <Circle cx={xOf(tip)} cy={yOf(tip)} r={4.5} fill={colors.brand} />

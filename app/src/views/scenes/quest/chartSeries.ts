@@ -1,13 +1,12 @@
 import type { Enrollment } from '@eqt/core/api/quests';
-import type { Step } from '@eqt/core/quests/steps';
+import type { Level } from '@eqt/core/quests/excerpt';
 import { DAY_MS } from '@eqt/core/time';
-
-/** A time and an amount. */
-export type Reading = [number, number];
 
 export interface ChartInput {
   enrollment: Enrollment;
-  steps: readonly Step[];
+  curve: readonly Level[];
+  /** What an even pace aims at, and the forecast. */
+  endAt: number | null;
   finishAt: number | null;
   now: number;
 }
@@ -15,22 +14,23 @@ export interface ChartInput {
 export interface Series {
   from: number;
   to: number;
-  done: Reading[];
-  needed: Reading[];
-  expected: Reading[];
+  done: Level[];
+  needed: Level[];
+  expected: Level[];
 }
 
 export function chartSeries({
   enrollment,
-  steps,
+  curve,
+  endAt,
   finishAt,
   now,
 }: ChartInput): Series {
   const { target, state } = enrollment;
   const from = Date.parse(enrollment.startedAt);
   const deadline = enrollment.deadline ? Date.parse(enrollment.deadline) : null;
-  const lastAt = steps.at(-1)?.at ?? from;
-  const reached = Math.min(target, steps.at(-1)?.after ?? 0);
+  const [lastAt, lastAmount] = curve.at(-1) ?? [from, 0];
+  const reached = Math.min(target, lastAmount);
   const running = state === 'active' || state === 'failed';
   const until = Math.max(lastAt, running ? Math.min(now, deadline ?? now) : 0);
   // A far-off forecast is cut short, or it would squeeze what was done into a corner.
@@ -38,9 +38,9 @@ export function chartSeries({
     finishAt ?? until,
     from + Math.max(4 * (until - from), 56 * DAY_MS),
   );
-  const to = deadline ?? Math.max(until, horizon, from + DAY_MS);
+  const to = Math.max(until, endAt ?? Math.max(horizon, from + DAY_MS));
 
-  const expected: Reading[] = [];
+  const expected: Level[] = [];
   if (finishAt !== null && finishAt > until) {
     const end = Math.min(to, finishAt);
     expected.push(
@@ -56,15 +56,15 @@ export function chartSeries({
     to,
     done: [
       [from, 0],
-      ...steps.map(({ at, after }): Reading => [at, Math.min(target, after)]),
+      ...curve.map(([at, amount]): Level => [at, Math.min(target, amount)]),
       [until, reached],
     ],
     needed:
-      deadline === null
+      endAt === null
         ? []
         : [
             [from, 0],
-            [deadline, target],
+            [endAt, target],
           ],
     expected,
   };

@@ -1,7 +1,7 @@
 import { trailOf } from '@eqt/core/trail/trail';
 import type { ReactElement } from 'react';
 import type { SceneProps } from '~/lib/nav/params';
-import { useQuestDetail, type QuestDetail } from '~/lib/quests/detail';
+import { useQuestOverview, type QuestOverview } from '~/lib/quests/overview';
 import { QuestHero } from '~/views/components/courseProfile/hero';
 import { Column } from '~/views/components/layout';
 import { Loaded } from '~/views/components/loaded';
@@ -10,13 +10,14 @@ import { QuestNotFound, RouteNote } from '~/views/components/questFacts/notes';
 import { QuestMap } from '~/views/components/questMap';
 import { Screen } from '~/views/components/screen';
 import { Actions } from './actions';
-import { CountedActivities, SkippedActivities } from './ledger';
+import { CountedActivities } from './ledger';
 import { Milestones } from './milestones';
 import { Pace } from './pace';
+import { SkippedActivities } from './skipped';
 import { Standing } from './standing';
 
-function QuestPage(detail: QuestDetail): ReactElement {
-  const { enrollment, quest, ledger } = detail;
+function QuestPage(detail: QuestOverview): ReactElement {
+  const { enrollment, quest, reaching } = detail;
   const { questId, title, target, progress } = enrollment;
   const trail = trailOf(quest, target);
   return (
@@ -26,12 +27,12 @@ function QuestPage(detail: QuestDetail): ReactElement {
         <Standing {...detail} trail={trail} />
         {trail && <QuestMap {...{ trail, enrollment }} />}
         {!!trail?.places.length && (
-          <Album {...{ trail, enrollment }} steps={ledger.steps} />
+          <Album {...{ trail, enrollment }} steps={reaching} />
         )}
         <Pace {...detail} />
         {!trail?.places.length && <Milestones {...detail} />}
         <CountedActivities {...detail} />
-        <SkippedActivities {...detail} />
+        <SkippedActivities enrollmentId={enrollment.id} />
         <Actions {...detail} />
         <RouteNote quest={quest} />
       </Column>
@@ -40,7 +41,7 @@ function QuestPage(detail: QuestDetail): ReactElement {
 }
 
 export function QuestScene({ route }: SceneProps<'Quest'>): ReactElement {
-  const loading = useQuestDetail(route.params.enrollmentId);
+  const loading = useQuestOverview(route.params.enrollmentId);
   return (
     <Screen flush refreshable>
       <Loaded from={loading}>

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUnits } from '~/hooks/useProfile';
-import type { QuestDetail } from '~/lib/quests/detail';
+import type { QuestOverview } from '~/lib/quests/overview';
 import { formatDay } from '~/util/dates';
 import { Card } from '~/views/components/card';
 import { ListRow } from '~/views/components/list/row';
@@ -15,8 +15,8 @@ import { AppText } from '~/views/components/text';
 export function Milestones({
   enrollment,
   course,
-  ledger,
-}: QuestDetail): ReactElement {
+  reaching,
+}: QuestOverview): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const units = useUnits();
@@ -29,7 +29,7 @@ export function Milestones({
       {stops.map(({ name, amount }, index) => {
         const passed = index < passedCount;
         const next = index === passedCount && state === 'active';
-        const step = stepReaching(ledger.steps, amount);
+        const step = stepReaching(reaching, amount);
         const toGo = next
           ? t('Next, in {{amount}}', {
               amount: formatLeft(enrollment, amount, units),

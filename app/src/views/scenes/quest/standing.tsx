@@ -1,13 +1,12 @@
 import { percentDone, progressParts } from '@eqt/core/quests/format';
 import { climbAlong, legAt } from '@eqt/core/trail/along';
-import { ownClimbM } from '@eqt/core/trail/ownClimb';
 import type { Trail } from '@eqt/core/trail/trail';
 import { formatHeight } from '@eqt/core/units/format';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUnits } from '~/hooks/useProfile';
-import type { QuestDetail } from '~/lib/quests/detail';
+import type { QuestOverview } from '~/lib/quests/overview';
 import { formatDay } from '~/util/dates';
 import { nextStopText } from '~/util/questWords';
 import { climbText, whereText } from '~/util/trailWords';
@@ -23,10 +22,10 @@ import { StatRow } from '~/views/components/stat';
 import { SyncChip } from '~/views/components/sync/chip';
 import { AppText } from '~/views/components/text';
 
-type Props = QuestDetail & { trail: Trail | null };
+type Props = QuestOverview & { trail: Trail | null };
 
 /** The leg that the athlete is on, and their own climb beside the course's. */
-function Whereabouts({ enrollment, ledger, trail }: Props): ReactElement {
+function Whereabouts({ enrollment, climbM, trail }: Props): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
   const { state, target } = enrollment;
@@ -53,7 +52,7 @@ function Whereabouts({ enrollment, ledger, trail }: Props): ReactElement {
           <StatRow
             icon="person-outline"
             label={t('Your climb')}
-            value={formatHeight(ownClimbM(ledger.steps, progress), units)}
+            value={formatHeight(climbM, units)}
           />
           {climb && (
             <StatRow

@@ -8,7 +8,7 @@ interface Props<Item> {
   items: Item[];
   card: (item: Item) => ReactElement;
   header?: ReactNode;
-  empty: ReactElement;
+  empty: ReactElement | null;
 }
 
 export function CardList<Item extends { id: string }>({
@@ -21,10 +21,11 @@ export function CardList<Item extends { id: string }>({
     <FlatList
       data={items}
       renderItem={({ item }) => card(item)}
-      ListHeaderComponent={header ? <Column>{header}</Column> : null}
+      ListHeaderComponent={header ? <Column gap="s">{header}</Column> : null}
       ListEmptyComponent={empty}
       contentContainerStyle={styles.content}
-      initialNumToRender={6}
+      initialNumToRender={4}
+      maxToRenderPerBatch={3}
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefresh()}
     />

@@ -1,45 +1,18 @@
-import { sportSchema, type Sport } from '@eqt/core/api/common';
 import type { Enrollment, Quest } from '@eqt/core/api/quests';
-import { searchCatalogue } from '@eqt/core/catalogue/search';
+import { searchCatalogue, searchChallenges } from '@eqt/core/catalogue/search';
 import { useNavigation } from '@react-navigation/native';
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '~/hooks/useProfile';
-import { affiliationNote } from '~/util/questWords';
-import { sportName } from '~/util/sports';
+import { ruleOf } from '~/lib/challenges/wording';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
-import { Choices } from '~/views/components/chip/choices';
 import { EmptyState } from '~/views/components/emptyState';
-import { Field } from '~/views/components/field';
+import { Inline } from '~/views/components/layout';
 import { ListRow } from '~/views/components/list/row';
-import { QuestFacts } from '~/views/components/questFacts';
-import { AppText } from '~/views/components/text';
 import { CardList } from './cardList';
-
-const CatalogueCard = memo(function CatalogueCard({
-  quest,
-  enrollmentId,
-}: {
-  quest: Quest;
-  enrollmentId?: string;
-}): ReactElement {
-  const navigation = useNavigation();
-  return (
-    <Card
-      onPress={() =>
-        enrollmentId
-          ? navigation.navigate('Quest', { enrollmentId })
-          : navigation.navigate('Join', { questId: quest.id })
-      }
-    >
-      <QuestFacts quest={quest} joined={!!enrollmentId} />
-      <AppText variant="caption" color="muted" italic>
-        {quest.inspiredBy ? affiliationNote() : quest.description}
-      </AppText>
-    </Card>
-  );
-});
+import { CatalogueCard } from './catalogueCard';
+import { SearchBar, type Search } from './searchBar';
 
 export function Catalogue({
   enrollments,
@@ -48,75 +21,85 @@ export function Catalogue({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { sports } = useProfile();
-  const [text, setText] = useState('');
-  const [sport, setSport] = useState<Sport | 'all'>('all');
-
-  const rank = (quest: Quest): number =>
-    sportSchema.options.indexOf(quest.sport) +
-    (sports.includes(quest.sport) ? 0 : sportSchema.options.length);
-  // The athlete's own sports first, each from its shortest quest.
-  const quests = searchCatalogue(text, sport === 'all' ? null : sport).sort(
-    (a, b) => rank(a) - rank(b) || a.target - b.target,
+  const { sports, units } = useProfile();
+  const [search, setSearch] = useState<Search>({ text: '', sport: null });
+  const { text, sport } = search;
+  const quests = searchCatalogue(text, sports).filter(
+    quest => !sport || quest.sport === sport,
   );
-  const activeId = (quest: Quest): string | undefined =>
-    enrollments.find(
-      ({ questId, state }) => questId === quest.id && state === 'active',
-    )?.id;
+  const challenges = !sport || sport === 'run' ? searchChallenges(text) : [];
+  const tryAt = (
+    quest: Quest,
+    state: Enrollment['state'],
+  ): Enrollment | undefined =>
+    enrollments.find(each => each.questId === quest.id && each.state === state);
+  const openChallenges = (): void => navigation.navigate('Challenges');
+  const makeOwn = (): void => navigation.navigate('OwnGoal');
 
   return (
     <CardList
       items={quests}
       card={quest => (
-        <CatalogueCard quest={quest} enrollmentId={activeId(quest)} />
+        <CatalogueCard
+          quest={quest}
+          enrollmentId={tryAt(quest, 'active')?.id}
+          finished={!!tryAt(quest, 'completed')}
+        />
       )}
       header={
         <>
-          <Card flush>
-            <ListRow
-              icon="stopwatch"
-              title={t('Challenges')}
-              subtitle={t('Beat the clock, window by window')}
-              aria-label={t('Challenges')}
-              onPress={() => navigation.navigate('Challenges')}
-            />
-          </Card>
-          <Field
-            label={t('Search quests')}
-            placeholder={t('A race, a place or an exercise')}
-            value={text}
-            onChangeText={setText}
-            autoCorrect={false}
-            returnKeyType="search"
-            clearButtonMode="while-editing"
-            maxLength={100}
-          />
-          <Choices
-            label={t('Sport')}
-            value={sport}
-            onSelect={setSport}
-            options={[
-              { value: 'all', label: t('All') },
-              ...sportSchema.options.map(value => ({
-                value,
-                label: sportName(value),
-              })),
-            ]}
-          />
+          <SearchBar search={search} onChange={setSearch} />
+          {!text.trim() && (
+            <Inline align="stretch">
+              <Button
+                kind="secondary"
+                small
+                grow
+                icon="stopwatch-outline"
+                label={t('Challenges')}
+                onPress={openChallenges}
+              />
+              <Button
+                kind="secondary"
+                small
+                grow
+                icon="flag-outline"
+                label={t('My own goal')}
+                onPress={makeOwn}
+              />
+            </Inline>
+          )}
+          {challenges.length > 0 && (
+            <Card flush title={t('Challenges')}>
+              {challenges.map(template => (
+                <ListRow
+                  key={template.id}
+                  icon="stopwatch"
+                  title={template.title}
+                  subtitle={ruleOf(template, units)}
+                  onPress={openChallenges}
+                />
+              ))}
+            </Card>
+          )}
         </>
       }
       empty={
-        <EmptyState
-          icon="search"
-          title={t('No quest matches')}
-          message={t('Try another word or sport, or draw the route yourself.')}
-        >
-          <Button
-            kind="secondary"
-            label={t('Draw an expedition')}
-            onPress={() => navigation.navigate('ExpeditionBuilder')}
-          />
-        </EmptyState>
+        challenges.length ? null : (
+          <EmptyState
+            icon="search"
+            title={t('No quest matches')}
+            message={t(
+              'Try another word or sport, or make a quest of your race from its GPX file.',
+            )}
+          >
+            <Button
+              kind="secondary"
+              label={t('My own goal')}
+              onPress={makeOwn}
+            />
+          </EmptyState>
+        )
       }
     />
   );

@@ -1,8 +1,8 @@
 import type { Enrollment } from '@eqt/core/api/quests';
-import { findCatalogueQuest } from '@eqt/core/catalogue/quests';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useExpeditionIds } from '~/lib/quests/goals';
 import { Button } from '~/views/components/button';
 import { EmptyState } from '~/views/components/emptyState';
 import { QuestCard } from '~/views/components/questCard';
@@ -29,10 +29,19 @@ const card = (enrollment: Enrollment): ReactElement => (
 export function MyQuests({ enrollments }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const makeOwn = (
+    <Button
+      kind="secondary"
+      icon="flag-outline"
+      label={t('My own goal')}
+      onPress={() => navigation.navigate('OwnGoal')}
+    />
+  );
   return (
     <CardList
       items={byState(enrollments)}
       card={card}
+      header={enrollments.length > 0 && makeOwn}
       empty={
         <EmptyState
           icon="flag"
@@ -50,17 +59,20 @@ export function MyQuests({ enrollments }: Props): ReactElement {
               })
             }
           />
+          {makeOwn}
         </EmptyState>
       }
     />
   );
 }
 
-export function Expeditions({ enrollments }: Props): ReactElement {
+export function Expeditions({ enrollments }: Props): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { data: drawn } = useExpeditionIds();
+  if (!drawn) return null;
   const expeditions = byState(
-    enrollments.filter(({ questId }) => !findCatalogueQuest(questId)),
+    enrollments.filter(({ questId }) => drawn.includes(questId)),
   );
   const draw = (
     <Button

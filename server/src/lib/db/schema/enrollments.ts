@@ -31,6 +31,11 @@ export const enrollments = pgTable(
     joinedAt: instant(),
     abandonedAt: instant(),
     aliases: json().$type<Enrollment['aliases']>().notNull().default([]),
+    finishBy: instant(),
+    checkpoints: json()
+      .$type<Enrollment['checkpoints']>()
+      .notNull()
+      .default([]),
     finish: json().$type<Enrollment['finish']>(),
     tally: json().$type<Enrollment['tally']>(),
     ...edited,

@@ -7,13 +7,13 @@ import { useProfile, useUnits } from '~/hooks/useProfile';
 import { usePreviewHistory, type Offer } from '~/lib/quests/offer';
 import { formatMoment } from '~/util/dates';
 import { activitiesText } from '~/util/questWords';
-import { ForecastRows } from '~/views/components/forecastRows';
-import { Loaded } from '~/views/components/loaded';
-import { Notice } from '~/views/components/notice';
-import { QuestBar } from '~/views/components/questCard/bar';
-import { Skeleton } from '~/views/components/skeleton';
-import { StatRow } from '~/views/components/stat';
-import { AppText } from '~/views/components/text';
+import { ForecastRows } from '../forecastRows';
+import { Loaded } from '../loaded';
+import { Notice } from '../notice';
+import { QuestBar } from '../questCard/bar';
+import { Skeleton } from '../skeleton';
+import { StatRow } from '../stat';
+import { AppText } from '../text';
 
 function Figures({
   enrollment,
@@ -60,7 +60,7 @@ function Figures({
         <Notice
           tone="good"
           message={t(
-            'You have already done it all. Joining earns the badge at once.',
+            'You have already done it all. This start earns the badge at once.',
           )}
         />
       )}
@@ -87,10 +87,18 @@ function Figures({
 interface Props extends Offer {
   /** Null is now. */
   start: number | null;
+  finishBy: string | null;
   now: number;
 }
 
-export function Preview({ quest, existing, start, now }: Props): ReactElement {
+/** What a quest would hold from a start, and the pace that it would need. */
+export function PlanPreview({
+  quest,
+  existing,
+  start,
+  finishBy,
+  now,
+}: Props): ReactElement {
   const { id: userId } = useProfile();
   const history = usePreviewHistory(quest.sport, start);
   const startedAt = toInstant(start ?? now);
@@ -99,7 +107,15 @@ export function Preview({ quest, existing, start, now }: Props): ReactElement {
       {activities => (
         <Figures
           {...previewJoin(
-            { id: 'preview', userId, quest, startedAt, existing, now },
+            {
+              id: 'preview',
+              userId,
+              quest,
+              startedAt,
+              finishBy,
+              existing,
+              now,
+            },
             activities,
           )}
         />
