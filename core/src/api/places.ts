@@ -6,7 +6,7 @@ export const placeQuerySchema = z.object({ q: textSchema(0, 100) });
 
 export const placeSchema = pointSchema.extend({
   name: z.string(),
-  /** Tells places of one name apart: "OR, United States". */
+  /** Tells places of one name apart: "Oregon, United States". */
   region: z.string(),
   population: z.number(),
   /** The race that starts here, if any. */

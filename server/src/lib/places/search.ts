@@ -1,128 +1,117 @@
-import { setImmediate } from 'node:timers/promises';
 import type { Place } from '@eqt/core/api/places';
-import { readPlaces } from './gazetteer';
+import { readPlaces, type Entry } from './gazetteer';
+import { createNameIndex, type NameIndex } from './nameIndex';
 import { fold, spellingsOf, tailsOf } from './spelling';
 
 const LIMIT = 10;
-const PLACES_PER_TURN = 1000;
 /** Slots kept for whole names and race starts, or "Ely" would be lost among bigger towns that begin so. */
 const FAVOURED = 5;
+/** From this length, the start of a race's name or of a foreign name is no longer a coincidence. */
+const TELLING = 4;
+/** "Roma" means Rome, which is this many times as big as any Roma. "Salem" doesn't mean Jerusalem. */
+const OUTWEIGHS = 20;
 
-interface Index {
-  places: Place[];
-  /** In alphabetical order. */
-  keys: string[];
-  /** For each key, its place's position in `places`: the lower, the bigger. */
-  ranks: Uint32Array;
-  starts: Set<number>;
-  /** Each region's folded name, after a space. */
-  regions: Map<string, string>;
-}
+/** By each word of a place's name, by its names in other languages, and by each word of its races' names. */
+type Gazetteer = Record<'names' | 'otherNames' | 'races', NameIndex<Entry>>;
 
-/** It stops for breath, so that other requests are answered meanwhile. */
-async function indexOf(places: Place[]): Promise<Index> {
-  const entries: { key: string; rank: number }[] = [];
-  for (const [rank, { name, startOf }] of places.entries()) {
-    if (rank % PLACES_PER_TURN === 0) await setImmediate();
-    const spellings = [
-      ...spellingsOf(name),
-      ...(startOf ? spellingsOf(startOf) : []),
-    ];
-    for (const key of new Set(spellings.flatMap(tailsOf)))
-      entries.push({ key, rank });
-  }
-  entries.sort((a, b) => (a.key < b.key ? -1 : a.key > b.key ? 1 : 0));
-  return {
-    places,
-    keys: entries.map(({ key }) => key),
-    ranks: Uint32Array.from(entries, ({ rank }) => rank),
-    starts: new Set(
-      places.flatMap(({ startOf }, rank) => (startOf ? [rank] : [])),
-    ),
-    regions: new Map(
-      [...new Set(places.map(place => place.region))].map(region => [
-        region,
-        ` ${fold(region)}`,
-      ]),
-    ),
+const keysOf = (names: string[]): Set<string> =>
+  new Set(names.flatMap(name => [...spellingsOf(name)].flatMap(tailsOf)));
+
+async function openGazetteer(): Promise<Gazetteer> {
+  const gazetteer: Gazetteer = {
+    names: createNameIndex(),
+    otherNames: createNameIndex(),
+    races: createNameIndex(),
   };
+  await readPlaces((place, otherNames) => {
+    const own = keysOf([place.name]);
+    for (const key of own) gazetteer.names.add(key, place);
+    for (const key of new Set(otherNames.map(fold)))
+      if (!own.has(key)) gazetteer.otherNames.add(key, place);
+    for (const key of keysOf(place.raceNames ?? []))
+      gazetteer.races.add(key, place);
+  });
+  for (const index of Object.values(gazetteer)) await index.sort();
+  return gazetteer;
 }
 
-function firstNotBefore(keys: string[], key: string): number {
-  let [low, high] = [0, keys.length];
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if ((keys[middle] ?? key) < key) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
+const bySize = (a: Entry, b: Entry): number => b.population - a.population;
 
-/** The lowest `count` distinct ranks that are wanted, in one pass. */
-function lowest(
-  ranks: Uint32Array,
+/** The `count` biggest distinct places that are wanted, in one pass. */
+function biggest(
+  lists: Entry[][],
   count: number,
-  wanted: (rank: number) => boolean,
-): number[] {
-  let best: number[] = [];
-  for (const rank of ranks) {
-    if (
-      rank < (best[count - 1] ?? Infinity) &&
-      !best.includes(rank) &&
-      wanted(rank)
-    ) {
-      best = [...best, rank].sort((a, b) => a - b).slice(0, count);
+  wanted: (place: Entry) => boolean,
+): Entry[] {
+  let best: Entry[] = [];
+  for (const list of lists) {
+    for (const place of list) {
+      const fits = place.population > (best[count - 1]?.population ?? -1);
+      if (fits && !best.includes(place) && wanted(place))
+        best = [...best, place].sort(bySize).slice(0, count);
     }
   }
   return best;
 }
 
+/** Each of `within` must occur in the region's words. */
 function find(
-  { places, keys, ranks, starts, regions }: Index,
+  { names, otherNames, races }: Gazetteer,
   name: string,
-  within: string,
-): Place[] {
-  const from = firstNotBefore(keys, name);
-  // Folded keys hold only spaces, digits and letters, which sort between these two.
-  const whole = ranks.subarray(from, firstNotBefore(keys, `${name}\x01`));
-  const begun = ranks.subarray(from, firstNotBefore(keys, `${name}~`));
-  const inRegion = (rank: number): boolean =>
-    !within ||
-    !!regions.get(places[rank]?.region ?? '')?.includes(` ${within}`);
+  within: string[],
+): Entry[] {
+  const inRegion = ({ region }: Entry): boolean =>
+    within.every(word => region.words.includes(word));
+  const isWhole = (place: Entry): boolean =>
+    inRegion(place) && spellingsOf(place.name).has(name);
+  const telling = name.length >= TELLING;
 
-  const chosen = new Set([
-    ...lowest(
-      whole,
-      FAVOURED,
-      rank => inRegion(rank) && spellingsOf(places[rank]?.name ?? '').has(name),
-    ),
-    ...(name.length > 3
-      ? lowest(begun, FAVOURED, rank => starts.has(rank) && inRegion(rank))
-      : []),
-    ...lowest(begun, LIMIT, inRegion),
+  const starts = telling ? races.begun(name) : [races.named(name)];
+  const whole = biggest([names.named(name)], FAVOURED, isWhole);
+  const translated = biggest([otherNames.named(name)], FAVOURED, inRegion);
+  const renown = (whole[0]?.population ?? 0) * OUTWEIGHS;
+  const own = new Set([
+    ...whole,
+    ...biggest(starts, FAVOURED, inRegion),
+    ...translated.slice(0, 1).filter(place => place.population > renown),
+    ...biggest(names.begun(name), LIMIT, inRegion),
   ]);
-  return [...chosen]
-    .slice(0, LIMIT)
-    .sort((a, b) => a - b)
-    .flatMap(rank => places[rank] ?? []);
+  const foreign = telling
+    ? biggest(otherNames.begun(name), LIMIT, inRegion)
+    : translated;
+  const first = [...own].slice(0, LIMIT).sort(bySize);
+  return [...new Set([...first, ...foreign])].slice(0, LIMIT);
 }
 
-/** Built at the first search, since it takes a second or two and most processes never need it. */
-let index: Promise<Index> | undefined;
-
-/** Places with a word that begins so, biggest first. Words that match no name narrow by region: "perth australia". */
-export async function searchPlaces(query: string): Promise<Place[]> {
-  const gazetteer = await (index ??= readPlaces().then(indexOf));
+function findTyped(gazetteer: Gazetteer, query: string): Entry[] {
   const words = fold(query).split(' ').filter(Boolean);
-  for (let length = words.length; length > 0; length--) {
-    const found = find(
-      gazetteer,
-      words.slice(0, length).join(' '),
-      words.slice(length).join(' '),
-    );
-    if (found.length > 0) return found;
-  }
-  // A region that the gazetteer spells otherwise ("Bend, Oregon") must not hide the town.
   const [town = '', region] = query.split(',');
-  return region === undefined ? [] : searchPlaces(town);
+  for (let length = words.length; length > 0; length--) {
+    const name = words.slice(0, length).join(' ');
+    const within = words.slice(length);
+    // "ME" is Maine before it is the start of "Mexico".
+    for (const end of within.length ? [' ', ''] : ['']) {
+      const found = find(
+        gazetteer,
+        name,
+        within.map(word => ` ${word}${end}`),
+      );
+      if (found.length) return found;
+    }
+  }
+  // A region that the gazetteer doesn't know ("Keswick, Lake District") must not hide the town.
+  return region === undefined ? [] : findTyped(gazetteer, town);
+}
+
+/** Opened at the first search, since it takes seconds and most processes never need it. */
+let opened: Promise<Gazetteer> | undefined;
+
+/** Places with a word that begins so, biggest first. Words that match no name narrow by region: "perth scotland". */
+export async function searchPlaces(query: string): Promise<Place[]> {
+  return findTyped(await (opened ??= openGazetteer()), query).map(
+    ({ name, lat, lon, region, population, startOf }) => ({
+      ...{ name, lat, lon, population, startOf },
+      region: region.label,
+    }),
+  );
 }

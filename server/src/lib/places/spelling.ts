@@ -16,9 +16,12 @@ const DIGRAPHS: Record<string, string> = {
   å: 'aa',
 };
 
+const VARIES = /[äöøüå]|\b(saint|sankt|st|mount)\b/i;
+
 /** The ways people type a name: "koln" and "koeln", "saint moritz" and "st moritz". */
 export function spellingsOf(name: string): Set<string> {
   const plain = fold(name);
+  if (!VARIES.test(name)) return new Set([plain]);
   return new Set([
     plain,
     fold(

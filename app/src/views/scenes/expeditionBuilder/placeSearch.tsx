@@ -1,7 +1,7 @@
 import { type Place } from '@eqt/core/api/places';
 import { formatNumber } from '@eqt/core/units/format';
 import { t } from 'i18next';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { api } from '~/lib/api/client';
@@ -45,6 +45,8 @@ export function PlaceSearch({
   const searching = !!query.trim();
   const [q] = useDebounce(query.trim(), TYPING_PAUSE_MS);
   const found = usePlaces(q || skipToken);
+  // The server opens its gazetteer at the first search, and can do that while the athlete types.
+  useEffect(() => void api('searchPlaces', { q: '' }).catch(() => {}), []);
 
   function close(): void {
     Keyboard.dismiss();
@@ -87,7 +89,7 @@ export function PlaceSearch({
                     icon="search"
                     title={t('No such place')}
                     message={t(
-                      'Try its English name or a bigger town nearby, or tap the spot on the map.',
+                      'Check the spelling, try a bigger town nearby, or tap the spot on the map.',
                     )}
                   />
                 )}
