@@ -8,8 +8,14 @@ import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 import { Router } from '~/lib/nav/router';
 import { useQueryFocus } from '~/lib/query/useQueryFocus';
+import { useTidyUp } from '~/lib/session/tidyUp';
 import { persistor, store } from '~/store';
 import { DatabaseGate } from '~/views/components/databaseGate';
+
+function App(): ReactElement {
+  useTidyUp();
+  return <Router />;
+}
 
 export function Root(): ReactElement {
   useQueryFocus();
@@ -21,7 +27,7 @@ export function Root(): ReactElement {
           <PersistGate persistor={persistor}>
             <ActionSheetProvider>
               <DatabaseGate>
-                <Router />
+                <App />
               </DatabaseGate>
             </ActionSheetProvider>
           </PersistGate>

@@ -14,7 +14,7 @@ jest.mock('expo-apple-authentication', () => ({
 function answerWithSession(route) {
   const account = {
     ...newAccount('ada@example.com', '', new Date().toISOString()),
-    token: 'granted',
+    token: crypto.randomUUID(),
   };
   network.server.accounts.push(account);
   return (network.server.publicRoutes[route] = jest.fn(() => ({

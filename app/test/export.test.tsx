@@ -5,7 +5,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import { storeActivity } from '~/lib/data/activityWrites';
 import { commit } from '~/lib/data/commit';
 import { signOut } from '~/lib/session/account';
-import { openApp, press, signUp } from './support/app';
+import { choose, openApp, press, signUp } from './support/app';
 import { network } from './support/network';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -31,6 +31,7 @@ test('the export is shared as one zip, offline and with unsent work', async () =
 
   await openApp('Settings');
   await press(/Export my data/);
+  await choose('Export the 1 activity here');
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
 
   const files = unzipSync(await new File(shareAsync.mock.calls[0][0]).bytes());

@@ -113,20 +113,23 @@ test('signing out ends that session alone', async () => {
   const ann = await server.signUp();
   const other = await secondPhone(ann);
   await ok(ann.post('/auth/sign-out'));
-  expect((await ann.get('/sync')).status).toBe(401);
+  expect((await ann.get('/sync')).body.error.code).toBe('signed_out');
   expect((await other.get('/sync')).status).toBe(200);
 });
 
-test('changing the password needs the old one, can be repeated, and ends the other sessions', async () => {
+test('changing the password needs the old one, in its own field, and ends the other sessions', async () => {
   const ann = await server.signUp();
   const other = await secondPhone(ann);
   const password = 'a new long password';
   expect(
     (await ann.put('/password', { currentPassword: 'wrong', password })).status,
   ).toBe(403);
+  const swapped = { currentPassword: password, password: PASSWORD };
+  expect((await ann.put('/password', swapped)).body.error.message).toBe(
+    'The current password is not right.',
+  );
   expect((await other.get('/sync')).status).toBe(200);
 
-  await ok(ann.put('/password', { currentPassword: PASSWORD, password }));
   await ok(ann.put('/password', { currentPassword: PASSWORD, password }));
   expect((await ann.get('/sync')).status).toBe(200);
   expect((await other.get('/sync')).status).toBe(401);
@@ -143,9 +146,10 @@ test('deleting an account leaves no row, and a stale queue brings nothing back',
   await save(bob, run);
 
   await ok(ann.delete('/account'));
-  expect((await stale.put(`/activities/${randomUUID()}`, run)).status).toBe(
-    401,
-  );
+  expect(await stale.put(`/activities/${randomUUID()}`, run)).toMatchObject({
+    status: 401,
+    body: { error: { code: 'account_deleted' } },
+  });
   expect(await tablesHolding(server.services.db, ann.id)).toEqual([]);
   expect(await tablesHolding(server.services.db, ann.email)).toEqual([]);
   expect((await bob.pull()).activities).toHaveLength(1);
@@ -159,6 +163,7 @@ test('every table that can hold an athlete’s rows cascades from the account', 
   expect(rows.filter(row => !row.cascades).map(row => row.relname)).toEqual([
     'apple_nonces',
     'athletes',
+    'deleted_sessions',
     'installation',
     'strava_budget',
   ]);

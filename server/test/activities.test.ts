@@ -78,7 +78,7 @@ test.each([
 
 test('the extremes that the schema allows are stored as they are', async () => {
   const ann = await onQuest();
-  const title = `'); drop table activities; -- "🏃" \\ \n <b>`;
+  const title = `'); drop table activities; -- "🏃" \\ <b>`;
   const saved = await save(
     ann,
     run({

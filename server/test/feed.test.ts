@@ -83,7 +83,7 @@ it('totals a strength session', async () => {
   ]);
 });
 
-it('leaves out duplicates, deletions and imports from Strava’s API', async () => {
+it('leaves out duplicates, deletions and all that came from Strava', async () => {
   await save(ann, runAt(daysAgo(1), { title: 'Counts' }));
   await save(
     ann,
@@ -102,7 +102,7 @@ it('leaves out duplicates, deletions and imports from Strava’s API', async () 
       .set({ source: 'strava', origin })
       .where(eq(activities.id, id));
   }
-  expect(await titlesFor(bea)).toEqual(['Counts', 'archive']);
+  expect(await titlesFor(bea)).toEqual(['Counts']);
 });
 
 it('shows nothing of a pending, declined or ended friendship', async () => {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { athletes } from '../src/lib/db/schema/athletes';
 import { friendships } from '../src/lib/db/schema/friendships';
@@ -80,6 +81,7 @@ describe('friendships', () => {
     const path = `/friendships/${await ask(ann, bea)}`;
     await ok(bea.put(path, { state: 'declined' }));
     await ok(ann.put(path, { addresseeId: bea.id }));
+    expect((await bea.put(path, { state: 'accepted' })).status).toBe(409);
     expect(await statesOf(ann)).toEqual(['declined']);
     await befriend(bea, ann);
     expect(await statesOf(ann)).toEqual(['accepted']);
@@ -93,9 +95,25 @@ describe('friendships', () => {
     expect(await statusOf({})).toBe(400);
   });
 
-  it('end with an account', async () => {
+  it('carry no control codes, even in a name that was stored with them', async () => {
     await befriend(ann, bea);
+    const rename = displayName => ann.patch('/profile', { displayName });
+    expect((await rename('\u3164\u200b\u2800')).status).toBe(400);
+    expect((await ok(rename('Ann\r\n\u202eB\x07'))).displayName).toBe('Ann B');
+    await server.services.db
+      .update(athletes)
+      .set({ displayName: '\u202eAnn\nC' })
+      .where(eq(athletes.id, ann.id));
+    expect((await bea.pull()).friendships[0].other.displayName).toBe('Ann C');
+  });
+
+  it('end with an account, which the friend’s open app hears of', async () => {
+    await befriend(ann, bea);
+    const { changes } = await ok(bea.get('/notifications'));
+    const heard = ok(bea.get(`/notifications?changes=${changes}`));
     await ok(ann.delete('/account'));
+    await heard;
+    expect((await ok(bea.get('/notifications'))).changes).not.toBe(changes);
     expect(await statesOf(bea)).toEqual([]);
   });
 
@@ -161,9 +179,8 @@ describe('search', () => {
 
   it('tells namesakes apart by their tags', async () => {
     const { id, displayName, tag } = named[1].profile;
-    expect(await search(`asa #${tag.toLowerCase()}`)).toEqual([
-      { id, displayName, tag },
-    ]);
+    for (const q of [`asa #${tag}`, `#${tag.toUpperCase()}`])
+      expect(await search(q)).toEqual([{ id, displayName, tag }]);
   });
 
   it('finds nobody by email address, and needs two characters', async () => {

@@ -54,16 +54,19 @@ describe('before a friendship', () => {
     expect(await collect(bea)).toEqual([]);
   });
 
-  it('a request and its acceptance are told, but not a request that is made over and over', async () => {
+  it('a request is told each time it is made, up to three times a day, and so is its acceptance', async () => {
     await turnOn(ann, { friends: true });
     await turnOn(bea, { friends: true });
+    for (let time = 0; time < 3; time++) {
+      const id = await ask(ann, bea);
+      expect(await collect(bea)).toEqual([
+        { type: 'friendRequest', name: 'Ann' },
+      ]);
+      await ok(ann.delete(`/friendships/${id}`));
+    }
     const id = await ask(ann, bea);
-    expect(await collect(bea)).toEqual([
-      { type: 'friendRequest', name: 'Ann' },
-    ]);
-    await ok(ann.delete(`/friendships/${id}`));
-    await befriend(ann, bea);
     expect(await collect(bea)).toEqual([]);
+    await ok(bea.put(`/friendships/${id}`, { state: 'accepted' }));
     expect(await collect(ann)).toEqual([
       { type: 'friendAccepted', name: 'Bea' },
     ]);
@@ -98,6 +101,17 @@ describe('between friends', () => {
   ])('a badge from %i hours ago gives %j', async (hours, types) => {
     await finishQuest(hours);
     expect(await typesFor(bea)).toEqual(types);
+  });
+
+  it('a badge that is given back is not told, until it is earned again', async () => {
+    await turnOn(ann, { milestones: true });
+    await finishQuest();
+    const { activities, badges } = await ann.pull();
+    await ok(ann.delete(`/activities/${activities[0].id}`));
+    await ok(ann.post(`/enrollments/${badges[0].id}/reopen`));
+    expect([await collect(ann), await collect(bea)]).toEqual([[], []]);
+    await save(ann, runAt(hoursAgo(14), { distanceM: 100_000, minutes: 720 }));
+    expect(await typesFor(bea)).toEqual(['friendBadge']);
   });
 
   it('a recording is told once, and its duplicate never', async () => {

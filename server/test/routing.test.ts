@@ -21,6 +21,7 @@ const PUBLIC = [
   'post /auth/apple',
   'post /auth/reset-code',
   'post /auth/reset',
+  'post /auth/end-session',
   'get /strava/callback',
   'get /strava/webhook/:key',
   'post /strava/webhook/:key',

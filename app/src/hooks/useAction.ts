@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { messageOf } from '~/util/errors';
 
 export interface Action<Args extends unknown[]> {
@@ -10,7 +10,7 @@ export interface Action<Args extends unknown[]> {
 /** For a button's work: a second tap is ignored while it runs, and a failure becomes a message. */
 export function useAction<Args extends unknown[]>(
   work: (...args: Args) => Promise<unknown>,
-): Action<Args> {
+): Action<Args> & { dismiss: () => void } {
   const [state, setState] = useState<{ busy: boolean; error?: string }>({
     busy: false,
   });
@@ -29,5 +29,10 @@ export function useAction<Args extends unknown[]>(
     running.current = false;
   }
 
-  return { run, busy: state.busy, error: state.error };
+  const dismiss = useCallback(
+    () => setState(last => (last.error ? { busy: false } : last)),
+    [],
+  );
+
+  return { run, busy: state.busy, error: state.error, dismiss };
 }

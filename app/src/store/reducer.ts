@@ -1,5 +1,6 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { connectionSlice } from './connection';
+import { leavingSlice } from './leaving';
 import { queries } from './queries';
 import { queueSlice } from './queue';
 import { sessionSlice } from './session';
@@ -8,6 +9,7 @@ export const rootReducer = combineSlices(
   sessionSlice,
   queueSlice,
   connectionSlice,
+  leavingSlice,
   queries,
 );
 

@@ -5,8 +5,10 @@ export interface SessionState {
   profile: Profile | null;
   /** Whose session the server refused, until someone signs in. */
   expired: { email: string | null } | null;
-  /** How the last athlete chose to leave, until someone signs in. */
-  left?: 'signedOut' | 'deleted';
+  /** How the last athlete left, until someone signs in. */
+  left?: 'signedOut' | 'erased' | 'deleted';
+  /** The address that a code was last mailed to. The app may be closed while the athlete reads that mail. */
+  codeSentTo?: string;
 }
 
 const initialState: SessionState = { profile: null, expired: null };
@@ -30,8 +32,24 @@ export const sessionSlice = createSlice({
       ...initialState,
       left: payload,
     }),
+    accountDeleted: (
+      state,
+      { payload: accountId }: PayloadAction<string>,
+    ): SessionState =>
+      state.profile?.id === accountId
+        ? { ...initialState, left: 'deleted' }
+        : state,
+    codeSent(state, { payload }: PayloadAction<string>) {
+      state.codeSentTo = payload;
+    },
   },
 });
 
-export const { signedIn, profileChanged, sessionExpired, signedOut } =
-  sessionSlice.actions;
+export const {
+  signedIn,
+  profileChanged,
+  sessionExpired,
+  signedOut,
+  accountDeleted,
+  codeSent,
+} = sessionSlice.actions;

@@ -23,6 +23,9 @@ jest.mock(
 );
 jest.mock('expo-crypto', () => ({
   randomUUID: () => require('node:crypto').randomUUID(),
+  CryptoDigestAlgorithm: { SHA256: 'sha256' },
+  digestStringAsync: async (algorithm, text) =>
+    require('node:crypto').createHash(algorithm).update(text).digest('hex'),
 }));
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import {
   idSchema,
   instantSchema,
+  nameSchema,
   readableRows,
   sportSchema,
   textSchema,
@@ -25,7 +26,7 @@ const passwordSchema = z.string().min(1, 'must not be empty').max(200);
 
 /** `PATCH /profile` takes any of these. Setting the name completes onboarding. */
 export const profileFieldsSchema = z.object({
-  displayName: textSchema(2, 30),
+  displayName: nameSchema(2, 30),
   units: unitsSchema,
   sports: z.array(sportSchema).min(1, 'needs at least one sport').max(3),
 });
@@ -39,6 +40,8 @@ export const profileSchema = z.object({
   tag: z.string(),
   /** Null for an Apple account. */
   email: z.string().nullable(),
+  /** Null for an Apple account, and for one that was made before addresses were confirmed. */
+  emailConfirmed: z.boolean().nullable().default(null),
   units: unitsSchema,
   sports: readableRows(sportSchema),
   onboarded: z.boolean(),
@@ -82,9 +85,10 @@ export const appleAuthSchema = z.object({
 
 export const resetRequestSchema = z.object({ email: emailSchema });
 
-export const resetSchema = z.object({
+export const mailedCodeSchema = z.object({ code: textSchema(1, 40) });
+
+export const resetSchema = mailedCodeSchema.extend({
   email: emailSchema,
-  code: textSchema(1, 40),
   password: newPasswordSchema,
 });
 
@@ -92,6 +96,18 @@ export const passwordChangeSchema = z.object({
   currentPassword: passwordSchema,
   password: newPasswordSchema,
 });
+
+export const emailChangeSchema = z.object({
+  email: emailSchema,
+  password: passwordSchema,
+});
+
+export const sessionEndSchema = z.object({
+  tokenSha256: z.hash('sha256').describe('In hexadecimal'),
+});
+
+/** The code of the 401 that a deleted account's tokens get. */
+export const ACCOUNT_DELETED = 'account_deleted';
 
 /** `GET /health`: the server's clock, and which optional parts it was set up with. */
 export const healthSchema = z.object({

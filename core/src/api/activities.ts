@@ -4,6 +4,7 @@ import {
   idSchema,
   instantSchema,
   sportSchema,
+  nameSchema,
   textSchema,
 } from './common';
 import { stampsSchema } from './stamps';
@@ -69,7 +70,7 @@ export const strengthSetSchema = z.object({
 });
 export type StrengthSet = z.infer<typeof strengthSetSchema>;
 
-export const titleSchema = textSchema(1, 255);
+export const titleSchema = nameSchema(1, 255);
 
 const sourceSchema = z.enum(['gps', 'manual', 'strava', 'file']);
 
@@ -141,6 +142,8 @@ export const activityDeletionSchema = z.object({
 export const activitySchema = activityInputSchema.safeExtend({
   id: idSchema,
   userId: idSchema,
+  /** One that was stored before titles were cleaned may show nothing, and must still sync. */
+  title: textSchema(1, 255),
   status: z.literal('finished'),
   /** How an import came in; null for what was made in the app. */
   origin: z.enum(['api', 'archive', 'file']).nullable(),

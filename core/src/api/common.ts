@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { cleanLine, visibleLength } from '../text';
 
 export const idSchema = z.guid('must be a UUID').toLowerCase();
 
@@ -13,20 +14,29 @@ export const instantSchema = z.iso
     Number.isNaN(Date.parse(text)) ? text : new Date(text).toISOString(),
   );
 
+const tooShort = (min: number): string =>
+  min === 1 ? 'must not be empty' : `must have at least ${min} characters`;
+
 /** One line of an athlete's own text. PostgreSQL can't store NUL or half a surrogate pair. */
 export const textSchema = (min: number, max: number): z.ZodString =>
   z
     .string()
     .trim()
-    .min(
-      min,
-      min === 1 ? 'must not be empty' : `must have at least ${min} characters`,
-    )
+    .min(min, tooShort(min))
     .max(max, `must have at most ${max} characters`)
     .refine(
       text => !/[\0\p{Surrogate}]/u.test(text),
       'holds an invalid character',
     );
+
+/** A name or title, which other athletes may come to read. */
+export const nameSchema = (min: number, max: number): z.ZodString =>
+  textSchema(0, max)
+    .overwrite(cleanLine)
+    .refine(text => visibleLength(text) >= min, tooShort(min));
+
+/** Another athlete's name or title. One that was stored uncleaned is cleaned on its way out. */
+export const shownNameSchema = z.string().overwrite(cleanLine);
 
 export const pointSchema = z.object({
   lat: z.number().min(-90).max(90),

@@ -3,8 +3,8 @@ import {
   distanceSportSchema,
   idSchema,
   instantSchema,
+  nameSchema,
   pointSchema,
-  textSchema,
 } from './common';
 import { enrollmentSchema, questSchema } from './quests';
 
@@ -17,7 +17,7 @@ export const EXPEDITION_LIMITS = {
 
 /** `PUT /expeditions/:id`, where the id is the new quest's. */
 export const expeditionInputSchema = z.object({
-  title: textSchema(1, 80),
+  title: nameSchema(1, 80),
   sport: distanceSportSchema,
   waypoints: z.array(pointSchema),
   /** Defaults to the quest's id. */

@@ -1,10 +1,16 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, readableRows, sportSchema } from './common';
+import {
+  idSchema,
+  instantSchema,
+  readableRows,
+  shownNameSchema,
+  sportSchema,
+} from './common';
 import { badgeSchema } from './quests';
 
 export const athleteSchema = z.object({
   id: idSchema,
-  displayName: z.string(),
+  displayName: shownNameSchema,
   tag: z.string(),
 });
 export type Athlete = z.infer<typeof athleteSchema>;
@@ -42,7 +48,7 @@ export type Friendship = z.infer<typeof friendshipSchema>;
 const entryFields = {
   id: idSchema,
   athlete: athleteSchema,
-  title: z.string(),
+  title: shownNameSchema,
 };
 
 /** All that a friend may know of an activity or a badge. */

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import {
   distanceSportSchema,
   instantSchema,
+  nameSchema,
   pointSchema,
   textSchema,
 } from './common';
@@ -41,7 +42,7 @@ const ownCourseSchema = z
     checkpoints: z
       .array(
         pointSchema.extend({
-          name: textSchema(1, GOAL_LIMITS.nameChars),
+          name: nameSchema(1, GOAL_LIMITS.nameChars),
           km: z.number().max(GOAL_LIMITS.maxM / 1000),
           heightM: heightSchema.optional(),
           about: textSchema(0, GOAL_LIMITS.aboutChars).optional(),
@@ -65,7 +66,7 @@ export type OwnCourse = z.infer<typeof ownCourseSchema>;
 
 /** `PUT /goals/:id`, where the id is both the new quest's and its enrolment's. */
 export const goalInputSchema = z.object({
-  title: textSchema(1, GOAL_LIMITS.titleChars),
+  title: nameSchema(1, GOAL_LIMITS.titleChars),
   sport: distanceSportSchema,
   targetM: z
     .number()

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, sportSchema, textSchema } from './common';
+import { idSchema, shownNameSchema, sportSchema, textSchema } from './common';
 import { enrollmentSchema } from './quests';
 
 /** `PATCH /notification-prefs` takes any of these. */
@@ -29,19 +29,19 @@ export const pushTokenSchema = z.object({
 
 /** What the server has to tell. The phone finds the words, in the athlete's language and units. */
 export const newsSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('friendRequest'), name: z.string() }),
-  z.object({ type: z.literal('friendAccepted'), name: z.string() }),
+  z.object({ type: z.literal('friendRequest'), name: shownNameSchema }),
+  z.object({ type: z.literal('friendAccepted'), name: shownNameSchema }),
   z.object({
     type: z.literal('friendActivity'),
-    name: z.string(),
-    title: z.string(),
+    name: shownNameSchema,
+    title: shownNameSchema,
     sport: sportSchema,
     distanceM: z.number(),
   }),
   z.object({
     type: z.literal('friendBadge'),
-    name: z.string(),
-    title: z.string(),
+    name: shownNameSchema,
+    title: shownNameSchema,
   }),
   enrollmentSchema
     .pick({ title: true, kind: true, target: true, progress: true })

@@ -36,6 +36,13 @@ export function answerFriend<T extends Tie>(
       'Only the athlete who was asked can answer a friend request.',
     );
   }
+  if (tie.state === 'declined' && state === 'accepted') {
+    throw new Refusal(
+      409,
+      'request_declined',
+      'This request was declined. Send a new one to become friends.',
+    );
+  }
   return { ...tie, state };
 }
 

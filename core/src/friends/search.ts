@@ -24,17 +24,14 @@ const wordsOf = (text: string): string[] =>
 export const searchKey = (displayName: string): string =>
   wordsOf(displayName).join(' ');
 
-/** Takes "Åsa Berg #4f2a" apart. What follows "#" may also be part of the name. */
+/** Takes "Åsa Berg #4f2a" apart. A tag may stand alone, and what looks like one may be part of the name. */
 export function parseSearch(text: string): {
   words: string[];
   tagged?: { words: string[]; tag: string };
 } {
-  const [, name, tag] = /^(.*)#\s*(\w+)\s*$/.exec(text) ?? [];
+  const [, name = '', tag] = /^(?:(.*)#)?\s*(\w+)\s*$/.exec(text) ?? [];
   return {
     words: wordsOf(text),
-    tagged:
-      name && tag
-        ? { words: wordsOf(name), tag: tag.toLowerCase() }
-        : undefined,
+    tagged: tag ? { words: wordsOf(name), tag: tag.toLowerCase() } : undefined,
   };
 }

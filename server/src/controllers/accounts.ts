@@ -1,14 +1,21 @@
 import type { accountCalls } from '@eqt/core/api/contract/accounts';
 import { toInstant } from '@eqt/core/time';
 import type { Request } from 'express';
+import {
+  askForConfirmation,
+  changeEmail,
+  confirmEmail,
+} from '../lib/accounts/address';
 import { issueNonce, signInWithApple } from '../lib/accounts/apple';
 import { deleteAccount } from '../lib/accounts/deletion';
 import { signIn, signUp } from '../lib/accounts/email';
+import { askForCode } from '../lib/accounts/mailedCodes';
 import { changePassword } from '../lib/accounts/passwords';
 import { updateProfile } from '../lib/accounts/profile';
-import { askForResetCode, resetPassword } from '../lib/accounts/reset';
+import { resetPassword } from '../lib/accounts/reset';
 import { endSession } from '../lib/accounts/sessions';
 import { VERSION } from '../lib/paths';
+import { digest } from '../lib/secrets';
 import type { Services } from '../lib/services';
 import type { Handlers } from './types';
 
@@ -57,14 +64,30 @@ export const accountHandlers: Handlers<typeof accountCalls> = {
   ),
 
   mailResetCode: limitedByNetwork(({ input, services }) =>
-    askForResetCode(services, input.email),
+    askForCode(services, input.email),
   ),
 
   resetPassword: limitedByNetwork(({ input, services }) =>
     resetPassword(services, input),
   ),
 
-  signOut: ({ services, token }) => endSession(services.db, token),
+  signOut: ({ services, token }) => endSession(services.db, digest(token)),
+
+  endSession: limitedByNetwork(({ input, services }) =>
+    endSession(
+      services.db,
+      Buffer.from(input.tokenSha256, 'hex').toString('base64url'),
+    ),
+  ),
+
+  changeEmail: ({ input, services, athlete }) =>
+    changeEmail(services, athlete, input),
+
+  mailEmailCode: ({ services, athlete }) =>
+    askForConfirmation(services, athlete),
+
+  confirmEmail: ({ input, services, athlete }) =>
+    confirmEmail(services, athlete, input.code),
 
   editProfile: ({ input, services, athlete }) =>
     updateProfile(services, athlete.id, input),

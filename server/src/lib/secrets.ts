@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { createHash, randomBytes, randomInt } from 'node:crypto';
 import { CompactEncrypt, compactDecrypt } from 'jose';
 
 export type Secrets = {
@@ -8,6 +8,13 @@ export type Secrets = {
 };
 
 export const randomToken = (): string => randomBytes(32).toString('base64url');
+
+/** No vowels, so that they spell nothing, and no look-alikes. */
+const LETTERS = '23456789bcdfghjkmnpqrstvwxz';
+
+/** For people to read and type. */
+export const randomLetters = (length: number): string =>
+  Array.from({ length }, () => LETTERS[randomInt(LETTERS.length)]).join('');
 
 /** For random tokens only: passwords need a slow hash. */
 export const digest = (token: string): string =>

@@ -1,5 +1,7 @@
+import { ACCOUNT_DELETED } from '@eqt/core/api/accounts';
 import { Refusal } from '@eqt/core/refusal';
 import { Middleware } from 'express-zod-api';
+import { wasDeleted } from '../lib/accounts/deletion';
 import { athleteOfToken } from '../lib/accounts/sessions';
 import { servicesOf } from './services';
 
@@ -13,7 +15,11 @@ export const requireAthlete = new Middleware({
     const [, token] =
       /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '') ?? [];
     const athlete = token && (await athleteOfToken(services, token));
-    if (!athlete) throw new Refusal(401, 'signed_out', 'Sign in to go on.');
+    if (!athlete) {
+      throw token && (await wasDeleted(services.db, token))
+        ? new Refusal(401, ACCOUNT_DELETED, 'Your account has been deleted.')
+        : new Refusal(401, 'signed_out', 'Sign in to go on.');
+    }
     await services.limits.consume(CALLS, athlete.id);
     return { athlete, token };
   },

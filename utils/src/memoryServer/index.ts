@@ -1,4 +1,9 @@
-import { emailAuthSchema, type Session } from '@eqt/core/api/accounts';
+import { createHash } from 'node:crypto';
+import {
+  emailAuthSchema,
+  sessionEndSchema,
+  type Session,
+} from '@eqt/core/api/accounts';
 import { Refusal } from '@eqt/core/refusal';
 import { toInstant } from '@eqt/core/time';
 import { z } from 'zod';
@@ -67,6 +72,13 @@ export function createMemoryServer(
       features: { strava: false, apple: true, mail: false },
     }),
     'POST /auth/email': authenticate,
+    'POST /auth/end-session': ({ body }) => {
+      const { tokenSha256 } = sessionEndSchema.parse(body);
+      for (const account of accounts) {
+        const hash = createHash('sha256').update(account.token ?? '');
+        if (hash.digest('hex') === tokenSha256) account.token = null;
+      }
+    },
   };
 
   function answer({

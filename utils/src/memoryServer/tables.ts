@@ -40,6 +40,7 @@ export function newAccount(
       displayName: 'Athlete',
       tag: id.slice(0, 4),
       email,
+      emailConfirmed: false,
       units: 'km',
       sports: [],
       onboarded: false,

@@ -1,7 +1,8 @@
+import { ACCOUNT_DELETED } from '@eqt/core/api/accounts';
 import { create } from 'axios';
 import { t } from 'i18next';
 import { store } from '~/store';
-import { sessionExpired } from '~/store/session';
+import { accountDeleted, sessionExpired } from '~/store/session';
 import { readCredentials, type Credentials } from '../session/credentials';
 import { ApiError } from './call';
 import { createSend, type Send } from './send';
@@ -29,8 +30,10 @@ export function requestAs(credentials: Credentials | null): Send {
     try {
       return await send(call, schema, options);
     } catch (error) {
-      const refused = error instanceof ApiError && error.status === 401;
-      if (refused && (await readCredentials())?.token === credentials?.token)
+      if (!(error instanceof ApiError) || error.status !== 401) throw error;
+      if (credentials && error.code === ACCOUNT_DELETED)
+        store.dispatch(accountDeleted(credentials.accountId));
+      else if ((await readCredentials())?.token === credentials?.token)
         store.dispatch(sessionExpired());
       throw error;
     }

@@ -4,7 +4,7 @@ import {
   setIsAudioActiveAsync,
 } from 'expo-audio';
 import silence from '../../../assets/sounds/silence.wav';
-import { inTurn } from '../notifications/turns';
+import { inTurn } from '~/util/turns';
 import { utter } from './utter';
 
 /**

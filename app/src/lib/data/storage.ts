@@ -135,14 +135,13 @@ export const loadRow = async <K extends Kind>(
       (await getRecord(sql, accountId, 'deletion', id)))
     : await getRecord(sql, accountId, kind, id)) as Rows[K] | null;
 
+/** From every table that names an account, so that a new one can't be forgotten. The others cascade. */
 export async function eraseRows(sql: Sql, accountId: string): Promise<void> {
-  for (const table of [
-    'activities',
-    'activity_tracks',
-    'records',
-    'originals',
-    'writes',
-  ]) {
-    await sql.runAsync(`DELETE FROM ${table} WHERE account_id = ?`, accountId);
-  }
+  const tables = await sql.getAllAsync<{ name: string }>(
+    `SELECT name FROM sqlite_schema AS stored WHERE type = 'table'
+       AND 'account_id' IN (SELECT name FROM pragma_table_info(stored.name))`,
+  );
+  for (const { name } of tables)
+    await sql.runAsync(`DELETE FROM ${name} WHERE account_id = ?`, accountId);
+  markChanged(sql, 'profile');
 }

@@ -3,7 +3,7 @@ import { toGpx } from '@eqt/core/export/gpx';
 import { toInstant } from '@eqt/core/time';
 import { strToU8, Zip, ZipDeflate } from 'fflate';
 import { deviceNow } from '../clock';
-import { getActivity, selectActivities } from '../data/activities';
+import { getActivity } from '../data/activities';
 import { getSingle, listRecords } from '../data/records';
 import { read } from '../db';
 import type { Sql } from '../db/database';
@@ -28,10 +28,18 @@ const smallRows = async (sql: Sql, accountId: string): Promise<object> => ({
 const gpxName = ({ startedAt, sport, id }: ActivitySummary): string =>
   `activities/${startedAt.slice(0, 10)}-${sport}-${id}.gpx`;
 
+interface Contents {
+  accountId: string;
+  activities: ActivitySummary[];
+  /** What the account may hold besides, in words. */
+  missing: string | null;
+}
+
 /** Streams the zip one activity at a time, so that a long history never has to fit in memory. */
 export async function writeArchive(
-  accountId: string,
+  { accountId, activities, missing }: Contents,
   write: (bytes: Uint8Array) => void,
+  onProgress: (done: number) => void,
 ): Promise<void> {
   const zip = new Zip((error, bytes) => {
     if (error) throw error;
@@ -43,11 +51,11 @@ export async function writeArchive(
     return (text, last) => file.push(strToU8(text), last);
   }
 
-  const activities = await read(sql =>
-    selectActivities(sql, accountId, 'ORDER BY started_at'),
-  );
   const writeJson = addFile('endurance-quest.json');
-  const head = JSON.stringify(await read(sql => smallRows(sql, accountId)));
+  const head = JSON.stringify({
+    ...(await read(sql => smallRows(sql, accountId))),
+    missing,
+  });
   writeJson(`${head.slice(0, -1)},"activities":[`, false);
   for (const [index, summary] of activities.entries()) {
     const activity = await read(sql => getActivity(sql, accountId, summary.id));
@@ -58,7 +66,8 @@ export async function writeArchive(
   }
   writeJson('\n]}\n', true);
 
-  for (const activity of activities) {
+  for (const [index, activity] of activities.entries()) {
+    onProgress(index / activities.length);
     const { id, title, sport, source } = activity;
     if (source !== 'gps' || sport === 'strength') continue;
     const segments = await recordedSegments(accountId, id);

@@ -9,7 +9,7 @@ import { api } from '../api/client';
 import { takeAnnounced } from './announced';
 import { gateway } from './gateway';
 import { signedInProfile } from './signedIn';
-import { inTurn } from './turns';
+import { inTurn } from '~/util/turns';
 import { wordNews } from './wording';
 
 const RAISED_KEY = 'raisedNotifications';

@@ -10,7 +10,7 @@ import { gateway } from './gateway';
 import { getPrefs } from './prefs';
 import type { PlannedPush } from './push';
 import { signedInProfile } from './signedIn';
-import { inTurn } from './turns';
+import { inTurn } from '~/util/turns';
 import { wordReminder, wordWindowAlert } from './wording';
 
 async function plan(sql: Sql, { id, units }: Profile): Promise<PlannedPush[]> {

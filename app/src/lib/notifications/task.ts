@@ -2,6 +2,7 @@ import * as BackgroundTask from 'expo-background-task';
 import * as TaskManager from 'expo-task-manager';
 import { persistor, store } from '~/store';
 import { setServerOffset } from '../clock';
+import { tidyUp } from '../session/tidyUp';
 import { syncNow } from '../sync/scheduler';
 import { createCollector } from './collector';
 import { updateSchedule } from './schedule';
@@ -28,10 +29,14 @@ async function catchUp(): Promise<void> {
   // First what needs no network: an attempt that has ended must fall silent.
   await updateSchedule();
   const profile = signedInProfile();
-  if (!profile) return;
-  await createCollector(profile.id)();
-  await syncNow();
-  await updateSchedule();
+  try {
+    if (profile) await createCollector(profile.id)();
+    await syncNow();
+  } finally {
+    // Either call may have found that the account was deleted.
+    await tidyUp();
+    await updateSchedule();
+  }
 }
 
 TaskManager.defineTask(TASK, () =>

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
-import { inTurn } from './turns';
+import { inTurn } from '~/util/turns';
 
 const KEY = 'pushToken';
 

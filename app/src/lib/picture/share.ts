@@ -1,7 +1,7 @@
-import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import type Svg from 'react-native-svg';
+import { createSharedFile } from '../export/share';
 import { renderPng, type Pixels } from './render';
 
 /** Offers a drawing in the share sheet, as a PNG. */
@@ -15,8 +15,7 @@ export async function sharePicture(
     drawing,
     Platform.OS === 'ios' ? undefined : size,
   );
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
+  const file = createSharedFile(name);
   file.write(png, { encoding: 'base64' });
   await shareAsync(file.uri, { mimeType: 'image/png', UTI: 'public.png' });
 }

@@ -2,12 +2,15 @@ import {
   appleAuthSchema,
   appleNonceSchema,
   emailAuthSchema,
+  emailChangeSchema,
   healthSchema,
+  mailedCodeSchema,
   passwordChangeSchema,
   profileFieldsSchema,
   profileSchema,
   resetRequestSchema,
   resetSchema,
+  sessionEndSchema,
   sessionSchema,
 } from '../accounts';
 import { madeAt } from '../stamps';
@@ -56,6 +59,28 @@ export const accountCalls = {
   signOut: {
     route: 'post /auth/sign-out',
     summary: 'End this session',
+  },
+  endSession: {
+    route: 'post /auth/end-session',
+    summary: 'End a session whose token has been thrown away',
+    public: true,
+    input: sessionEndSchema,
+  },
+  changeEmail: {
+    route: 'put /email',
+    summary: 'Change the address, which is then unconfirmed',
+    input: emailChangeSchema,
+    output: profileSchema,
+  },
+  mailEmailCode: {
+    route: 'post /email/code',
+    summary: "Mail a code to the account's address",
+  },
+  confirmEmail: {
+    route: 'post /email/confirm',
+    summary: 'Confirm the address with a mailed code',
+    input: mailedCodeSchema,
+    output: profileSchema,
   },
   changePassword: {
     route: 'put /password',

@@ -14,7 +14,7 @@ export const friendCalls = {
     route: 'get /athletes',
     summary: 'Search athletes by display name',
     description:
-      '`q` is a name or the start of one, perhaps followed by "#" and a tag.',
+      '`q` is a name or the start of one, a tag such as "#gb39", or both.',
     input: z.object({
       q: textSchema(SEARCH_LIMITS.minChars, SEARCH_LIMITS.maxChars),
     }),

@@ -6,10 +6,10 @@ import {
   type AppleRevokeJob,
 } from '../../lib/accounts/deletion';
 import {
-  mailResetCode,
-  RESET_MAIL_QUEUE,
-  type ResetMailJob,
-} from '../../lib/accounts/reset';
+  CODE_MAIL_QUEUE,
+  type CodeMailJob,
+} from '../../lib/accounts/mailedCodes';
+import { mailCode } from '../../lib/accounts/reset';
 import {
   excuseAbsence,
   expireSessions,
@@ -21,9 +21,9 @@ import type { Services } from '../../lib/services';
 export async function registerAccountJobs(services: Services): Promise<void> {
   const { jobs, db, clock, secrets, limits } = services;
   await excuseAbsence(services);
-  await jobs.work<ResetMailJob>(
-    RESET_MAIL_QUEUE,
-    job => mailResetCode(services, job),
+  await jobs.work<CodeMailJob>(
+    CODE_MAIL_QUEUE,
+    job => mailCode(services, job),
     { retryLimit: 5, expireInSeconds: 120 },
   );
   await jobs.work<AppleRevokeJob>(

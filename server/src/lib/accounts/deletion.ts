@@ -1,6 +1,10 @@
 import { eq } from 'drizzle-orm';
 import { athletes } from '../db/schema/athletes';
+import { deletedSessions, sessions } from '../db/schema/sessions';
+import type { Db } from '../db/types';
 import { withAthlete } from '../db/withAthlete';
+import { listFriendships } from '../friends/list';
+import { digest } from '../secrets';
 import type { Services } from '../services';
 import { revokeStrava } from '../imports/strava/revoke';
 
@@ -19,7 +23,27 @@ export async function deleteAccount(
     await jobs.send(APPLE_REVOKE_QUEUE, job);
   }
   await revokeStrava(services, id);
+  const friendIds = (await listFriendships(db, id)).map(
+    ({ other }) => other.id,
+  );
   await withAthlete(services, id, async tx => {
+    await tx
+      .insert(deletedSessions)
+      .select(
+        tx
+          .select({ tokenHash: sessions.tokenHash })
+          .from(sessions)
+          .where(eq(sessions.userId, id)),
+      );
     await tx.delete(athletes).where(eq(athletes.id, id));
   });
+  // A turn of their own makes each friend's open app pull. One may have gone meanwhile.
+  for (const friendId of friendIds)
+    await withAthlete(services, friendId, async () => {}).catch(() => {});
 }
+
+export const wasDeleted = async (db: Db, token: string): Promise<boolean> =>
+  (await db.$count(
+    deletedSessions,
+    eq(deletedSessions.tokenHash, digest(token)),
+  )) > 0;

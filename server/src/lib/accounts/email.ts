@@ -21,6 +21,13 @@ export const findByEmail = async (
 ): Promise<typeof athletes.$inferSelect | undefined> =>
   (await db.select().from(athletes).where(eq(athletes.email, email)))[0];
 
+export const emailTaken = (advice: string): Refusal =>
+  new Refusal(
+    409,
+    'email_taken',
+    `That email address already has an account. ${advice}`,
+  );
+
 export async function signUp(
   { clock, transaction }: Services,
   { email, password }: Credentials,
@@ -29,16 +36,15 @@ export async function signUp(
   return transaction(async tx => {
     const [athlete] = await tx
       .insert(athletes)
-      .values({ ...newAthlete(clock.now()), email, passwordHash })
+      .values({
+        ...newAthlete(clock.now()),
+        email,
+        emailConfirmed: false,
+        passwordHash,
+      })
       .onConflictDoNothing()
       .returning({ id: athletes.id });
-    if (!athlete) {
-      throw new Refusal(
-        409,
-        'email_taken',
-        'That email address already has an account. Sign in instead.',
-      );
-    }
+    if (!athlete) throw emailTaken('Sign in instead.');
     return beginSession(tx, athlete.id, clock.now());
   });
 }
@@ -49,19 +55,21 @@ export async function signIn(
   network: string,
 ): Promise<Session> {
   const { db, limits, clock } = services;
-  await limits.consume(GUESSES_FROM_NETWORK, `${network} ${email}`);
-  await limits.consume(GUESSES_IN_ALL, email);
+  const athlete = await findByEmail(db, email);
+  // Guesses count against one password, so a new one ends every lock-out.
+  const guessed = `${email} ${athlete?.passwordHash}`;
+  await limits.consume(GUESSES_FROM_NETWORK, `${network} ${guessed}`);
+  await limits.consume(GUESSES_IN_ALL, guessed);
   const wrong = new Refusal(
     401,
     'wrong_credentials',
     'The email address or the password is not right.',
   );
-  const athlete = await findByEmail(db, email);
   const matches = await isPassword(password, athlete?.passwordHash);
   if (!athlete || !matches) throw wrong;
 
-  await limits.reset(GUESSES_FROM_NETWORK, `${network} ${email}`);
-  await limits.reset(GUESSES_IN_ALL, email);
+  await limits.reset(GUESSES_FROM_NETWORK, `${network} ${guessed}`);
+  await limits.reset(GUESSES_IN_ALL, guessed);
   return withAthlete(services, athlete.id, async tx => {
     // A reset may have come in while the password was being checked.
     const current = await passwordHashOf(tx, athlete.id);

@@ -44,11 +44,17 @@ export async function storePassword(
   await endSessionsOf(tx, id, keepToken);
 }
 
-export async function changePassword(
+/** Not a 401, which would sign the athlete out. */
+const wrongPassword = (): Refusal =>
+  new Refusal(403, 'wrong_password', 'The current password is not right.');
+
+/** Runs `work` under the athlete's lock, if `password` is theirs. */
+export async function withPassword<Result>(
   services: Services,
-  { id, token }: { id: string; token: string },
-  change: { currentPassword: string; password: string },
-): Promise<void> {
+  id: string,
+  password: string,
+  work: (tx: Db) => Promise<Result>,
+): Promise<Result> {
   await services.limits.consume(CHANGES, id);
   const current = await passwordHashOf(services.db, id);
   if (!current) {
@@ -58,20 +64,19 @@ export async function changePassword(
       'This account signs in with Apple, and has no password.',
     );
   }
-  // Not a 401, which would sign the athlete out.
-  const wrong = new Refusal(
-    403,
-    'wrong_password',
-    'The current password is not right.',
-  );
-  if (!(await isPassword(change.currentPassword, current))) {
-    // A repeat of a change that went through.
-    if (await isPassword(change.password, current)) return;
-    throw wrong;
-  }
-  const passwordHash = await hashPassword(change.password);
-  await withAthlete(services, id, async tx => {
-    if ((await passwordHashOf(tx, id)) !== current) throw wrong;
-    await storePassword(tx, id, passwordHash, token);
+  if (!(await isPassword(password, current))) throw wrongPassword();
+  return withAthlete(services, id, async tx => {
+    if ((await passwordHashOf(tx, id)) !== current) throw wrongPassword();
+    return work(tx);
   });
+}
+
+export async function changePassword(
+  services: Services,
+  { id, token }: { id: string; token: string },
+  change: { currentPassword: string; password: string },
+): Promise<void> {
+  await withPassword(services, id, change.currentPassword, async tx =>
+    storePassword(tx, id, await hashPassword(change.password), token),
+  );
 }

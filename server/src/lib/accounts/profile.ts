@@ -1,4 +1,4 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import type { Profile, ProfileFields } from '@eqt/core/api/accounts';
 import { searchKey } from '@eqt/core/friends/search';
 import { RULES_VERSION } from '@eqt/core/rulesVersion';
@@ -7,10 +7,8 @@ import { eq } from 'drizzle-orm';
 import { withLaterSettings } from '../db/laterSettings';
 import { athletes } from '../db/schema/athletes';
 import { takeTurn } from '../db/withAthlete';
+import { randomLetters } from '../secrets';
 import type { Services } from '../services';
-
-/** No vowels, so that a tag spells nothing, and no look-alikes. */
-const TAG_LETTERS = '23456789bcdfghjkmnpqrstvwxz';
 
 export const profileColumns = {
   id: athletes.id,
@@ -18,6 +16,7 @@ export const profileColumns = {
   displayName: athletes.displayName,
   tag: athletes.tag,
   email: athletes.email,
+  emailConfirmed: athletes.emailConfirmed,
   units: athletes.units,
   sports: athletes.sports,
   onboarded: athletes.onboarded,
@@ -27,10 +26,7 @@ export const profileColumns = {
 
 export const newAthlete = (now: number): typeof athletes.$inferInsert => ({
   id: randomUUID(),
-  tag: Array.from(
-    { length: 4 },
-    () => TAG_LETTERS[randomInt(TAG_LETTERS.length)],
-  ).join(''),
+  tag: randomLetters(4),
   rulesVersion: RULES_VERSION,
   createdAt: toInstant(now),
 });

@@ -1,99 +1,78 @@
-import { randomInt } from 'node:crypto';
 import type { Session } from '@eqt/core/api/accounts';
 import { Refusal } from '@eqt/core/refusal';
-import { MINUTE_MS, toInstant } from '@eqt/core/time';
-import { and, eq, gt } from 'drizzle-orm';
-import { createTransport } from 'nodemailer';
-import { resetCodes } from '../db/schema/resetCodes';
-import { digest } from '../secrets';
+import { and, eq, exists, or } from 'drizzle-orm';
+import { activities } from '../db/schema/activities';
+import { athletes } from '../db/schema/athletes';
+import { friendships } from '../db/schema/friendships';
+import { quests } from '../db/schema/quests';
+import { stravaLinks } from '../db/schema/strava';
+import type { Db } from '../db/types';
+import { involves } from '../friends/list';
 import type { Services } from '../services';
 import { findByEmail } from './email';
+import {
+  type CodeMailJob,
+  issueCode,
+  sendMail,
+  spendCode,
+} from './mailedCodes';
 import { hashPassword, storePassword } from './passwords';
 import { beginSession } from './sessions';
 
-export const RESET_MAIL_QUEUE = 'reset-mail';
-export type ResetMailJob = { sealedEmail: string };
+const UNCONFIRMED =
+  "This address was never confirmed, so it can't reset the account's password. Confirm it in Settings on a phone that is still signed in, or ask the person who runs the server.";
 
-const CODE_MINUTES = 30;
-const MAILS = { name: 'reset-mails', points: 5, seconds: 3600 };
-const GUESSES = { name: 'reset-guesses', points: 10, seconds: 3600 };
-
-const hashCode = (email: string, code: string): string =>
-  digest(`${email} ${code.replace(/[\s-]/g, '')}`);
-
-/** Does the same for any address: only the job finds out whether it has an account. */
-export async function askForResetCode(
-  { settings, limits, jobs, secrets }: Services,
-  email: string,
-): Promise<void> {
-  if (!settings.SMTP_URL) {
-    throw new Refusal(
-      409,
-      'mail_unavailable',
-      'This server sends no mail. Ask the person who runs it to reset your password.',
-    );
-  }
-  await limits.consume(MAILS, email);
-  const job: ResetMailJob = { sealedEmail: await secrets.seal(email) };
-  await jobs.send(RESET_MAIL_QUEUE, job);
+/** An unconfirmed address may be a mistyped one, whose owner must get nothing of the athlete's. */
+async function isGuarded(db: Db, id: string): Promise<boolean> {
+  const holdings = [
+    ...[activities, quests, stravaLinks].map(table =>
+      db.select({ id: table.userId }).from(table).where(eq(table.userId, id)),
+    ),
+    db.select().from(friendships).where(involves(id)),
+  ];
+  const guarded = and(
+    eq(athletes.id, id),
+    eq(athletes.emailConfirmed, false),
+    or(...holdings.map(exists)),
+  );
+  return (await db.$count(athletes, guarded)) > 0;
 }
 
-export async function mailResetCode(
-  { db, clock, secrets, settings, publicUrl }: Services,
-  { sealedEmail }: ResetMailJob,
+export async function mailCode(
+  services: Services,
+  { sealedEmail, confirms }: CodeMailJob,
 ): Promise<void> {
-  const email = await secrets.open(sealedEmail);
-  const athlete = await findByEmail(db, email);
+  const email = await services.secrets.open(sealedEmail);
+  const athlete = await findByEmail(services.db, email);
   if (!athlete) return;
+  if (!confirms && (await isGuarded(services.db, athlete.id)))
+    return sendMail(services, email, 'Your password reset', [UNCONFIRMED]);
 
-  const code = String(randomInt(1e8)).padStart(8, '0');
-  const terms = {
-    codeHash: hashCode(email, code),
-    expiresAt: toInstant(clock.now() + CODE_MINUTES * MINUTE_MS),
-  };
-  await db
-    .insert(resetCodes)
-    .values({ userId: athlete.id, ...terms })
-    .onConflictDoUpdate({ target: resetCodes.userId, set: terms });
-  await createTransport(settings.SMTP_URL).sendMail({
-    from: settings.MAIL_FROM ?? {
-      name: 'Endurance Quest Tracker',
-      address: `no-reply@${new URL(publicUrl).hostname}`,
-    },
-    to: email,
-    subject: 'Your password reset code',
-    text: [
-      `Enter this code in Endurance Quest Tracker: ${code}`,
-      `It works once, for ${CODE_MINUTES} minutes.`,
-      'If you did not ask for it, ignore this mail. Your password stays as it is.',
-    ].join('\n\n'),
-  });
+  const lines = await issueCode(services, athlete.id, email);
+  await (confirms
+    ? sendMail(services, email, 'Confirm your email address', [
+        ...lines,
+        'If you did not ask for it, someone mistyped their address. Ignore this mail.',
+      ])
+    : sendMail(services, email, 'Your password reset code', [
+        ...lines,
+        'If you did not ask for it, ignore this mail. Your password stays as it is.',
+      ]));
 }
 
 export async function resetPassword(
-  { limits, clock, transaction }: Services,
+  { clock, transaction }: Services,
   { email, code, password }: Record<'email' | 'code' | 'password', string>,
 ): Promise<Session> {
-  await limits.consume(GUESSES, email);
-  const passwordHash = await hashPassword(password);
   return transaction(async tx => {
-    const [used] = await tx
-      .delete(resetCodes)
-      .where(
-        and(
-          eq(resetCodes.codeHash, hashCode(email, code)),
-          gt(resetCodes.expiresAt, toInstant(clock.now())),
-        ),
-      )
-      .returning();
-    if (!used) {
-      throw new Refusal(
-        400,
-        'wrong_code',
-        'That code is not right, or has expired. Ask for a new one.',
-      );
-    }
-    await storePassword(tx, used.userId, passwordHash);
-    return beginSession(tx, used.userId, clock.now());
+    const id = await spendCode(tx, email, code, clock.now());
+    if (await isGuarded(tx, id))
+      throw new Refusal(403, 'email_unconfirmed', UNCONFIRMED);
+    await tx
+      .update(athletes)
+      .set({ emailConfirmed: true })
+      .where(eq(athletes.id, id));
+    await storePassword(tx, id, await hashPassword(password));
+    return beginSession(tx, id, clock.now());
   });
 }

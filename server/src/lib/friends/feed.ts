@@ -15,8 +15,11 @@ import { athleteColumns, involves, otherThan } from './list';
 
 export const FEED_PAGE = 30;
 
-/** Word for word the condition of the index `activities_feed`. Strava's terms keep API imports from friends. */
-const SHOWN_TO_FRIENDS = sql`deleted_at is null and duplicate_of is null and origin is distinct from 'api'`;
+/**
+ * Word for word the condition of the index `activities_feed`. Strava's terms keep API imports from
+ * friends, and an archive doesn't say which activities were private.
+ */
+const SHOWN_TO_FRIENDS = sql`deleted_at is null and duplicate_of is null and source <> 'strava'`;
 
 const positionSchema = z.tuple([instantSchema, idSchema]);
 type Position = z.infer<typeof positionSchema>;

@@ -10,7 +10,7 @@ import { notYours } from '../db/ownership';
 import { friendships } from '../db/schema/friendships';
 import type { Db } from '../db/types';
 import { withAthlete } from '../db/withAthlete';
-import { notifyFriendship } from '../notifications/notify';
+import { notifyFriendship } from '../notifications/friendship';
 import type { Services } from '../services';
 import { involves, tieColumns } from './list';
 

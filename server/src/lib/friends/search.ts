@@ -14,6 +14,18 @@ function nameMatches(words: string[]): SQL {
   return sql`array_to_tsvector(string_to_array(${athletes.searchName}, ' ')) @@ ${query}::tsquery`;
 }
 
+/** After a name, the start of the tag is enough. */
+const tagMatches = ({
+  words,
+  tag,
+}: {
+  words: string[];
+  tag: string;
+}): SQL | undefined =>
+  words.length
+    ? and(nameMatches(words), sql`starts_with(${athletes.tag}, ${tag})`)
+    : and(eq(athletes.tag, tag), athletes.onboarded);
+
 export function searchAthletes(
   db: Db,
   searcherId: string,
@@ -26,17 +38,11 @@ export function searchAthletes(
     .where(
       and(
         ne(athletes.id, searcherId),
-        or(
-          nameMatches(words),
-          tagged &&
-            and(
-              nameMatches(tagged.words),
-              sql`starts_with(lower(${athletes.tag}), ${tagged.tag})`,
-            ),
-        ),
+        or(nameMatches(words), tagged && tagMatches(tagged)),
       ),
     )
     .orderBy(
+      desc(eq(athletes.tag, tagged?.tag ?? '')),
       desc(eq(athletes.searchName, words.join(' '))),
       athletes.searchName,
       athletes.tag,

@@ -1,14 +1,14 @@
 import type { ActivitySummary } from '@eqt/core/api/activities';
 import type { Badge } from '@eqt/core/api/quests';
-import { otherSide, type Tie } from '@eqt/core/friends/friendship';
 import { HOUR_MS } from '@eqt/core/time';
 import type { Db } from '../db/types';
-import { nameOf, tellAthlete, tellFriends, type Telling } from './audience';
+import { tellAthlete, tellFriends, type Telling } from './audience';
 import { type Move, reachMilestone } from './milestones';
-import { addToOutbox } from './outbox';
-import { readPrefs } from './prefs';
+import { retract } from './outbox';
 
 const FRESH_MS = 48 * HOUR_MS;
+
+const badgeKey = (id: string): string => `badge:${id}`;
 
 /** What one write changed for one athlete. */
 export type Happenings = {
@@ -42,7 +42,7 @@ async function notifyFriends(
   const tellingsBy = (name: string): Telling[] =>
     earned.length
       ? earned.map(({ id, title }) => ({
-          key: `badge:${id}`,
+          key: badgeKey(id),
           news: { type: 'friendBadge', name, title },
         }))
       : done.map(({ id, title, sport, distanceM }) => ({
@@ -56,8 +56,16 @@ async function notifyFriends(
 /** Call it inside the write's transaction, so that the news commits with it or not at all. */
 export async function notify(tx: Db, happenings: Happenings): Promise<void> {
   const { athleteId, now, progress = [], badges = [], bulk } = happenings;
+  const reopened = progress.filter(
+    ({ before, after }) => before.completedAt && !after.completedAt,
+  );
+  await retract(
+    tx,
+    athleteId,
+    reopened.map(({ after }) => badgeKey(after.id)),
+  );
   const own: Telling[] = badges.map(({ id, title }) => ({
-    key: `badge:${id}`,
+    key: badgeKey(id),
     news: { type: 'badge', badgeId: id, title },
   }));
   for (const move of progress) {
@@ -84,31 +92,4 @@ export async function notifyImportEnded(
         news: { type: 'importFinished' as const, imported },
       };
   if (stopped || imported) await tellAthlete(tx, athleteId, [entry], now);
-}
-
-/** Tells of a new request or an acceptance. Asking over and over rings only once while the outbox remembers. */
-export async function notifyFriendship(
-  tx: Db,
-  tie: Tie,
-  now: number,
-): Promise<void> {
-  if (tie.state === 'declined') return;
-  const type = tie.state === 'pending' ? 'friendRequest' : 'friendAccepted';
-  const senderId = tie.state === 'pending' ? tie.requesterId : tie.addresseeId;
-  const userId = otherSide(tie, senderId);
-  if (!(await readPrefs(tx, userId)).friends) return;
-  const news = { type, name: await nameOf(tx, senderId) } as const;
-  await addToOutbox(
-    tx,
-    [
-      {
-        userId,
-        senderId,
-        friendshipId: tie.id,
-        key: `${type}:${senderId}`,
-        news,
-      },
-    ],
-    now,
-  );
 }

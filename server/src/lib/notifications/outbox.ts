@@ -1,6 +1,6 @@
 import { type Outbox, OUTBOX_PAGE } from '@eqt/core/api/notifications';
 import { DAY_MS, toInstant } from '@eqt/core/time';
-import { and, eq, inArray, lt, sql } from 'drizzle-orm';
+import { and, eq, inArray, lt, or, sql } from 'drizzle-orm';
 import { prepared } from '../db/prepared';
 import { activities } from '../db/schema/activities';
 import { athletes } from '../db/schema/athletes';
@@ -35,6 +35,23 @@ export async function addToOutbox(
   );
 }
 
+/** Takes back the athlete's news from their own outbox and their friends', so that it can be told anew. */
+export async function retract(
+  tx: Db,
+  athleteId: string,
+  keys: string[],
+): Promise<void> {
+  if (!keys.length) return;
+  await tx
+    .delete(outbox)
+    .where(
+      and(
+        or(eq(outbox.userId, athleteId), eq(outbox.senderId, athleteId)),
+        inArray(outbox.key, keys),
+      ),
+    );
+}
+
 const selectChanges = prepared(db =>
   db
     .select({ changes: athletes.changes })
@@ -47,7 +64,8 @@ const toggledOn = sql`case when ${outbox.friendshipId} is null then ${notificati
 
 const stillTrue = sql`
   (${outbox.friendshipId} is null
-    or (select state <> 'declined' from ${friendships} where ${friendships.id} = ${outbox.friendshipId}))
+    or (select state = case ${outbox.news} ->> 'type' when 'friendRequest' then 'pending' else 'accepted' end
+        from ${friendships} where ${friendships.id} = ${outbox.friendshipId}))
   and (${outbox.activityId} is null
     or (select deleted_at is null from ${activities} where ${activities.id} = ${outbox.activityId}))`;
 

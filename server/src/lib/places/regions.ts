@@ -28,8 +28,7 @@ function describeCountry(code: string): { name: string; words: string } {
 }
 
 /** "bc" for British Columbia. */
-const initialsOf = (name: string): string =>
-  fold(name).replace(/\B\w| /g, '');
+const initialsOf = (name: string): string => fold(name).replace(/\B\w| /g, '');
 
 /** Gives the region of a country's code and GeoNames' code for a state or province in it. */
 export function readRegions(): (country: string, part: string) => Region {

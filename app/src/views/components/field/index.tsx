@@ -1,5 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { useTheme } from '~/hooks/useTheme';
 import { SPACE } from '~/util/theme';
 import { Column } from '../layout';
@@ -22,6 +23,7 @@ export function Field({
   ...rest
 }: FieldProps): ReactElement {
   const { colors } = useTheme();
+  useAnnouncement(error);
   return (
     <Column gap="xs" grow={grow}>
       <AppText bold>{label}</AppText>
@@ -42,6 +44,8 @@ export function Field({
       />
       {!!(error ?? hint) && (
         <AppText
+          // A browser announces an alert that appears, and not a hint that turns into one.
+          key={error ? 'error' : 'hint'}
           variant="small"
           color={error ? 'bad' : 'muted'}
           role={error ? 'alert' : undefined}

@@ -7,6 +7,12 @@ export const EMAIL_INPUT: TextInputProps = {
   autoCorrect: false,
 };
 
+export const CODE_INPUT: TextInputProps = {
+  autoComplete: 'one-time-code',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+};
+
 export const PASSWORD_INPUT: TextInputProps = {
   secureTextEntry: true,
   autoComplete: 'current-password',

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { useTheme } from '~/hooks/useTheme';
 import { RADIUS, SPACE } from '~/util/theme';
 import { Button } from '../button';
@@ -29,6 +30,7 @@ export function Notice({
   action,
 }: Props): ReactElement | null {
   const { colors } = useTheme();
+  useAnnouncement(tone === 'error' ? message : null);
   if (!message) return null;
   const { color, icon } = TONES[tone];
   return (

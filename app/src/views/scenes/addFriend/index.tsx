@@ -64,7 +64,7 @@ export function AddFriendScene(): ReactElement {
                   icon="search"
                   title={t('Nobody by that name')}
                   message={t(
-                    'Check the spelling, or ask your friend for their display name.',
+                    'Check the spelling, or ask your friend for their display name or tag.',
                   )}
                 />
               )}
@@ -83,10 +83,16 @@ export function AddFriendScene(): ReactElement {
       ) : (
         <EmptyState
           icon="people-outline"
-          title={t('Find a training partner')}
-          message={t(
-            "Friends see each other's activity titles, totals and badges, but never a route.",
-          )}
+          title={q ? t('Keep typing') : t('Find a training partner')}
+          message={
+            q
+              ? t('A search needs at least {{count}} characters.', {
+                  count: SEARCH_LIMITS.minChars,
+                })
+              : t(
+                  "Search by name or #tag. Friends see each other's activity titles, totals and badges, but never a route.",
+                )
+          }
         />
       )}
     </Screen>

@@ -3,7 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '~/hooks/useAction';
+import { useSubmit } from '~/hooks/useSubmit';
 import { api } from '~/lib/api/client';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
@@ -15,19 +15,23 @@ import {
 import { Notice } from '~/views/components/notice';
 import { Screen } from '~/views/components/screen';
 
+const formSchema = passwordChangeSchema.refine(
+  ({ currentPassword, password }) => currentPassword !== password,
+  { path: ['password'], error: 'must differ from the current one' },
+);
+
 export function ChangePasswordScene(): ReactElement {
   const { t } = useTranslation();
   const [changed, setChanged] = useState(false);
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(passwordChangeSchema),
+  const form = useForm({
+    resolver: zodResolver(formSchema),
     defaultValues: { currentPassword: '', password: '' },
   });
-  const change = useAction(() =>
-    handleSubmit(async body => {
-      await api('changePassword', body);
-      setChanged(true);
-    })(),
-  );
+  const { control } = form;
+  const change = useSubmit(form, async body => {
+    await api('changePassword', body);
+    setChanged(true);
+  });
 
   return (
     <Screen>

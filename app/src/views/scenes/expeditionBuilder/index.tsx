@@ -1,12 +1,12 @@
 import { expeditionInputSchema } from '@eqt/core/api/expeditions';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { StackActions } from '@react-navigation/native';
+import { StackActions, usePreventRemove } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useAction } from '~/hooks/useAction';
 import { unguarded, useLeaveGuard } from '~/hooks/useLeaveGuard';
 import { useProfile } from '~/hooks/useProfile';
+import { useSubmit } from '~/hooks/useSubmit';
 import { commit } from '~/lib/data/commit';
 import { storeExpedition } from '~/lib/expeditions/writes';
 import type { SceneProps } from '~/lib/nav/params';
@@ -22,7 +22,10 @@ export function ExpeditionBuilderScene({
   const { sports } = useProfile();
   const [waypoints, setWaypoints] = useState<Waypoint[]>([]);
   const [naming, setNaming] = useState(false);
-  useLeaveGuard(waypoints.length > 1);
+  useLeaveGuard(!naming && waypoints.length > 1);
+  usePreventRemove(naming, ({ data: { action } }) =>
+    'unguarded' in action ? navigation.dispatch(action) : setNaming(false),
+  );
   const form = useForm<Details>({
     resolver: zodResolver(detailsSchema),
     defaultValues: {
@@ -31,7 +34,7 @@ export function ExpeditionBuilderScene({
     },
   });
   const { title: typedTitle } = form.formState.dirtyFields;
-  const save = useAction(async (details: Details) => {
+  const save = useSubmit(form, async details => {
     const id = randomUUID();
     await commit(storeExpedition, id, { ...details, waypoints });
     navigation.dispatch(

@@ -25,13 +25,13 @@ export type Details = Pick<ExpeditionInput, 'title' | 'sport'>;
 interface Props {
   waypoints: Waypoint[];
   form: UseFormReturn<Details>;
-  save: Action<[Details]>;
+  save: Action<[]>;
   onBack: () => void;
 }
 
 export function NameStep({
   waypoints,
-  form: { control, handleSubmit },
+  form: { control },
   save,
   onBack,
 }: Props): ReactElement {
@@ -40,7 +40,6 @@ export function NameStep({
   const {
     field: { value: sport, onChange: setSport },
   } = useController({ control, name: 'sport' });
-  const submit = handleSubmit(details => save.run(details));
 
   return (
     <Screen
@@ -53,7 +52,7 @@ export function NameStep({
               grow
               label={t('Save expedition')}
               busy={save.busy}
-              onPress={() => submit()}
+              onPress={() => save.run()}
             />
           </Inline>
         </>

@@ -13,6 +13,7 @@ import { SectionHeader } from '~/views/components/list/sectionHeader';
 import { Loaded } from '~/views/components/loaded';
 import { Notice } from '~/views/components/notice';
 import { Screen } from '~/views/components/screen';
+import { AppText } from '~/views/components/text';
 import { FeedRow } from './row';
 import { useFeed } from './useFeed';
 
@@ -54,15 +55,20 @@ export function FeedScene({ navigation }: SceneProps<'Feed'>): ReactElement {
       />
     </EmptyState>
   );
-  const stale = feed.error ? (
+  const notes = (hasFriends || !!feed.error) && (
     <Column padded>
       <Notice
         tone="error"
         message={feed.error}
         action={{ label: t('Try again'), onPress: feed.reload }}
       />
+      <AppText variant="small" color="muted">
+        {t(
+          "Runs and rides from Strava are never shown to friends. Strava's terms forbid it, and an archive doesn't say which were private.",
+        )}
+      </AppText>
     </Column>
-  ) : null;
+  );
   const more = older && (
     <Column padded>
       <Notice tone="error" message={older.error} />
@@ -96,7 +102,7 @@ export function FeedScene({ navigation }: SceneProps<'Feed'>): ReactElement {
             maintainVisibleContentPosition={{ disabled: true }}
             refreshControl={refreshControl}
             onEndReached={older?.error ? undefined : older?.run}
-            ListHeaderComponent={stale}
+            ListHeaderComponent={notes || null}
             ListEmptyComponent={empty}
             ListFooterComponent={more}
           />

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EmailCard } from '~/views/components/emailCard';
 import { Column } from '~/views/components/layout';
 import { PrivacyLink } from '~/views/components/privacyLink';
 import { Screen } from '~/views/components/screen';
@@ -17,6 +18,7 @@ export function SettingsScene(): ReactElement {
       <ProfileCard />
       <NotificationSettings />
       <StravaSettings />
+      <EmailCard />
       <AccountCard />
       <PrivacyLink />
       <Column gap="xs">

@@ -21,18 +21,27 @@ export function ProfileCard(): ReactElement {
   const navigation = useNavigation();
   const { displayName, units, sports } = useProfile();
   // A field follows the profile until the athlete edits it, and only an edited one is saved.
-  const { control, trigger, getValues, resetField, setError, formState } =
-    useForm({
-      resolver: zodResolver(profileFieldsSchema),
-      values: { displayName, units, sports },
-      resetOptions: { keepDirtyValues: true, keepErrors: true },
-    });
+  const {
+    control,
+    trigger,
+    getValues,
+    resetField,
+    setError,
+    clearErrors,
+    formState,
+  } = useForm({
+    resolver: zodResolver(profileFieldsSchema),
+    mode: 'onChange',
+    values: { displayName, units, sports },
+    resetOptions: { keepDirtyValues: true, keepErrors: true },
+  });
   const nameEdited = formState.dirtyFields.displayName;
 
   async function save(field: keyof ProfileFields): Promise<void> {
     if (field === 'displayName' && !nameEdited) return;
     if (!(await trigger(field))) return;
     const value = getValues(field);
+    clearErrors('root');
     try {
       const saved = await commit(changeProfile, { [field]: value });
       if (getValues(field) === value)

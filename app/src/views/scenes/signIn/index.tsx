@@ -4,11 +4,12 @@ import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { useAction } from '~/hooks/useAction';
+import { useSubmit } from '~/hooks/useSubmit';
 import { api } from '~/lib/api/client';
 import { BUILT_IN_SERVER } from '~/lib/api/server';
 import type { SceneProps } from '~/lib/nav/params';
 import { beginSession } from '~/lib/session/account';
+import { offerEmailCode } from '~/lib/session/address';
 import { useAppState } from '~/store';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
@@ -24,6 +25,7 @@ import { Notice } from '~/views/components/notice';
 import { PrivacyLink } from '~/views/components/privacyLink';
 import { Screen } from '~/views/components/screen';
 import { AppleButton } from './appleButton';
+import { EraseButton } from './eraseButton';
 import { ServerCard } from './serverCard';
 import { Welcome } from './welcome';
 
@@ -31,20 +33,21 @@ export function SignInScene({
   navigation,
 }: SceneProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
-  const { expired, left } = useAppState(state => state.session);
-  const { control, handleSubmit, setValue } = useForm<EmailAuth>({
+  const { expired, left, codeSentTo } = useAppState(state => state.session);
+  const form = useForm<EmailAuth>({
     resolver: zodResolver(emailAuthSchema),
     defaultValues: {
-      mode: expired || left === 'signedOut' ? 'signIn' : 'signUp',
-      email: expired?.email ?? '',
+      mode: expired || codeSentTo || left === 'signedOut' ? 'signIn' : 'signUp',
+      email: codeSentTo ?? expired?.email ?? '',
       password: '',
     },
   });
+  const { control } = form;
   const mode = useWatch({ control, name: 'mode' });
-  const enter = useAction(async (body: EmailAuth) =>
-    beginSession(await api('enterByEmail', body)),
-  );
-  const submit = handleSubmit(body => enter.run(body));
+  const enter = useSubmit(form, async body => {
+    await beginSession(await api('enterByEmail', body));
+    if (body.mode === 'signUp') await offerEmailCode(body.email);
+  });
   const isNew = mode === 'signUp';
 
   const server =
@@ -74,12 +77,21 @@ export function SignInScene({
       {left === 'deleted' && (
         <Notice tone="good" message={t('Your account has been deleted.')} />
       )}
+      {left === 'erased' && (
+        <Notice
+          tone="good"
+          message={t('Your data has been erased from this phone.')}
+        />
+      )}
       <Card>
         <Choices
           segmented
           label={t('Account')}
           value={mode}
-          onSelect={next => setValue('mode', next)}
+          onSelect={next => {
+            form.setValue('mode', next);
+            form.clearErrors();
+          }}
           options={[
             { value: 'signUp', label: t('Sign up') },
             { value: 'signIn', label: t('Sign in') },
@@ -96,19 +108,19 @@ export function SignInScene({
           name="password"
           label={t('Password')}
           hint={isNew ? t('At least 8 characters.') : undefined}
-          onSubmitEditing={() => submit()}
+          onSubmitEditing={() => enter.run()}
           {...(isNew ? NEW_PASSWORD_INPUT : PASSWORD_INPUT)}
         />
         <Notice tone="error" message={enter.error} />
         <Button
           label={isNew ? t('Create account') : t('Sign in')}
           busy={enter.busy}
-          onPress={() => submit()}
+          onPress={() => enter.run()}
         />
         {!isNew && (
           <Button
             kind="link"
-            label={t('Forgot your password?')}
+            label={codeSentTo ? t('I have a code') : t('Forgot your password?')}
             onPress={() => navigation.navigate('ResetPassword')}
           />
         )}
@@ -124,6 +136,7 @@ export function SignInScene({
           />
         </Card>
       )}
+      <EraseButton />
       <PrivacyLink />
     </Screen>
   );

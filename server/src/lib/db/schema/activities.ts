@@ -61,7 +61,7 @@ export const activities = pgTable(
     index('activities_feed')
       .on(table.userId, table.startedAt, table.id)
       .where(
-        sql`deleted_at is null and duplicate_of is null and origin is distinct from 'api'`,
+        sql`deleted_at is null and duplicate_of is null and source <> 'strava'`,
       ),
     index('activities_duplicates')
       .on(table.duplicateOf)

@@ -17,6 +17,8 @@ export const athletes = pgTable(
   {
     id: uuid().primaryKey(),
     email: text().unique(),
+    /** Null where nobody was ever asked to confirm it. */
+    emailConfirmed: boolean(),
     passwordHash: text(),
     appleSub: text().unique(),
     /** Sealed. Kept only to be revoked when the account is deleted. */
@@ -36,6 +38,7 @@ export const athletes = pgTable(
     createdAt: instant().notNull(),
   },
   table => [
+    index('athletes_tag').on(table.tag),
     index('athletes_search').using(
       'gin',
       sql`array_to_tsvector(string_to_array(${table.searchName}, ' '))`,

@@ -10,3 +10,8 @@ export const sessions = pgTable(
     index('sessions_expiry').on(table.expiresAt),
   ],
 );
+
+/** All that is left of a deleted account, so that its other phones can be told. */
+export const deletedSessions = pgTable('deleted_sessions', {
+  tokenHash: text().primaryKey(),
+});

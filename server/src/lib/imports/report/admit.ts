@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { startsTooFarAhead } from '@eqt/core/activities/create';
 import { activityInputSchema, type Activity } from '@eqt/core/api/activities';
+import { cleanLine } from '@eqt/core/text';
 import { z } from 'zod';
 import type { Turn } from '../../db/withAthlete';
 import {
@@ -13,12 +14,9 @@ import {
 export type Admitted = Pick<ImportEntry, 'key' | 'file'> &
   ({ activity: Activity; note?: string; walk?: boolean } | LeftOut);
 
-/** Cuts text to length, and drops what PostgreSQL can't store. */
+/** Cuts text to length, as one clean line. */
 export const tidy = (text: string, length = 255): string =>
-  text
-    .slice(0, length)
-    .replace(/[\0\p{Surrogate}]/gu, '')
-    .trim();
+  cleanLine(text.slice(0, length));
 
 const { shape } = activityInputSchema;
 
