@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 import { gps } from '../support/location';
 import { disk } from '../support/sqlite';
 import { expectWithin, fixAt, line, START } from './fixes';
-import { phone } from './phone';
+import { app, phone } from './phone';
 
 const onAndroid = Platform.OS === 'android';
 
@@ -91,4 +91,13 @@ test('a connection that is closed under the app is opened again, and no fix is l
   await phone.carry(line({ from: 201, fromM: 502.5, seconds: 4 }));
   expect(phone.live().unsaved).toBe(false);
   expect(await phone.storedTimes()).toHaveLength(206);
+});
+
+test("Android's notification follows Pause and Resume", async () => {
+  const title = () => gps.taskOptions().foregroundService.notificationTitle;
+  phone.unlock();
+  await app().pauseRecording();
+  expect(title()).toBe('Recording paused');
+  await app().resumeRecording();
+  expect(title()).toBe('Recording in progress');
 });

@@ -34,12 +34,12 @@ export function onUpdates(receive: (fixes: Fix[]) => Promise<void>): void {
 }
 
 /** Also revives a task that is registered but silent. Android allows it only from the front. */
-export const startUpdates = (): Promise<void> =>
+export const startUpdates = ({ paused = false } = {}): Promise<void> =>
   Location.startLocationUpdatesAsync(TASK, {
     ...OPTIONS,
     foregroundService: {
-      notificationTitle: t('Recording in progress'),
-      notificationBody: t('Tap to see your distance, pause or finish.'),
+      notificationTitle: paused ? t('Recording paused') : t('Recording in progress'),
+      notificationBody: paused ? t('Tap to resume or finish.') : t('Tap to see your distance, pause or finish.'),
       notificationColor: PALETTES.light.brand,
       killServiceOnDestroy: false,
     },

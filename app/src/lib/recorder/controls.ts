@@ -53,8 +53,11 @@ function change(
 }
 
 export const pauseRecording = (): Promise<void> =>
-  change((session, now) => {
-    if (!openPause(session.recording)) beginPause(session, now);
+  change(async (session, now) => {
+    if (openPause(session.recording)) return;
+    beginPause(session, now);
+    // GPS stays on for a while, and Android's notification must not say that it is recording.
+    await startUpdates({ paused: true }).catch(() => {});
   });
 
 /** With `keptMoving`, the pause is taken back, and its time is treated as lost signal. */
