@@ -44,10 +44,7 @@ async function notify(session: Session, cue: Cue, units: Units): Promise<void> {
   await gateway.raise({
     id: `cue:${id}:${about}`,
     kind: 'milestones',
-    destination:
-      cue.type === 'stop'
-        ? { screen: 'Quest', id: cue.enrollment.id }
-        : { screen: 'History' },
+    destination: { screen: 'Record' },
     ...notice,
   });
   if (cue.type === 'stop' && cue.stop.amount < cue.enrollment.target)

@@ -1,7 +1,7 @@
 import type { NotificationKind } from '@eqt/core/api/notifications';
 
 export type Destination =
-  | { screen: 'Profile' | 'Feed' | 'History' | 'Import' }
+  | { screen: 'Profile' | 'Feed' | 'History' | 'Record' | 'Import' }
   | { screen: 'Quest' | 'Badge' | 'LiveChallenge'; id: string };
 
 export interface Push {
