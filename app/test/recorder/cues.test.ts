@@ -39,7 +39,7 @@ test('a checkpoint buzzes and notifies within a delivery of being reached, once,
       content: {
         title: 'You reached Lyon Ridge',
         body: 'Western States 100: 0.1 km to Red Star Ridge',
- data: { push: { destination: { screen: 'Record' } } },
+        data: { push: { destination: { screen: 'Record' } } },
       },
     },
   ]);

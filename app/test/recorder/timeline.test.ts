@@ -21,7 +21,15 @@ const story = fc.record({
 });
 
 /** Returns the placed fixes, each with the true second at which it was taken as its height. */
-function play({ errorMs, datedByPhone, firstFixSec, batchSize, stepSec, stepMs, latenciesMs }) {
+function play({
+  errorMs,
+  datedByPhone,
+  firstFixSec,
+  batchSize,
+  stepSec,
+  stepMs,
+  latenciesMs,
+}) {
   const startedAt = START + errorMs;
   const timeline = startTimeline(startedAt, null);
   const placed = [];
@@ -50,8 +58,13 @@ test('whatever the clock does, the fixes keep their order, and all but a few are
       expect(seconds[0]).toBeLessThanOrEqual(given.firstFixSec + 5);
       expect(seconds.length).toBeGreaterThan(SECONDS - given.firstFixSec - 10);
       // A step of under a second is not corrected, and may swap two neighbours.
-      expect(seconds.filter((second, i) => second < seconds[i - 1] - 1)).toEqual([]);
+      expect(
+        seconds.filter((second, i) => second < seconds[i - 1] - 1),
+      ).toEqual([]);
     }),
-    { seed: Number(process.env.SEED ?? 1), numRuns: Number(process.env.RUNS ?? 300) },
+    {
+      seed: Number(process.env.SEED ?? 1),
+      numRuns: Number(process.env.RUNS ?? 300),
+    },
   );
 });

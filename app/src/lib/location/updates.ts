@@ -38,8 +38,12 @@ export const startUpdates = ({ paused = false } = {}): Promise<void> =>
   Location.startLocationUpdatesAsync(TASK, {
     ...OPTIONS,
     foregroundService: {
-      notificationTitle: paused ? t('Recording paused') : t('Recording in progress'),
-      notificationBody: paused ? t('Tap to resume or finish.') : t('Tap to see your distance, pause or finish.'),
+      notificationTitle: paused
+        ? t('Recording paused')
+        : t('Recording in progress'),
+      notificationBody: paused
+        ? t('Tap to resume or finish.')
+        : t('Tap to see your distance, pause or finish.'),
       notificationColor: PALETTES.light.brand,
       killServiceOnDestroy: false,
     },
