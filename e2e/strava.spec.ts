@@ -78,7 +78,7 @@ test('Check 9: importing the last 30 days twice skips every activity the second 
 
   await button(page, 'Import').click();
   await button(page, 'Duplicates skipped: 5').click();
-  await expect(page.getByText('Already imported')).toHaveCount(5);
+  await expect(page.getByText('Already here')).toHaveCount(5);
   await expect(button(page, /^Imported/)).toHaveCount(0);
   await inspect(page, 'import-again');
   expect((await ada.pull()).activities).toHaveLength(5);
@@ -119,20 +119,20 @@ test('S2, S9: a duplicate can be counted instead or as well, and a deleted impor
   await button(page, 'Duplicates skipped: 2').click();
   await expect(text(page, 'Deleted by you')).toBeVisible();
   await expect(text(page, /^Import finished$/)).toBeVisible();
-  await expect(button(page, 'Count both')).toBeVisible();
+  await expect(button(page, /^Count both/)).toBeVisible();
   await inspect(page, 'import-twins');
   await button(page, 'Restore Easy run').click();
   await expect(text(page, 'Restored')).toBeVisible();
-  await button(page, 'Count this one instead').click();
+  await button(page, /^Count .*'s 40.0\skm$/).click();
   await progress().toBe(50_000);
   await button(page, 'Undo my choice').click();
   await progress().toBe(30_000);
-  await button(page, 'Count both').click();
+  await button(page, /^Count both/).click();
   await progress().toBe(70_000);
 
   await button(page, /Counts.*Morning run/).click();
-  await expect(text(page, 'Recorded more than once')).toBeVisible();
   await button(page, 'Undo my choice').click();
+  await expect(text(page, 'Recorded more than once')).toBeVisible();
   await progress().toBe(30_000);
   await inspect(page, 'activity-twins');
 });

@@ -178,8 +178,8 @@ test('an entry by hand over a counting run asks first, and is marked', async () 
   await press('Save');
   expect(await commit(recentActivities, 9)).toHaveLength(1);
   await choose('Save and count both');
-  await screen.findByText('No route');
-  screen.getByText('Added by hand');
+  await screen.findByText(/You chose to count both/);
+  screen.getAllByText('Added by hand');
   expect(await commit(recentActivities, 9)).toHaveLength(2);
 });
 

@@ -207,11 +207,11 @@ test('a choice between twins works offline, and can be undone', async () => {
   const watch = () => screen.getByRole('button', { name: 'Watch' });
   network.online = false;
   await screen.findByText(/the import is skipped/);
-  await press('Count this one instead');
+  await press("Count Strava's 30.0 km");
   await waitFor(() => expect(watch()).toHaveTextContent(/Counts/));
   await press('Undo my choice');
   await waitFor(() => expect(watch()).toHaveTextContent(/Not counted/));
-  await press('Count both');
+  await press('Count both: adds 30.0 km');
   await waitFor(() => expect(screen.getAllByText('Counts')).toHaveLength(2));
 });
 

@@ -107,7 +107,13 @@ describe.each(Object.entries(SERVERS))('the %s server', (_name, call) => {
 
     await save(5, { distanceM: 9900 });
     expect(await pull(cursor)).toMatchObject({
-      activities: [{ distanceM: 9900, duplicateOf: id }],
+      activities: expect.arrayContaining([
+        expect.objectContaining({ distanceM: 9900, duplicateOf: id }),
+        expect.objectContaining({
+          id,
+          twins: expect.objectContaining({ copies: 1 }),
+        }),
+      ]),
       badges: [],
     });
   });

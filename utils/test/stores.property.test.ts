@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { contract } from '@eqt/core/api/contract/index';
 import { challengeTemplates } from '@eqt/core/catalogue/challenges';
 import { applyChange } from '@eqt/core/changes/apply';
-import { settleDuplicates } from '@eqt/core/duplicates/settle';
+import { settleAll } from '@eqt/core/duplicates/settle';
 import { evaluateEnrollment } from '@eqt/core/quests/progress';
 import { Refusal } from '@eqt/core/refusal';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant } from '@eqt/core/time';
@@ -64,7 +64,7 @@ const anyChange = fc.oneof(
         start: time,
         minutes: fc.constantFrom(30, 200, 2000),
         sport: fc.constantFrom('run', 'run', 'ride', 'strength'),
-        source: fc.constantFrom('gps', 'manual', 'strava'),
+        source: fc.constantFrom('gps', 'manual', 'strava', 'file'),
         externalId: fc.constantFrom(null, '1', '2'),
         distanceM: metres,
         sets,
@@ -194,9 +194,9 @@ test('any run of changes leaves PostgreSQL, SQLite and arrays equal, and as coun
           standing(await store.badges()),
         );
 
-        expect(
-          new Map(activities.map(row => [row.id, row.duplicateOf])),
-        ).toEqual(settleDuplicates(activities));
+        expect(activities).toEqual(
+          await settleAll(activities, async () => activities),
+        );
         for (const row of enrollments)
           expect(evaluateEnrollment(row, activities, now)).toEqual(row);
         expect(badges.map(({ id }) => id)).toEqual(

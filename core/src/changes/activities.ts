@@ -7,10 +7,11 @@ import {
   type Activity,
   type ActivityEdit,
 } from '../api/activities';
-import { applyChoice } from '../duplicates/choice';
+import { overruledBy } from '../duplicates/choice';
 import { toInstant } from '../time';
 import type { Change } from './change';
 import { found, timeOf, type Context } from './context';
+import { checkSameAs, withDeletedCopies } from './copies';
 import { storeRevisions, type Revision } from './settle';
 
 const find = async (
@@ -38,7 +39,12 @@ export async function importActivities(
   const revisions = new Map<string, Revision>(
     known.map(row => [row.externalId!, { before: row, after: row }]),
   );
-  const placed = activities.map(activity => {
+  const arriving = await withDeletedCopies(
+    context,
+    activities,
+    ({ externalId }) => !revisions.has(externalId ?? ''),
+  );
+  const placed = arriving.map(activity => {
     const key = activity.externalId ?? activity.id;
     const earlier = revisions.get(key);
     const after = earlier
@@ -80,13 +86,13 @@ export async function saveActivity(
 }
 
 /** The earlier rulings on duplicates that a new one withdraws. */
-async function overruledBy(
+async function withdrawnBy(
   { store }: Context,
   ruled: Activity,
   at: string,
 ): Promise<Revision[]> {
-  const rows = await applyChoice(ruled, ruled.choice, store.outlines);
-  const ids = rows.map(row => row.id).filter(id => id !== ruled.id);
+  if (ruled.choice !== 'instead') return [];
+  const ids = await overruledBy(ruled, store);
   return (await store.activities(ids)).map(before => ({
     before,
     after: edits.editActivity(before, { choice: null }, at),
@@ -107,7 +113,8 @@ export async function editActivity(
   const after = edits.editActivity(before, editIn(change), at);
   if (context.checksDates && after.endedAt > before.endedAt)
     checkDates(after, context.now);
-  const overruled = change.choice ? await overruledBy(context, after, at) : [];
+  if (change.sameAs) await checkSameAs(context, after, change.sameAs);
+  const overruled = change.choice ? await withdrawnBy(context, after, at) : [];
   return revise(context, { before, after }, ...overruled);
 }
 

@@ -1,11 +1,11 @@
 import equal from 'fast-deep-equal';
 import type { Activity } from '../api/activities';
-import { resettle } from '../duplicates/settle';
+import { resettle, type History } from '../duplicates/settle';
 import { groupByOverlap, type Span } from '../duplicates/spans';
 import { DAY_MS } from '../time';
 import type { Context } from './context';
 import { moveQuests } from './progress';
-import type { Outline } from './store';
+import type { Outline, Store } from './store';
 
 /** Changes this close together are settled from one read. */
 const NEARBY_MS = 30 * DAY_MS;
@@ -21,9 +21,24 @@ const stretchesOf = (rows: Outline[]): Span[] =>
     })),
   ).map(({ from, to }) => ({ from, to: to - NEARBY_MS }));
 
+/** The stored rows, with `pending` in their place. */
+export const withPending = (
+  store: Store,
+  pending: Map<string, Activity>,
+): History<Outline> => ({
+  outlines: async span => [
+    ...(await store.outlines(span)).filter(({ id }) => !pending.has(id)),
+    ...pending.values(),
+  ],
+  activities: async ids => [
+    ...(await store.activities(ids.filter(id => !pending.has(id)))),
+    ...ids.flatMap(id => pending.get(id) ?? []),
+  ],
+});
+
 /**
- * Decides which activities count around those that were `touched`, with `pending` in place of what
- * is stored. The rows whose verdict changes are put into `pending`, and returned.
+ * Decides which activities count around those that were `touched`. The rows whose verdict changes
+ * are put into `pending`. Gives those that became duplicates, or ceased to be.
  */
 export async function settleDuplicatesAround(
   { store, effects }: Context,
@@ -32,19 +47,17 @@ export async function settleDuplicatesAround(
 ): Promise<Activity[]> {
   const moved: Activity[] = [];
   for (const stretch of stretchesOf(touched)) {
-    const verdicts = await resettle(stretch, async span => [
-      ...(await store.outlines(span)).filter(({ id }) => !pending.has(id)),
-      ...pending.values(),
-    ]);
+    const verdicts = await resettle(stretch, withPending(store, pending));
     const neighbours = verdicts.flatMap(({ id }) =>
       pending.has(id) ? [] : id,
     );
     for (const row of await store.activities(neighbours))
       pending.set(row.id, row);
-    for (const { id, duplicateOf } of verdicts) {
-      const row = { ...pending.get(id)!, duplicateOf };
+    for (const { id, duplicateOf, twins } of verdicts) {
+      const before = pending.get(id)!;
+      const row = { ...before, duplicateOf, twins };
       pending.set(id, row);
-      moved.push(row);
+      if (!duplicateOf !== !before.duplicateOf) moved.push(row);
     }
   }
   effects.resettled.push(...moved);

@@ -17,6 +17,8 @@ export interface Store {
   duplicatesOf(id: string): Promise<Activity[]>;
   /** The undeleted activities that meet the span, and perhaps a few beside it. */
   outlines(span: Span): Promise<Outline[]>;
+  /** The imports that start within the span, and that the athlete deleted. */
+  deletedImports(span: Span): Promise<Activity[]>;
   /** The athlete's own, not the catalogue's. */
   quest(id: string): Promise<Quest | null>;
   enrollments(which: 'all' | 'unfinished'): Promise<Enrollment[]>;

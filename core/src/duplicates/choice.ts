@@ -1,34 +1,30 @@
-import type { Activity } from '../api/activities';
-import { DAY_MS } from '../time';
-import { clash, toCandidates } from './candidate';
-import type { LoadSpan, Settleable } from './settle';
+import { spanOf } from './copy';
+import { loadAround, settleAll, type History, type Settleable } from './settle';
 
-type Choice = Activity['choice'];
-
-/**
- * The rows whose `choice` to write when the athlete rules on `activity`. The
- * newest "instead" wins, so it withdraws the earlier ones that stand against it.
- * Resettle the times of all of them afterwards.
- */
-export async function applyChoice<Row extends Settleable>(
-  activity: Row,
-  choice: Choice,
-  load: LoadSpan<Row>,
-): Promise<Row[]> {
-  const ruled = { ...activity, choice };
-  const [own] = toCandidates([ruled]);
-  if (choice !== 'instead' || !own) return [ruled];
-
-  const nearby = await load({
-    from: Math.max(0, own.from - DAY_MS),
-    to: own.to,
-  });
-  const overruled = nearby.filter(
-    row =>
-      row.id !== activity.id &&
-      row.choice === 'instead' &&
-      (row.id === activity.duplicateOf ||
-        toCandidates([row]).some(other => clash(own, other))),
+/** The newest "instead" wins: these are the earlier ones that stand against `chosen`, to be withdrawn. */
+export async function overruledBy(
+  chosen: Settleable,
+  history: History<Settleable>,
+): Promise<string[]> {
+  const { rows } = await loadAround(spanOf(chosen), history);
+  const others = rows.filter(({ id }) => id !== chosen.id);
+  const earlier = new Set(
+    others.flatMap(({ id, choice }) => (choice === 'instead' ? id : [])),
   );
-  return [ruled, ...overruled.map(row => ({ ...row, choice: null }))];
+  if (earlier.size === 0) return [];
+  const settled = await settleAll(
+    [
+      chosen,
+      ...others.map(row =>
+        earlier.has(row.id) ? { ...row, choice: null } : row,
+      ),
+    ],
+    history.activities,
+  );
+  return settled
+    .filter(({ id }) => earlier.has(id))
+    .filter(
+      row => row.duplicateOf === chosen.id || row.id === chosen.duplicateOf,
+    )
+    .map(({ id }) => id);
 }

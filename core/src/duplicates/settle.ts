@@ -1,110 +1,145 @@
 import type { Activity } from '../api/activities';
-import { DAY_MS, SECOND_MS } from '../time';
+import { DAY_MS } from '../time';
 import {
-  ANCHOR_MS,
-  byRank,
-  isRunaway,
-  toCandidates,
-  type Candidate,
+  isStill,
+  isTyped,
+  SAME_AS_REACH_MS,
+  toCopies,
+  type Copy,
   type Matchable,
-} from './candidate';
-import { countingTwin, settleHidden } from './hidden';
-import { groupByOverlap, spansMeet, type Span } from './spans';
-import { settleTimed } from './timed';
+} from './copy';
+import { toGround, type Ground } from './ground';
+import { SpanSet } from './spanSet';
+import { groupByOverlap, spansMeet, widen, type Span } from './spans';
+import { judge, type Verdict } from './verdict';
 
-export type Settleable = Matchable & Pick<Activity, 'duplicateOf'>;
+export type Settleable = Matchable & Verdict;
 
-/** Gives the athlete's activities with `startedAt <= to` and `endedAt >= from`. More do no harm. */
-export type LoadSpan<Row> = (span: Span) => Promise<Row[]>;
+export type Routed = Pick<Activity, 'id' | 'polyline'>;
 
-const FIRST_MARGIN_MS = 3 * DAY_MS;
+export type LoadRoutes = (ids: string[]) => Promise<Routed[]>;
 
-function findTwins(candidates: Candidate[]): Map<string, string> {
-  const twinIds = new Map<string, string>();
-  for (const { items } of groupByOverlap(candidates)) {
-    if (items.length === 1) continue;
-    const ranked = items.sort(byRank);
-    const twins = settleTimed(ranked.filter(each => each.kind !== 'hidden'));
-    settleHidden(ranked, twins);
-    for (const own of twins.keys()) {
-      twinIds.set(own.activity.id, countingTwin(twins, own).activity.id);
+export interface History<Row> {
+  /** The athlete's activities with `startedAt <= to` and `endedAt >= from`. More do no harm. */
+  outlines(span: Span): Promise<Row[]>;
+  activities: LoadRoutes;
+}
+
+const ALONE: Verdict = { duplicateOf: null, twins: null };
+
+/** The furthest that a copy bears beyond its own times. A hidden start bears on its whole day. */
+const reachOf = ({ from, to }: Span): Span =>
+  widen({ from, to: to + DAY_MS }, SAME_AS_REACH_MS + 1000);
+
+/** Judges each group with no routes, and again with those that it asked for. */
+async function judgeGroups(
+  groups: Copy[][],
+  nearby: Copy[],
+  loadRoutes: LoadRoutes,
+): Promise<Map<string, Verdict>> {
+  let measured: SpanSet<Copy> | undefined;
+  const measuredNearby = (): SpanSet<Copy> =>
+    (measured ??= SpanSet.of(nearby.filter(copy => !isTyped(copy))));
+  const verdicts = new Map<string, Verdict>();
+  const grounds = new Map<Copy, Ground | null>();
+  let open = groups.filter(group => group.length > 1 || group.some(isTyped));
+  while (open.length > 0) {
+    const wanted = new Set<Copy>();
+    open = open.filter(group => {
+      const before = wanted.size;
+      const groundOf = (copy: Copy): Ground | null => {
+        if (isTyped(copy) || isStill(copy)) return null;
+        if (!grounds.has(copy)) wanted.add(copy);
+        return grounds.get(copy) ?? null;
+      };
+      const judged = judge(group, groundOf, measuredNearby);
+      if (wanted.size > before) return true;
+      judged.forEach((each, { activity }) => verdicts.set(activity.id, each));
+      return false;
+    });
+    if (wanted.size === 0) break;
+    const rows = await loadRoutes([...wanted].map(copy => copy.activity.id));
+    const routes = new Map(rows.map(row => [row.id, row.polyline]));
+    for (const copy of wanted) {
+      const { id, distanceM } = copy.activity;
+      grounds.set(copy, toGround(routes.get(id) ?? null, distanceM));
     }
   }
-  return twinIds;
+  return verdicts;
 }
 
-/** For each activity, the one that counts in its place, or null if it is no duplicate. */
-export function settleDuplicates(
-  activities: Matchable[],
-): Map<string, string | null> {
-  const twinIds = findTwins(toCandidates(activities));
-  return new Map(activities.map(({ id }) => [id, twinIds.get(id) ?? null]));
-}
-
-const widen = (span: Span, ms: number): Span => ({
-  from: span.from - ms,
-  to: span.to + ms,
-});
-
-const reaches = (candidate: Candidate, stretch: Span): boolean =>
-  !isRunaway(candidate) ||
-  [candidate.from, candidate.to].some(end =>
-    spansMeet(widen({ from: end, to: end }, ANCHOR_MS + 1), stretch),
+/** The same activities, each with its verdict. They must include all that bear on one another. */
+export async function settleAll<Row extends Matchable>(
+  activities: Row[],
+  loadRoutes: LoadRoutes,
+): Promise<(Row & Verdict)[]> {
+  const copies = toCopies(activities);
+  const verdicts = await judgeGroups(
+    groupByOverlap(copies).map(group => group.items),
+    copies,
+    loadRoutes,
   );
+  return activities.map(row => ({
+    ...row,
+    ...(verdicts.get(row.id) ?? ALONE),
+  }));
+}
 
-/** Widens `seed` until nothing inside it bears on anything outside. */
-function closeOver(
-  seed: Span,
-  candidates: Candidate[],
-): Span & { items: Candidate[] } {
-  for (let stretch = seed; ;) {
-    const { from, to } = stretch;
-    const groups = groupByOverlap(
-      candidates.filter(each => reaches(each, { from, to })),
-    ).filter(group => spansMeet(group, { from, to }));
-    stretch = {
-      from: Math.min(from, groups[0]?.from ?? from),
-      to: Math.max(to, groups.at(-1)?.to ?? to),
-    };
-    if (stretch.from === from && stretch.to === to) {
-      return { from, to, items: groups.flatMap(group => group.items) };
-    }
+const fingerprint = ({ duplicateOf, twins }: Verdict): string =>
+  twins
+    ? JSON.stringify([
+        duplicateOf,
+        twins.reason,
+        twins.copies,
+        twins.title,
+        twins.question?.kind,
+        twins.question?.about,
+      ])
+    : (duplicateOf ?? '');
+
+/** Reads until it has every copy that bears on `changed`, however long the chain of overlaps. */
+export async function loadAround<Row extends Matchable>(
+  changed: Span,
+  history: History<Row>,
+): Promise<{ rows: Row[]; copies: Copy[]; groups: Copy[][] }> {
+  const seed = reachOf(changed);
+  for (let margin = SAME_AS_REACH_MS + 2 * DAY_MS; ; margin *= 4) {
+    const loaded = widen(seed, margin);
+    const from = Math.max(0, loaded.from);
+    const rows = (await history.outlines({ ...loaded, from })).filter(
+      row => !row.deletedAt,
+    );
+    const copies = toCopies(rows);
+    const groups = groupByOverlap(copies).filter(group =>
+      spansMeet(group, seed),
+    );
+    const first = groups[0] ?? seed;
+    const last = groups.at(-1) ?? seed;
+    const needed = widen(
+      { from: first.from - DAY_MS, to: last.to },
+      SAME_AS_REACH_MS + 1000,
+    );
+    if (Math.max(0, needed.from) >= from && needed.to <= loaded.to)
+      return { rows, copies, groups: groups.map(group => group.items) };
   }
 }
 
 /**
- * Settles the history around `changed`, which holds the old and new times of
- * whatever was just written. Returns the undeleted rows whose `duplicateOf`
- * changes, with its new value.
+ * Settles the history around `changed`, which holds the old and new times of whatever was just
+ * written. Returns the undeleted rows whose verdict changes, with the new one.
  */
 export async function resettle<Row extends Settleable>(
   changed: Span,
-  load: LoadSpan<Row>,
+  history: History<Row>,
 ): Promise<Row[]> {
-  // A hidden start bears on its whole day, from one second before it.
-  let stretch: Span = {
-    from: changed.from - SECOND_MS,
-    to: changed.to + DAY_MS,
-  };
-  for (let margin = FIRST_MARGIN_MS; ; margin *= 4) {
-    const loaded = widen(stretch, margin);
-    loaded.from = Math.max(0, loaded.from);
-    const rows = (await load(loaded)).filter(row => !row.deletedAt);
-    const candidates = toCandidates(rows);
-    const closed = closeOver(stretch, candidates);
-    stretch = closed;
-    const needed = widen(closed, DAY_MS);
-    if (Math.max(0, needed.from) < loaded.from || needed.to > loaded.to)
-      continue;
-
-    const outside = new Set(candidates.map(each => each.activity.id));
-    closed.items.forEach(each => outside.delete(each.activity.id));
-    const twinIds = findTwins(closed.items);
-    return rows.flatMap(row => {
-      const duplicateOf = twinIds.get(row.id) ?? null;
-      return outside.has(row.id) || duplicateOf === row.duplicateOf
-        ? []
-        : { ...row, duplicateOf };
-    });
-  }
+  const { rows, copies, groups } = await loadAround(changed, history);
+  const verdicts = await judgeGroups(groups, copies, history.activities);
+  const settled = new Set(groups.flat().map(copy => copy.activity.id));
+  return rows.flatMap(row => {
+    if (!settled.has(row.id) && row.sport !== 'strength') return [];
+    const verdict = verdicts.get(row.id) ?? ALONE;
+    return fingerprint(verdict) === fingerprint(row)
+      ? []
+      : { ...row, ...verdict };
+  });
 }

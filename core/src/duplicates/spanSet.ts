@@ -11,14 +11,19 @@ export class SpanSet<Item extends Span> {
   private readonly latestEnd: number[];
   private readonly width: number;
 
-  constructor(possible: Item[], members: Item[] = []) {
+  static of<Item extends Span>(members: Item[]): SpanSet<Item> {
+    const set = new SpanSet(members);
+    members.forEach(member => set.add(member));
+    return set;
+  }
+
+  constructor(possible: Item[]) {
     this.byStart = [...possible].sort((a, b) => a.from - b.from);
     this.width = 2 ** Math.ceil(Math.log2(possible.length || 1));
     this.leafOf = new Map(
       this.byStart.map((item, index) => [item, this.width + index]),
     );
     this.latestEnd = new Array<number>(2 * this.width).fill(-Infinity);
-    members.forEach(member => this.add(member));
   }
 
   add(item: Item): void {

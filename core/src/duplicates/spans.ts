@@ -51,3 +51,20 @@ export function sharedMs(own: Span[], others: Span[]): number {
     else unionIndex++;
   }
 }
+
+/** The first `ms` of `pieces`, which are sorted and disjoint. */
+export function firstMs(pieces: Span[], ms: number): Span[] {
+  const first: Span[] = [];
+  let left = ms;
+  for (const { from, to } of pieces) {
+    if (left <= 0) break;
+    first.push({ from, to: Math.min(to, from + left) });
+    left -= to - from;
+  }
+  return first;
+}
+
+export const widen = (span: Span, ms: number): Span => ({
+  from: span.from - ms,
+  to: span.to + ms,
+});

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
 import { stravaArchive } from '@eqt/utils/files/archive';
 import { fitFile } from '@eqt/utils/files/fitFile';
@@ -101,3 +102,79 @@ test('a deleted file stays deleted when it comes again', async () => {
   ]);
   expect(await ann.stored()).toEqual([]);
 });
+
+test.each(['api file', 'file api'])(
+  'H12: by %s, a row that was cropped, named and re-typed on Strava stands',
+  async order => {
+    const ann = await world.athlete();
+    const startMs = world.hoursAgo(5);
+    ann.onStrava.upload({
+      start: startMs,
+      name: 'Towpath spin',
+      sport_type: 'Ride',
+      distance: 10_800,
+      moving_time: 1800,
+      elapsed_time: 1800,
+    });
+    const segments = [line({ startMs, seconds: 5170, speed: 6, everySec: 10 })];
+    const raw = fitFile([{ sport: 'running', distanceM: 31_000, segments }]);
+    const by = {
+      api: ann.runImport,
+      file: () => importFile(ann, 'raw.fit', raw),
+    };
+    for (const source of order.split(' ')) await by[source]();
+    const file = (await ann.stored()).find(({ source }) => source === 'file');
+    expect(file.twins).toMatchObject({ reason: 'rawFile', question: null });
+    expect(await ann.counting()).toMatchObject([
+      { title: 'Towpath spin', sport: 'ride', distanceM: 10_800 },
+    ]);
+  },
+);
+
+test('a file of a run that came from Strava is reported as a duplicate', async () => {
+  const { by } = await oneRun();
+  await by.api();
+  expect(await by.file()).toMatchObject({ imported: 0, duplicates: 1 });
+});
+
+test('H13: the file of a deleted import is "deleted by you", and can be restored', async () => {
+  const { ann, by } = await oneRun();
+  await by.api();
+  await ok(ann.delete(`/activities/${(await ann.stored())[0].id}`));
+  const [line] = await ann.rows((await by.file()).id, 'duplicates');
+  expect([line.match, await ann.totalKm()]).toEqual(['deleted', 0]);
+  await ok(ann.post(`/activities/${line.activityId}/restore`));
+  expect(await ann.totalKm()).toBe(9.44);
+});
+
+test('a deleted fragment does not take the file of the whole outing', async () => {
+  const ann = await world.athlete();
+  const start = world.hoursAgo(4.9);
+  ann.onStrava.upload({
+    start,
+    distance: 900,
+    moving_time: 300,
+    elapsed_time: 300,
+  });
+  await ann.runImport();
+  await ok(ann.delete(`/activities/${(await ann.stored())[0].id}`));
+  const { fit } = await oneRun();
+  expect(await importFile(ann, 'run.fit', fit)).toMatchObject({ imported: 1 });
+});
+
+test.each(['whole day1 day2 day3', 'day3 day1 whole day2'])(
+  'F10: a tour on two devices, as %s, is 60 km',
+  async order => {
+    const ann = await world.athlete(null);
+    for (const part of order.split(' ')) {
+      const name = `tour-${part}.gpx`;
+      await importFile(
+        ann,
+        name,
+        readFileSync(new URL(`inputs/${name}`, import.meta.url)),
+      );
+    }
+    expect(await ann.totalKm()).toBeCloseTo(60, 0);
+    expect((await ann.stored()).filter(row => row.twins?.question)).toEqual([]);
+  },
+);

@@ -20,6 +20,11 @@ export function arrayStore(account: Account): Store {
           Date.parse(startedAt) <= to &&
           Date.parse(endedAt) >= from,
       ),
+    deletedImports: async ({ from, to }) =>
+      activities.filter(({ deletedAt, origin, startedAt }) => {
+        const start = Date.parse(startedAt);
+        return deletedAt && origin && start >= from && start <= to;
+      }),
     quest: async id => quests.find(quest => quest.id === id) ?? null,
     enrollments: async which =>
       enrollments.filter(row => which === 'all' || row.state !== 'completed'),

@@ -1,6 +1,6 @@
 import { changesSchema } from '@eqt/core/api/sync';
 import { catalogueQuests } from '@eqt/core/catalogue/quests';
-import { settleDuplicates } from '@eqt/core/duplicates/settle';
+import { settleAll } from '@eqt/core/duplicates/settle';
 import { evaluateEnrollment } from '@eqt/core/quests/progress';
 import { Refusal } from '@eqt/core/refusal';
 import { DAY_MS, HOUR_MS, toInstant } from '@eqt/core/time';
@@ -36,10 +36,7 @@ const byId = rows => Object.fromEntries(rows.map(row => [row.id, row]));
 /** Whatever has or hasn't been sent, a phone's progress follows from the activities that it shows. */
 async function expectOwnFiguresRight(phone) {
   const activities = await phone.run(selectActivities, '');
-  const twins = settleDuplicates(activities);
-  expect(activities.map(({ duplicateOf }) => duplicateOf)).toEqual(
-    activities.map(({ id }) => twins.get(id)),
-  );
+  expect(activities).toEqual(await settleAll(activities, async () => []));
   for (const enrollment of await phone.run(listEnrollments)) {
     expect(enrollment).toEqual(
       evaluateEnrollment(enrollment, activities, Date.now()),

@@ -1,5 +1,6 @@
 import { applyChange } from '@eqt/core/changes/apply';
 import type { Change } from '@eqt/core/changes/change';
+import type { Effects } from '@eqt/core/changes/context';
 import { stampAfter, type Stamps } from '@eqt/core/edits';
 import { Refusal } from '@eqt/core/refusal';
 import { RULES_VERSION } from '@eqt/core/rulesVersion';
@@ -11,6 +12,7 @@ import type { SyncedKind } from './kinds';
 import { getNote, setNote } from './notes';
 import { restoreOriginals } from './originals';
 import { subjectOf, type Queued } from './queued';
+import { noteRecount } from './recount';
 import { sqliteStore } from './sqliteStore';
 import { loadRow } from './storage';
 import { dropParked, listUnconfirmed, queueChange } from './writes';
@@ -26,22 +28,22 @@ const EDITED_KIND: Partial<Record<Queued['type'], SyncedKind>> = {
   editNotificationPrefs: 'profile',
 };
 
-async function applyHere(
+function applyHere(
   sql: Sql,
   accountId: string,
   change: Change,
   now: number,
-): Promise<void> {
+): Promise<Effects> {
   const store = sqliteStore(sql, accountId);
   const setting = { store, userId: accountId, now, checksDates: false };
-  await applyChange(setting, change);
+  return applyChange(setting, change);
 }
 
 function applyQueued(
   sql: Sql,
   accountId: string,
   change: Queued & { at: string },
-): Promise<void> {
+): Promise<unknown> {
   switch (change.type) {
     case 'editProfile':
     case 'editNotificationPrefs':
@@ -107,6 +109,12 @@ export async function catchUpWithRules(
   accountId: string,
 ): Promise<void> {
   if ((await getNote(sql, accountId, 'rulesVersion')) === RULES_VERSION) return;
-  await applyHere(sql, accountId, { type: 'recount' }, serverNow());
+  const { resettled } = await applyHere(
+    sql,
+    accountId,
+    { type: 'recount' },
+    serverNow(),
+  );
+  await noteRecount(sql, accountId, resettled);
   await setNote(sql, accountId, 'rulesVersion', RULES_VERSION);
 }

@@ -1,5 +1,6 @@
 import type { Activity } from '@eqt/core/api/activities';
 import type { Store } from '@eqt/core/changes/store';
+import { toInstant } from '@eqt/core/time';
 import type { Sql } from '../db/database';
 import { activitiesMeeting, duplicatesOf } from './activities';
 import { storeUnconfirmed } from './originals';
@@ -36,6 +37,16 @@ export function sqliteStore(sql: Sql, accountId: string): Store {
     },
     duplicatesOf: async id => whole(await duplicatesOf(sql, accountId, id)),
     outlines: span => activitiesMeeting(sql, accountId, span),
+    deletedImports: async ({ from, to }) =>
+      whole(
+        await sql.getAllAsync<{ id: string }>(
+          `SELECT id FROM records WHERE account_id = ? AND kind = 'deletion'
+           AND json ->> 'origin' IS NOT NULL AND json ->> 'startedAt' BETWEEN ? AND ?`,
+          accountId,
+          toInstant(from),
+          toInstant(to),
+        ),
+      ),
     quest: id => getRecord(sql, accountId, 'quest', id),
     enrollments: which =>
       selectRecords(

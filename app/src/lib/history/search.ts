@@ -49,7 +49,7 @@ function termsOf(title: string, sport: Sport): string[] {
 /** Indexes some of the titles that wait. True if there may be more. */
 async function indexSome(sql: Sql, accountId: string): Promise<boolean> {
   const result = await sql.getFirstAsync<{ list: string }>(
-    `SELECT json_group_array(json_array(key, started_at, summary ->> 'title', sport)) AS list
+    `SELECT json_group_array(json_array(key, started_at, (summary ->> 'title') || coalesce(' ' || (summary ->> '$.twins.title'), ''), sport)) AS list
      FROM (SELECT * FROM titles INDEXED BY titles_waiting WHERE account_id = ? AND terms IS NULL LIMIT ?)
      CROSS JOIN activities USING (account_id, id)`,
     accountId,

@@ -1,10 +1,11 @@
 import type { Enrollment } from '@eqt/core/api/quests';
-import { settleDuplicates } from '@eqt/core/duplicates/settle';
+import { settleAll } from '@eqt/core/duplicates/settle';
 import { evaluateEnrollment, relevantSpan } from '@eqt/core/quests/progress';
 import { DAY_MS } from '@eqt/core/time';
 import { serverNow } from '~/lib/clock';
 import { activitiesStarting } from '~/lib/data/activities';
 import { listEnrollments } from '~/lib/data/enrollments';
+import { sqliteStore } from '~/lib/data/sqliteStore';
 import type { Sql } from '~/lib/db/database';
 
 /** Room for a twin that began before a quest did. */
@@ -35,11 +36,7 @@ export async function stakesOfRemoval(
     to: now + MARGIN_MS,
   });
   const kept = nearby.filter(({ origin }) => origin !== 'api');
-  const twins = settleDuplicates(kept);
-  const settled = kept.map(each => ({
-    ...each,
-    duplicateOf: twins.get(each.id) ?? null,
-  }));
+  const settled = await settleAll(kept, sqliteStore(sql, accountId).activities);
   return {
     imports: counted?.imports ?? 0,
     losses: active

@@ -2,7 +2,15 @@ import type { Activity } from '@eqt/core/api/activities';
 import type { Outline } from '@eqt/core/changes/store';
 import type { Span } from '@eqt/core/duplicates/spans';
 import { DAY_MS, toInstant } from '@eqt/core/time';
-import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
+import {
+  and,
+  between,
+  eq,
+  getTableColumns,
+  isNotNull,
+  isNull,
+  sql,
+} from 'drizzle-orm';
 import { prepared } from '../db/prepared';
 import { activities, LASTS_OVER_A_DAY } from '../db/schema/activities';
 import type { Db } from '../db/types';
@@ -15,6 +23,7 @@ const outline = {
   id: activities.id,
   sport: activities.sport,
   source: activities.source,
+  title: activities.title,
   startedAt: activities.startedAt,
   endedAt: activities.endedAt,
   hiddenStart: activities.hiddenStart,
@@ -24,7 +33,9 @@ const outline = {
   pauses: activities.pauses,
   sets: activities.sets,
   duplicateOf: activities.duplicateOf,
+  twins: activities.twins,
   choice: activities.choice,
+  sameAs: activities.sameAs,
   deletedAt: activities.deletedAt,
 };
 
@@ -83,6 +94,23 @@ export const findImported = async (
 
 export const findDuplicatesOf = (db: Db, id: string): Promise<Activity[]> =>
   db.select(whole).from(activities).where(eq(activities.duplicateOf, id));
+
+export const findDeletedImports = (
+  db: Db,
+  userId: string,
+  { from, to }: Span,
+): Promise<Activity[]> =>
+  db
+    .select(whole)
+    .from(activities)
+    .where(
+      and(
+        eq(activities.userId, userId),
+        between(activities.startedAt, toInstant(from), toInstant(to)),
+        isNotNull(activities.deletedAt),
+        isNotNull(activities.origin),
+      ),
+    );
 
 /** The undeleted activities that meet the span, and a few that end just before it. */
 export const loadOutlines = (

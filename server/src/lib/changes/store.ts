@@ -13,6 +13,7 @@ import type { Db } from '../db/types';
 import { rowWriter } from '../db/upsert';
 import {
   findActivities,
+  findDeletedImports,
   findDuplicatesOf,
   findImported,
   loadOutlines,
@@ -59,6 +60,7 @@ export const postgresStore = (tx: Db, userId: string): Store => ({
   imported: externalIds => findImported(tx, userId, externalIds),
   duplicatesOf: id => findDuplicatesOf(tx, id),
   outlines: span => loadOutlines(tx, userId, span),
+  deletedImports: span => findDeletedImports(tx, userId, span),
   async quest(id) {
     const [row] = await tx
       .select()

@@ -1,4 +1,5 @@
 import type { ActivitySummary } from '@eqt/core/api/activities';
+import { titleOf } from '@eqt/core/duplicates/borrow';
 import { totalReps } from '@eqt/core/strength/totals';
 import {
   formatDistance,
@@ -15,6 +16,7 @@ import { useTheme } from '~/hooks/useTheme';
 import { formatClock } from '~/util/dates';
 import { SPORT_ICONS } from '~/util/sports';
 import { SPACE } from '~/util/theme';
+import { TwinChip } from '../duplicateTwins/chip';
 import { Icon } from '../icon';
 import { Column, Inline } from '../layout';
 import { SyncChip } from '../sync/chip';
@@ -79,7 +81,7 @@ export function ActivityRow({
       <Column gap="none" grow style={styles.lines}>
         <Inline align="flex-start">
           <AppText numberOfLines={2} grow>
-            {activity.title}
+            {titleOf(activity)}
           </AppText>
           <AppText color="accent" bold>
             {figure ?? total}
@@ -89,6 +91,7 @@ export function ActivityRow({
           {subtitle ?? facts.filter(Boolean).join(' · ')}
         </AppText>
         <ByHandChip activity={activity} />
+        <TwinChip activity={activity} />
         <SyncChip subject={id} />
       </Column>
     </Tappable>

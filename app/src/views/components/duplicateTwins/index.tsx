@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePairs } from '~/lib/activities/pairs';
+import { useActivity } from '~/hooks/useRows';
+import { usePartners } from '~/lib/twins/pairs';
 import { Card } from '~/views/components/card';
 import { TwinPair } from './pair';
 
@@ -11,16 +12,19 @@ export function DuplicateTwins({
   activityId: string;
 }): ReactElement | null {
   const { t } = useTranslation();
-  const { data: pairs } = usePairs(activityId);
-  if (!pairs?.length) return null;
+  const { data: partners } = usePartners(activityId);
+  const twins = useActivity(activityId).data?.twins;
+  if (!partners?.length) return null;
   return (
-    <Card title={t('Recorded more than once')}>
-      {pairs.map(pair => (
-        <TwinPair
-          key={pair.duplicate.id + pair.twin.id}
-          {...pair}
-          openId={activityId}
-        />
+    <Card
+      title={
+        twins?.reason || twins?.copies
+          ? t('Recorded more than once')
+          : t('Recorded twice?')
+      }
+    >
+      {partners.map(id => (
+        <TwinPair key={id} ids={[activityId, id]} openId={activityId} />
       ))}
     </Card>
   );

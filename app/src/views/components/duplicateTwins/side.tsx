@@ -8,31 +8,28 @@ import { StyleSheet } from 'react-native';
 import { useUnits } from '~/hooks/useProfile';
 import { useTheme } from '~/hooks/useTheme';
 import type { StackParams } from '~/lib/nav/params';
-import { formatClock } from '~/util/dates';
+import { sourceName } from '~/lib/twins/wording';
+import { formatClock, formatDay } from '~/util/dates';
 import { RADIUS, SPACE } from '~/util/theme';
 import { Chip } from '~/views/components/chip';
 import { Column } from '~/views/components/layout';
 import { Tappable } from '~/views/components/tappable';
 import { AppText } from '~/views/components/text';
+import { RouteSketch, type Sketch } from './sketch';
 
 interface Props {
   activity: ActivitySummary;
+  sketch: Sketch | undefined;
   /** It is the one on screen, so there is nowhere to go. */
   open: boolean;
 }
 
-export function Side({ activity, open }: Props): ReactElement {
+export function Side({ activity, sketch, open }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const units = useUnits();
   const navigation = useNavigation<NativeStackNavigationProp<StackParams>>();
-  const { id, source, startedAt, endedAt, deviceName, duplicateOf } = activity;
-  const sourceName = {
-    gps: t('Recorded here'),
-    manual: t('Added by hand'),
-    strava: t('Strava'),
-    file: t('File'),
-  }[source];
+  const { id, startedAt, endedAt, deviceName, duplicateOf } = activity;
   const look = [
     styles.side,
     { borderColor: duplicateOf ? colors.border : colors.good },
@@ -44,12 +41,14 @@ export function Side({ activity, open }: Props): ReactElement {
       ) : (
         <Chip label={t('Counts')} icon="checkmark" color="good" />
       )}
+      {sketch && <RouteSketch {...sketch} />}
       <AppText variant="large" color={duplicateOf ? 'muted' : 'accent'}>
         {formatDistance(activity.distanceM, units)}
       </AppText>
       <AppText variant="small" bold numberOfLines={1}>
         {activity.title}
       </AppText>
+      <AppText variant="small">{formatDay(startedAt)}</AppText>
       <AppText variant="small">
         {activity.hiddenStart
           ? t('Start hidden')
@@ -59,7 +58,7 @@ export function Side({ activity, open }: Props): ReactElement {
         {t('{{time}} moving', { time: formatDuration(activity.movingSec) })}
       </AppText>
       <AppText variant="caption" color="muted" italic>
-        {[sourceName, deviceName].filter(Boolean).join(' · ')}
+        {[sourceName(activity), deviceName].filter(Boolean).join(' · ')}
       </AppText>
     </>
   );

@@ -14,6 +14,7 @@ import { ListRow } from '~/views/components/list/row';
 import { Notice } from '~/views/components/notice';
 import { EditRow } from './editRow';
 import { useDelete } from './useDelete';
+import { useSameOuting } from './useSameOuting';
 
 interface Props {
   activity: Activity;
@@ -26,6 +27,7 @@ export function Actions({ activity, onTrim }: Props): ReactElement {
   const units = useUnits();
   const confirm = useConfirm();
   const remove = useDelete(activity);
+  const sameOuting = useSameOuting(activity);
   const other = activity.sport === 'run' ? 'ride' : 'run';
   const changeLabel =
     other === 'ride' ? t('Change to a ride') : t('Change to a run');
@@ -59,6 +61,13 @@ export function Actions({ activity, onTrim }: Props): ReactElement {
             onPress={() => changeSport.run()}
           />
         )}
+        {activity.sport !== 'strength' && !activity.duplicateOf && (
+          <ListRow
+            icon="copy-outline"
+            title={t('Same outing as…')}
+            onPress={() => sameOuting.run()}
+          />
+        )}
         {onTrim && (
           <ListRow
             icon="cut-outline"
@@ -74,7 +83,10 @@ export function Actions({ activity, onTrim }: Props): ReactElement {
           onPress={() => remove.run()}
         />
       </Card>
-      <Notice tone="error" message={remove.error ?? changeSport.error} />
+      <Notice
+        tone="error"
+        message={remove.error ?? changeSport.error ?? sameOuting.error}
+      />
     </>
   );
 }

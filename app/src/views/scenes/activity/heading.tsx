@@ -1,4 +1,5 @@
 import type { Activity } from '@eqt/core/api/activities';
+import { titleOf } from '@eqt/core/duplicates/borrow';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDay, formatMoment } from '~/util/dates';
@@ -14,7 +15,8 @@ import { RenameForm } from './renameForm';
 export function Heading({ activity }: { activity: Activity }): ReactElement {
   const { t } = useTranslation();
   const [isRenaming, setRenaming] = useState(false);
-  const { id, title, sport, startedAt, hiddenStart } = activity;
+  const { id, sport, startedAt, hiddenStart } = activity;
+  const title = titleOf(activity);
   // Neither Strava's hidden start nor a strength log has a true time of day.
   const when =
     hiddenStart || sport === 'strength'

@@ -10,7 +10,6 @@ import { DuplicateTwins } from '~/views/components/duplicateTwins';
 import { QuestMoves } from '~/views/components/questMoves';
 import { Screen } from '~/views/components/screen';
 import { Actions } from './actions';
-import { Elevation } from './elevation';
 import { Files } from './files';
 import { Heading } from './heading';
 import { PassedWindows } from './passedWindows';
@@ -18,9 +17,10 @@ import { Quality } from './quality';
 import { Route } from './route';
 import { Sets } from './sets';
 import { Source } from './source';
-import { Splits } from './splits';
+import { SportCard } from './sportCard';
 import { TooFastNotice } from './tooFastNotice';
 import { Totals } from './totals';
+import { TrackCards } from './trackCards';
 import { TrimPanel } from './trimPanel';
 
 const useRecordedSpan = localQuery(['activity'], recordedSpan);
@@ -63,15 +63,13 @@ export function ActivityPage({ activity, justFinished }: Props): ReactElement {
         <Heading activity={activity} />
         <Totals activity={activity} />
       </Card>
+      <SportCard activity={activity} />
       <DuplicateTwins activityId={id} />
       <QuestMoves activityId={id} />
       {sport === 'strength' && <Sets sets={activity.sets} />}
+      {sport !== 'strength' && <TrackCards {...{ activity, sport }} />}
       {sport !== 'strength' && detail && (
-        <>
-          <Elevation activity={activity} />
-          <Splits {...{ sport, detail }} whole={activity} />
-          <Quality detail={detail} isFromPhone={activity.source === 'gps'} />
-        </>
+        <Quality detail={detail} isFromPhone={activity.source === 'gps'} />
       )}
       <Source activity={activity} />
       <Files activity={activity} hasPoints={!!span} />

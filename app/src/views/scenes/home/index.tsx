@@ -20,6 +20,8 @@ import { Arrivals } from './arrivals';
 import { QuestInvitation } from './invitation';
 import { LeadQuest } from './leadQuest';
 import { OtherQuests } from './otherQuests';
+import { Questions } from './questions';
+import { RecountNotice } from './recountNotice';
 import { Shortcuts } from './shortcuts';
 import { StartButton } from './startButton';
 import { StravaNotice } from './stravaNotice';
@@ -43,6 +45,8 @@ export function HomeScene(): ReactElement {
           <>
             <Column padded>
               <StravaNotice />
+              <RecountNotice />
+              <Questions />
               <Arrivals arrivals={arrivals} />
               {lead && <LeadQuest enrollment={lead} others={others} />}
               <OtherQuests enrollments={others} />

@@ -1,18 +1,21 @@
+import type { Activity } from '@eqt/core/api/activities';
 import type { ImportRow } from '@eqt/core/api/imports';
 import { formatDistance } from '@eqt/core/units/format';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '~/hooks/useAction';
 import { useUnits } from '~/hooks/useProfile';
-import { usePairs } from '~/lib/activities/pairs';
+import { useActivity } from '~/hooks/useRows';
 import { api } from '~/lib/api/client';
 import { syncNow } from '~/lib/sync/scheduler';
+import { usePartners } from '~/lib/twins/pairs';
 import { formatDay } from '~/util/dates';
 import { Button } from '~/views/components/button';
 import { TwinPair } from '~/views/components/duplicateTwins/pair';
 import { ListRow } from '~/views/components/list/row';
 import { Notice } from '~/views/components/notice';
+import { SportQuestion } from '~/views/components/sportQuestion';
 import { AppText } from '~/views/components/text';
 
 type LineProps = { row: ImportRow; reason?: string | null } & Pick<
@@ -44,36 +47,46 @@ function Line({
   );
 }
 
+const hasDoubts = (activity: Activity): boolean =>
+  Boolean(
+    activity.duplicateOf ?? activity.choice ?? activity.twins?.question,
+  ) || activity.sportGuessed;
+
+/** What there is to settle about a row, or to take back. */
+function Doubts({ id, sportGuessed }: Activity): ReactElement {
+  const [other] = usePartners(id).data ?? [];
+  const [asksSport] = useState(sportGuessed);
+  return (
+    <>
+      {asksSport && <SportQuestion id={id} />}
+      {other && <TwinPair ids={[id, other]} />}
+    </>
+  );
+}
+
 /** Shows the activity as it now stands on this phone, since the athlete can act on it from here. */
-function DuplicateLine({
-  row,
-  id,
-  open,
-}: {
-  row: ImportRow;
-  id: string;
-  open: () => void;
-}): ReactElement {
+function StoredLine({ row, id }: { row: ImportRow; id: string }): ReactElement {
   const { t } = useTranslation();
-  const { data: pairs } = usePairs(id);
+  const navigation = useNavigation();
+  const activity = useActivity(id).data;
   const restore = useAction(async () => {
     await api('restoreActivity', { id });
     await syncNow();
   });
+  // Once shown, the answers stay in their place.
+  const [isInDoubt, setInDoubt] = useState(false);
+  if (!isInDoubt && activity && hasDoubts(activity)) setInDoubt(true);
+  const open = (): void => navigation.navigate('Activity', { id });
 
-  if (pairs === undefined) return <Line row={row} />;
-  const pair = pairs?.find(
-    ({ duplicate, twin }) =>
-      duplicate.id === id || row.match === 'covered' || twin.choice,
-  );
-  if (pair) {
+  if (activity === undefined) return <Line row={row} />;
+  if (activity && isInDoubt) {
     return (
       <Line row={row}>
-        <TwinPair {...pair} />
+        <Doubts {...activity} />
       </Line>
     );
   }
-  if (row.match === 'deleted' && !pairs) {
+  if (row.match === 'deleted' && !activity) {
     const button = (
       <Button
         kind="secondary"
@@ -90,22 +103,18 @@ function DuplicateLine({
       </Line>
     );
   }
+  if (!row.match) return <Line row={row} onPress={open} />;
   const reason = {
-    known: t('Already imported'),
+    known: t('Already here'),
     deleted: t('Restored'),
-    covered: t('Overlapped another activity'),
-  }[row.match ?? 'known'];
-  return <Line row={row} reason={reason} onPress={pairs ? open : undefined} />;
+    covered: t('Recorded twice'),
+  }[row.match];
+  return (
+    <Line row={row} reason={reason} onPress={activity ? open : undefined} />
+  );
 }
 
 export function ReportRow({ row }: { row: ImportRow }): ReactElement {
-  const navigation = useNavigation();
   const { activityId: id } = row;
-  if (!id) return <Line row={row} />;
-  const open = (): void => navigation.navigate('Activity', { id });
-  return row.match ? (
-    <DuplicateLine row={row} id={id} open={open} />
-  ) : (
-    <Line row={row} onPress={open} />
-  );
+  return id ? <StoredLine row={row} id={id} /> : <Line row={row} />;
 }

@@ -18,6 +18,7 @@ import { deviceNow } from '~/lib/clock';
 import { defaultTitle } from '~/lib/recorder/title';
 import { sportChoices } from '~/util/sports';
 import { SaveButton } from '~/views/components/button/saveButton';
+import { answerPair } from '~/lib/twins/pairs';
 import { Card } from '~/views/components/card';
 import { Choices } from '~/views/components/chip/choices';
 import { FormField } from '~/views/components/field/formField';
@@ -70,7 +71,7 @@ export function EntryForm({ activity }: { activity?: Activity }): ReactElement {
     defaultValues: before,
   });
   const saver = useSaveTyped(formState.isDirty);
-  const mayAdd = useOverlapCheck();
+  const askAboutOverlap = useOverlapCheck();
   const save = useAction(
     handleSubmit(async typed => {
       const read = { ...typed, title: typed.title || usualTitle(typed) };
@@ -78,7 +79,14 @@ export function EntryForm({ activity }: { activity?: Activity }): ReactElement {
         const form = { before, after: getValues() };
         return saver.correct(activity, correctionOf(activity, form, read));
       }
-      if (await mayAdd(read)) await saver.add(read);
+      const twin = await askAboutOverlap(read);
+      if (twin === 'cancelled') return;
+      await saver.add(
+        read,
+        twin &&
+          ((sql, accountId, id) =>
+            answerPair(sql, accountId, [id, twin.id], twin.answer)),
+      );
     }),
   );
 

@@ -1,32 +1,38 @@
 import type { ManualActivity } from '@eqt/core/activities/manualEntry';
 import { formatDistance } from '@eqt/core/units/format';
 import { useTranslation } from 'react-i18next';
-import { useConfirm } from '~/hooks/useConfirm';
+import { useMenu } from '~/hooks/useMenu';
 import { useUnits } from '~/hooks/useProfile';
 import { findOverlap } from '~/lib/activities/overlap';
 import { readOnce } from '~/lib/data/commit';
+import type { Answer } from '~/lib/twins/pairs';
 import { formatMoment } from '~/util/dates';
 
-/** Resolves to whether to save. An entry made by hand never matches as a duplicate, so only the athlete can tell. */
-export function useOverlapCheck(): (entry: ManualActivity) => Promise<boolean> {
+/** A typed time proves little, so this asks about an entry that overlaps another activity. */
+export function useOverlapCheck(): (
+  entry: ManualActivity,
+) => Promise<{ id: string; answer: Answer } | 'cancelled' | undefined> {
   const { t } = useTranslation();
   const units = useUnits();
-  const confirm = useConfirm();
+  const ask = useMenu();
 
   return async entry => {
     const other = await readOnce(findOverlap, entry);
-    if (!other) return true;
-    return confirm({
+    if (!other) return undefined;
+    const answer = await ask<Answer>({
       title: t('This overlaps “{{title}}”', { title: other.title }),
       message: t(
-        'Its {{distance}} from {{start}} count already. If it is the same outing, saving counts it twice.',
+        'Its {{distance}} from {{start}} count already. Is this the same outing?',
         {
           distance: formatDistance(other.distanceM, units),
           start: formatMoment(other.startedAt),
         },
       ),
-      confirm: t('Save and count both'),
-      destructive: false,
+      options: [
+        { value: 'same', label: t('Save as the same outing') },
+        { value: 'both', label: t('Save and count both') },
+      ],
     });
+    return answer ? { id: other.id, answer } : 'cancelled';
   };
 }

@@ -1,0 +1,170 @@
+import type { Activity } from '../api/activities';
+import { spanOf } from './copy';
+import { loadAround, settleAll, type History, type Settleable } from './settle';
+
+/** An edit that an answer makes to one activity. */
+export type Ruling = Pick<Activity, 'id'> &
+  Partial<Pick<Activity, 'choice' | 'sameAs'>>;
+
+/** What the athlete can say about two activities, each as the edits that bring it about. */
+export interface Answers<Row> {
+  /** For each of the two, in the order given: it counts, and the other doesn't. */
+  only: [Ruling[], Ruling[]];
+  both: Ruling[];
+  /** They are one outing, and the rules pick the copy. */
+  same: Ruling[];
+  /** Empty if the athlete has said nothing. */
+  undo: Ruling[];
+  /** The activities around them as they stand, and as they would if both counted. */
+  now: Row[];
+  withBoth: Row[];
+}
+
+const counterId = (row: Settleable): string => row.duplicateOf ?? row.id;
+
+/** What counts for the copy that its question names. */
+function askedAbout(row: Settleable, rows: Settleable[]): string | undefined {
+  const about = rows.find(({ id }) => id === row.twins?.question?.about);
+  return about && counterId(about);
+}
+
+const saysSomething = ({ choice, sameAs }: Ruling): number =>
+  Number(Boolean(choice ?? sameAs));
+
+/**
+ * One edit for each activity that the rulings change. The later ruling wins. Those that only take
+ * something back come last, so that no total is too high between two edits, and earns a badge.
+ */
+function merged(rows: Settleable[], ...rulings: Ruling[]): Ruling[] {
+  return rows
+    .flatMap(row => {
+      const { choice, sameAs }: Settleable = Object.assign(
+        { ...row },
+        ...rulings.filter(({ id }) => id === row.id),
+      );
+      const edit = {
+        ...(choice !== row.choice && { choice }),
+        ...(sameAs !== row.sameAs && { sameAs }),
+      };
+      return Object.keys(edit).length ? { id: row.id, ...edit } : [];
+    })
+    .sort((a, b) => saysSomething(b) - saysSomething(a));
+}
+
+async function rowsAround<Row extends Settleable>(
+  pair: Row[],
+  history: History<Row>,
+): Promise<Row[]> {
+  const spans = pair.map(spanOf);
+  const { rows } = await loadAround(
+    {
+      from: Math.min(...spans.map(span => span.from)),
+      to: Math.max(...spans.map(span => span.to)),
+    },
+    history,
+  );
+  return rows;
+}
+
+const settleWith = <Row extends Settleable>(
+  rows: Row[],
+  rulings: Ruling[],
+  { activities }: History<Row>,
+): Promise<Row[]> =>
+  settleAll(
+    rows.map(row => ({ ...row, ...rulings.find(({ id }) => id === row.id) })),
+    activities,
+  );
+
+export async function answersFor<Row extends Settleable>(
+  [a, b]: [Row, Row],
+  history: History<Row>,
+): Promise<Answers<Row>> {
+  const rows = await rowsAround([a, b], history);
+
+  /** The first of some ways that brings the result about, or else the last. Each says more than the one before. */
+  async function gentlest(
+    works: (a: Row, b: Row, after: Row[]) => boolean,
+    ...ways: Ruling[][]
+  ): Promise<{ edits: Ruling[]; after: Row[] }> {
+    const [way = [], ...rest] = ways;
+    const edits = merged(rows, ...way);
+    const after = await settleWith(rows, edits, history);
+    const find = ({ id }: Row): Row => after.find(row => row.id === id)!;
+    return works(find(a), find(b), after) || rest.length === 0
+      ? { edits, after }
+      : gentlest(works, ...rest);
+  }
+  const choose = ({ id }: Row, choice: Row['choice']): Ruling => ({
+    id,
+    choice,
+  });
+
+  const unchosen = [choose(a, null), choose(b, null)];
+  const [namer, named] = a.sameAs && !b.sameAs ? [b, a] : [a, b];
+  const asOne = async (...choices: Ruling[]): Promise<Ruling[]> => {
+    const way = [...unchosen, ...choices];
+    const { edits } = await gentlest(
+      (a, b) => counterId(a) === counterId(b),
+      way,
+      [...way, { id: namer.id, sameAs: named.id }],
+    );
+    return edits;
+  };
+
+  const [lesser, other] =
+    b.duplicateOf || askedAbout(b, rows) === a.id ? [b, a] : [a, b];
+  const unnamed = rows
+    .filter(
+      ({ id, sameAs }) =>
+        lesser.duplicateOf && [id, sameAs].includes(lesser.id),
+    )
+    .map(({ id }) => ({ id, sameAs: null }));
+  const both = await gentlest(
+    (a, b, after) =>
+      !a.duplicateOf &&
+      !b.duplicateOf &&
+      askedAbout(a, after) !== b.id &&
+      askedAbout(b, after) !== a.id,
+    [],
+    [...unnamed, choose(lesser, 'checked')],
+    [...unnamed, choose(lesser, 'both')],
+    [...unnamed, choose(lesser, 'both'), choose(other, 'both')],
+  );
+  return {
+    only: [
+      await asOne(choose(a, 'instead')),
+      await asOne(choose(b, 'instead')),
+    ],
+    both: both.edits,
+    same: await asOne(),
+    undo: merged(rows, ...unnamed, ...unchosen),
+    now: rows,
+    withBoth: both.after,
+  };
+}
+
+/**
+ * The ids of the activities that one is paired with: its twins, those in a question with it, and
+ * those that would be either had the athlete not said that both count.
+ */
+export async function partnersOf<Row extends Settleable>(
+  own: Row,
+  history: History<Row>,
+): Promise<string[]> {
+  const rows = await rowsAround([own], history);
+  const versions = [rows];
+  for (const { id, choice } of rows) {
+    if (choice !== 'both' && choice !== 'checked') continue;
+    const version = await settleWith(rows, [{ id, choice: null }], history);
+    const involves = (row: Row): boolean =>
+      row.id === id || row.duplicateOf === id;
+    versions.push(version.filter(involves));
+  }
+  const partners = versions.flat().flatMap(row => {
+    const other = row.duplicateOf ?? askedAbout(row, rows);
+    if (!other) return [];
+    return row.id === own.id ? other : other === own.id ? row.id : [];
+  });
+  return [...new Set(partners)].filter(id => id !== own.id);
+}
