@@ -50,6 +50,8 @@ test('a checkpoint is tapped on the map, and its card and the finish are shared'
   await coveredDaysAgo(athlete, 'run', 130, 0.6);
   await page.goto('/');
   await expect(button(page, /Where next.*Badwater 135/)).toBeVisible();
+  await expect(text(page, /Earned from your history/)).toBeVisible();
+  await expect(page.getByTestId('confetti')).toHaveCount(0);
   await inspect(page, 'finish-race');
   await button(page, 'Share').click();
   expect(await download(page)).toEqual([

@@ -66,6 +66,7 @@ test('a quest from Join, through its checkpoints, to the badge', async ({
   await expect(text(page, /the badge is yours at Finish/)).toBeVisible();
   await finishRecording(page);
   await expect(text(page, '50 km · 2 activities')).toBeVisible();
+  await expect(page.getByTestId('confetti').first()).toBeAttached();
   await inspect(page, 'finish-moment');
   await button(page, 'View badge').click();
   await expect(text(page, 'Biggest session')).toBeVisible();

@@ -91,4 +91,4 @@ export const placeRankText = ({ places }: Trail, { index }: Place): string =>
         });
 
 export const fromHistoryNote = (): string =>
-  t('Earned from your history: it was all done before you joined.');
+  t('Earned from your history, before you joined.');

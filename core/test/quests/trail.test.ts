@@ -3,9 +3,11 @@ import { describe, expect, test } from 'vitest';
 import { questSchema } from '../../src/api/quests';
 import { creditOf, withCourse } from '../../src/catalogue/courses';
 import { catalogueQuests, raceFactsOf } from '../../src/catalogue/quests';
+import { suggestAfter } from '../../src/catalogue/suggest';
 import { haversineM } from '../../src/geo/distance';
 import { routeLengthM } from '../../src/geo/route';
 import { climbAlong, heightAt, legAt, pointAt } from '../../src/trail/along';
+import { effortTo } from '../../src/trail/ownClimb';
 import { trailOf } from '../../src/trail/trail';
 import { quest } from './fixtures';
 
@@ -85,4 +87,36 @@ test("an athlete's own row gives a trail, with heights or without", () => {
   const drawn = { ...row, routeProfile: undefined, checkpoints: [] };
   expect(trailOf(drawn)).toMatchObject({ relief: null, places: [] });
   expect(trailOf(quest('The First Hundred'))).toBeNull();
+});
+
+test("the athlete's climb counts an activity's share, and the finish keeps its record", () => {
+  const activity = { distanceM: 10_000, elevGainM: 500 };
+  const steps = [0, 10_000].map(before => ({
+    activity,
+    before,
+    after: before + 10_000,
+  }));
+  const finish = { elevGainM: 1000, steps };
+  const enrollment = { target: 18_000, finish };
+  expect(effortTo(enrollment, steps, 10_000)).toEqual({
+    climbM: 500,
+    count: 1,
+  });
+  expect(effortTo(enrollment, steps, 12_000)).toEqual({
+    climbM: 600,
+    count: 2,
+  });
+  expect(effortTo(enrollment, [], 18_000)).toEqual({ climbM: 1000, count: 2 });
+});
+
+test('the next quest is a step up in the same sport, and never one under way or done', () => {
+  const tried = (title, state) => ({ questId: quest(title).id, state });
+  const after = (title, ...others) =>
+    suggestAfter(quest(title), [tried(title, 'completed'), ...others])?.title;
+  expect(after('Two Oceans Marathon')).toBe('JFK 50 Mile');
+  expect(after('Two Oceans Marathon', tried('JFK 50 Mile', 'active'))).toBe(
+    'Comrades Marathon',
+  );
+  expect(after('Race Across America')).toBe('Tour Divide');
+  expect(after('1,000 Pull-ups')).toBe('1,500 Dips');
 });

@@ -2,6 +2,7 @@
 export const FILE_TYPES = {
   zip: { mimeType: 'application/zip', UTI: 'public.zip-archive' },
   gpx: { mimeType: 'application/gpx+xml', UTI: 'com.topografix.gpx' },
+  png: { mimeType: 'image/png', UTI: 'public.png' },
   txt: { mimeType: 'text/plain', UTI: 'public.plain-text' },
 };
 

@@ -41,18 +41,16 @@ export function Sky({
   const depth = base - top;
   const foot = base - depth * 0.3;
   const rise = depth * (0.2 + relief / 45);
+  const glow = Math.min(0.6, top / base);
   const distant = mix(far, sky[1], 0.25);
   return (
     <G>
       <Defs>
         <LinearGradient id={id} x1="0" y1="0" x2="0" y2="1">
           <Stop offset={0} stopColor={mix(ink, sky[0], 0.35)} />
-          <Stop offset={(0.6 * top) / base} stopColor={sky[0]} />
-          <Stop offset={top / base} stopColor={mix(sky[0], sky[1], 0.28)} />
-          <Stop
-            offset={(top + 0.4 * depth) / base}
-            stopColor={mix(sky[0], sky[1], 0.72)}
-          />
+<Stop offset={0.6 * glow} stopColor={sky[0]} />
+<Stop offset={glow} stopColor={mix(sky[0], sky[1], 0.26)} />
+<Stop offset={0.5 + glow / 2} stopColor={mix(sky[0], sky[1], 0.72)} />
           <Stop offset={1} stopColor={sky[1]} />
         </LinearGradient>
       </Defs>
@@ -70,6 +68,7 @@ export function Sky({
           x={width * (0.48 + 0.22 * random())}
           y={foot - rise}
           radius={depth * 0.1}
+color={mix(CREAM, sky[1], 0.3)}
         />
       )}
       {farRange({

@@ -52,6 +52,8 @@ function Marker({
         width={width}
         height={FLAG_HEIGHT}
         rx={4}
+ stroke={ink}
+ strokeOpacity={0.3}
         fill={CREAM}
       />
       <Text

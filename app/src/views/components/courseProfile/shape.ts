@@ -60,12 +60,13 @@ export function shapeOf(relief: Relief, view: Stretch, frame: Frame): Shape {
   const rangeM = Math.max(LEAST_RANGE_M, highestM - lowestM);
   const fullM = Math.min(FULL_RANGE_M, FULL_SLOPE * (view[1] - view[0]));
   const filled = Math.min(1, Math.sqrt(rangeM / fullM));
+  // Some of the spare room goes beneath, where it shows the part done.
+  const lift = (1 - filled) / 3;
 
   const x = (amount: number): number =>
     frame.left + (amount - view[0]) * perMetre;
   const yOfHeight = (heightM: number): number =>
-    frame.low -
-    ((heightM - lowestM) / rangeM) * filled * (frame.low - frame.top);
+    frame.low - (lift + ((heightM - lowestM) / rangeM) * filled) * (frame.low - frame.top);
   const line = (stretch: Stretch): string =>
     `M${heightsAlong(drawn, stretch)
       .map(

@@ -64,7 +64,10 @@ function Piece({
     };
   });
   return (
-    <Animated.View style={[styles.piece, { backgroundColor: color }, style]} />
+    <Animated.View
+      testID="confetti"
+      style={[styles.piece, { backgroundColor: color }, style]}
+    />
   );
 }
 

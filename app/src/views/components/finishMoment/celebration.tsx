@@ -1,6 +1,8 @@
 import type { Units } from '@eqt/core/api/common';
 import type { Badge } from '@eqt/core/api/quests';
 import { formatAmount } from '@eqt/core/quests/format';
+import { isFromHistory } from '@eqt/core/quests/history';
+import { effortTo } from '@eqt/core/trail/ownClimb';
 import { trailOf } from '@eqt/core/trail/trail';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { StatusBar } from 'expo-status-bar';
@@ -33,7 +35,7 @@ const summaryOf = (
 ): string =>
   [
     formatAmount(enrollment.kind, enrollment.target, units),
-    activitiesText(ledger.steps.length),
+    activitiesText(effortTo(enrollment, ledger.steps, enrollment.target).count),
     daysTakenText(enrollment.startedAt, badge.earnedAt),
   ].join(' · ');
 
@@ -61,7 +63,7 @@ export function Celebration({
   const detail = useQuestDetail(badge.sourceId).data;
   const enrollment = detail?.enrollment;
   const trail = trailOf(detail?.quest, enrollment?.target);
-  const fromHistory = false;
+  const fromHistory = !!enrollment && isFromHistory(enrollment);
   const { ink } = sceneryFor(badge.designId);
 
   function view(): void {

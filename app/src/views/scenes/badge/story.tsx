@@ -1,5 +1,6 @@
 import type { Badge } from '@eqt/core/api/quests';
 import { formatAmount } from '@eqt/core/quests/format';
+import { isFromHistory } from '@eqt/core/quests/history';
 import {
   formatDuration,
   formatHeight,
@@ -12,6 +13,7 @@ import { useUnits } from '~/hooks/useProfile';
 import { useQuestDetail } from '~/lib/quests/detail';
 import { affiliationNote, daysTakenText } from '~/util/questWords';
 import { SPORT_ICONS } from '~/util/sports';
+import { fromHistoryNote } from '~/util/trailWords';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
 import { StatRow } from '~/views/components/stat';
@@ -28,6 +30,11 @@ export function QuestStory({ badge }: { badge: Badge }): ReactElement | null {
   const steps = finish?.steps ?? [];
   return (
     <Card>
+      {isFromHistory(data.enrollment) && (
+        <AppText variant="small" color="muted" italic>
+          {fromHistoryNote()}
+        </AppText>
+      )}
       <StatRow
         icon={SPORT_ICONS[sport]}
         label={t('Target')}

@@ -1,6 +1,6 @@
 import { formatAmount, formatLeft } from '@eqt/core/quests/format';
 import { climbAlong } from '@eqt/core/trail/along';
-import { ownClimbM } from '@eqt/core/trail/ownClimb';
+import { effortTo } from '@eqt/core/trail/ownClimb';
 import { trailOf, type Place, type Trail } from '@eqt/core/trail/trail';
 import { formatHeight } from '@eqt/core/units/format';
 import { useNavigation } from '@react-navigation/native';
@@ -54,11 +54,14 @@ function Figures({ trail, place, ...journey }: Props): ReactElement {
           value={climbText(climb.upM, units)}
         />
       )}
-      {amount > 0 && reached && (
+      {amount > 0 && reached && enrollment && (
         <StatRow
           icon="person-outline"
           label={t('Your climb to here')}
-          value={formatHeight(ownClimbM(steps, amount), units)}
+          value={formatHeight(
+            effortTo(enrollment, steps, amount).climbM,
+            units,
+          )}
         />
       )}
       {!reached && enrollment?.state === 'active' && (

@@ -3,7 +3,7 @@ import type { Quest } from '@eqt/core/api/quests';
 import { creditOf } from '@eqt/core/catalogue/courses';
 import { formatAmount } from '@eqt/core/quests/format';
 import { climbAlong } from '@eqt/core/trail/along';
-import { ownClimbM } from '@eqt/core/trail/ownClimb';
+import { effortTo } from '@eqt/core/trail/ownClimb';
 import { trailOf } from '@eqt/core/trail/trail';
 import { formatHeight, formatNumber } from '@eqt/core/units/format';
 import { t } from 'i18next';
@@ -20,17 +20,18 @@ export const raceCredits = (
 
 /** What it took to get as far as `amount`. A figure of nothing is left out. */
 export function figuresTo(
-  { enrollment: { kind, target }, quest, ledger }: QuestDetail,
+  { enrollment, quest, ledger }: QuestDetail,
   amount: number,
   units: Units,
 ): Credits['figures'] {
+  const { kind, target } = enrollment;
   const trail = trailOf(quest, target);
+  if (amount === 0) return [{ value: formatAmount(kind, target, units), label: t('Ahead of me') }];
   const courseM = trail && climbAlong(trail, [0, amount])?.upM;
-  const ownM = ownClimbM(ledger.steps, amount);
-  const count = ledger.steps.filter(({ before }) => before < amount).length;
+  const { climbM: ownM, count } = effortTo(enrollment, ledger.steps, amount);
   const courseText = amount < target ? climbText : formatHeight;
   return [
-    amount && {
+    {
       value: formatAmount(kind, amount, units),
       label: kind === 'distance' ? t('Distance') : t('Total'),
     },

@@ -8,8 +8,8 @@ import { Platform, StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { useAction } from '~/hooks/useAction';
 import { useProfile } from '~/hooks/useProfile';
+import { sharePicture } from '~/lib/export/picture';
 import type { SceneProps } from '~/lib/nav/params';
-import { sharePicture } from '~/lib/picture/share';
 import { useBadges } from '~/lib/quests/badges';
 import { useQuestDetail, type QuestDetail } from '~/lib/quests/detail';
 import { visitTo } from '~/lib/quests/journey';
@@ -104,11 +104,9 @@ function placePicture(
 }
 
 const fileNameOf = (title: string): string =>
-  `${
-    searchKey(title)
-      .replace(/[^a-z\d]+/g, '-')
-      .replace(/^-|-$/g, '') || 'endurance-quest'
-  }.png`;
+  searchKey(title)
+    .match(/[a-z\d]+/g)
+    ?.join('-') ?? 'endurance-quest';
 
 function Preview({ title, drawing }: Picture): ReactElement {
   const svg = useRef<Svg>(null);
