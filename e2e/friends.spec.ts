@@ -90,7 +90,9 @@ test('Check 11: A finishes a quest, and B gets the notification and sees the ent
   await expect(banner(b)).toContainText(RUN_100_KM.title);
   await inspect(b, 'notification');
   const title = await b.getByRole('heading').first().boundingBox();
-  expect((await banner(b).boundingBox()).y).toBeGreaterThan(title.y + title.height);
+  expect((await banner(b).boundingBox()).y).toBeGreaterThan(
+    title.y + title.height,
+  );
   await banner(b)
     .getByRole('button', { name: /earned a badge/ })
     .click();

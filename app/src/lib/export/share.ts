@@ -5,7 +5,7 @@ import { FILE_TYPES, type FileType, type Fill } from './fileTypes';
 const folder = (): Directory => new Directory(Paths.cache, 'exports');
 
 /** An empty file for the share sheet, which goes when the athlete leaves. */
-export function createSharedFile(name: string): File {
+function createSharedFile(name: string): File {
   folder().create({ idempotent: true });
   const file = new File(folder(), name);
   file.create({ overwrite: true });

@@ -25,15 +25,15 @@ export function Sky({
   size: { width, height },
   frame: { top, base },
   bare,
-  sunless,
+  sunAt,
 }: {
   questId: string;
   size: Size;
   frame: Pick<Frame, 'top' | 'base'>;
   /** No course will stand in front, so it needs a foreground of its own. */
   bare?: boolean;
-  /** A medal will take the sun's place. */
-  sunless?: boolean;
+  /** As a share of the width. There is no sun without it. */
+  sunAt?: number;
 }): ReactElement {
   const id = useId();
   const { sky, far, ink, jagged, snowy, relief } = sceneryFor(questId);
@@ -48,9 +48,9 @@ export function Sky({
       <Defs>
         <LinearGradient id={id} x1="0" y1="0" x2="0" y2="1">
           <Stop offset={0} stopColor={mix(ink, sky[0], 0.35)} />
-<Stop offset={0.6 * glow} stopColor={sky[0]} />
-<Stop offset={glow} stopColor={mix(sky[0], sky[1], 0.26)} />
-<Stop offset={0.5 + glow / 2} stopColor={mix(sky[0], sky[1], 0.72)} />
+          <Stop offset={0.6 * glow} stopColor={sky[0]} />
+          <Stop offset={glow} stopColor={mix(sky[0], sky[1], 0.26)} />
+          <Stop offset={0.5 + glow / 2} stopColor={mix(sky[0], sky[1], 0.72)} />
           <Stop offset={1} stopColor={sky[1]} />
         </LinearGradient>
       </Defs>
@@ -63,12 +63,12 @@ export function Sky({
         strokeLinecap="round"
         opacity={0.3}
       />
-      {!sunless && (
+      {sunAt !== undefined && (
         <Sun
-          x={width * (0.48 + 0.22 * random())}
+          x={width * sunAt}
           y={foot - rise}
           radius={depth * 0.1}
-color={mix(CREAM, sky[1], 0.3)}
+          color={mix(CREAM, sky[1], 0.3)}
         />
       )}
       {farRange({

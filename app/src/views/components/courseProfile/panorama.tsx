@@ -52,8 +52,8 @@ function Marker({
         width={width}
         height={FLAG_HEIGHT}
         rx={4}
- stroke={ink}
- strokeOpacity={0.3}
+        stroke={ink}
+        strokeOpacity={0.3}
         fill={CREAM}
       />
       <Text
@@ -156,9 +156,15 @@ const Drawing = memo(function Drawing({
   };
   const shape =
     trail?.relief && shapeOf(trail.relief, [0, trail.lengthM], frame);
+  // The sun keeps out of the marker's way.
+  const sunAt = shape && (progress ?? 0) >= trail.lengthM / 2 ? 0.31 : 0.66;
   return (
     <Svg {...size}>
-      <Sky {...{ questId, size, frame }} bare={!shape} sunless={stage} />
+      <Sky
+        {...{ questId, size, frame }}
+        bare={!shape}
+        sunAt={stage ? undefined : sunAt}
+      />
       {shape && (
         <>
           {detailed && <Legend {...{ trail, shape, frame, progress }} />}

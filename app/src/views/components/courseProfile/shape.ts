@@ -66,7 +66,8 @@ export function shapeOf(relief: Relief, view: Stretch, frame: Frame): Shape {
   const x = (amount: number): number =>
     frame.left + (amount - view[0]) * perMetre;
   const yOfHeight = (heightM: number): number =>
-    frame.low - (lift + ((heightM - lowestM) / rangeM) * filled) * (frame.low - frame.top);
+    frame.low -
+    (lift + ((heightM - lowestM) / rangeM) * filled) * (frame.low - frame.top);
   const line = (stretch: Stretch): string =>
     `M${heightsAlong(drawn, stretch)
       .map(

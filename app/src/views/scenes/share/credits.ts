@@ -26,7 +26,10 @@ export function figuresTo(
 ): Credits['figures'] {
   const { kind, target } = enrollment;
   const trail = trailOf(quest, target);
-  if (amount === 0) return [{ value: formatAmount(kind, target, units), label: t('Ahead of me') }];
+  if (amount === 0)
+    return [
+      { value: formatAmount(kind, target, units), label: t('Ahead of me') },
+    ];
   const courseM = trail && climbAlong(trail, [0, amount])?.upM;
   const { climbM: ownM, count } = effortTo(enrollment, ledger.steps, amount);
   const courseText = amount < target ? climbText : formatHeight;

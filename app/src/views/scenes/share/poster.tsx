@@ -69,6 +69,10 @@ export function Foot({
   accent,
 }: Credits & { accent: string }): ReactElement {
   const column = INNER / Math.max(3, figures.length);
+  const widest = Math.max(
+    ...figures.map(({ value }) => textWidth(value, true)),
+  );
+  const figureSize = Math.min(17, (column - 6) / widest);
   const first = MIDDLE - (column * (figures.length - 1)) / 2;
   return (
     <G>
@@ -91,8 +95,7 @@ export function Foot({
           <Line
             x={first + column * index}
             y={389}
-            size={17}
-            width={column - 6}
+            size={figureSize}
             color={accent}
             bold
           >

@@ -33,7 +33,6 @@ export function BadgePoster({
         size={POSTER}
         frame={{ ...GROUND, top: 190 }}
         bare={!shape}
-        sunless
       />
       {shape && <Ground {...{ trail, shape }} progress={trail.lengthM} />}
       <Line y={29} size={9.5} spacing={2.4} color={GOLD} bold>
