@@ -55,6 +55,10 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     buildNumber: APP_BUILD_NUMBER,
     usesAppleSignIn: true,
+    // Lets a challenge's alerts through Sleep Focus.
+    entitlements: {
+      'com.apple.developer.usernotifications.time-sensitive': true,
+    },
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       // Without it, spoken cues are silent on a locked phone.

@@ -68,7 +68,7 @@ test('Checks 7 and 8: a loop passes window 1, and window 2 expires with none', a
   // Only the server's clock moves, and it decides.
   clock.advance(HOUR_MS);
   await page.reload();
-  await expect(text(page, 'Failed')).toBeVisible();
+  await expect(text(page, 'That is your best so far.')).toBeVisible();
   await expect(text(page, '1 loop')).toBeVisible();
   await expect(button(page, 'Record')).toBeDisabled();
   expect(await ada.pull()).toMatchObject({
@@ -78,7 +78,7 @@ test('Checks 7 and 8: a loop passes window 1, and window 2 expires with none', a
   await inspect(page, 'challenge-failed');
 
   await page.goto('/app/profile');
-  await expect(text(page, /1 loop · Failed/)).toBeVisible();
+  await expect(text(page, /1 loop · Ended/)).toBeVisible();
 });
 
 test('a recorded run passes a distance window', async ({
@@ -119,9 +119,11 @@ test('the schedule follows the local clock through a daylight-saving night', asy
 }) => {
   clock.set('2027-03-27T21:20:00Z');
   await choose(page, server, /4 miles every 4 hours/);
-  await page.getByRole('radio', { name: 'Start at 23:00' }).click();
+  await page.getByRole('radio', { name: 'At 23:00' }).click();
   await expect(text(page, 'Sat 23:00 – 04:00')).toBeVisible();
+  await page.getByRole('radio', { name: 'Later' }).click();
   await expect(text(page, 'Sun 04:00 – 08:00')).toBeVisible();
+  await inspect(page, 'challenge-later');
 
   await button(page, 'Start challenge').click();
   await expect(text(page, 'until window 1 opens')).toBeVisible();

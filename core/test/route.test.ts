@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { planExpedition, routeProblem } from '../src/expeditions/plan';
+import { expeditionQuest, routeProblem } from '../src/expeditions/plan';
 import { fitView, fromPixel, toPixel, zoomView } from '../src/geo/camera';
 import { haversineM } from '../src/geo/distance';
 import {
@@ -104,8 +104,12 @@ describe('an expedition', () => {
     ],
   ])('is refused outside its limits, %#', (waypoints, message) => {
     expect(() =>
-      planExpedition('id', 'owner', { title: 'T', sport: 'run', waypoints }, 0),
+      expeditionQuest('id', 'owner', { title: 'T', sport: 'run', waypoints }),
     ).toThrow(message);
+  });
+
+  test('states its limits in miles too', () => {
+    expect(routeProblem(north(999), 'mi')).toMatch('at least 0.6 mi');
   });
 
   test('may reach each limit', () => {
@@ -113,11 +117,9 @@ describe('an expedition', () => {
       { lat: 0, lon: 0 },
       { lat: 0, lon: 20_000_000 / DEGREE_M },
     ];
-    expect([zigzag(200), north(1000), longest].map(routeProblem)).toEqual([
-      null,
-      null,
-      null,
-    ]);
+    expect(
+      [zigzag(200), north(1000), longest].map(line => routeProblem(line)),
+    ).toEqual([null, null, null]);
   });
 });
 

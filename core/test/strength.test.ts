@@ -4,6 +4,7 @@ import {
   exerciseName,
   suggestExercises,
 } from '../src/strength/exercises';
+import { formatAmount, formatProgress } from '../src/quests/format';
 import { formatLoad } from '../src/strength/format';
 import { asStrengthLog, strengthLogSchema } from '../src/strength/log';
 import { totalVolumeKg } from '../src/strength/totals';
@@ -90,4 +91,14 @@ test('sets read back as they were typed, each in its own unit', () => {
     exercises: [{ name: 'Squat', sets }],
   });
   expect(readLog(log).data).toEqual(data);
+});
+
+test('an athlete who counts in miles meets pounds in quests and limits too', () => {
+  expect(formatAmount('volume', 15_000, 'mi')).toBe('33,069 lb');
+  expect(
+    formatProgress({ kind: 'volume', target: 100_000, progress: 15_000 }, 'mi'),
+  ).toBe('33,069/220,462 lb');
+  expect(
+    read([{ reps: '1', load: '5000' }], 'Squat', 'lb').error.issues,
+  ).toMatchObject([{ message: 'must be at most 4,409 lb' }]);
 });

@@ -4,6 +4,7 @@ import { HOUR_MS, MINUTE_MS } from '@eqt/core/time';
 import { afterAll, expect, test } from 'vitest';
 import { postgresStore } from '../src/lib/changes/store';
 import { ok } from './support/client';
+import { runAt, save } from './support/fixtures';
 import { startTestServer } from './support/server';
 
 const server = await startTestServer();
@@ -198,4 +199,40 @@ test("another athlete's attempt, and what doesn't exist, are refused", async () 
     await put(bo, { id: randomUUID() }),
   ];
   expect(replies.map(reply => reply.status)).toEqual([403, 404, 404, 404, 404]);
+});
+
+test('a watch’s run passes a distance window, in time, and a cut takes that back only while it is open', async () => {
+  const byDistance = challengeTemplates.find(each => each.requiredM);
+  const [ann, attempt] = await begin(byDistance);
+  const standing = async () => (await ann.pull()).attempts[0];
+  const leg = (hours, fields) =>
+    save(
+      ann,
+      runAt(Date.parse(attempt.startAt) + hours * HOUR_MS, {
+        source: 'strava',
+        ...fields,
+      }),
+    );
+  const cut = (id, distanceM) =>
+    ok(ann.patch(`/activities/${id}`, { distanceM }));
+
+  clock.advance(3 * HOUR_MS);
+  await leg(0, { source: 'manual', minutes: 30 });
+  expect(await standing()).toMatchObject({ windowsDone: 0 });
+  const { id } = await leg(1);
+  expect(await standing()).toMatchObject({ windowsDone: 1 });
+  await cut(id, 2000);
+  expect(await standing()).toMatchObject({ windowsDone: 0 });
+  clock.advance(MINUTE_MS);
+  await cut(id, 7000);
+  expect(await standing()).toMatchObject({ windowsDone: 1 });
+
+  clock.advance(6 * HOUR_MS);
+  await cut(id, 2000);
+  expect(await standing()).toMatchObject({ state: 'failed', windowsDone: 1 });
+  await leg(5);
+  expect(await standing()).toMatchObject({ state: 'live', windowsDone: 2 });
+  clock.advance(28 * HOUR_MS);
+  await leg(9);
+  expect(await standing()).toMatchObject({ state: 'failed', windowsDone: 2 });
 });

@@ -5,6 +5,7 @@ interface Question {
   message?: string;
   /** The label of the option that says yes. */
   confirm: string;
+  cancel?: string;
   destructive?: boolean;
 }
 

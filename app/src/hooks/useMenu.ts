@@ -7,6 +7,8 @@ import { useTheme } from './useTheme';
 interface Menu<Value> {
   title: string;
   message?: string;
+  /** The label of the way out, where "Cancel" could be misread. */
+  cancel?: string;
   options: { value: Value; label: string; destructive?: boolean }[];
 }
 
@@ -20,7 +22,7 @@ export function useMenu(): <Value>(
 
   const insets = useSafeAreaInsets();
 
-  return ({ title, message, options }) => {
+  return ({ title, message, options, cancel = t('Cancel') }) => {
     // Android's sheet is a view of the app's own, which the keyboard would cover.
     Keyboard.dismiss();
     return new Promise(resolve =>
@@ -28,7 +30,7 @@ export function useMenu(): <Value>(
         {
           title,
           message,
-          options: [...options.map(option => option.label), t('Cancel')],
+          options: [...options.map(option => option.label), cancel],
           cancelButtonIndex: options.length,
           destructiveButtonIndex: options.flatMap((option, index) =>
             option.destructive ? [index] : [],

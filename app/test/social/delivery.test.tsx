@@ -180,14 +180,15 @@ describe('the outbox', () => {
 });
 
 describe('the schedule', () => {
-  test('holds a rolling set of window alerts, until the attempt ends', async () => {
+  test('holds the due window’s alert, until the attempt ends', async () => {
     await turnOn({ windows: true });
     const attempt = startAttempt();
     await openApp();
-    await waitFor(() => expect(pendingTitles()).toContain('Window 12 is open'));
-    expect(centre.pending.size).toBeLessThan(64);
-    const { trigger } = centre.pending.get(`windowOpens:${attempt.id}:2`);
-    expect(Math.abs(trigger.seconds - 55 * 60)).toBeLessThan(120);
+    await waitFor(() =>
+      expect(pendingTitles()).toEqual(['Window 1 closes soon']),
+    );
+    const { trigger } = centre.pending.get(`windowCloses:${attempt.id}:1`);
+    expect(Math.abs(trigger.seconds - 45 * 60)).toBeLessThan(120);
 
     put(account, 'attempts', {
       ...attempt,

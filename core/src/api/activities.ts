@@ -47,6 +47,8 @@ export const trackDetailSchema = z.object({
   heights: z
     .array(z.tuple([z.number(), z.number()]))
     .max(ACTIVITY_LIMITS.heights),
+  /** The server's clock less the phone's, where the two differed. */
+  clockOffsetMs: z.number().min(-1e13).max(1e13).optional(),
   noGpsSec: z.number().min(0),
   bridgedM: z.number().min(0),
 });

@@ -4,6 +4,8 @@ import { idSchema, instantSchema } from './common';
 export const challengeTemplateSchema = z.object({
   id: idSchema,
   title: z.string(),
+  /** What runners call it. */
+  knownAs: z.string(),
   windowMin: z.int().positive(),
   requiredM: z.number().positive().nullable(),
   requireLoop: z.boolean(),
@@ -32,11 +34,15 @@ export const windowProofSchema = z.object({
   /** The time up to which `doneM` was measured. */
   measuredAt: instantSchema.nullable().default(null),
   loopMarkedAt: instantSchema.nullable().default(null),
+  /** Takes back what was reported before this time, which must lie within the window. */
+  withdrawnAt: instantSchema.optional(),
 });
 export type WindowProof = z.infer<typeof windowProofSchema>;
 
 export const windowResultSchema = windowProofSchema.extend({
   passed: z.boolean(),
+  /** The stored runs alone are enough for it. */
+  restsOnActivities: z.boolean().optional(),
 });
 export type WindowResult = z.infer<typeof windowResultSchema>;
 

@@ -4,7 +4,7 @@ import { DAY_MS, toInstant } from '../time';
 import { judgeAttempt, verdictAt } from './judge';
 import { isOpen } from './windows';
 
-const MAX_DAYS_AHEAD = 30;
+export const MAX_DAYS_AHEAD = 30;
 
 interface Start extends AttemptInput {
   id: string;

@@ -2,7 +2,7 @@ import type { Attempt } from '../api/challenges';
 import { Refusal } from '../refusal';
 import { cancelAttempt, isSuperseded } from './attempts';
 import { judgeAttempt, verdictAt } from './judge';
-import { applyProof } from './proof';
+import { applyProof, dateOf } from './proof';
 import { isOpen } from './windows';
 
 /** The server's attempt, if it has one among `all`, with the results that a phone had from it before a restore. */
@@ -15,7 +15,7 @@ export function mergeAttempt(
     all.find(({ id }) => id === given.id) ??
     verdictAt({ ...given, results: [] }, now);
   for (const { passed: _, ...proof } of given.results) {
-    const madeAt = Date.parse(proof.loopMarkedAt ?? proof.measuredAt ?? '');
+    const madeAt = Date.parse(dateOf(proof));
     try {
       // What the server had once accepted is not late.
       attempt = applyProof(

@@ -9,7 +9,7 @@ import { Refusal } from '../refusal';
 import { DAY_MS, MINUTE_MS } from '../time';
 import { isSuperseded } from './attempts';
 import { judgeAttempt, passesInARow, verdictAt } from './judge';
-import { hasPassed, windowOf } from './windows';
+import { isOpen, resultIn, windowOf } from './windows';
 
 export const PROOF_GRACE_MS = DAY_MS;
 
@@ -27,7 +27,8 @@ function checkProof(attempt: Attempt, proof: WindowProof, now: number): void {
   if (proof.loopMarkedAt && !requireLoop) {
     throw invalid('This challenge is passed by distance, not by loops.');
   }
-  const dated = requireLoop ? proof.loopMarkedAt : proof.measuredAt;
+  const dated =
+    proof.withdrawnAt ?? (requireLoop ? proof.loopMarkedAt : proof.measuredAt);
   if (!dated) {
     throw invalid(`${requireLoop ? 'loopMarkedAt' : 'measuredAt'} is missing.`);
   }
@@ -56,6 +57,11 @@ function checkProof(attempt: Attempt, proof: WindowProof, now: number): void {
 }
 
 function resultOf(attempt: Attempt, proof: WindowProof): WindowResult {
+  const { index, withdrawnAt } = proof;
+  if (withdrawnAt) {
+    const nothing = { doneM: 0, measuredAt: null, loopMarkedAt: null };
+    return { index, ...nothing, withdrawnAt, passed: false };
+  }
   const { requireLoop, requiredM } = templateOf(attempt);
   const passed = requireLoop
     ? proof.loopMarkedAt !== null
@@ -63,12 +69,16 @@ function resultOf(attempt: Attempt, proof: WindowProof): WindowResult {
   return { ...proof, passed };
 }
 
-/** A pass stands, and distance only grows, so proofs may repeat or arrive in any order. */
+export const dateOf = (proof: WindowProof): string =>
+  proof.withdrawnAt ?? proof.loopMarkedAt ?? proof.measuredAt ?? '';
+
+/** A pass stands until it is withdrawn, and distance only grows, so proofs may repeat or arrive in any order. */
 export function addsAnything(attempt: Attempt, proof: WindowProof): boolean {
-  const known = attempt.results.find(({ index }) => index === proof.index);
-  return (
-    !known || (!hasPassed(attempt, proof.index) && proof.doneM > known.doneM)
-  );
+  const known = resultIn(attempt, proof.index);
+  if (!known) return true;
+  if (known.withdrawnAt) return dateOf(proof) > known.withdrawnAt;
+  if (proof.withdrawnAt) return proof.withdrawnAt >= dateOf(known);
+  return !known.passed && proof.doneM > known.doneM;
 }
 
 /** Takes in what was done in one window. It reinstates a failed attempt unless one of `others` is newer. */
@@ -90,7 +100,7 @@ export function applyProof(
   if (attempt.state === 'cancelled') {
     return { ...proved, windowsDone: passesInARow(proved) };
   }
-  return attempt.state === 'failed' && isSuperseded(attempt, others)
-    ? proved
-    : verdictAt(proved, now);
+  if (isOpen(attempt) || !isSuperseded(attempt, others))
+    return verdictAt(proved, now);
+  return attempt.state === 'finished' ? attempt : proved;
 }

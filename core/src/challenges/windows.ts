@@ -1,4 +1,4 @@
-import type { Attempt, AttemptInput } from '../api/challenges';
+import type { Attempt, AttemptInput, WindowResult } from '../api/challenges';
 import { templateOf } from '../catalogue/challenges';
 import { MINUTE_MS } from '../time';
 
@@ -43,5 +43,11 @@ export function windowSchedule(
 export const isOpen = ({ state }: Pick<Attempt, 'state'>): boolean =>
   state === 'scheduled' || state === 'live';
 
+export const resultIn = (
+  attempt: Attempt,
+  index: number,
+): WindowResult | undefined =>
+  attempt.results.find(result => result.index === index);
+
 export const hasPassed = (attempt: Attempt, index: number): boolean =>
-  attempt.results.some(result => result.index === index && result.passed);
+  resultIn(attempt, index)?.passed ?? false;

@@ -6,6 +6,7 @@ import { abandonQuest, joinQuest, reopenQuest } from './enrollments';
 import { editEnrollment, saveExpedition, saveGoal } from './goals';
 import { handBack } from './handBack';
 import { passTime, recount } from './upkeep';
+import { measureWindows } from './windows';
 
 const HANDLERS = {
   ...activities,
@@ -53,6 +54,10 @@ export async function applyChange<Type extends keyof Changes>(
     progress: [],
     badges: [],
   };
-  const result = await handlers[change.type]({ ...setting, effects }, change);
+  const at =
+    'at' in change && change.at ? Date.parse(change.at as string) : Infinity;
+  const context = { ...setting, effects, madeAt: Math.min(setting.now, at) };
+  const result = await handlers[change.type](context, change);
+  if (change.type in activities) await measureWindows(context);
   return { ...effects, result };
 }

@@ -3,22 +3,29 @@ import type { Attempt } from '../api/challenges';
 import * as rules from '../challenges/attempts';
 import { challengeBadge } from '../challenges/judge';
 import { applyProof } from '../challenges/proof';
+import { toInstant } from '../time';
 import type { Change } from './change';
 import { found, idTaken, type Context } from './context';
 
 /** Stores the attempt if it has changed, with its badge if it has just finished. */
 export async function storeAttempt(
-  { store, effects }: Context,
+  { store, effects, now }: Context,
   after: Attempt,
   before?: Attempt,
 ): Promise<Attempt> {
   if (equal(after, before)) return after;
   await store.putAttempts([after]);
-  const badge = before?.state === 'finished' ? null : challengeBadge(after);
-  if (badge) {
+  const [had, badge] = [
+    before && challengeBadge(before),
+    challengeBadge(after),
+  ];
+  if (badge && !had) {
     await store.putBadges([badge]);
     effects.badges.push(badge);
   }
+  // The athlete took back the last window's pass.
+  if (had && !badge)
+    await store.putBadges([{ ...had, deletedAt: toInstant(now) }]);
   return after;
 }
 

@@ -24,7 +24,11 @@ export interface Effects {
   badges: Badge[];
 }
 
-export type Context = Setting & { effects: Effects };
+export type Context = Setting & {
+  effects: Effects;
+  /** When the change was made, which for a phone that was offline is before `now`. */
+  madeAt: number;
+};
 
 /** A change that doesn't say when it was made follows every edit of its row. */
 export const timeOf = (

@@ -1,13 +1,17 @@
-import type { Point } from '../api/common';
+import type { Point, Units } from '../api/common';
 import { EXPEDITION_LIMITS, type ExpeditionInput } from '../api/expeditions';
 import type { Quest } from '../api/quests';
 import { routeLengthM, toPosition } from '../geo/route';
+import { formatAmount } from '../quests/format';
 import { Refusal } from '../refusal';
 
 const { minWaypoints, maxWaypoints, minM, maxM } = EXPEDITION_LIMITS;
 
 /** Why these waypoints are not an expedition, or null if they are. */
-export function routeProblem(waypoints: Point[]): string | null {
+export function routeProblem(
+  waypoints: Point[],
+  units: Units = 'km',
+): string | null {
   if (waypoints.length < minWaypoints) {
     return 'An expedition needs at least 2 waypoints.';
   }
@@ -15,8 +19,12 @@ export function routeProblem(waypoints: Point[]): string | null {
     return 'An expedition can have at most 200 waypoints.';
   }
   const lengthM = Math.round(routeLengthM(waypoints));
-  if (lengthM < minM) return 'An expedition must be at least 1 km long.';
-  if (lengthM > maxM) return 'An expedition can be at most 20,000 km long.';
+  const shown = (metres: number): string =>
+    formatAmount('distance', metres, units);
+  if (lengthM < minM)
+    return `An expedition must be at least ${shown(minM)} long.`;
+  if (lengthM > maxM)
+    return `An expedition can be at most ${shown(maxM)} long.`;
   return null;
 }
 

@@ -65,7 +65,9 @@ export function coursesIn(text: string, fileName: string): FoundCourse[] {
     },
   );
   if (!fitting.length)
-    throw badCourse('A course must be between 1 km and 100,000 km long.');
+    throw badCourse(
+      'This course is too short for a quest, or longer than twice around the world.',
+    );
 
   return fitting.slice(0, MOST_OFFERED).map(({ name, line }) => {
     const kept = thinned(line, GOAL_LIMITS.points);

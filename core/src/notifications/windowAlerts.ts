@@ -1,13 +1,10 @@
 import type { Attempt } from '../api/challenges';
 import { templateOf } from '../catalogue/challenges';
-import { hasPassed, isOpen, windowSchedule } from '../challenges/windows';
+import { isOpen, windowOf, type ChallengeWindow } from '../challenges/windows';
 import { MINUTE_MS } from '../time';
 
-/** Two alerts each, plus a week of reminders, stay well under the 64 that iOS keeps. */
-const WINDOWS_AHEAD = 12;
-
 export type WindowAlert = {
-  type: 'windowOpens' | 'windowCloses';
+  type: 'windowOpens' | 'windowCloses' | 'windowMayOpen';
   at: number;
   attemptId: string;
   title: string;
@@ -15,21 +12,31 @@ export type WindowAlert = {
   closesAt: number;
 };
 
-/** An alert as each coming window opens, and a warning near the end of each that has no pass yet. */
+/**
+ * An alert as the next window to pass opens, and a warning near its end. Later windows get theirs once
+ * it is passed, so that nothing rings after the attempt has ended.
+ */
 export function planWindowAlerts(attempt: Attempt, now: number): WindowAlert[] {
   if (!isOpen(attempt)) return [];
-  const { title, requireLoop, windowMin } = templateOf(attempt);
+  const { title, requireLoop, windowMin, totalWindows } = templateOf(attempt);
   // A loop is marked with one tap, but a distance still has to be covered.
   const warningMs = (requireLoop ? 10 : windowMin / 4) * MINUTE_MS;
+  const about = ({ index, to }: ChallengeWindow) => ({
+    attemptId: attempt.id,
+    title,
+    index,
+    closesAt: to,
+  });
 
-  return windowSchedule(attempt, now, WINDOWS_AHEAD)
-    .filter(({ index }) => !hasPassed(attempt, index))
-    .flatMap(({ index, from, to }): WindowAlert[] => {
-      const window = { attemptId: attempt.id, title, index, closesAt: to };
-      return [
-        { type: 'windowOpens', at: from, ...window },
-        { type: 'windowCloses', at: to - warningMs, ...window },
-      ];
-    })
-    .filter(({ at }) => at > now);
+  const due = windowOf(attempt, attempt.windowsDone + 1);
+  const alerts: WindowAlert[] = [
+    { type: 'windowOpens', at: due.from, ...about(due) },
+    { type: 'windowCloses', at: due.to - warningMs, ...about(due) },
+  ];
+  // A watch can pass a window while this app sleeps, and its owner must still be woken.
+  if (!requireLoop && due.index !== totalWindows) {
+    const next = windowOf(attempt, due.index + 1);
+    alerts.push({ type: 'windowMayOpen', at: next.from, ...about(next) });
+  }
+  return alerts.filter(({ at }) => at > now);
 }

@@ -1,5 +1,6 @@
 import type { Units } from '../api/common';
 import type { Terms } from '../api/quests';
+import { loadIn, loadUnitOf } from '../strength/format';
 import { formatNumber } from '../units/format';
 import { METRES_PER } from '../units/measures';
 
@@ -7,11 +8,17 @@ type Kind = Terms['kind'];
 type Standing = Pick<Terms, 'kind' | 'target'> & { progress: number };
 
 const unitOf = (kind: Kind, units: Units): string =>
-  ({ distance: units, reps: 'reps', volume: 'kg' })[kind];
+  ({ distance: units, reps: 'reps', volume: loadUnitOf(units) })[kind];
 
-/** Amounts are shown in ticks: a tenth of a kilometre or mile, one rep, one kilogram. */
+/** Amounts are shown in ticks: a tenth of a kilometre or mile, one rep, one kilogram or pound. */
 const toTicks = (kind: Kind, amount: number, units: Units): number =>
-  Math.round(kind === 'distance' ? (amount * 10) / METRES_PER[units] : amount);
+  Math.round(
+    {
+      distance: (amount * 10) / METRES_PER[units],
+      reps: amount,
+      volume: loadIn(amount, loadUnitOf(units)),
+    }[kind],
+  );
 
 const formatTicks = (kind: Kind, ticks: number): string =>
   kind === 'distance'

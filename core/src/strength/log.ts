@@ -13,7 +13,7 @@ import {
   type StrengthSet,
 } from '../api/activities';
 import { toInstant } from '../time';
-import { KG_PER_LB } from '../units/measures';
+import { formatNumber } from '../units/format';
 import {
   loadUnitIn,
   parseCount,
@@ -27,6 +27,7 @@ import {
   typedNumber,
 } from '../units/typed';
 import { exerciseName, findExercise } from './exercises';
+import { loadIn } from './format';
 
 type TypedSet = { reps: string; load: string };
 
@@ -39,6 +40,7 @@ export type StrengthLog = TypedStart & {
 export type Workout = { startedAt: string; sets: StrengthSet[] };
 
 const { shape } = strengthSetSchema;
+const MOST_KG = shape.loadKg.unwrap().maxValue!;
 
 /** Reads a typed session whose bare loads are in `unit`. An empty load is body weight alone. */
 export function strengthLogSchema(
@@ -49,8 +51,11 @@ export function strengthLogSchema(
     invalid: 'must be a number, such as 62.5',
     ambiguous: AMBIGUOUS_THOUSANDS,
   })
-    .transform(kg => kg ?? undefined)
-    .pipe(shape.loadKg);
+    .transform(kg => kg ?? 0)
+    .refine(
+      kg => kg <= MOST_KG,
+      `must be at most ${formatNumber(Math.floor(loadIn(MOST_KG, unit)))} ${unit}`,
+    );
   const set = z
     .custom<TypedSet>()
     .transform(typed => ({ ...typed, loadUnit: loadUnitIn(typed.load, unit) }))
@@ -94,7 +99,7 @@ export function asStrengthLog(
   for (const { exercise, reps, loadKg, loadUnit = unit } of sets) {
     const name = exerciseName(exercise);
     if (exercises.at(-1)?.name !== name) exercises.push({ name, sets: [] });
-    const amount = asTyped(loadUnit === 'kg' ? loadKg : loadKg / KG_PER_LB);
+    const amount = asTyped(loadIn(loadKg, loadUnit));
     const load = loadUnit === unit ? amount : `${amount} ${loadUnit}`;
     exercises
       .at(-1)!

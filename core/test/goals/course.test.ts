@@ -104,7 +104,7 @@ describe("a race's GPX", () => {
     ['', /not a GPX file/],
     [HILL_RACE.slice(0, 9000), /cut short/],
     [gpx(waypoint('Alone', 1)), /no track or route/],
-    [gpx(track('Short', [0, 0.5])), /between 1 km/],
+    [gpx(track('Short', [0, 0.5])), /too short for a quest/],
     [HILL_RACE.replaceAll('lat="45.1', 'lat="N45.1'), /no readable latitude/],
     [gpx('<a>'.repeat(99)), /nested/],
   ])('is refused with the cause (%#)', (text, cause) => {

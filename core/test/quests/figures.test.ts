@@ -29,7 +29,7 @@ describe('display', () => {
   test('a few metres left never read as none', () => {
     expect(formatAmount('distance', 3, 'km')).toBe('0.1 km');
     expect(formatAmount('reps', 1, 'km')).toBe('1 rep');
-    expect(formatAmount('volume', 100_000, 'mi')).toBe('100,000 kg');
+    expect(formatAmount('volume', 100_000, 'mi')).toBe('220,462 lb');
   });
 
   test('what was done, what is added and what is left add up as shown', () => {

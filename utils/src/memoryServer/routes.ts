@@ -1,3 +1,4 @@
+import type { Profile } from '@eqt/core/api/accounts';
 import { contract } from '@eqt/core/api/contract/index';
 import { placeQuerySchema, type Place } from '@eqt/core/api/places';
 import { handBackSchema, type Changes } from '@eqt/core/api/sync';
@@ -64,6 +65,21 @@ async function changes(context: Context): Promise<Changes> {
   };
 }
 
+function editSettings<Fields extends object>(
+  profile: Profile,
+  row: Fields,
+  { at, ...edit }: Partial<Fields> & { at?: string },
+  now: number,
+): Fields {
+  const { fields, editedAt } = takeLater(
+    { fields: row, editedAt: profile.editedAt },
+    editMade(edit as Partial<Fields>, at ?? stampAfter(profile.editedAt, now)),
+  );
+  Object.assign(row, fields);
+  profile.editedAt = editedAt;
+  return row;
+}
+
 export const signedInRoutes: Record<string, Handler> = {
   ...Object.fromEntries(changeRoutes),
   'GET /sync': changes,
@@ -90,12 +106,12 @@ export const signedInRoutes: Record<string, Handler> = {
     account.token = null;
   },
   'PATCH /profile': ({ account: { profile }, body, now }) => {
-    const { at, ...edit } = contract.editProfile.input.parse(body);
-    const { fields, editedAt } = takeLater(
-      { fields: profile, editedAt: profile.editedAt },
-      editMade(edit, at ?? stampAfter(profile.editedAt, now)),
-    );
-    const onboarded = profile.onboarded || !!edit.displayName;
-    return Object.assign(profile, fields, { editedAt, onboarded });
+    const edit = contract.editProfile.input.parse(body);
+    profile.onboarded ||= !!edit.displayName;
+    return editSettings(profile, profile, edit, now);
+  },
+  'PATCH /notification-prefs': ({ account, body, now }) => {
+    const edit = contract.editNotificationPrefs.input.parse(body);
+    return editSettings(account.profile, account.notificationPrefs, edit, now);
   },
 };

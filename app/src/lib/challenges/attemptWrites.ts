@@ -8,7 +8,8 @@ import { perform, reapplyQueue } from '../data/perform';
 import type { Queued } from '../data/queued';
 import { dropMisdated } from '../data/writes';
 import type { Sql } from '../db/database';
-import { listStandings } from './attempts';
+import { listStandings, NOTHING } from './attempts';
+import { addNotes } from './notes';
 
 const change = (sql: Sql, attempt: Attempt, made: Queued): Promise<void> =>
   perform(sql, attempt.userId, made, templateOf(attempt).title);
@@ -21,12 +22,12 @@ export async function reportRecorded(
 ): Promise<{ attempts: Attempt[]; queued: boolean }> {
   const standings = await listStandings(sql, accountId, now);
   for (const { attempt, unreported } of standings) {
-    for (const proof of unreported)
-      await change(sql, attempt, {
-        type: 'reportWindow',
-        id: attempt.id,
-        ...proof,
-      });
+    const { id } = attempt;
+    for (const proof of unreported) {
+      await change(sql, attempt, { type: 'reportWindow', id, ...proof });
+      if (hasPassed(attempt, proof.index))
+        await addNotes(sql, accountId, { proved: { id, index: proof.index } });
+    }
   }
   return {
     attempts: standings.map(({ attempt }) => attempt),
@@ -57,26 +58,25 @@ export async function beginAttempt(
   await perform(sql, accountId, start, templateOf(input).title);
 }
 
-export async function markLoop(
-  sql: Sql,
-  accountId: string,
-  id: string,
-): Promise<void> {
-  const now = serverNow();
-  const { attempts } = await reportRecorded(sql, accountId, now);
-  const attempt = attempts.find(other => other.id === id);
-  if (attempt?.state !== 'live') throw new Error(t('No window is open.'));
-  const { index } = windowAt(attempt, now);
-  if (hasPassed(attempt, index)) return;
-  await change(sql, attempt, {
-    type: 'reportWindow',
-    id,
-    index,
-    doneM: 0,
-    measuredAt: null,
-    loopMarkedAt: toInstant(now),
-  });
-}
+/** Marks the open window's loop, or takes the mark back. */
+const settingLoop =
+  (passed: boolean) =>
+  async (sql: Sql, accountId: string, id: string): Promise<void> => {
+    const now = serverNow();
+    const { attempts } = await reportRecorded(sql, accountId, now);
+    const attempt = attempts.find(other => other.id === id);
+    if (attempt?.state !== 'live') throw new Error(t('No window is open.'));
+    const { index } = windowAt(attempt, now);
+    if (hasPassed(attempt, index) === passed) return;
+    const at = toInstant(now);
+    await change(sql, attempt, {
+      ...{ type: 'reportWindow', id, index, ...NOTHING },
+      ...(passed ? { loopMarkedAt: at } : { withdrawnAt: at }),
+    } as Queued);
+  };
+
+export const markLoop = settingLoop(true);
+export const undoLoop = settingLoop(false);
 
 export async function stopAttempt(
   sql: Sql,

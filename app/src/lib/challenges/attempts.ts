@@ -6,31 +6,15 @@ import {
   applyProof,
   PROOF_GRACE_MS,
 } from '@eqt/core/challenges/proof';
-import {
-  hasPassed,
-  isOpen,
-  windowOf,
-  type ChallengeWindow,
-} from '@eqt/core/challenges/windows';
+import { hasPassed, isOpen, windowOf } from '@eqt/core/challenges/windows';
 import { toInstant } from '@eqt/core/time';
-import { deviceNow, serverNow } from '../clock';
+import { serverNow } from '../clock';
 import { listRecords } from '../data/records';
 import type { Sql } from '../db/database';
-import { recordedDistanceM } from '../recorder/recordedDistance';
+import { distanceInWindow } from './distance';
+import { readNotes, type AttemptNotes } from './notes';
 
-/** Windows are on the server's clock, and recordings on the phone's. */
-export function distanceInWindow(
-  sql: Sql,
-  accountId: string,
-  { from, to }: ChallengeWindow,
-): Promise<number> {
-  const offset = serverNow() - deviceNow();
-  return recordedDistanceM(sql, accountId, {
-    sport: 'run',
-    from: from - offset,
-    to: to - offset,
-  });
-}
+export const NOTHING = { doneM: 0, measuredAt: null, loopMarkedAt: null };
 
 export interface Standing {
   attempt: Attempt;
@@ -45,14 +29,33 @@ async function standingOf(
   stored: Attempt,
   all: Attempt[],
   now: number,
+  own: AttemptNotes['proved'],
 ): Promise<Standing> {
   let attempt = judgeAttempt(stored, now);
   const unreported: WindowProof[] = [];
-  const { requireLoop, totalWindows } = templateOf(stored);
+  const { requireLoop, requiredM, totalWindows } = templateOf(stored);
   const last =
     requireLoop || stored.state === 'cancelled'
       ? 0
       : (totalWindows ?? Infinity);
+
+  if (own?.id === stored.id && hasPassed(attempt, own.index)) {
+    // A cut, a change of sport or a discarded recording has left the open window short.
+    const window = windowOf(attempt, own.index);
+    if (
+      now < window.to &&
+      (await distanceInWindow(sql, accountId, window)) < requiredM!
+    ) {
+      const withdrawal = {
+        ...NOTHING,
+        index: own.index,
+        withdrawnAt: toInstant(now),
+      };
+      const reopened = applyProof(attempt, withdrawal, all, now);
+      if (!hasPassed(reopened, own.index))
+        return { attempt: reopened, unreported: [withdrawal] };
+    }
+  }
 
   for (let index = stored.windowsDone + 1; index <= last; index++) {
     if (hasPassed(attempt, index)) continue;
@@ -82,9 +85,12 @@ export async function listStandings(
   now: number,
 ): Promise<Standing[]> {
   const stored = await listRecords(sql, accountId, 'attempt');
+  const { proved } = await readNotes(sql, accountId);
   const standings: Standing[] = [];
   for (const attempt of stored)
-    standings.push(await standingOf(sql, accountId, attempt, stored, now));
+    standings.push(
+      await standingOf(sql, accountId, attempt, stored, now, proved),
+    );
   return standings.sort((a, b) =>
     b.attempt.startAt.localeCompare(a.attempt.startAt),
   );

@@ -10,7 +10,7 @@ import { formatClock } from '~/util/dates';
 import type { OpenAttempt } from './useChallenges';
 
 export function ruleOf(
-  { requiredM, windowMin, totalWindows }: ChallengeTemplate,
+  { knownAs, requiredM, windowMin, totalWindows }: ChallengeTemplate,
   units: Units,
 ): string {
   const values = {
@@ -22,10 +22,11 @@ export function ruleOf(
       defaultValue_one: 'every hour',
     }),
     times: totalWindows,
+    knownAs,
   };
   return totalWindows
-    ? t('{{task}} {{every}}, {{times}} times', values)
-    : t('{{task}} {{every}}, for as long as you can', values);
+    ? t('{{knownAs}}. {{task}} {{every}}, {{times}} times', values)
+    : t('{{knownAs}}. {{task}} {{every}}, for as long as you can', values);
 }
 
 /** "23 loops" or "7 of 12 windows". */
@@ -42,12 +43,12 @@ export function tallyOf(attempt: Attempt): string {
     : t('{{done}} of {{total}} windows', { done, total });
 }
 
-export const outcomeOf = ({ state }: Attempt): string =>
-  state === 'finished'
-    ? t('Finished')
-    : state === 'cancelled'
-      ? t('Cancelled')
-      : t('Failed');
+/** A challenge with no last window always ends with a miss, which is no failure. */
+export function outcomeOf(attempt: Attempt): string {
+  if (attempt.state === 'finished') return t('Finished');
+  if (attempt.state === 'cancelled') return t('Cancelled');
+  return templateOf(attempt).totalWindows ? t('Failed') : t('Ended');
+}
 
 /** Rounded up, so that it reads 0:00 only when the time is over. */
 export const countdownOf = ({ leftMs }: OpenAttempt): string =>

@@ -4,8 +4,10 @@ import {
   type Activity,
 } from '@eqt/core/api/activities';
 import { Refusal } from '@eqt/core/refusal';
+import { MINUTE_MS } from '@eqt/core/time';
 import { t } from 'i18next';
 import type { z } from 'zod';
+import { deviceNow, serverNow } from '../clock';
 import type { Sql } from '../db/database';
 import { duplicatesOf, getActivity } from './activities';
 import { setNote } from './notes';
@@ -43,6 +45,14 @@ async function noteCorrection(
   await setNote(sql, accountId, LAST_CORRECTION, correction);
 }
 
+/** Says how far the phone's clock is off, where that could put a recording in the wrong challenge window. */
+function withClock(detail: Activity['detail']): Activity['detail'] {
+  const clockOffsetMs = Math.round(serverNow() - deviceNow());
+  return detail && Math.abs(clockOffsetMs) > MINUTE_MS
+    ? { ...detail, clockOffsetMs }
+    : detail;
+}
+
 /** Saves a new activity. */
 export async function storeActivity(
   sql: Sql,
@@ -51,7 +61,8 @@ export async function storeActivity(
   fields: z.input<typeof activityInputSchema>,
 ): Promise<void> {
   const input = activityInputSchema.parse(fields);
-  const change = { type: 'saveActivity', id, ...input } as const;
+  const detail = withClock(input.detail);
+  const change = { type: 'saveActivity', id, ...input, detail } as const;
   await perform(sql, accountId, change, input.title);
 }
 
@@ -63,7 +74,9 @@ export async function changeActivity(
   fields: z.input<typeof activityEditSchema>,
 ): Promise<void> {
   const edit = activityEditSchema.parse(fields);
-  const { title } = await requireActivity(sql, accountId, id);
+  const { title, detail } = await requireActivity(sql, accountId, id);
+  if (edit.track?.detail && detail?.clockOffsetMs)
+    edit.track.detail.clockOffsetMs = detail.clockOffsetMs;
   const change = { type: 'editActivity', id, ...edit } as const;
   await perform(sql, accountId, change, edit.title ?? title);
   if (Object.keys(edit).some(field => field !== 'title'))

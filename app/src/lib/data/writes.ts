@@ -73,6 +73,16 @@ export const getChange = async (
 ): Promise<Stored | undefined> =>
   (await selectChanges(sql, accountId, 'AND seq = ?', seq))[0];
 
+export const unsentResults = (
+  sql: Sql,
+  accountId: string,
+): Promise<{ id: string; index: number }[]> =>
+  sql.getAllAsync(
+    `SELECT subject AS id, change ->> 'index' AS "index" FROM writes
+     WHERE account_id = ? AND NOT sent AND change ->> 'type' = 'reportWindow'`,
+    accountId,
+  );
+
 export async function markSent(sql: Sql, seq: number): Promise<void> {
   await sql.runAsync('UPDATE writes SET sent = 1 WHERE seq = ?', seq);
 }

@@ -32,6 +32,8 @@ async function submit(
       body: push.body,
       sound: true,
       data: { push },
+      // An athlete who sleeps between windows has Sleep Focus on.
+      ...(push.kind === 'windows' && { interruptionLevel: 'timeSensitive' }),
     },
     trigger,
   });
@@ -49,6 +51,10 @@ async function createChannels(): Promise<void> {
     await Notifications.setNotificationChannelAsync(kind, {
       ...describeKind(kind),
       importance: kind === 'windows' ? HIGH : DEFAULT,
+      // Do Not Disturb lets alarms through.
+      ...(kind === 'windows' && {
+        audioAttributes: { usage: Notifications.AndroidAudioUsage.ALARM },
+      }),
     });
   }
 }

@@ -34,6 +34,11 @@ async function plan(sql: Sql, { id, units }: Profile): Promise<PlannedPush[]> {
 
 let scheduled: string | undefined;
 
+/** Android fixes an alarm's exactness when it is set, and the athlete allows exact ones outside the app. */
+export function forgetSchedule(): void {
+  scheduled = undefined;
+}
+
 /** Brings the phone's schedule in line with the local data. With nobody signed in, that clears it. */
 export const updateSchedule = inTurn(async (): Promise<void> => {
   const profile = signedInProfile();

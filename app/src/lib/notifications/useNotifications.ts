@@ -8,7 +8,7 @@ import { gateway } from './gateway';
 import { openLiveConnection } from './live';
 import { openPush } from './open';
 import { usePrefs } from './prefs';
-import { updateSchedule } from './schedule';
+import { forgetSchedule, updateSchedule } from './schedule';
 import { signedInProfile } from './signedIn';
 import { wakeInBackground } from './task';
 import { useInFront } from './useInFront';
@@ -39,6 +39,7 @@ export function useNotifications(): void {
   );
 
   useEffect(() => {
+    if (inFront) forgetSchedule();
     reschedule();
     const timer = setInterval(reschedule, MINUTE_MS);
     const stop = database.onChange(reschedule);

@@ -106,10 +106,13 @@ export const wordWindowAlert = ({
   attemptId,
 }: WindowAlert): Wording => ({
   kind: 'windows',
-  title:
-    type === 'windowOpens'
-      ? t('Window {{index}} is open', { index })
-      : t('Window {{index}} closes soon', { index }),
+  title: {
+    windowOpens: t('Window {{index}} is open', { index }),
+    windowCloses: t('Window {{index}} closes soon', { index }),
+    windowMayOpen: t('Window {{index}} is open, if you ran the last one', {
+      index,
+    }),
+  }[type],
   body: t('{{challenge}}: it closes at {{time}}.', {
     challenge: title,
     time: formatClock(closesAt),

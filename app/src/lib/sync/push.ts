@@ -8,6 +8,7 @@ import {
 } from '~/store/queue';
 import { ApiError } from '../api/call';
 import { toCall } from '../api/typed';
+import { noteLate } from '../challenges/notes';
 import { getChange, listWriteRefs, markSent, parkWrite } from '../data/writes';
 import type { SyncContext } from './context';
 
@@ -41,6 +42,8 @@ async function sendWrite(
     if (!(error instanceof ApiError) || !isRefusal(error)) throw error;
     if (error.code !== WINDOW_TOO_LATE)
       return database.transact(sql => parkWrite(sql, seq, error.message));
+    if (change.type === 'reportWindow')
+      await database.transact(sql => noteLate(sql, accountId, change));
   }
   await database.transact(sql => markSent(sql, seq));
   store.dispatch(writeSent(seq));

@@ -9,7 +9,7 @@ import { CREAM } from '../scenery/sceneries';
 
 /** Below this size the title would be a smudge. */
 const TITLE_FROM_SIZE = 72;
-const TITLE_LETTERS = 28;
+const TITLE_LETTERS = 36;
 const TITLE_ARC = 'M-39.4 19A43.7 43.7 0 1 1 39.4 19';
 const RIBBON = 'M-42 23H42V42H-42Z';
 const RIBBON_TAILS = 'M-53 28H-36V46H-53L-48 37ZM53 28H36V46H53L48 37Z';
@@ -50,7 +50,7 @@ export function MedalFace({
         <Text
           fill={CREAM}
           fontFamily={SVG_FONT}
-          fontSize={title.length > 20 ? 7.2 : 8}
+          fontSize={title.length > 20 ? Math.min(7.2, 225 / title.length) : 8}
           fontWeight="700"
           letterSpacing={title.length > 20 ? 0.2 : 1}
           textAnchor="middle"

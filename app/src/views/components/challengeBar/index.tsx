@@ -3,7 +3,7 @@ import { templateOf } from '@eqt/core/catalogue/challenges';
 import { formatDistance } from '@eqt/core/units/format';
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useUnits } from '~/hooks/useProfile';
 import { useTheme } from '~/hooks/useTheme';
@@ -11,9 +11,12 @@ import {
   useChallenges,
   type OpenAttempt,
 } from '~/lib/challenges/useChallenges';
-import { countdownOf, doneOf } from '~/lib/challenges/wording';
+import { countdownOf, doneOf, tallyOf } from '~/lib/challenges/wording';
+import { useAppState } from '~/store';
+import { formatMoment } from '~/util/dates';
 import { SPACE } from '~/util/theme';
 import { Icon } from '../icon';
+import { Column } from '../layout';
 import { Tappable } from '../tappable';
 import { AppText } from '../text';
 import { CountdownBar } from './countdown';
@@ -33,13 +36,22 @@ function statusOf(
   });
 }
 
-/** The open attempt's countdown, which leads to it. */
-export function ChallengeBar(): ReactElement | null {
+/** The open attempt's countdown, or the word that it has ended. It leads to the attempt. */
+export function ChallengeBar({
+  children,
+}: {
+  children?: ReactNode;
+}): ReactElement | null {
   const navigation = useNavigation();
   const units = useUnits();
   const { colors } = useTheme();
-  const open = useChallenges().data?.open[0];
-  if (!open) return null;
+  const challenges = useChallenges().data;
+  const troubled = useAppState(state => state.connection.trouble !== null);
+  const open = challenges?.open[0];
+  const waiting = troubled && challenges?.reconnectBy;
+  const attempt =
+    open?.attempt ?? challenges?.unseen ?? (waiting && challenges.attempts[0]);
+  if (!attempt) return null;
 
   return (
     <View
@@ -48,30 +60,46 @@ export function ChallengeBar(): ReactElement | null {
         { backgroundColor: colors.surface, borderColor: colors.border },
       ]}
     >
-      <CountdownBar {...open} />
+      {open && <CountdownBar {...open} />}
       <Tappable
         style={styles.row}
         onPress={() =>
           navigation.navigate(
             'LiveChallenge',
-            { id: open.attempt.id },
+            { id: attempt.id },
             { pop: true },
           )
         }
       >
         <Icon
-          name={open.passed ? 'checkmark-circle' : 'timer-outline'}
-          color={open.passed ? 'good' : 'brand'}
+          name={open?.passed ? 'checkmark-circle' : 'timer-outline'}
+          color={open?.passed ? 'good' : 'brand'}
           size={20}
         />
-        <AppText variant="small" grow>
-          {statusOf(open, units)}
-        </AppText>
-        <AppText color="accent" bold style={styles.time}>
-          {countdownOf(open)}
-        </AppText>
+        <Column gap="none" grow>
+          <AppText variant="small">
+            {open
+              ? statusOf(open, units)
+              : t('Your challenge has ended: {{tally}}', {
+                  tally: tallyOf(attempt),
+                })}
+          </AppText>
+          {!!waiting && (
+            <AppText variant="small" color="accent" bold>
+              {t('Get back online by {{when}}', {
+                when: formatMoment(waiting),
+              })}
+            </AppText>
+          )}
+        </Column>
+        {open && (
+          <AppText color="accent" bold style={styles.time}>
+            {countdownOf(open)}
+          </AppText>
+        )}
         <Icon name="chevron-forward" size={18} color="muted" />
       </Tappable>
+      {!!children && <Column padded>{children}</Column>}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { AttemptInput, ChallengeTemplate } from '@eqt/core/api/challenges';
 import { windowSchedule } from '@eqt/core/challenges/windows';
-import { HOUR_MS, MINUTE_MS, toInstant } from '@eqt/core/time';
+import { toInstant } from '@eqt/core/time';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,25 +13,19 @@ import { useChallenges } from '~/lib/challenges/useChallenges';
 import { hoursOf, ruleOf } from '~/lib/challenges/wording';
 import { serverNow } from '~/lib/clock';
 import { commit } from '~/lib/data/commit';
-import { formatClock } from '~/util/dates';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
 import { ChallengeBar } from '~/views/components/challengeBar';
-import { Choices } from '~/views/components/chip/choices';
 import { Inline } from '~/views/components/layout';
 import { ListRow } from '~/views/components/list/row';
 import { Notice } from '~/views/components/notice';
 import { Screen } from '~/views/components/screen';
 import { NumberCircle } from '~/views/components/stat/numberCircle';
 import { AppText } from '~/views/components/text';
+import { useAlertOffer } from './alerts';
+import { firstPlan, startOf, StartChoice } from './startChoice';
 
 const OPEN_ENDED_ROWS = 6;
-
-/** By the local clock, whose hours begin at half past in some zones. */
-function nextFullHour(now: number): number {
-  const local = now - new Date(now).getTimezoneOffset() * MINUTE_MS;
-  return now + HOUR_MS - (local % HOUR_MS);
-}
 
 interface Props {
   template: ChallengeTemplate;
@@ -47,16 +42,29 @@ export function Confirmation({
   const units = useUnits();
   const now = useNow();
   const taken = !!useChallenges().data?.open.length;
-  const [when, setWhen] = useState<'now' | 'hour'>('now');
+  const [plan, setPlan] = useState(() => firstPlan(now));
+  const alerts = useAlertOffer();
+  const planned = startOf(plan, now);
   const inputAt = (time: number): AttemptInput => ({
     templateId: template.id,
-    startAt: toInstant(when === 'now' ? time : nextFullHour(now)),
+    startAt: toInstant(time),
   });
   const start = useAction(async () => {
+    // First, so that the system's question takes no time from the first window.
+    await alerts.apply();
+    const time = startOf(plan, serverNow());
+    if (typeof time === 'string') throw new Error(time);
     const id = randomUUID();
-    await commit(beginAttempt, id, inputAt(serverNow()));
+    await commit(beginAttempt, id, inputAt(time));
     onStarted(id);
   });
+  // Back leads to the list, as if this were a screen of its own.
+  const navigation = useNavigation();
+  usePreventRemove(true, ({ data: { action } }) =>
+    ['REPLACE', 'NAVIGATE'].includes(action.type)
+      ? navigation.dispatch(action)
+      : onClose(),
+  );
 
   return (
     <Screen
@@ -78,7 +86,7 @@ export function Confirmation({
             <Button
               grow
               label={t('Start challenge')}
-              disabled={taken}
+              disabled={taken || typeof planned === 'string'}
               busy={start.busy}
               onPress={() => start.run()}
             />
@@ -94,40 +102,33 @@ export function Confirmation({
                 'Choose your own loop, and tap Mark loop before each window closes.',
               )
             : t(
-                'Runs recorded with this app count. Extra distance is not carried over to the next window.',
+                'Recorded and imported runs count, but not those added by hand. Extra distance is not carried over to the next window.',
               )}{' '}
           {t(
             'It works offline, if the phone gets back online within 24 hours of each window.',
           )}
         </AppText>
-        <Choices
-          segmented
-          label={t('Start')}
-          value={when}
-          onSelect={setWhen}
-          options={[
-            { value: 'now', label: t('Start now') },
-            {
-              value: 'hour',
-              label: t('Start at {{time}}', {
-                time: formatClock(nextFullHour(now)),
-              }),
-            },
-          ]}
-        />
+        {!template.totalWindows && (
+          <AppText variant="small" color="muted">
+            {t('It has no badge. Your number of loops goes on your record.')}
+          </AppText>
+        )}
+        <StartChoice {...{ plan, now }} onChange={setPlan} />
       </Card>
+      {alerts.card}
       <Card flush title={t('Schedule')}>
-        {windowSchedule(
-          inputAt(now),
-          now,
-          template.totalWindows ?? OPEN_ENDED_ROWS,
-        ).map(window => (
-          <ListRow
-            key={window.index}
-            left={<NumberCircle value={window.index} />}
-            title={hoursOf(window)}
-          />
-        ))}
+        {typeof planned === 'number' &&
+          windowSchedule(
+            inputAt(planned),
+            now,
+            template.totalWindows ?? OPEN_ENDED_ROWS,
+          ).map(window => (
+            <ListRow
+              key={window.index}
+              left={<NumberCircle value={window.index} />}
+              title={hoursOf(window)}
+            />
+          ))}
         {!template.totalWindows && (
           <ListRow icon="infinite" title={t('And so on, until you miss one')} />
         )}

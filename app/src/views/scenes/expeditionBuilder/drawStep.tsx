@@ -38,7 +38,7 @@ export function DrawStep({ waypoints, onChange, onDone }: Props): ReactElement {
   }
 
   function finish(): void {
-    const found = routeProblem(waypoints);
+    const found = routeProblem(waypoints, units);
     if (found) setProblem(found);
     else onDone();
   }

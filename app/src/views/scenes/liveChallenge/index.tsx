@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '~/hooks/useAction';
 import { useConfirm } from '~/hooks/useConfirm';
-import { markLoop, stopAttempt } from '~/lib/challenges/attemptWrites';
+import { stopAttempt } from '~/lib/challenges/attemptWrites';
 import {
   useChallenges,
   type OpenAttempt,
@@ -13,6 +13,7 @@ import { commit } from '~/lib/data/commit';
 import type { SceneProps } from '~/lib/nav/params';
 import { Button } from '~/views/components/button';
 import { CountdownBar } from '~/views/components/challengeBar/countdown';
+import { LoopButton } from '~/views/components/challengeBar/loopButton';
 import { EmptyState } from '~/views/components/emptyState';
 import { Loaded } from '~/views/components/loaded';
 import { Notice } from '~/views/components/notice';
@@ -20,6 +21,7 @@ import { Screen } from '~/views/components/screen';
 import { SyncChip } from '~/views/components/sync/chip';
 import { AppText } from '~/views/components/text';
 import { ClockCard } from './clockCard';
+import { ReconnectNotice } from './reconnect';
 import { ResultCard } from './resultCard';
 import { WindowList } from './windowList';
 
@@ -34,12 +36,12 @@ function AttemptScreen({ attempt, open, onRecord }: Props): ReactElement {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const { title, requireLoop } = templateOf(attempt);
-  const loop = useAction(() => commit(markLoop, attempt.id));
   const cancel = useAction(async () => {
     const sure = await confirm({
-      title: t('Cancel this attempt?'),
+      title: t('End this attempt?'),
       message: t('It ends here, with no badge. Your activities are kept.'),
       confirm: t('End the attempt'),
+      cancel: t('Keep going'),
     });
     if (sure) await commit(stopAttempt, attempt.id);
   });
@@ -50,15 +52,8 @@ function AttemptScreen({ attempt, open, onRecord }: Props): ReactElement {
       header={open && <CountdownBar {...open} />}
       footer={
         <>
-          <Notice tone="error" message={loop.error ?? cancel.error} />
-          {requireLoop && open && (
-            <Button
-              icon="checkmark"
-              label={t('Mark loop')}
-              disabled={attempt.state !== 'live' || open.passed}
-              onPress={() => loop.run()}
-            />
-          )}
+          <Notice tone="error" message={cancel.error} />
+          {open && <LoopButton {...open} />}
           <Button
             kind={requireLoop ? 'secondary' : 'primary'}
             icon="radio-button-on"
@@ -71,6 +66,7 @@ function AttemptScreen({ attempt, open, onRecord }: Props): ReactElement {
     >
       <AppText variant="heading">{title}</AppText>
       <SyncChip subject={attempt.id} />
+      <ReconnectNotice />
       {open ? <ClockCard {...open} /> : <ResultCard attempt={attempt} />}
       <WindowList attempt={attempt} open={open} />
       {open && (

@@ -28,7 +28,7 @@ function noteOn(index: number, { attempt, open }: Props, units: Units): string {
     return attempt.state === 'live' && open.window.index === index
       ? t('Open now')
       : t('Next');
-  return result
+  return result?.doneM
     ? t('Missed, with {{distance}} done', {
         distance: doneOf(
           result.doneM,

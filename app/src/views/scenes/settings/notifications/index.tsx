@@ -8,10 +8,10 @@ import { usePrefs } from '~/lib/notifications/prefs';
 import { updateSchedule } from '~/lib/notifications/schedule';
 import { query } from '~/lib/query';
 import { Card } from '~/views/components/card';
+import { ExactAlarmRow } from '~/views/components/exactAlarmRow';
 import { Column } from '~/views/components/layout';
 import { Loaded } from '~/views/components/loaded';
 import { Notice } from '~/views/components/notice';
-import { ExactAlarmRow } from './exactAlarmRow';
 import { KindToggle } from './toggle';
 
 const usePermission = query(() => gateway.permission());
