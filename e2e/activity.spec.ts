@@ -12,7 +12,6 @@ import {
   feedFixes,
   finishRecording,
   installGps,
-  runNorth,
   startRecording,
 } from './support/gps';
 import { coveredDaysAgo, joinedDaysAgo } from './support/quests';
@@ -88,36 +87,4 @@ test('a recording shows its route, splits, elevation and lost signal, and can be
   await expect
     .poll(async () => (await ada.get('/sync')).body.activities)
     .toMatchObject([{ title: '<b>Col</b> loop' }]);
-});
-
-test('the drive home can be trimmed off after saving', async ({
-  page,
-  server,
-}) => {
-  const ada = await server.signUp('Ada');
-  await installGps(page);
-  await signIn(page, ada);
-  await startRecording(page);
-  await runNorth(page, 4000);
-  await runNorth(page, 6000, { speed: 15, fromM: 4000 });
-  await button(page, 'Hold to finish').click({ delay: 2500 });
-  await button(page, /Keep all/).click();
-
-  await button(page, /Trim at/).click();
-  await expect(text(page, /Distance kept(3\.99|4\.00) km/)).toBeVisible();
-  await inspect(page, 'activity-trim');
-  await button(page, 'Save trim').click();
-  await expect(button(page, /Trim at/)).toBeHidden();
-  await expect
-    .poll(async () =>
-      Math.round((await ada.get('/sync')).body.activities[0]?.distanceM / 100),
-    )
-    .toBe(40);
-
-  await button(page, /Trim the end/).click();
-  await expect(button(page, 'Save trim')).toBeVisible();
-  await expect(page.getByLabel('Map of the route')).toBeInViewport({
-    ratio: 0.9,
-  });
-  await inspect(page, 'activity-trim-again');
 });

@@ -25,16 +25,20 @@ test('the present format has a sample', () => {
   expect(SAMPLES).toContain(`format-${MIGRATIONS.length}`);
 });
 
-test.each(SAMPLES)('%s opens whole', async name => {
+async function openSample(name, change = '') {
   await (
     await openDatabaseAsync('endurance-quest.db')
-  ).execAsync(sample(`${name}.sql`));
+  ).execAsync(sample(`${name}.sql`) + change);
   const { asyncStorage, keychain } = JSON.parse(sample(`${name}.json`));
   Object.assign(storage, {
     values: new Map(Object.entries(asyncStorage)),
     keychain: new Map(Object.entries(keychain)),
   });
-  const app = await restartApp();
+  return restartApp();
+}
+
+test.each(SAMPLES)('%s opens whole', async name => {
+  const app = await openSample(name);
 
   const { session, queue } = app.store.getState();
   expect(session.profile.displayName).toBe('Ada');
@@ -73,6 +77,24 @@ test.each(SAMPLES)('%s opens whole', async name => {
   network.server.accounts.push(account);
   await app.syncNow();
   expect(account.activities).toMatchObject([{ id: unsent.id }]);
+});
+
+test('an end that the first release trimmed is a cut, which can be undone', async () => {
+  const app = await openSample(
+    'format-1',
+    'UPDATE recordings SET ended_at = ended_at - 40000',
+  );
+  const { openForCutting, previewCuts } = require('~/lib/recorder/cuts');
+  const [{ id }] = await app.commit(app.recentActivities, 1);
+  const { cuts } = await app.commit(openForCutting, id);
+  expect((await app.commit(previewCuts, id, cuts)).distanceM).toBeCloseTo(
+    100,
+    -1,
+  );
+  expect((await app.commit(previewCuts, id, [])).distanceM).toBeCloseTo(
+    200,
+    -1,
+  );
 });
 
 test('a migration keeps the rows, a failed one changes nothing, and a newer format is refused', async () => {

@@ -16,7 +16,7 @@ const rowsLeft = () =>
   app().read(sql =>
     sql.getAllAsync(`SELECT 1 FROM recordings UNION ALL SELECT 1 FROM recording_fixes
       UNION ALL SELECT 1 FROM recording_legs UNION ALL SELECT 1 FROM recording_snapshots
-      UNION ALL SELECT 1 FROM recording_log`),
+      UNION ALL SELECT 1 FROM recording_log UNION ALL SELECT 1 FROM recording_outlines`),
   );
 
 beforeEach(async () => {
@@ -75,61 +75,6 @@ describe('silence before Finish', () => {
     await app().pauseRecording();
     phone.at(900);
     expect((await phone.finish()).detail.noGpsSec).toBe(90);
-  });
-
-  test('goes with a trimmed end', async () => {
-    phone.at(900);
-    expect((await phone.finish(at(300))).detail.noGpsSec).toBe(0);
-  });
-});
-
-describe('a forgotten Finish', () => {
-  beforeEach(() =>
-    phone.move(line({ from: 401, fromM: 1015, seconds: 300, speed: 15 }), 50),
-  );
-
-  test('can be trimmed at Finish, and the trim undone', async () => {
-    const { recordedSpan, trimRecording } = require('~/lib/recorder/trim');
-    const { id, distanceM } = await phone.finish(
-      phone.live().impossiblePace.trimAt,
-    );
-    expectWithin(distanceM, 1000, 30);
-    expectWithin(await runBetween(0, 9000), 1000, 30);
-
-    const span = await phone.query(recordedSpan, id);
-    expect(span).toEqual({ from: START, to: at(701), tooFastFrom: null });
-    await phone.query(trimRecording, id, span.to);
-    expectWithin(
-      (await phone.query(app().getActivity, id)).distanceM,
-      5515,
-      30,
-    );
-  });
-
-  test('can be trimmed later, under the title that the athlete gave it', async () => {
-    const {
-      previewTrim,
-      recordedSpan,
-      trimRecording,
-    } = require('~/lib/recorder/trim');
-    const { id } = await phone.finish();
-    await phone.query(require('~/lib/data/activityWrites').changeActivity, id, {
-      title: 'Hills',
-    });
-    expectWithin(
-      (await phone.query(recordedSpan, id)).tooFastFrom,
-      at(400),
-      10_000,
-    );
-    expectWithin(await phone.query(previewTrim, id, at(200)), 500, 10);
-
-    await phone.query(trimRecording, id, at(200));
-    const activity = await phone.query(app().getActivity, id);
-    expect(activity).toMatchObject({
-      title: 'Hills',
-      endedAt: toInstant(at(200)),
-    });
-    expectWithin(activity.distanceM, 500, 5);
   });
 });
 

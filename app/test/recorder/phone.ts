@@ -113,8 +113,8 @@ export const phone = {
   },
   live: () => app().getLive(),
   query: (work, ...args) => app().transact(sql => work(sql, ATHLETE, ...args)),
-  async finish(trimAt = undefined) {
-    return phone.query(app().getActivity, await app().finishRecording(trimAt));
+  async finish(ending = undefined) {
+    return phone.query(app().getActivity, await app().finishRecording(ending));
   },
   async storedTimes() {
     const rows = await app().read(sql =>

@@ -316,16 +316,74 @@ describe('Finish', () => {
     expect(gps.taskOptions()).toBeUndefined();
   });
 
-  test('offers to trim the drive home', async () => {
+  test('discards any recording, after asking twice', async () => {
+    await start();
+    await move(line({ seconds: 400 }));
+    await press('Hold to finish');
+    await choose('Discard');
+    await choose('Discard the recording');
+    await screen.findByRole('button', { name: 'Start' });
+    expect(gps.taskOptions()).toBeUndefined();
+  });
+
+  test('offers to cut the drive home', async () => {
     await start();
     await move([
       ...line({ seconds: 400 }),
       ...line({ from: 401, fromM: 1015, seconds: 300, speed: 15 }),
     ]);
     await holdFinish();
-    await choose('Trim to 1.00 km');
-    expectWithin((await savedActivity()).distanceM, 1000, 15);
+    await choose('Cut to 1.00 km');
+    expectWithin((await savedActivity()).distanceM, 1000, 5);
   });
+
+  test('takes a run at riding speed for a ride', async () => {
+    await start();
+    await move([
+      ...line({ seconds: 375, speed: 8 }),
+      ...line({ from: 500, fromM: 4000, seconds: 375, speed: 8 }),
+    ]);
+    await holdFinish();
+    await choose('It was a ride');
+    expect(await savedActivity()).toMatchObject({
+      sport: 'ride',
+      distanceM: expect.closeTo(7000, -1),
+    });
+  });
+
+  test.each([
+    ['asks about a doubtful drive when it would finish a quest', 6000, 2000],
+    ['lets it pass when no quest is at stake', 100_000, 7010],
+  ])('%s', async (_, target, savedM) => {
+    await act(() =>
+      commit((sql, id) =>
+        join(sql, id, 'The First Hundred', { sport: 'ride', target }),
+      ),
+    );
+    await openApp('Record', { sport: 'ride' });
+    await press('Start ride');
+    await screen.findByText('Recording');
+    await move([
+      ...line({ seconds: 250, speed: 8 }),
+      ...line({ from: 251, fromM: 2016.7, seconds: 299, speed: 16.7 }),
+    ]);
+    await holdFinish();
+    if (target < 7000) await choose('Cut to 2.00 km');
+    expectWithin((await savedActivity()).distanceM, savedM, 15);
+  });
+});
+
+test('the second tap of a double tap on Start pauses nothing', async () => {
+  const stillClock = jest.spyOn(performance, 'now').mockReturnValue(0);
+  await start();
+  await press('Pause');
+  await press('Hold to finish');
+  stillClock.mockRestore();
+  await move(line({ seconds: 400 }));
+  await screen.findByLabelText('Distance: 1.00 km');
+  // It would be ignored if the second tap had opened a question.
+  await holdFinish();
+  await savedActivity();
 });
 
 test('an expired session does not stop the recording', async () => {

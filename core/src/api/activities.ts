@@ -51,6 +51,8 @@ export const trackDetailSchema = z.object({
   clockOffsetMs: z.number().min(-1e13).max(1e13).optional(),
   noGpsSec: z.number().min(0),
   bridgedM: z.number().min(0),
+  /** The phone that holds a recording's points. */
+  recordedOn: z.string().max(60).optional(),
 });
 export type TrackDetail = z.infer<typeof trackDetailSchema>;
 

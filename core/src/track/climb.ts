@@ -31,14 +31,14 @@ export type Climb = {
 
 const MIN_RISE_M = 3;
 /** Raw satellite altitude flickers, on any device. A barometer stays under `freeM`. */
-const FLICKER = { blockSec: 5, freeM: 0.65, weight: 2 };
+const FLICKER = { blockSec: 5, freeM: 0.58, weight: 1.9 };
 /** Many phones smooth the flicker away, and leave a slow wander. On a sports device that is the terrain. */
-const WANDER = { blockSec: 17, freeM: 1, assumedM: 1.5 };
+const WANDER = { blockSec: 17, freeM: 0.95, assumedM: 1.8 };
 const PHONE_ACCURACY_M = 4;
 /** Per metre of noise: the seconds of smoothing, the least rise that counts, and the relief that noise alone would show. */
-const PER_NOISE = { smoothingSec: 3.3, riseM: 13.5, reliefM: 4.7 };
+const PER_NOISE = { smoothingSec: 2.5, riseM: 14.6, reliefM: 4.4 };
 /** Among real hills a rise is likelier to be real, and needs only this share of the height. */
-const HILLS_RISE_SHARE = 0.15;
+const HILLS_RISE_SHARE = 0.16;
 const MEMORY_SEC = 1000;
 /** A change of more than this, plus this many m/s, is a glitch or a recalibration. */
 const LEAP = { metres: 20, speed: 3, mostInARow: 3 };

@@ -33,7 +33,11 @@ export const startFilter = (sport: DistanceSport, t: number): Filter => ({
   noGpsSec: 0,
 });
 
-const withHeights = ({ climb }: Filter, strides: Stride[]): Step[] =>
+const withHeights = (
+  { climb }: Filter,
+  strides: Stride[],
+  noGpsSec: number,
+): Step[] =>
   strides.map(({ fromT, toT, metres, to, kind }) => ({
     fromT,
     toT,
@@ -42,6 +46,7 @@ const withHeights = ({ climb }: Filter, strides: Stride[]): Step[] =>
     kind,
     riseM: climb && kind !== 'start' ? takeRise(climb) : 0,
     altM: climb && !climb.isBroken ? climb.smoothM : null,
+    noGpsSec,
   }));
 
 function waitUntil(filter: Filter, t: number): void {
@@ -52,6 +57,7 @@ function waitUntil(filter: Filter, t: number): void {
 
 function accept(filter: Filter, sample: Sample): Step[] {
   const { t, altM, accuracyM } = sample;
+  const { noGpsSec } = filter;
   waitUntil(filter, t);
   filter.lastFixAt = t;
   const strides: Stride[] = [];
@@ -60,13 +66,15 @@ function accept(filter: Filter, sample: Sample): Step[] {
   else filter.odometer = startOdometer(sample, strides);
 
   // All but the newest stride may end before a gap, so they must not take this fix's altitude.
-  const earlier = withHeights(filter, strides.slice(0, -1));
+  const earlier = withHeights(filter, strides.slice(0, -1), noGpsSec);
   if (filter.climb && strides.at(-1)?.kind === 'start')
     filter.climb.isBroken = true;
   if (altM !== null && filter.climb)
     addAltitude(filter.climb, { t, altM }, accuracyM);
   else if (altM !== null) filter.climb = startClimb({ t, altM }, accuracyM);
-  return earlier.concat(withHeights(filter, strides.slice(-1)));
+  return earlier.concat(
+    withHeights(filter, strides.slice(-1), filter.noGpsSec),
+  );
 }
 
 export function filterSample(filter: Filter, sample: Sample): Step[] {
@@ -83,8 +91,9 @@ export function endSegment(filter: Filter, pausedAt?: number): Step[] {
   );
   const strides: Stride[] = [];
   if (filter.odometer) closeOdometer(filter.odometer, strides);
+  const closing = withHeights(filter, strides, filter.noGpsSec);
   if (pausedAt !== undefined) waitUntil(filter, pausedAt);
-  return held.concat(withHeights(filter, strides));
+  return held.concat(closing);
 }
 
 export function beginSegment(filter: Filter, resumedAt: number): void {

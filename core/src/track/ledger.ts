@@ -1,17 +1,18 @@
 import type { DistanceSport, Units } from '../api/common';
 import { SECOND_MS } from '../time';
 import { METRES_PER } from '../units/measures';
-import { startPaceWatch, watchPace, type PaceWatch } from './impossiblePace';
+import { startPaceWatch, watchPace, type PaceWatch } from './fastStretches';
 import { extendProfile, startProfile, type Profile } from './profile';
 import type { Step } from './stride';
 import { extendSketch, startSketch, type Sketch } from './sketch';
 import { extendSplits, NO_FIGURES, type Figures } from './splits';
 
-export type Totals = Figures & { bridgedM: number };
+/** The running totals. */
+export type Tally = Figures & { bridgedM: number; noGpsSec: number };
 
 /** Everything that the credited steps add up to. */
 export type Ledger = {
-  totals: Totals;
+  totals: Tally;
   splits: Record<Units, Figures[]>;
   profile: Profile;
   sketch: Sketch;
@@ -19,7 +20,7 @@ export type Ledger = {
 };
 
 export const startLedger = (): Ledger => ({
-  totals: { ...NO_FIGURES, bridgedM: 0 },
+  totals: { ...NO_FIGURES, bridgedM: 0, noGpsSec: 0 },
   splits: { km: [], mi: [] },
   profile: startProfile(),
   sketch: startSketch(),
@@ -28,7 +29,7 @@ export const startLedger = (): Ledger => ({
 
 const movingSec = (step: Step): number => (step.toT - step.fromT) / SECOND_MS;
 
-export const addToTotals = (totals: Totals, step: Step): Totals => ({
+export const addToTotals = (totals: Tally, step: Step): Tally => ({
   distanceM: totals.distanceM + step.metres,
   // Summed in whole milliseconds, so that no rounding error builds up.
   movingSec:
@@ -37,6 +38,7 @@ export const addToTotals = (totals: Totals, step: Step): Totals => ({
   elevGainM: totals.elevGainM + Math.max(0, step.riseM),
   elevLossM: totals.elevLossM + Math.max(0, -step.riseM),
   bridgedM: totals.bridgedM + (step.kind === 'bridge' ? step.metres : 0),
+  noGpsSec: step.noGpsSec,
 });
 
 export function enterStep(
@@ -44,7 +46,7 @@ export function enterStep(
   sport: DistanceSport,
   step: Step,
 ): void {
-  watchPace(ledger.pace, sport, step, ledger.totals);
+  ledger.pace = watchPace(ledger.pace, sport, step, ledger.totals.distanceM);
   ledger.totals = addToTotals(ledger.totals, step);
   const part = {
     distanceM: step.metres,
@@ -56,7 +58,7 @@ export function enterStep(
   extendSplits(ledger.splits.mi, METRES_PER.mi, part);
   if (step.altM !== null)
     extendProfile(ledger.profile, ledger.totals.distanceM, step.altM);
-  extendSketch(ledger.sketch, step);
+  extendSketch(ledger.sketch, step, ledger.totals.distanceM);
 }
 
 /** A copy with `steps` entered. Entries of the lists are replaced and never changed, so they can be shared. */
@@ -71,7 +73,7 @@ export function withSteps(
     splits: { km: [...splits.km], mi: [...splits.mi] },
     profile: { ...profile, heights: [...profile.heights] },
     sketch: { ...sketch, vertices: [...sketch.vertices] },
-    pace: { ...pace },
+    pace,
   };
   for (const step of steps) enterStep(copy, sport, step);
   return copy;

@@ -25,14 +25,20 @@ export function toRouteLines(vertices: Vertex[]): RouteLine[] {
 export function encodeRoute(
   vertices: Vertex[],
 ): Breaks & { polyline: string | null } {
-  const indexesOf = (kind: Vertex['kind']): number[] =>
-    vertices.flatMap((vertex, i) => (i > 0 && vertex.kind === kind ? i : []));
+  const places: [number, number][] = [];
+  const segmentStarts: number[] = [];
+  const bridgeEnds: number[] = [];
+  for (let i = 0; i < vertices.length; i++) {
+    const { lat, lon, kind } = vertices[i]!;
+    places.push([lat, lon]);
+    if (i > 0 && kind !== 'step')
+      (kind === 'start' ? segmentStarts : bridgeEnds).push(i);
+  }
+  const isDrawn = vertices.some(({ kind }) => kind !== 'start');
   return {
-    polyline: vertices.some(({ kind }) => kind !== 'start')
-      ? codec.encode(vertices.map(({ lat, lon }) => [lat, lon]))
-      : null,
-    segmentStarts: indexesOf('start'),
-    bridgeEnds: indexesOf('bridge'),
+    polyline: isDrawn ? codec.encode(places) : null,
+    segmentStarts,
+    bridgeEnds,
   };
 }
 

@@ -46,3 +46,25 @@ export function heightAt(heights: Heights, distanceM: number): number {
   const share = (distanceM - before[0]) / (after[0] - before[0]);
   return before[1] + (after[1] - before[1]) * share;
 }
+
+/** The profile between two distances, moved to begin at `startM`. */
+export function heightsBetween(
+  heights: Heights,
+  fromM: number,
+  toM: number,
+  startM: number,
+): Heights {
+  if (!heights.length) return [];
+  const edge = (atM: number): Heights[number] => [
+    atM,
+    toTenths(heightAt(heights, atM)),
+  ];
+  const inner = heights.filter(sample => sample[0] > fromM && sample[0] < toM);
+  return [edge(fromM), ...inner, edge(toM)].map(sample => [
+    Math.round(sample[0] - fromM + startM),
+    sample[1],
+  ]);
+}
+
+export const thinHeights = (heights: Heights): Heights =>
+  heights.length > ACTIVITY_LIMITS.heights ? halve(heights) : heights;

@@ -1,14 +1,17 @@
 import type { Point } from '../api/common';
 import { haversineM } from '../geo/distance';
 import type { Stride } from './stride';
-import { offsetM, toVector } from './space';
+import { offsetM, toPoint, toVector, towards } from './space';
 
 /** A point of the drawn line, and how it was reached. */
 export type Vertex = Point & { kind: Stride['kind'] };
 
+/** A vertex, and the distance at which it was reached. */
+export type Placed = Vertex & { atM: number };
+
 /** The route, simplified as it grows. The tolerance rises whenever there are too many points. */
 export type Sketch = {
-  vertices: Vertex[];
+  vertices: Placed[];
   toleranceM: number;
   /** The furthest that a dropped point may lie from the last stretch. */
   strayM: number;
@@ -42,7 +45,7 @@ function joinedKind(
     : next.kind;
 }
 
-function append(sketch: Sketch, next: Vertex): void {
+function append(sketch: Sketch, next: Placed): void {
   const { vertices, toleranceM } = sketch;
   const [before, middle] = vertices.slice(-2);
   const kind = before && middle && joinedKind(toleranceM, before, middle, next);
@@ -62,8 +65,17 @@ function append(sketch: Sketch, next: Vertex): void {
 const toSixPlaces = (degrees: number): number =>
   Math.round(degrees * 1e6) / 1e6 + 0;
 
-export function extendSketch(sketch: Sketch, { to, kind }: Stride): void {
-  append(sketch, { lat: toSixPlaces(to.lat), lon: toSixPlaces(to.lon), kind });
+export function extendSketch(
+  sketch: Sketch,
+  { to, kind }: Stride,
+  distanceM: number,
+): void {
+  append(sketch, {
+    lat: toSixPlaces(to.lat),
+    lon: toSixPlaces(to.lon),
+    kind,
+    atM: Math.round(distanceM),
+  });
   if (sketch.vertices.length <= MAX_VERTICES) return;
   while (sketch.vertices.length > THINNED_VERTICES) {
     const { vertices } = sketch;
@@ -71,4 +83,36 @@ export function extendSketch(sketch: Sketch, { to, kind }: Stride): void {
     sketch.toleranceM *= 1.3;
     for (const vertex of vertices) append(sketch, vertex);
   }
+}
+
+/** The line between two distances, as a segment of its own. */
+export function verticesBetween(
+  vertices: Placed[],
+  fromM: number,
+  toM: number,
+): Vertex[] {
+  const first = vertices.findIndex(({ atM }) => atM > fromM);
+  if (first < 1) return [];
+  const last = Math.max(
+    first,
+    Math.min(
+      vertices.length - 1,
+      vertices.findLastIndex(({ atM }) => atM < toM) + 1,
+    ),
+  );
+  const edge = (index: number, atM: number): Vertex => {
+    const [before, after] = [vertices[index - 1]!, vertices[index]!];
+    const share = (atM - before.atM) / (after.atM - before.atM || 1);
+    const place = towards(
+      toVector(before),
+      toVector(after),
+      Math.min(1, share),
+    );
+    return { ...toPoint(place), kind: after.kind };
+  };
+  return [
+    { ...edge(first, fromM), kind: 'start' },
+    ...vertices.slice(first, last),
+    edge(last, toM),
+  ];
 }

@@ -6,5 +6,9 @@ export type Leg = { fromT: number; toT: number; metres: number };
 /** A leg and where it ends. A `start` has no length: the line begins anew there. */
 export type Stride = Leg & { to: Point; kind: 'start' | 'step' | 'bridge' };
 
-/** A stride with the height that it gained (negative if lost) and reached. */
-export type Step = Stride & { riseM: number; altM: number | null };
+/** A stride with the height that it gained (negative if lost) and reached, and the time without GPS so far. */
+export type Step = Stride & {
+  riseM: number;
+  altM: number | null;
+  noGpsSec: number;
+};

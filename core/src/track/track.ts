@@ -14,20 +14,27 @@ import {
   type Filter,
 } from './filter';
 import { isUsableFix, type Fix } from './fix';
-import type { ImpossiblePace } from './impossiblePace';
+import {
+  fastStretches,
+  impossibleM,
+  type Doubt,
+  type Stretch,
+} from './fastStretches';
 import {
   addToTotals,
   enterStep,
   startLedger,
   withSteps,
   type Ledger,
-  type Totals,
+  type Tally,
 } from './ledger';
 import { encodeRoute, toRouteLines, type RouteLine } from './line';
 import type { Leg, Step } from './stride';
 import { AUTO_PAUSE } from './stop';
 import { seaLevelM } from './seaLevel';
 import { toSample } from './sample';
+import type { Placed } from './sketch';
+import type { Span } from './spans';
 import { toPoint } from './space';
 import { finishSplits } from './splits';
 
@@ -40,6 +47,7 @@ export const TRACK_VERSION = 2;
 /** A recording so far, as plain JSON. `addFixes`, `pauseTrack` and `resumeTrack` change it in place. */
 export type Track = {
   sport: DistanceSport;
+  startT: number;
   /** The time of the newest fix taken in. Older ones are dropped. */
   newestT: number;
   pauses: PauseSpan[];
@@ -49,15 +57,16 @@ export type Track = {
   ledger: Ledger;
 };
 
-export type LiveFigures = Totals & {
+export type LiveFigures = Tally & {
   /** In m/s; 0 while paused or auto-paused. */
   speed: number;
+  /** The distance, less what was covered at an impossible pace. */
+  believableM: number;
   autoPaused: boolean;
   position: Point | null;
   /** Smoothed, and above sea level if the fixes are a phone's. */
   altM: number | null;
   lastFixAt: number | null;
-  noGpsSec: number;
 };
 
 export type TrackSummary = {
@@ -69,11 +78,25 @@ export type TrackSummary = {
   /** Those that ended before the last fix. */
   pauses: Pause[];
   lastFixAt: number | null;
-  impossiblePace: ImpossiblePace | null;
 };
+
+/** What cutting needs of a whole recording, besides its legs. Its size is bounded. */
+export type Outline = {
+  /** From Start to the last accepted fix. */
+  whole: Stretch;
+  vertices: Placed[];
+  heights: TrackDetail['heights'];
+  pauses: Span[];
+  noGpsSec: number;
+  fast: Record<Doubt, Stretch[]>;
+};
+
+/** A leg with the totals at its end, so that any span takes two look-ups. */
+export type TalliedLeg = Leg & { tally: Tally };
 
 export const startTrack = (sport: DistanceSport, startMs: number): Track => ({
   sport,
+  startT: startMs,
   newestT: startMs - 1,
   pauses: [],
   pausesPassed: 0,
@@ -122,36 +145,41 @@ function takeFix(track: Track, fix: Fix): Step[] {
   return ended.concat(filterSample(track.filter, toSample(fix)));
 }
 
-const toLegs = (steps: Step[]): Leg[] =>
-  steps
-    .filter(step => step.metres > 0)
-    .map(({ fromT, toT, metres }) => ({ fromT, toT, metres }));
+const toLegs = ({ fromT, toT, metres }: Step, tally: Tally): TalliedLeg[] =>
+  metres > 0 ? [{ fromT, toT, metres, tally }] : [];
 
 /** Takes a batch in any order, and returns the legs that it credited for good. */
-export function addFixes(track: Track, fixes: readonly Fix[]): Leg[] {
-  const credited: Step[] = [];
+export function addFixes(track: Track, fixes: readonly Fix[]): TalliedLeg[] {
+  const credited: TalliedLeg[] = [];
   for (const fix of fixes.filter(isUsableFix).sort((a, b) => a.t - b.t)) {
     if (fix.t <= track.newestT) continue;
     for (const step of takeFix(track, fix)) {
       enterStep(track.ledger, track.sport, step);
-      credited.push(step);
+      credited.push(...toLegs(step, track.ledger.totals));
     }
   }
-  return toLegs(credited);
+  return credited;
 }
 
 /** The last few metres, which the figures include and `addFixes` has not yet returned. */
-export const openLegs = (track: Track): Leg[] => toLegs(trackEnd(track).steps);
+export function openLegs(track: Track): TalliedLeg[] {
+  let tally = track.ledger.totals;
+  return trackEnd(track).steps.flatMap(step =>
+    toLegs(step, (tally = addToTotals(tally, step))),
+  );
+}
 
 export function liveFigures(track: Track): LiveFigures {
   const { steps, ...signal } = trackEnd(track);
+  const totals = steps.reduce(addToTotals, track.ledger.totals);
   const { odometer, climb } = track.filter;
   const position = odometer && toPoint(odometer.motion.here);
   const isRunning =
     odometer !== null && track.pausesPassed === track.pauses.length;
   return {
-    ...steps.reduce(addToTotals, track.ledger.totals),
+    ...totals,
     ...signal,
+    believableM: totals.distanceM - impossibleM(track.ledger.pace, track.sport),
     speed: isRunning && !odometer.stop ? odometer.motion.speed : 0,
     autoPaused:
       isRunning && (odometer.stop?.seconds ?? 0) >= AUTO_PAUSE.seconds,
@@ -168,7 +196,7 @@ export const trackLine = (track: Track): RouteLine[] =>
 
 export function summariseTrack(track: Track): TrackSummary {
   const { steps, noGpsSec, lastFixAt } = trackEnd(track);
-  const { totals, splits, profile, sketch, pace } = withSteps(
+  const { totals, splits, profile, sketch } = withSteps(
     track.ledger,
     track.sport,
     steps,
@@ -196,7 +224,26 @@ export function summariseTrack(track: Track): TrackSummary {
       )
       .slice(0, ACTIVITY_LIMITS.pauses),
     lastFixAt,
-    impossiblePace: pace.found,
+  };
+}
+
+export function outlineTrack(track: Track): Outline {
+  const { steps, noGpsSec, lastFixAt } = trackEnd(track);
+  const { sport, startT } = track;
+  const { totals, sketch, profile, pace } = withSteps(
+    track.ledger,
+    sport,
+    steps,
+  );
+  const toT = lastFixAt ?? startT;
+  const whole = { fromT: startT, toT, fromM: 0, toM: totals.distanceM };
+  return {
+    whole,
+    vertices: sketch.vertices,
+    heights: profile.heights,
+    pauses: track.pauses.map(([from, to]) => [from, to ?? toT]),
+    noGpsSec,
+    fast: fastStretches(pace, sport, whole),
   };
 }
 

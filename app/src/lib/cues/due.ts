@@ -92,7 +92,7 @@ export function takeDueCues(
   const { cued, timeline } = memory;
   const moved = withRecording(
     plan.enrollments,
-    { sport, startedAt, distanceM: figures.distanceM },
+    { sport, startedAt, distanceM: figures.believableM },
     timeline.seenAt,
   );
   const { alerts, speech } = plan.settings;

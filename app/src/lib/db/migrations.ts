@@ -2,7 +2,7 @@ import { changeTables } from '../data/changeTables';
 import { dataTables } from '../data/tables';
 import { titleTables } from '../history/tables';
 import { goalTables } from '../quests/tables';
-import { recorderTables } from '../recorder/tables';
+import { cutTables, recorderTables } from '../recorder/tables';
 import { twinTables } from '../twins/tables';
 
 /** One entry per released format, in order. Add an entry; never change one. */
@@ -18,4 +18,5 @@ export const MIGRATIONS: readonly string[] = [
   titleTables,
   twinTables,
   goalTables,
+  cutTables,
 ];

@@ -15,6 +15,7 @@ export const linking: LinkingOptions<StackParams> = {
       Tabs: { screens: { Home: 'home', Quests: 'quests', Profile: 'profile' } },
       Record: 'record',
       Activity: 'activities/:id',
+      Cut: 'activities/:id/cut',
       History: 'history',
       LogStrength: 'log-strength',
       ManualActivity: 'add-activity',

@@ -15,6 +15,8 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Record: { sport?: DistanceSport } | undefined;
   Activity: { id: string; justFinished?: boolean };
+  /** With `tooFast`, it opens with the stretches at an impossible pace cut. */
+  Cut: { id: string; tooFast?: boolean };
   History: undefined;
   LogStrength: undefined;
   ManualActivity: undefined;

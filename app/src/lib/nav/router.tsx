@@ -16,6 +16,7 @@ import { ChallengesScene } from '~/views/scenes/challenges';
 import { ChangePasswordScene } from '~/views/scenes/changePassword';
 import { CheckpointScene } from '~/views/scenes/checkpoint';
 import { CourseScene } from '~/views/scenes/course';
+import { CutScene } from '~/views/scenes/cut';
 import { ExpeditionBuilderScene } from '~/views/scenes/expeditionBuilder';
 import { FeedScene } from '~/views/scenes/feed';
 import { OwnGoalScene } from '~/views/scenes/goal';
@@ -107,6 +108,11 @@ function Routes({ stage }: { stage: Stage }): ReactElement {
               name="Activity"
               component={ActivityScene}
               options={{ title: t('Activity') }}
+            />
+            <Stack.Screen
+              name="Cut"
+              component={CutScene}
+              options={{ title: t('Cut a stretch') }}
             />
             <Stack.Screen
               name="History"

@@ -7,6 +7,7 @@ import { useChallengeReporter } from '../challenges/useChallengeReporter';
 import { useNotifications } from '../notifications/useNotifications';
 import { useRecordingRecovery } from './useRecordingRecovery';
 import { useDeadlines } from '../quests/useDeadlines';
+import { useSportFollower } from '../recorder/useSportFollower';
 import { useStravaLookBack } from '../strava/useStravaLookBack';
 import { useSync } from '../sync/useSync';
 import { clearCopies } from '../upload/copies';
@@ -15,6 +16,7 @@ import { clearCopies } from '../upload/copies';
 export function Shell(): ReactElement {
   useSync(useProfile().id);
   useRecordingRecovery();
+  useSportFollower();
   useDeadlines();
   useReopenOffer();
   useChallengeReporter();

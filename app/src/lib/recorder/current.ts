@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@eqt/core/time';
-import { liveFigures, trackLine } from '@eqt/core/track/track';
+import { liveFigures, outlineTrack, trackLine } from '@eqt/core/track/track';
 import { stopUpdates } from '../location/updates';
 import { publishLive, type LiveRecording } from './live';
 import { openPause } from './recording';
@@ -31,8 +31,8 @@ function describe(session: Session): LiveRecording {
     heardAt: session.heardAt,
     weakSignal: unusableSince !== null,
     figures: liveFigures(track),
-    impossiblePace: track.ledger.pace.found,
     line: () => trackLine(track),
+    outline: () => outlineTrack(track),
   };
 }
 

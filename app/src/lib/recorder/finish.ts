@@ -1,12 +1,22 @@
+import type { DistanceSport } from '@eqt/core/api/common';
+import { toInstant } from '@eqt/core/time';
+import type { Doubt } from '@eqt/core/track/fastStretches';
 import { noGpsSecUntil } from '@eqt/core/track/silence';
-import { summariseTrack } from '@eqt/core/track/track';
+import { outlineTrack, summariseTrack } from '@eqt/core/track/track';
+import Constants from 'expo-constants';
 import { t } from 'i18next';
+import { storeActivity } from '../data/activityWrites';
 import { transact } from '../db';
 import { current, inTurn, stopUnneededUpdates } from './current';
 import { deleteRecording } from './erase';
+import {
+  closeRecording,
+  cutSummary,
+  keptStart,
+  spanOfStretch,
+} from './figures';
 import { logConditions } from './logging';
-import { trackUntil } from './replay';
-import { saveActivity } from './saveActivity';
+import { measureAgain, storeOutline } from './outline';
 import { nowIn, saveSession, type Session } from './session';
 import { dropSnapshotsFrom } from './snapshots';
 import { defaultTitle } from './title';
@@ -22,8 +32,18 @@ const close = (work: (session: Session) => Promise<void>): Promise<string> =>
     return session.recording.id;
   });
 
-/** Resolves to the activity's id. What follows `trimAt` is left out of it, but stays on the phone. */
-export const finishRecording = (trimAt?: number): Promise<string> =>
+export interface Ending {
+  /** The sport that it really was. */
+  sport?: DistanceSport;
+  /** Cuts the stretches at such a pace. Their points stay on the phone. */
+  without?: Doubt;
+}
+
+/** Resolves to the activity's id. */
+export const finishRecording = ({
+  sport,
+  without,
+}: Ending = {}): Promise<string> =>
   close(async session => {
     await logConditions(session);
     await saveSession(session);
@@ -31,19 +51,35 @@ export const finishRecording = (trimAt?: number): Promise<string> =>
       throw new Error(
         t('The phone may be full. Free up some storage, then finish again.'),
       );
-    const { recording, replay } = session;
     await transact(async sql => {
-      const track =
-        trimAt === undefined
-          ? replay.track
-          : await trackUntil(sql, recording, trimAt);
-      const summary = summariseTrack(track);
-      if (trimAt === undefined)
-        summary.detail.noGpsSec = noGpsSecUntil(track, nowIn(session));
+      const recording = { ...session.recording, ...(sport && { sport }) };
+      const track = sport
+        ? await measureAgain(sql, recording)
+        : session.replay.track;
+      const noGpsSec = noGpsSecUntil(track, nowIn(session));
+      const outline = { ...outlineTrack(track), noGpsSec };
+      const fast = without ? outline.fast[without] : [];
+      recording.cuts = fast.map(one => spanOfStretch(one, outline.whole));
+      const { lastFixAt, detail, ...figures } = fast.length
+        ? await cutSummary(sql, recording, outline)
+        : summariseTrack(track);
+      const startedAt = keptStart(recording);
+
       await dropSnapshotsFrom(sql, recording.key, 0);
-      await saveActivity(sql, recording, summary, {
-        title: defaultTitle(recording),
+      await storeOutline(sql, recording.key, outline);
+      await closeRecording(sql, recording, outline, lastFixAt);
+      await storeActivity(sql, recording.accountId, recording.id, {
+        ...figures,
+        detail: {
+          ...detail,
+          ...(!fast.length && { noGpsSec }),
+          recordedOn: Constants.deviceName?.slice(0, 60),
+        },
+        title: defaultTitle({ ...recording, startedAt }),
         sport: recording.sport,
+        source: 'gps',
+        startedAt: toInstant(startedAt),
+        endedAt: toInstant(Math.max(startedAt, lastFixAt ?? 0)),
       });
     });
   });

@@ -1,7 +1,6 @@
 import type { DistanceSport } from '@eqt/core/api/common';
-import type { ImpossiblePace } from '@eqt/core/track/impossiblePace';
 import type { RouteLine } from '@eqt/core/track/line';
-import type { LiveFigures } from '@eqt/core/track/track';
+import type { LiveFigures, Outline } from '@eqt/core/track/track';
 
 /** What the screens see of the open recording. */
 export interface LiveRecording {
@@ -23,9 +22,9 @@ export interface LiveRecording {
   /** Fixes arrive, and none of late was usable. */
   weakSignal: boolean;
   figures: LiveFigures;
-  impossiblePace: ImpossiblePace | null;
   /** Worked out on demand, since nothing is drawn while the phone is locked. */
   line: () => RouteLine[];
+  outline: () => Outline;
 }
 
 /** Undefined until the database has been read. */

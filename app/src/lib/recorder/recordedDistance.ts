@@ -1,7 +1,8 @@
 import type { DistanceSport } from '@eqt/core/api/common';
 import { DAY_MS } from '@eqt/core/time';
+import { keptFigures, keptPieces } from '@eqt/core/track/cut';
 import type { Sql } from '../db/database';
-import { distanceAt } from './legs';
+import { marksOf } from './legs';
 
 const CLOCK_SHIFT = "memory ->> '$.timeline.clockShiftMs'";
 
@@ -22,12 +23,12 @@ export async function recordedDistanceM(
   const recordings = await sql.getAllAsync<{
     key: number;
     shiftMs: number | null;
-    endedAt: number | null;
+    cuts: string;
   }>(
-    `SELECT key, ${CLOCK_SHIFT} AS shiftMs, ended_at AS endedAt FROM recordings
+    `SELECT key, ${CLOCK_SHIFT} AS shiftMs, cuts FROM recordings
      WHERE account_id = ?1 AND ended_at IS NULL AND sport = ?2
      UNION ALL
-     SELECT key, ${CLOCK_SHIFT}, r.ended_at FROM recordings r CROSS JOIN activities a USING (account_id, id)
+     SELECT key, ${CLOCK_SHIFT}, r.cuts FROM recordings r CROSS JOIN activities a USING (account_id, id)
      WHERE r.account_id = ?1 AND r.ended_at > ?3 AND r.started_at < ?4 AND a.sport = ?2`,
     accountId,
     sport,
@@ -35,10 +36,14 @@ export async function recordedDistanceM(
     to + DAY_MS,
   );
   let metres = 0;
-  for (const { key, shiftMs, endedAt } of recordings) {
-    const at = (t: number): Promise<number> =>
-      distanceAt(sql, key, Math.min(t + (shiftMs ?? 0), endedAt ?? Infinity));
-    metres += (await at(to)) - (await at(from));
+  for (const { key, shiftMs, cuts } of recordings) {
+    const shift = shiftMs ?? 0;
+    const pieces = await keptPieces(
+      marksOf(sql, key),
+      [from + shift, to + shift],
+      JSON.parse(cuts),
+    );
+    metres += keptFigures(pieces).distanceM;
   }
   return metres;
 }

@@ -1,5 +1,9 @@
 import type { DistanceSport } from '@eqt/core/api/common';
+import type { Span } from '@eqt/core/track/spans';
 import type { Sql } from '../db/database';
+
+/** The end of a cut that has none. */
+export const FOREVER = Number.MAX_SAFE_INTEGER;
 
 export interface RecordedPause {
   from: number;
@@ -17,11 +21,13 @@ export interface Recording {
   accountId: string;
   sport: DistanceSport;
   startedAt: number;
-  /** Null while it is open. Fixes after it were trimmed off. */
+  /** Null while it is open. Fixes after it were cut off. */
   endedAt: number | null;
-  /** Where a sustained impossible pace began, as noted at Finish. */
+  /** Where a sustained impossible pace began, that no cut touches. */
   tooFastFrom: number | null;
   pauses: RecordedPause[];
+  /** What its activity leaves out, in order. */
+  cuts: Span[];
 }
 
 export function openPause({ pauses }: Recording): RecordedPause | undefined {
@@ -41,14 +47,18 @@ async function selectRecordings(
   ...params: string[]
 ): Promise<Recording[]> {
   const rows = await sql.getAllAsync<
-    Omit<Recording, 'pauses'> & { pauses: string }
+    Omit<Recording, 'pauses' | 'cuts'> & { pauses: string; cuts: string }
   >(
     `SELECT key, id, account_id AS accountId, sport, started_at AS startedAt,
-       ended_at AS endedAt, too_fast_from AS tooFastFrom, pauses
+       ended_at AS endedAt, too_fast_from AS tooFastFrom, pauses, cuts
      FROM recordings WHERE ${where}`,
     ...params,
   );
-  return rows.map(row => ({ ...row, pauses: JSON.parse(row.pauses) }));
+  return rows.map(row => ({
+    ...row,
+    pauses: JSON.parse(row.pauses),
+    cuts: JSON.parse(row.cuts),
+  }));
 }
 
 /** At most one for each account. */
@@ -81,6 +91,7 @@ export async function insertRecording(
     endedAt: null,
     tooFastFrom: null,
     pauses: [],
+    cuts: [],
   };
 }
 
@@ -97,12 +108,14 @@ export async function storePauses(
 
 export async function storeEnd(
   sql: Sql,
-  { key, endedAt, tooFastFrom }: Recording,
+  { key, sport, endedAt, tooFastFrom, cuts }: Recording,
 ): Promise<void> {
   await sql.runAsync(
-    'UPDATE recordings SET ended_at = ?, too_fast_from = ? WHERE key = ?',
+    'UPDATE recordings SET sport = ?, ended_at = ?, too_fast_from = ?, cuts = ? WHERE key = ?',
+    sport,
     endedAt,
     tooFastFrom,
+    JSON.stringify(cuts),
     key,
   );
 }

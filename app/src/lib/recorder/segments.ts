@@ -3,11 +3,12 @@ import type { Fix } from '@eqt/core/track/fix';
 import { drainGate, passGate, startGate } from '@eqt/core/track/gate';
 import { toSample } from '@eqt/core/track/sample';
 import { seaLevelM } from '@eqt/core/track/seaLevel';
+import { spanWithout, type Span } from '@eqt/core/track/spans';
 import { toTenths } from '@eqt/core/track/splits';
 import { read } from '../db';
 import type { Sql } from '../db/database';
 import { FIXES_PER_CALL, loadFixesAfter } from './fixes';
-import { loadFinishedRecording } from './recording';
+import { FOREVER, loadFinishedRecording } from './recording';
 
 async function loadBetween(
   sql: Sql,
@@ -38,7 +39,7 @@ const aboveSea = (fix: Fix): Fix => ({
   altM: fix.altM === null ? null : toTenths(fix.altM - seaLevelM(fix)),
 });
 
-/** The accepted fixes between pauses, unsmoothed, with heights above sea level. Empty if the activity was not recorded on this phone. */
+/** The accepted fixes between pauses and cuts, unsmoothed, with heights above sea level. Empty if the activity was not recorded on this phone. */
 export const recordedSegments = (
   accountId: string,
   activityId: string,
@@ -46,19 +47,15 @@ export const recordedSegments = (
   read(async sql => {
     const recording = await loadFinishedRecording(sql, accountId, activityId);
     if (!recording) return [];
-    const { key, sport, startedAt, endedAt, pauses } = recording;
+    const { key, sport, startedAt, pauses, cuts } = recording;
+    const holes = pauses.map(({ from, to }): Span => [from, to ?? FOREVER]);
     const segments: Fix[][] = [];
-    for (const [index, from] of [
-      startedAt,
-      ...pauses.map(({ to }) => to),
-    ].entries()) {
-      const to = Math.min(pauses[index]?.from ?? Infinity, endedAt ?? Infinity);
-      if (from !== null)
-        segments.push(
-          withoutOutliers(sport, await loadBetween(sql, key, from, to)).map(
-            aboveSea,
-          ),
-        );
+    for (const [from, to] of spanWithout(
+      [startedAt, FOREVER],
+      [...holes, ...cuts],
+    )) {
+      const fixes = await loadBetween(sql, key, from, to);
+      segments.push(withoutOutliers(sport, fixes).map(aboveSea));
     }
     return segments.filter(fixes => fixes.length);
   });

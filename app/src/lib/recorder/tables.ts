@@ -44,3 +44,26 @@ export const recorderTables = `
     PRIMARY KEY (recording, slot)
   );
 `;
+
+/**
+ * Legs get every running total, and a finished recording its outline. Older ones get both when they
+ * are first cut. An end that was trimmed becomes a cut.
+ */
+export const cutTables = `
+  ALTER TABLE recording_legs ADD COLUMN moving_sec REAL;
+  ALTER TABLE recording_legs ADD COLUMN gain_m REAL;
+  ALTER TABLE recording_legs ADD COLUMN loss_m REAL;
+  ALTER TABLE recording_legs ADD COLUMN bridged_m REAL;
+  ALTER TABLE recording_legs ADD COLUMN no_gps_sec REAL;
+  CREATE INDEX recording_legs_by_distance ON recording_legs (recording, total_m) WHERE moving_sec IS NOT NULL;
+
+  CREATE TABLE recording_outlines (
+    recording INTEGER PRIMARY KEY REFERENCES recordings (key) ON DELETE CASCADE,
+    track_version INTEGER NOT NULL,
+    outline TEXT NOT NULL
+  );
+
+  ALTER TABLE recordings ADD COLUMN cuts TEXT NOT NULL DEFAULT '[]';
+  UPDATE recordings SET cuts = json_array(json_array(ended_at, ${Number.MAX_SAFE_INTEGER}))
+  WHERE ended_at + 30000 < (SELECT max(t) FROM recording_fixes WHERE recording = key)
+`;

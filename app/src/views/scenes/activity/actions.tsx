@@ -1,13 +1,14 @@
 import type { Activity } from '@eqt/core/api/activities';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '~/hooks/useAction';
 import { useConfirm } from '~/hooks/useConfirm';
 import { useUnits } from '~/hooks/useProfile';
 import { outlookLines } from '~/lib/corrections/wording';
-import { changeActivity } from '~/lib/data/activityWrites';
 import { commit, readOnce } from '~/lib/data/commit';
 import { foresee } from '~/lib/data/foresee';
+import { changeSport as saveSport } from '~/lib/recorder/sport';
 import { SPORT_ICONS } from '~/util/sports';
 import { Card } from '~/views/components/card';
 import { ListRow } from '~/views/components/list/row';
@@ -18,14 +19,13 @@ import { useSameOuting } from './useSameOuting';
 
 interface Props {
   activity: Activity;
-  /** Given only where this phone has the points. */
-  onTrim?: () => void;
 }
 
-export function Actions({ activity, onTrim }: Props): ReactElement {
+export function Actions({ activity }: Props): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
   const confirm = useConfirm();
+  const navigation = useNavigation();
   const remove = useDelete(activity);
   const sameOuting = useSameOuting(activity);
   const other = activity.sport === 'run' ? 'ride' : 'run';
@@ -47,7 +47,7 @@ export function Actions({ activity, onTrim }: Props): ReactElement {
       confirm: changeLabel,
       destructive: false,
     });
-    if (agreed) await commit(changeActivity, activity.id, { sport: other });
+    if (agreed) await commit(saveSport, activity.id, other);
   });
 
   return (
@@ -68,12 +68,12 @@ export function Actions({ activity, onTrim }: Props): ReactElement {
             onPress={() => sameOuting.run()}
           />
         )}
-        {onTrim && (
+        {activity.source === 'gps' && !!activity.polyline && (
           <ListRow
             icon="cut-outline"
-            title={t('Trim the end')}
-            subtitle={t('If you forgot to press Finish')}
-            onPress={onTrim}
+            title={t('Cut a stretch')}
+            subtitle={t('The drive home, or a lift in the middle')}
+            onPress={() => navigation.navigate('Cut', { id: activity.id })}
           />
         )}
         <ListRow

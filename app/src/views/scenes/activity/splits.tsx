@@ -86,7 +86,10 @@ export function Splits({ sport, detail, whole }: Props): ReactElement | null {
             style={[styles.row, { borderColor: colors.border }]}
           >
             <NumberCircle
-              value={Math.min((index + 1) * length, singles.length)}
+              value={
+                index * length +
+                Math.max(1, Math.round(split.distanceM / METRES_PER[units]))
+              }
               hollow={!isFull(split)}
             />
             <Column gap="none" style={styles.rate}>

@@ -1,41 +1,29 @@
-import type { Activity } from '@eqt/core/api/activities';
-import { hasImpossibleSplit } from '@eqt/core/track/impossiblePace';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { RecordedSpan } from '~/lib/recorder/trim';
 import { formatClock } from '~/util/dates';
 import { Notice } from '~/views/components/notice';
 
-interface Props {
-  activity: Activity;
-  span: RecordedSpan;
-  onTrim: (endMs: number) => void;
-}
-
 export function TooFastNotice({
-  activity: { sport, detail },
-  span: { tooFastFrom },
-  onTrim,
-}: Props): ReactElement | null {
+  id,
+  from,
+}: {
+  id: string;
+  from: number;
+}): ReactElement {
   const { t } = useTranslation();
-  if (
-    tooFastFrom === null ||
-    sport === 'strength' ||
-    !hasImpossibleSplit(sport, detail?.kmSplits ?? [])
-  )
-    return null;
-  const time = formatClock(tooFastFrom);
+  const navigation = useNavigation();
   return (
     <Notice
       tone="warning"
       title={t('Did you get into a vehicle?')}
       message={t(
-        'From {{time}} the pace is beyond an athlete. Trim the end, or change the sport below.',
-        { time },
+        'From {{time}} the pace is beyond an athlete. Cut that stretch, or change the sport.',
+        { time: formatClock(from) },
       )}
       action={{
-        label: t('Trim at {{time}}', { time }),
-        onPress: () => onTrim(tooFastFrom),
+        label: t('See the cut'),
+        onPress: () => navigation.navigate('Cut', { id, tooFast: true }),
       }}
     />
   );

@@ -16,6 +16,7 @@ import { LiveMap } from './liveMap';
 import { Page } from './page';
 import { LostSignalNotice, RecoveredNotice, UnsavedNotice } from './trouble';
 import type { Gesture } from './useFinish';
+import { useSecondTap } from './useSecondTap';
 
 interface Props extends AccessProps {
   live: LiveRecording;
@@ -27,6 +28,7 @@ export function Running({ live, finish, ...accessProps }: Props): ReactElement {
   const resume = useAction(resumeRecording);
   const lines = useMemo(() => live.line(), [live]);
   const allowed = canRecord(accessProps.access);
+  const isSecondTap = useSecondTap(live);
 
   return (
     <Page
@@ -48,7 +50,7 @@ export function Running({ live, finish, ...accessProps }: Props): ReactElement {
                 grow
                 icon="pause"
                 label={t('Pause')}
-                onPress={pauseRecording}
+                onPress={() => isSecondTap() || pauseRecording()}
               />
             ) : (
               <Button
@@ -59,7 +61,12 @@ export function Running({ live, finish, ...accessProps }: Props): ReactElement {
                 onPress={() => resume.run()}
               />
             )}
-            <FinishButton onFinish={finish.run} />
+            <FinishButton
+              onFinish={gesture => {
+                if (gesture === 'hold' || !isSecondTap())
+                  void finish.run(gesture);
+              }}
+            />
           </Inline>
         </>
       }
@@ -74,7 +81,7 @@ export function Running({ live, finish, ...accessProps }: Props): ReactElement {
       <LostSignalNotice live={live} />
       <NextCheckpoint
         sport={live.sport}
-        liveDistanceM={live.figures.distanceM}
+        liveDistanceM={live.figures.believableM}
         startedAt={live.startedAt}
       />
       <LiveMap lines={lines} position={live.figures.position} />
