@@ -55,6 +55,13 @@ async function check(platform: string, path: string): Promise<void> {
     [],
     `${platform}: lacks a background part`,
   );
+  assert.deepEqual(
+    sources.filter(source =>
+      /\/(zod\/.*locales|dayjs\/locale)\/(?!en\.)/.test(source),
+    ),
+    [],
+    `${platform}: holds unused languages`,
+  );
   assert.ok(
     bundle.includes(SERVER_URL),
     `${platform}: ignores EXPO_PUBLIC_SERVER_URL`,

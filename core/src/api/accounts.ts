@@ -8,6 +8,7 @@ import {
   textSchema,
   unitsSchema,
 } from './common';
+import { listOf } from './lists';
 import { stampsSchema } from './stamps';
 
 export const emailSchema = z
@@ -28,7 +29,10 @@ const passwordSchema = z.string().min(1, 'must not be empty').max(200);
 export const profileFieldsSchema = z.object({
   displayName: nameSchema(2, 30),
   units: unitsSchema,
-  sports: z.array(sportSchema).min(1, 'needs at least one sport').max(3),
+  sports: listOf(sportSchema, 3).refine(
+    all => all.length > 0,
+    'needs at least one sport',
+  ),
 });
 export type ProfileFields = z.infer<typeof profileFieldsSchema>;
 

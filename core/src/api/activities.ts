@@ -7,6 +7,7 @@ import {
   nameSchema,
   textSchema,
 } from './common';
+import { listOf } from './lists';
 import { stampsSchema } from './stamps';
 import { twinsSchema } from './twins';
 
@@ -24,7 +25,7 @@ export const ACTIVITY_LIMITS = {
 const amount = (max: number): z.ZodNumber =>
   z.number().min(0, 'must not be negative').max(max, `must be at most ${max}`);
 
-const indexesSchema = z.array(z.int().min(0)).max(ACTIVITY_LIMITS.pauses);
+const indexesSchema = listOf(z.int().min(0), ACTIVITY_LIMITS.pauses);
 
 const splitSchema = z.object({
   distanceM: z.number().min(0),
@@ -41,12 +42,10 @@ export const trackDetailSchema = z.object({
   segmentStarts: indexesSchema,
   /** Indexes into the polyline that were reached by bridging lost signal. */
   bridgeEnds: indexesSchema,
-  kmSplits: z.array(splitSchema).max(ACTIVITY_LIMITS.splits),
-  mileSplits: z.array(splitSchema).max(ACTIVITY_LIMITS.splits),
+  kmSplits: listOf(splitSchema, ACTIVITY_LIMITS.splits),
+  mileSplits: listOf(splitSchema, ACTIVITY_LIMITS.splits),
   /** Pairs of distance and altitude, in metres. A recording's are above the WGS 84 ellipsoid, as phones report them. */
-  heights: z
-    .array(z.tuple([z.number(), z.number()]))
-    .max(ACTIVITY_LIMITS.heights),
+  heights: listOf(z.tuple([z.number(), z.number()]), ACTIVITY_LIMITS.heights),
   /** The server's clock less the phone's, where the two differed. */
   clockOffsetMs: z.number().min(-1e13).max(1e13).optional(),
   noGpsSec: z.number().min(0),
@@ -101,8 +100,8 @@ export const activityInputSchema = z
       .nullable()
       .default(null),
     detail: trackDetailSchema.nullable().default(null),
-    pauses: z.array(pauseSchema).max(ACTIVITY_LIMITS.pauses).default([]),
-    sets: z.array(strengthSetSchema).max(ACTIVITY_LIMITS.sets).default([]),
+    pauses: listOf(pauseSchema, ACTIVITY_LIMITS.pauses).default([]),
+    sets: listOf(strengthSetSchema, ACTIVITY_LIMITS.sets).default([]),
   })
   .refine(activity => activity.startedAt <= activity.endedAt, {
     path: ['endedAt'],

@@ -6,6 +6,7 @@ import {
   pointSchema,
   textSchema,
 } from './common';
+import { listOf } from './lists';
 
 export const GOAL_LIMITS = {
   minM: 1000,
@@ -19,8 +20,11 @@ export const GOAL_LIMITS = {
 
 const heightSchema = z.number().min(-500).max(9000);
 
-const perPoint = <Value extends z.ZodType>(value: Value): z.ZodArray<Value> =>
-  z.array(value).min(2).max(GOAL_LIMITS.points);
+const perPoint = <Value extends z.ZodType>(value: Value) =>
+  listOf(value, GOAL_LIMITS.points).refine(
+    all => all.length >= 2,
+    'must have at least 2 entries',
+  );
 
 const risesFromZero = (marks: number[]): boolean =>
   marks[0] === 0 &&
@@ -39,16 +43,15 @@ const ownCourseSchema = z
       .describe('The distance from the start to each coordinate'),
     heightsM: perPoint(heightSchema).nullable(),
     climbM: z.number().min(0).max(GOAL_LIMITS.maxM).nullable(),
-    checkpoints: z
-      .array(
-        pointSchema.extend({
-          name: nameSchema(1, GOAL_LIMITS.nameChars),
-          km: z.number().max(GOAL_LIMITS.maxM / 1000),
-          heightM: heightSchema.optional(),
-          about: textSchema(0, GOAL_LIMITS.aboutChars).optional(),
-        }),
-      )
-      .max(GOAL_LIMITS.checkpoints)
+    checkpoints: listOf(
+      pointSchema.extend({
+        name: nameSchema(1, GOAL_LIMITS.nameChars),
+        km: z.number().max(GOAL_LIMITS.maxM / 1000),
+        heightM: heightSchema.optional(),
+        about: textSchema(0, GOAL_LIMITS.aboutChars).optional(),
+      }),
+      GOAL_LIMITS.checkpoints,
+    )
       .refine(
         all => !all.length || risesFromZero(all.map(({ km }) => km)),
         RISING,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, shownNameSchema, sportSchema, textSchema } from './common';
+import { listOf } from './lists';
 import { enrollmentSchema } from './quests';
 
 /** `PATCH /notification-prefs` takes any of these. */
@@ -80,5 +81,5 @@ export type Outbox = z.infer<typeof outboxSchema>;
 /** `POST /notifications/received`: this installation needs these entries no more. */
 export const receiptSchema = z.object({
   token: tokenSchema,
-  ids: z.array(idSchema).max(OUTBOX_PAGE),
+  ids: listOf(idSchema, OUTBOX_PAGE),
 });

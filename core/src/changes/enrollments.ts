@@ -2,6 +2,7 @@ import type { Enrollment, Quest } from '../api/quests';
 import { findCatalogueQuest } from '../catalogue/quests';
 import {
   abandon,
+  checkRoom,
   checkStart,
   closeEarlierTries,
   findTry,
@@ -75,6 +76,7 @@ export async function enrol(
   if (!at) checkStart(request);
   const joined = newEnrollment(request);
   const before = sameTry(joined, existing);
+  if (!before) checkRoom(existing, now);
   const after = before ? joinedTwice(before, joined, existing) : joined;
   return storeTry(context, { before, after }, existing);
 }

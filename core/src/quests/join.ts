@@ -215,3 +215,22 @@ export const unlessReplaced = (
   )
     ? replace(enrollment)
     : enrollment;
+
+const LIMITS = { active: 100, ever: 5000 };
+
+/** Each active quest is recounted at every save. */
+export function checkRoom(existing: readonly Enrollment[], now: number): void {
+  const active = existing.filter(row => asOf(row, now).state === 'active');
+  if (active.length >= LIMITS.active)
+    throw new Refusal(
+      409,
+      'too_many_quests',
+      `You can be on at most ${LIMITS.active} quests at once. Finish or abandon one first.`,
+    );
+  if (existing.length >= LIMITS.ever)
+    throw new Refusal(
+      409,
+      'too_many_quests',
+      `An account can hold at most ${LIMITS.ever} tries at quests.`,
+    );
+}

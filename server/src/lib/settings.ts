@@ -29,6 +29,7 @@ const fields = z.object({
   DATABASE_POOL_SIZE: wholeNumber(2, 500).default(10),
   SECRET_KEY: z.string().min(32, 'must have at least 32 characters').optional(),
   RATE_LIMIT_FACTOR: wholeNumber(1, 10_000).default(1),
+  STORAGE_LIMIT_MB: wholeNumber(1, 1_000_000).default(2000),
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info', 'debug'])
     .default('info'),

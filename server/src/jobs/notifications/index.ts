@@ -1,4 +1,5 @@
-import { HOUR_MS } from '@eqt/core/time';
+import { HOUR_MS, SECOND_MS } from '@eqt/core/time';
+import { passOnNews } from '../../lib/notifications/audience';
 import { pruneOutbox } from '../../lib/notifications/outbox';
 import type { Services } from '../../lib/services';
 
@@ -6,6 +7,10 @@ export async function registerNotificationJobs({
   jobs,
   db,
   clock,
+  transaction,
 }: Services): Promise<void> {
   jobs.sweep('prune-outbox', HOUR_MS, () => pruneOutbox(db, clock.now()));
+  jobs.sweep('friend-news', 2 * SECOND_MS, async () => {
+    while (await transaction(passOnNews));
+  });
 }

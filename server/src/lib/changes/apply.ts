@@ -8,6 +8,7 @@ import type { Db } from '../db/types';
 import { takeTurn, type Turn } from '../db/withAthlete';
 import { notify } from '../notifications/notify';
 import type { Services } from '../services';
+import { withinLimit } from './storageLimit';
 import { postgresStore } from './store';
 
 type Typed<Type extends keyof Changes> = Change<Type> & { type: Type };
@@ -15,10 +16,11 @@ type Typed<Type extends keyof Changes> = Change<Type> & { type: Type };
 /** Applies a change under the athlete's lock, and tells of what it brought about. */
 export async function applyInTurn<Type extends keyof Changes>(
   tx: Db,
-  { userId, now, bulk }: Turn,
+  turn: Turn,
   change: Typed<Type>,
 ): Promise<Applied<Type>> {
-  const store = postgresStore(tx, userId);
+  const { userId, now, bulk } = turn;
+  const store = withinLimit(postgresStore(tx, userId), tx, turn);
   const applied = await applyChange<Type>(
     { store, userId, now, checksDates: true },
     change,

@@ -42,7 +42,12 @@ export async function withAthlete<T>(
 }
 
 /** Whose data a write changes, and when. A `bulk` write is part of an import, which sends one summary. */
-export type Turn = { userId: string; now: number; bulk?: boolean };
+export type Turn = {
+  userId: string;
+  now: number;
+  storageMb: number;
+  bulk?: boolean;
+};
 
 export const takeTurn = <T>(
   services: Services,
@@ -50,5 +55,9 @@ export const takeTurn = <T>(
   work: (tx: Db, turn: Turn) => Promise<T>,
 ): Promise<T> =>
   withAthlete(services, userId, tx =>
-    work(tx, { userId, now: services.clock.now() }),
+    work(tx, {
+      userId,
+      now: services.clock.now(),
+      storageMb: services.settings.STORAGE_LIMIT_MB,
+    }),
   );

@@ -4,6 +4,7 @@ import { and, eq, inArray, lt, or, sql } from 'drizzle-orm';
 import { prepared } from '../db/prepared';
 import { activities } from '../db/schema/activities';
 import { athletes } from '../db/schema/athletes';
+import { friendNews } from '../db/schema/friendNews';
 import { friendships } from '../db/schema/friendships';
 import { notificationPrefs } from '../db/schema/notificationPrefs';
 import { outbox } from '../db/schema/outbox';
@@ -42,6 +43,11 @@ export async function retract(
   keys: string[],
 ): Promise<void> {
   if (!keys.length) return;
+  await tx
+    .delete(friendNews)
+    .where(
+      and(eq(friendNews.userId, athleteId), inArray(friendNews.key, keys)),
+    );
   await tx
     .delete(outbox)
     .where(

@@ -34,6 +34,8 @@ export const athletes = pgTable(
     changes: bigint({ mode: 'number' }).notNull().default(0),
     /** The rules by which their history was last settled and counted. */
     rulesVersion: integer().notNull().default(1),
+    /** At least the size of their activities: it grows with each write, and is measured when it passes the limit. */
+    writtenBytes: bigint({ mode: 'number' }).notNull().default(0),
     ...edited,
     createdAt: instant().notNull(),
   },

@@ -65,7 +65,7 @@ export async function startImport(
  */
 export async function addLook(
   db: Db,
-  turn: Turn,
+  turn: Pick<Turn, 'userId' | 'now'>,
   kind: 'lookBack' | 'catchUp',
 ): Promise<void> {
   const { userId, now } = turn;

@@ -22,7 +22,7 @@ export const wakeTasks = ({ jobs }: Services): void => jobs.hasten(TASK_SWEEP);
 
 export async function addTask(
   db: Db,
-  { userId, now }: Turn,
+  { userId, now }: Pick<Turn, 'userId' | 'now'>,
   task: NewTask,
 ): Promise<void> {
   await db
