@@ -32,7 +32,7 @@ export function QuestHero({ title, ...picture }: Props): ReactElement {
     <Panorama {...picture} detailed height={trail?.relief ? 180 : 84}>
       <Inline gap="m" padded align="flex-start" style={{ paddingBottom: 4 }}>
         <Column gap="xs" grow>
-          <AppText variant="title" color="onFill">
+          <AppText variant="title" color="onFill" balanced>
             {title}
           </AppText>
           {lines.length > 0 && (

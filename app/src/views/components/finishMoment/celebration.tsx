@@ -99,7 +99,13 @@ export function Celebration({
                   ? t('Quest complete')
                   : t('Challenge complete')}
               </AppText>
-              <AppText variant="figure" color="onFill" role="heading" center>
+              <AppText
+                variant="figure"
+                color="onFill"
+                role="heading"
+                center
+                balanced
+              >
                 {badge.title}
               </AppText>
             </Column>

@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  Text,
+  type TextProps,
+  type TextStyle,
+} from 'react-native';
 import { useTheme } from '~/hooks/useTheme';
 import { scaled, type ColorName } from '~/util/theme';
+
+const BALANCED = Platform.select({ web: { textWrap: 'balance' } as TextStyle });
 
 interface Props extends TextProps {
   variant?: keyof typeof variants;
@@ -11,6 +19,8 @@ interface Props extends TextProps {
   center?: boolean;
   /** Takes the free space of its row. */
   grow?: boolean;
+  /** Breaks into lines of even length, where the platform can. */
+  balanced?: boolean;
 }
 
 export function AppText({
@@ -20,6 +30,7 @@ export function AppText({
   italic,
   center,
   grow,
+  balanced,
   style,
   ...rest
 }: Props): ReactElement {
@@ -40,8 +51,10 @@ export function AppText({
         italic && styles.italic,
         center && styles.center,
         grow && styles.grow,
+        balanced && BALANCED,
         style,
       ]}
+      textBreakStrategy={balanced ? 'balanced' : undefined}
       {...rest}
     />
   );

@@ -148,7 +148,7 @@ function Preview({ title, drawing }: Picture): ReactElement {
         </Svg>
       </View>
       <AppText variant="small" color="muted" italic center>
-        {t('Only this picture is shared. It shows none of your recordings.')}
+        {t('Only this picture is shared.')}
       </AppText>
     </Screen>
   );
