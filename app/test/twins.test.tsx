@@ -137,6 +137,7 @@ test('"Same outing as…" joins two activities, and can be undone', async () => 
     `${day.toDateString().slice(0, 3)} ${day.toTimeString().slice(0, 5)} · 12.00 km · Wrong clock`,
   );
   await screen.findByText(/You said that these are one outing/);
+  await screen.findByText(/one outing, and the other copy counts/);
   expect(await countedKm()).toBe(12);
   await press('Undo my choice');
   await waitFor(async () => expect(await countedKm()).toBe(22));

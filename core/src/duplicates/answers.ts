@@ -1,6 +1,12 @@
 import type { Activity } from '../api/activities';
 import { spanOf } from './copy';
-import { loadAround, settleAll, type History, type Settleable } from './settle';
+import {
+  loadAround,
+  settleAll,
+  type History,
+  type Routed,
+  type Settleable,
+} from './settle';
 
 /** An edit that an answer makes to one activity. */
 export type Ruling = Pick<Activity, 'id'> &
@@ -51,36 +57,52 @@ function merged(rows: Settleable[], ...rulings: Ruling[]): Ruling[] {
     .sort((a, b) => saysSomething(b) - saysSomething(a));
 }
 
+/** The activities that bear on those of `pair`. */
 async function rowsAround<Row extends Settleable>(
   pair: Row[],
   history: History<Row>,
 ): Promise<Row[]> {
   const spans = pair.map(spanOf);
-  const { rows } = await loadAround(
+  const { rows, groups } = await loadAround(
     {
       from: Math.min(...spans.map(span => span.from)),
       to: Math.max(...spans.map(span => span.to)),
     },
     history,
   );
-  return rows;
+  const related = groups
+    .map(group => group.map(copy => copy.activity.id))
+    .filter(ids => pair.some(({ id }) => ids.includes(id)))
+    .flat();
+  return rows.filter(
+    ({ id }) => related.includes(id) || pair.some(own => own.id === id),
+  );
 }
 
-const settleWith = <Row extends Settleable>(
+/** Gives a way to settle `rows` as they would be after some rulings. It reads each route once. */
+function trials<Row extends Settleable>(
   rows: Row[],
-  rulings: Ruling[],
-  { activities }: History<Row>,
-): Promise<Row[]> =>
-  settleAll(
-    rows.map(row => ({ ...row, ...rulings.find(({ id }) => id === row.id) })),
-    activities,
-  );
+  history: History<Row>,
+): (rulings: Ruling[]) => Promise<Row[]> {
+  const routes: Routed[] = [];
+  async function loadRoutes(ids: string[]): Promise<Routed[]> {
+    const missing = ids.filter(id => !routes.some(route => route.id === id));
+    routes.push(...(await history.activities(missing)));
+    return routes;
+  }
+  return rulings =>
+    settleAll(
+      rows.map(row => ({ ...row, ...rulings.find(({ id }) => id === row.id) })),
+      loadRoutes,
+    );
+}
 
 export async function answersFor<Row extends Settleable>(
   [a, b]: [Row, Row],
   history: History<Row>,
 ): Promise<Answers<Row>> {
   const rows = await rowsAround([a, b], history);
+  const settleWith = trials(rows, history);
 
   /** The first of some ways that brings the result about, or else the last. Each says more than the one before. */
   async function gentlest(
@@ -89,7 +111,7 @@ export async function answersFor<Row extends Settleable>(
   ): Promise<{ edits: Ruling[]; after: Row[] }> {
     const [way = [], ...rest] = ways;
     const edits = merged(rows, ...way);
-    const after = await settleWith(rows, edits, history);
+    const after = await settleWith(edits);
     const find = ({ id }: Row): Row => after.find(row => row.id === id)!;
     return works(find(a), find(b), after) || rest.length === 0
       ? { edits, after }
@@ -152,11 +174,12 @@ export async function partnersOf<Row extends Settleable>(
   own: Row,
   history: History<Row>,
 ): Promise<string[]> {
-  const rows = await rowsAround([own], history);
+  const { rows } = await loadAround(spanOf(own), history);
+  const settleWith = trials(rows, history);
   const versions = [rows];
   for (const { id, choice } of rows) {
     if (choice !== 'both' && choice !== 'checked') continue;
-    const version = await settleWith(rows, [{ id, choice: null }], history);
+    const version = await settleWith([{ id, choice: null }]);
     const involves = (row: Row): boolean =>
       row.id === id || row.duplicateOf === id;
     versions.push(version.filter(involves));

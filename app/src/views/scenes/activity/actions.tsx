@@ -87,6 +87,7 @@ export function Actions({ activity }: Props): ReactElement {
         tone="error"
         message={remove.error ?? changeSport.error ?? sameOuting.error}
       />
+      <Notice tone="good" message={sameOuting.result} />
     </>
   );
 }

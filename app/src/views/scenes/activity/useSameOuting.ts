@@ -2,6 +2,7 @@ import type { Activity } from '@eqt/core/api/activities';
 import { titleOf } from '@eqt/core/duplicates/borrow';
 import { formatDistance } from '@eqt/core/units/format';
 import { format } from 'date-fns/format';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction, type Action } from '~/hooks/useAction';
 import { useMenu } from '~/hooks/useMenu';
@@ -13,12 +14,16 @@ import { possibleTwins } from '~/lib/twins/queries';
 const MOST_OFFERED = 8;
 
 /** Offers the nearest runs and rides, and makes the chosen one this activity's twin. */
-export function useSameOuting(activity: Activity): Action<[]> {
+export function useSameOuting(
+  activity: Activity,
+): Action<[]> & { result: string | undefined } {
   const { t } = useTranslation();
   const units = useUnits();
   const ask = useMenu();
 
-  return useAction(async () => {
+  const [isJoined, setJoined] = useState(false);
+
+  const action = useAction(async () => {
     const nearby = await readOnce(possibleTwins, activity);
     const other = await ask({
       title: t('Same outing as…'),
@@ -38,5 +43,11 @@ export function useSameOuting(activity: Activity): Action<[]> {
     });
     if (!other) return;
     await commit(answerPair, [activity.id, other], 'same');
+    setJoined(true);
   });
+  const result = activity.duplicateOf
+    ? t('They are now one outing, and the other copy counts.')
+    : t('They are now one outing, and this copy counts.');
+  const isOne = Boolean(activity.duplicateOf ?? activity.twins?.copies);
+  return { ...action, result: isJoined && isOne ? result : undefined };
 }
