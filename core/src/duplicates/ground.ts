@@ -21,6 +21,7 @@ export interface Alignment {
 }
 
 const SAMPLES = 32;
+const MOST_POINTS = 2000;
 const METRES_PER_DEGREE = (EARTH_RADIUS_M * Math.PI) / 180;
 
 /** A scribble shorter than this shows no ground. */
@@ -40,7 +41,9 @@ export function toGround(
   polyline: string | null,
   distanceM: number,
 ): Ground | null {
-  const points = decodeRoute(polyline, null).flatMap(line => line.points);
+  const all = decodeRoute(polyline, null).flatMap(line => line.points);
+  const every = Math.ceil(all.length / MOST_POINTS);
+  const points = all.filter((_, index) => index % every === 0);
   let drawnM = 0;
   const drawn = points.map(
     (point, index) => (drawnM += haversineM(points[index - 1] ?? point, point)),

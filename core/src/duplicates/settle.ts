@@ -31,6 +31,25 @@ const ALONE: Verdict = { duplicateOf: null, twins: null };
 const reachOf = ({ from, to }: Span): Span =>
   widen({ from, to: to + DAY_MS }, SAME_AS_REACH_MS + 1000);
 
+/** Comparing routes costs the square of their number, and no athlete's day has this many. */
+const MOST_ROUTES_A_DAY = 50;
+
+/** The copies whose routes are worth comparing. */
+function comparable(group: Copy[]): Set<Copy> {
+  const dayOf = ({ start }: Copy): number => Math.floor(start / DAY_MS);
+  const counts = new Map<number, number>();
+  for (const day of group.map(dayOf))
+    counts.set(day, (counts.get(day) ?? 0) + 1);
+  return new Set(
+    group.filter(
+      copy =>
+        !isTyped(copy) &&
+        !isStill(copy) &&
+        counts.get(dayOf(copy))! <= MOST_ROUTES_A_DAY,
+    ),
+  );
+}
+
 /** Judges each group with no routes, and again with those that it asked for. */
 async function judgeGroups(
   groups: Copy[][],
@@ -47,8 +66,9 @@ async function judgeGroups(
     const wanted = new Set<Copy>();
     open = open.filter(group => {
       const before = wanted.size;
+      const routed = comparable(group);
       const groundOf = (copy: Copy): Ground | null => {
-        if (isTyped(copy) || isStill(copy)) return null;
+        if (!routed.has(copy)) return null;
         if (!grounds.has(copy)) wanted.add(copy);
         return grounds.get(copy) ?? null;
       };

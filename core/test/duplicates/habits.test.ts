@@ -371,3 +371,13 @@ test('routes are read only where the times leave doubt', async () => {
   await table.settleAll();
   expect(table.routesRead.sort()).toEqual(['doubt', 'late']);
 });
+
+test('a day with a crowd of activities is settled without its routes', async () => {
+  const table = history(
+    Array.from({ length: 60 }, (_, n) =>
+      hidden(`id${n}`, 10 + n, on(A, 0, 10)),
+    ),
+  );
+  await table.settleAll();
+  expect(table.routesRead).toEqual([]);
+});

@@ -1,4 +1,5 @@
 import type { Activity } from '@eqt/core/api/activities';
+import { titleOf } from '@eqt/core/duplicates/borrow';
 import { formatDistance } from '@eqt/core/units/format';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +12,8 @@ import { deleteActivity } from '~/lib/data/activityWrites';
 import { commit, readOnce } from '~/lib/data/commit';
 
 /** Asks, naming any duplicates that would go too, then deletes and leaves the screen. */
-export function useDelete({ id, title }: Activity): Action<[]> {
+export function useDelete(activity: Activity): Action<[]> {
+  const { id } = activity;
   const { t } = useTranslation();
   const units = useUnits();
   const navigation = useNavigation();
@@ -21,7 +23,7 @@ export function useDelete({ id, title }: Activity): Action<[]> {
     const duplicates = await readOnce(duplicatesOf, id);
     const count = duplicates.length;
     const answer = await ask<{ keep?: string }>({
-      title: t('Delete “{{title}}”?', { title }),
+      title: t('Delete “{{title}}”?', { title: titleOf(activity) }),
       message: count
         ? t(
             'It has {{count}} duplicates. They go too, unless you keep one to count in its place.',
