@@ -1,6 +1,7 @@
+import { readFile } from 'node:fs/promises';
 import { DAY_MS } from '@eqt/core/time';
 import { join, RUN_100_KM } from '@eqt/server/testing/fixtures';
-import { stravaArchive } from '@eqt/utils/files/archive';
+import { stravaArchive, zipOf } from '@eqt/utils/files/archive';
 import { northward } from '@eqt/utils/files/course';
 import { fitFile } from '@eqt/utils/files/fitFile';
 import {
@@ -8,6 +9,7 @@ import {
   expect,
   inspect,
   signIn,
+  tab,
   test,
   text,
 } from './support/fixtures';
@@ -33,17 +35,21 @@ function run(daysAgo, km, title, damaged = false) {
   };
 }
 
-async function choose(page, name, content) {
+async function chooseAll(page, files) {
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Choose files').click();
   await (
     await chooser
-  ).setFiles({
-    name,
-    mimeType: 'application/octet-stream',
-    buffer: Buffer.from(content),
-  });
+  ).setFiles(
+    Object.entries(files).map(([name, content]) => ({
+      name,
+      mimeType: 'application/octet-stream',
+      buffer: Buffer.from(content),
+    })),
+  );
 }
+
+const choose = (page, name, content) => chooseAll(page, { [name]: content });
 
 test('an archive moves a backdated quest', async ({ page, server }) => {
   const ada = await server.signUp('Ada');
@@ -74,6 +80,55 @@ test('an archive moves a backdated quest', async ({ page, server }) => {
   await expect(text(page, /^42\/100 km/)).toBeVisible();
   await text(page, 'Long Sunday').click();
   await expect(text(page, 'Splits')).toBeVisible();
+});
+
+test('several files share a report, which leads to a race, and the export comes back without counting twice', async ({
+  page,
+  server,
+}) => {
+  await signIn(page, await server.signUp('Ada'));
+  await button(page, /^Import/).click();
+  const fit = (daysAgo, km) => run(daysAgo, km, '').file.content;
+  await chooseAll(page, {
+    'Long Sunday.fit': fit(0.4, 60),
+    'old.fit': fit(2900, 21),
+    'original.zip': zipOf({ '123_ACTIVITY.fit': fit(0.1, 12) }),
+    'notes.gpx': 'Not a track',
+  });
+  await expect(text(page, 'Races within reach')).toBeVisible();
+  await expect(text(page, '93.0 km')).toBeVisible();
+  await expect(text(page, /^8 years, /)).toBeVisible();
+  await inspect(page, 'files-payoff');
+  await button(page, /^Imported/).click();
+  await expect(text(page, '123_ACTIVITY.fit')).toBeVisible();
+  await inspect(page, 'files-named');
+  await button(page, /^Imported/).click();
+
+  await button(page, /^Comrades/).click();
+  await expect(text(page, /^Join from 1 Jan \d+$/)).toBeInViewport({
+    ratio: 1,
+  });
+  await text(page, /^Join from 1 Jan \d+$/).click();
+  await expect(page).toHaveURL(/quests\//);
+
+  await page.goto('/');
+  await tab(page, 'Profile').click();
+  await page.getByRole('radio', { name: 'This year' }).click();
+  await text(page, 'Moving time').scrollIntoViewIfNeeded();
+  await inspect(page, 'profile-this-year');
+  await page.goto('/app/settings');
+  const download = page.waitForEvent('download');
+  await button(page, /^Export my data/).click();
+  const exported = await readFile(await (await download).path());
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await page.goto('/app/import');
+  await choose(page, 'endurance-quest-export.zip', exported);
+  await expect(button(page, /^Duplicates skipped: 3/)).toBeVisible();
+  await button(page, /^4 files/).scrollIntoViewIfNeeded();
+  await inspect(page, 'files-earlier');
+  await button(page, /^4 files/).click();
+  await expect(text(page, '93.0 km')).toBeInViewport();
+  await inspect(page, 'files-payoff-dark');
 });
 
 test('an upload shows its progress, can be cancelled, and says why it failed', async ({

@@ -234,3 +234,25 @@ test('leaving during an upload asks first', async () => {
   );
   expect(copies()).toEqual([]);
 });
+
+test('older reports can be reached', async () => {
+  const reports = Array.from({ length: 8 }, (_, n) => ({
+    ...REPORT,
+    id: crypto.randomUUID(),
+    name: `${n}.zip`,
+    createdAt: '2026-01-01T00:00:00.000Z',
+  }));
+  network.server.routes['GET /imports'] = ({ query }) =>
+    query?.before
+      ? { imports: reports.slice(7), next: null }
+      : { imports: reports.slice(0, 7), next: 2 };
+  await pick();
+  await started();
+  await accept();
+  await press('Show older imports');
+  await screen.findByText('6.zip');
+  await press('Show older imports');
+  await press(/^7.zip/);
+  expect(await screen.findByText('54,321 km')).toBeVisible();
+  expect(screen.queryByText('Show older imports')).toBeNull();
+});

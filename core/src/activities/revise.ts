@@ -49,7 +49,7 @@ function bestTimes(
 
 /**
  * A known `externalId` is imported again. Strava's API has the latest word on the figures,
- * an archive has the fuller track, and the athlete's edits outlast both.
+ * an archive has the fuller track, a file is read afresh, and the athlete's edits outlast them all.
  */
 export function reviseByImport(
   stored: Activity,
@@ -58,7 +58,7 @@ export function reviseByImport(
 ): Activity {
   if (stored.deletedAt) return stored;
   const [figures, other] =
-    imported.origin === 'api' ? [imported, stored] : [stored, imported];
+    imported.origin === 'archive' ? [stored, imported] : [imported, stored];
   // Splits that came from Strava's streams are stale once the route is cropped there.
   const isStale =
     stored.origin === 'api' && stored.polyline !== imported.polyline;

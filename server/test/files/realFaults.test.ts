@@ -17,6 +17,7 @@ const run = (fixes, changes = {}) => ({
 const activityIn = async file => (await read('a', file))[0].activity;
 
 const RUN_OF_900_M = {
+  sportGuessed: false,
   sport: 'run',
   distanceM: near(900),
   startedAt: '2026-06-01T08:00:00.000Z',
@@ -43,6 +44,7 @@ test.each([
   ],
   ['F3', 'point-without-place.gpx', [RUN_OF_900_M]],
   ['F4', 'unknown-type-word.gpx', [RUN_OF_900_M]],
+  ['F5', 'slow-ride-as-run.gpx', [{ sport: 'run', sportGuessed: true }]],
   ['F6', 'epoch-point.gpx', [RUN_OF_900_M]],
   [
     'F8',

@@ -1,7 +1,10 @@
 import { stravaArchive } from '@eqt/utils/files/archive';
 import { importFile } from '@eqt/utils/files/drive';
 import { fitFile } from '@eqt/utils/files/fitFile';
+import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
+import { activities } from '../../src/lib/db/schema/activities';
+import { ok } from '../support/client';
 import { DAY, useStrava } from '../strava/support';
 import { runAt, save } from '../support/fixtures';
 import { HOUR, line, row } from './support';
@@ -107,3 +110,23 @@ test.each([
     );
   },
 );
+
+test('a file that comes again is read afresh, under what the athlete has said', async () => {
+  const ann = await world.athlete();
+  const segments = [line({ startMs: yesterday(), speed: 4 })];
+  const file = fitFile([{ segments, distanceM: 2400 }]);
+  await importFile(ann, 'a.fit', file);
+  const [{ id, sportGuessed }] = await ann.stored();
+  expect(sportGuessed).toBe(true);
+  await ok(ann.patch(`/activities/${id}`, { sport: 'ride' }));
+  // As an earlier release might have misread it.
+  await world.server.services.db
+    .update(activities)
+    .set({ distanceM: 240_000 })
+    .where(eq(activities.id, id));
+
+  await importFile(ann, 'a.fit', file);
+  expect(await ann.stored()).toMatchObject([
+    { sport: 'ride', sportGuessed: false, distanceM: 2400 },
+  ]);
+});

@@ -195,15 +195,19 @@ test('an e-bike ride in a FIT file is another sport', async () => {
 });
 
 test.each([
-  [1.2, 'run'],
-  [4.8, 'run'],
-  [7, 'ride'],
+  [1.2, 'run', false],
+  [4.8, 'run', true],
+  [5.5, 'ride', true],
+  [7, 'ride', false],
 ])(
   'with no sport stated, %d m/s is a %s, and the report says so',
-  async (speed, sport) => {
+  async (speed, sport, sportGuessed) => {
     const entries = await read('a', gpxFile({ segments: [line({ speed })] }));
     expect(entries).toMatchObject([
-      { activity: { sport }, note: expect.stringMatching(/from its speed/) },
+      {
+        activity: { sport, sportGuessed },
+        note: expect.stringMatching(/from its speed/),
+      },
     ]);
   },
 );

@@ -30,7 +30,7 @@ function Line({
   ...rest
 }: LineProps): ReactElement {
   const units = useUnits();
-  const { title, startedAt, distanceM } = row;
+  const { title, file, startedAt, distanceM } = row;
   const facts = [
     startedAt && formatDay(startedAt),
     distanceM !== null && formatDistance(distanceM, units),
@@ -41,6 +41,11 @@ function Line({
       subtitle={facts.filter(Boolean).join(' · ')}
       {...rest}
     >
+      {!!file && file !== title && (
+        <AppText variant="caption" color="muted">
+          {file}
+        </AppText>
+      )}
       {!!reason && <AppText variant="small">{reason}</AppText>}
       {children}
     </ListRow>

@@ -67,10 +67,14 @@ export function entryFor(
   if (startMs === null) throw new Unreadable('It has no start time.');
   return {
     key,
-    activity: { ...measure({ ...outing, startMs }, sport), ...identity },
+    activity: {
+      ...measure({ ...outing, startMs }, sport),
+      ...identity,
+      sportGuessed: kind.bySpeed === 'unclear',
+    },
     walk: isWalk(kind.type) || undefined,
     note: kind.bySpeed
-      ? `The file names no sport that we know, so it came in as a ${sport} from its speed. You can change that on the activity.`
+      ? `The file names no sport that we know, so it came in as a ${sport} from its speed.`
       : note,
   };
 }

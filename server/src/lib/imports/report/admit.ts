@@ -66,7 +66,7 @@ function check(
       endedAt: imported.endedAt,
       hiddenStart: imported.hiddenStart ?? false,
       sets: [],
-      sportGuessed: false,
+      sportGuessed: imported.sportGuessed ?? false,
       duplicateOf: null,
       twins: null,
       choice: null,

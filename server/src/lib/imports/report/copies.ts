@@ -32,6 +32,7 @@ function idIn(userId: string, id: string, ownerId: string): string {
 const ownedBy = (userId: string, copy: Activity): Activity => ({
   ...copy,
   id: idIn(userId, copy.id, copy.userId),
+  sameAs: copy.sameAs && idIn(userId, copy.sameAs, copy.userId),
   userId,
   // What the athlete's own file holds is theirs, whatever becomes of the link to Strava.
   origin: copy.origin === 'api' ? 'archive' : copy.origin,

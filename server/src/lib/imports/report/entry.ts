@@ -16,7 +16,10 @@ export type ImportedActivity = Pick<
   | 'polyline'
 > &
   Partial<
-    Pick<Activity, 'detail' | 'pauses' | 'deviceName' | 'hiddenStart'>
+    Pick<
+      Activity,
+      'detail' | 'pauses' | 'deviceName' | 'hiddenStart' | 'sportGuessed'
+    >
   > & {
     origin: NonNullable<Activity['origin']>;
     /** Strava's id in decimal, or a label for a file's content. */
