@@ -146,4 +146,40 @@ test('an expedition over the date line is saved offline', async ({
   await expect
     .poll(async () => (await ada.pull()).quests)
     .toMatchObject([{ title: 'Auckland to Apia' }]);
+  await inspect(page, 'expedition-ends-dark');
+});
+
+test('searched places become checkpoints, and the expedition is renamed and removed', async ({
+  page,
+  server,
+}) => {
+  const ada = await openBuilder(page, server);
+  await addPlace(page, 'UTMB', /^Chamonix/);
+  await addPlace(page, 'Martigny Switzerland', /^Martigny/);
+  await page.getByLabel('Add a place').fill('Genf');
+  await expect(button(page, /^Gen.*Switzerland/).first()).toBeVisible();
+  await inspect(page, 'builder-local-name');
+  await button(page, /^Gen.*Switzerland/)
+    .first()
+    .click();
+  await button(page, 'Continue').click();
+  await button(page, 'Back').click();
+  await expect(text(page, '3 waypoints')).toBeVisible();
+  await button(page, 'Continue').click();
+  await button(page, 'Save expedition').click();
+  await expect(text(page, /to Martigny/)).toBeVisible();
+  await inspect(page, 'expedition-places');
+
+  await button(page, 'Rename').click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Down to the lake');
+  await inspect(page, 'expedition-rename');
+  await button(page, 'Save title').click();
+  await button(page, 'Remove').scrollIntoViewIfNeeded();
+  await inspect(page, 'expedition-actions');
+  await button(page, 'Remove').click();
+  await button(page, 'Remove quest').click();
+  await expect(text(page, 'No expeditions yet')).toBeVisible();
+  await expect
+    .poll(async () => (await ada.pull()).quests)
+    .toMatchObject([{ title: 'Down to the lake', removed: true }]);
 });

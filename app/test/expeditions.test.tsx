@@ -4,7 +4,7 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
-import { openApp, press, signUp, sync, user } from './support/app';
+import { choose, openApp, press, signUp, sync, user } from './support/app';
 import { network } from './support/network';
 
 function layOutMap() {
@@ -71,9 +71,37 @@ test('going back to the route keeps a typed name, and Undo takes the last waypoi
   expect(await screen.findByText('Name must not be empty.')).toBeVisible();
 
   await user.type(screen.getByLabelText('Name'), 'North');
-  await press('Edit route');
+  await press('Back');
   await press('Undo');
   expect(screen.getByText('2 waypoints')).toBeVisible();
   await press('Continue');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('North');
+});
+
+test('searched places stay as checkpoints, and the expedition is renamed and removed offline', async () => {
+  const account = await signUp();
+  await openApp('ExpeditionBuilder');
+  for (const town of ['Bergen', 'Trondheim', 'Tromsø']) {
+    await user.paste(await screen.findByPlaceholderText(/A town/), town);
+    await press(new RegExp(town));
+  }
+  await act(async () => network.setOnline(false));
+  await press('Continue');
+  await press('Save expedition');
+  expect((await screen.findAllByText(/Trondheim/))[0]).toBeVisible();
+
+  await press('Rename');
+  await user.paste(screen.getByLabelText('Title'), 'Up the coast');
+  await press('Save title');
+  await screen.findAllByText('Up the coast');
+  await press('Remove');
+  await choose('Remove quest');
+  await press('Expeditions', 'radio');
+  expect(await screen.findByText('No expeditions yet')).toBeVisible();
+
+  await act(async () => network.setOnline(true));
+  await sync();
+  expect(account.enrollments).toMatchObject([
+    { title: 'Up the coast', state: 'abandoned' },
+  ]);
 });

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { stopsOf } from '@eqt/core/quests/stops';
 import { HOUR_MS } from '@eqt/core/time';
+import { trailOf } from '@eqt/core/trail/trail';
 import { afterAll, expect, test } from 'vitest';
 import { ok } from './support/client';
-import { RUN_100_KM, runAt, save } from './support/fixtures';
+import { join, RUN_100_KM, runAt, save } from './support/fixtures';
 import { startTestServer } from './support/server';
 
 const server = await startTestServer();
@@ -79,6 +81,60 @@ test('an id that is taken changes nothing', async () => {
   ];
   expect(replies.map(reply => reply.status)).toEqual([403, 409, 409]);
   expect((await ann.pull()).quests).toEqual([quest]);
+});
+
+test('named waypoints become checkpoints, and with none between the ends the milestones are quarters', async () => {
+  const ann = await server.signUp();
+  const at = (lon, name?) => ({ lat: 0, lon, name });
+  const waypoints = [
+    at(0),
+    at(0.1, 'Ford'),
+    at(0.1, 'Ford'),
+    at(0.2),
+    at(0.3, 'Hut'),
+  ];
+  const { quest } = await ok(draw(ann, { waypoints }));
+  expect(quest.checkpoints.map(({ name, km }) => [name, km])).toEqual([
+    ['Start', 0],
+    ['Ford', 11.119],
+    ['Hut', quest.target / 1000],
+  ]);
+  const direct = (
+    await ok(draw(ann, { waypoints: [at(0, 'Ford'), at(0.3, 'Hut')] }))
+  ).quest;
+  expect(stopsOf(direct).map(({ name }) => name)).toEqual([
+    '25%',
+    '50%',
+    '75%',
+    'Hut',
+  ]);
+  expect(trailOf(direct).places.map(({ amount }) => amount)).toEqual([
+    0,
+    direct.target,
+  ]);
+});
+
+test('a new name reaches the tries and badges, and removal ends only the open try', async () => {
+  const ann = await server.signUp();
+  const startedAt = server.clock.at(-9 * HOUR_MS);
+  const { quest } = await ok(draw(ann, { startedAt }));
+  await save(
+    ann,
+    runAt(server.clock.at(-8 * HOUR_MS), { distanceM: 50_000, minutes: 300 }),
+  );
+  await join(ann, quest, server.clock.at(-HOUR_MS));
+  await ok(ann.patch(`/quests/${quest.id}`, { title: 'Fiji', removed: true }));
+  await ok(draw(ann, { startedAt }, quest.id));
+
+  const { quests, enrollments, badges } = await ann.pull();
+  expect(quests).toMatchObject([{ title: 'Fiji', removed: true }]);
+  expect(
+    enrollments.map(({ title, state }) => `${title} ${state}`).sort(),
+  ).toEqual(['Fiji abandoned', 'Fiji completed']);
+  expect(badges).toMatchObject([{ title: 'Fiji', deletedAt: null }]);
+  expect(
+    (await ann.patch(`/quests/${RUN_100_KM.id}`, { title: 'Mine' })).status,
+  ).toBe(404);
 });
 
 test('places come with their credit, to signed-in athletes', async () => {

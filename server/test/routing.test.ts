@@ -67,6 +67,7 @@ const ids = {
   enrollments: (await join(owner, RUN_100_KM, clock.at())).id,
   expeditions: (await ok(owner.put(`/expeditions/${randomUUID()}`, expedition)))
     .quest.id,
+  quests: (await ok(owner.put(`/goals/${randomUUID()}`, goal))).quest.id,
   goals: (await ok(owner.put(`/goals/${randomUUID()}`, goal))).quest.id,
   attempts: (await ok(owner.put(`/attempts/${randomUUID()}`, attempt))).id,
   friendships: (
@@ -88,6 +89,7 @@ const BODIES = {
   'put /enrollments/:id': [{ questId: RUN_100_KM.id, startedAt: clock.at() }],
   'patch /enrollments/:id': [{ finishBy: null }],
   'put /goals/:id': [goal],
+  'patch /quests/:id': [{ title: 'Taken' }, { removed: true }],
   'post /enrollments/:id/abandon': [undefined],
   'post /enrollments/:id/reopen': [undefined],
   'put /expeditions/:id': [

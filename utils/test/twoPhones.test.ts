@@ -9,6 +9,7 @@ import { abandonEnrollment } from '~/lib/data/enrollmentWrites';
 import { changeProfile } from '~/lib/data/profileWrites';
 import { getSingle } from '~/lib/data/records';
 import { listParked, listWriteRefs } from '~/lib/data/writes';
+import { changeQuest, storeExpedition } from '~/lib/data/questWrites';
 import { ok } from '../../server/test/support/client';
 import { runAt, save } from '../../server/test/support/fixtures';
 import { joinQuest, record, shownOn, startSite } from './simulation/household';
@@ -174,4 +175,28 @@ test('after a restore the phones give back all that the backup lacks, and nothin
     ],
     badges: [],
   });
+});
+
+test('an expedition renamed on one phone and removed on the other stays so after a restore', async () => {
+  const home = await site.household();
+  const { a, b, api, syncAll } = home;
+  const quest = { id: randomUUID(), title: 'Equator' };
+  const waypoints = [0, 1].map(lon => ({ lat: 0, lon }));
+  await a.run(storeExpedition, quest.id, { ...quest, sport: 'run', waypoints });
+  await syncAll();
+  const backup = await site.backUp();
+
+  await b.run(changeQuest, quest, { title: 'Earlier' });
+  wait(MINUTE_MS);
+  await a.run(changeQuest, quest, { title: 'Later' });
+  await b.run(changeQuest, quest, { removed: true });
+  await syncAll(a, b);
+  await site.restore(backup);
+  await syncAll(b, a);
+  await expectEverywhere(home, {
+    enrollments: [{ title: 'Later', state: 'abandoned' }],
+  });
+  expect((await ok(api.get('/sync'))).quests).toMatchObject([
+    { title: 'Later', removed: true },
+  ]);
 });

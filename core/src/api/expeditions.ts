@@ -6,7 +6,7 @@ import {
   nameSchema,
   pointSchema,
 } from './common';
-import { enrollmentSchema, questSchema } from './quests';
+import { enrollmentSchema, questSchema, questTitleSchema } from './quests';
 
 export const EXPEDITION_LIMITS = {
   minWaypoints: 2,
@@ -15,11 +15,17 @@ export const EXPEDITION_LIMITS = {
   maxM: 20_000_000,
 } as const;
 
+/** One with a name becomes a checkpoint. */
+const waypointSchema = pointSchema.extend({
+  name: nameSchema(1, 100).optional(),
+});
+export type Waypoint = z.infer<typeof waypointSchema>;
+
 /** `PUT /expeditions/:id`, where the id is the new quest's. */
 export const expeditionInputSchema = z.object({
-  title: nameSchema(1, 80),
+  title: questTitleSchema,
   sport: distanceSportSchema,
-  waypoints: z.array(pointSchema),
+  waypoints: z.array(waypointSchema),
   /** Defaults to the quest's id. */
   enrollmentId: idSchema.optional(),
   /** Defaults to now. */

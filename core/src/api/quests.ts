@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { challengeTemplateSchema } from './challenges';
-import { idSchema, instantSchema, pointSchema, sportSchema } from './common';
+import {
+  idSchema,
+  instantSchema,
+  nameSchema,
+  pointSchema,
+  sportSchema,
+} from './common';
 import { stampsSchema } from './stamps';
 
 const checkpointSchema = pointSchema.extend({
@@ -48,10 +54,21 @@ export const questSchema = termsSchema.extend({
       climbM: z.number().nullable(),
     })
     .optional(),
-  /** From the start to the finish; empty for an expedition or a quest with no route. */
+  /** From the start to the finish; empty where no place has a name. */
   checkpoints: z.array(checkpointSchema),
+  /** The athlete has taken their own quest off their lists. Its badges stay. */
+  removed: z.boolean().optional(),
+  editedAt: stampsSchema.optional(),
 });
 export type Quest = z.infer<typeof questSchema>;
+
+export const questTitleSchema = nameSchema(1, 80);
+
+/** `PATCH /quests/:id`, for one of the athlete's own. */
+export const questEditSchema = z
+  .object({ title: questTitleSchema, removed: z.boolean() })
+  .partial();
+export type QuestEdit = z.infer<typeof questEditSchema>;
 
 export const questListSchema = z.object({
   quests: z.array(questSchema),

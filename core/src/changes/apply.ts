@@ -5,6 +5,7 @@ import type { Context, Effects, Setting } from './context';
 import { abandonQuest, joinQuest, reopenQuest } from './enrollments';
 import { editEnrollment, saveExpedition, saveGoal } from './goals';
 import { handBack } from './handBack';
+import { editQuest } from './ownQuests';
 import { passTime, recount } from './upkeep';
 import { measureWindows } from './windows';
 
@@ -16,6 +17,7 @@ const HANDLERS = {
   editEnrollment,
   saveExpedition,
   saveGoal,
+  editQuest,
   startAttempt: attempts.startAttempt,
   reportWindow: attempts.reportWindow,
   cancelAttempt: attempts.cancelAttempt,

@@ -15,6 +15,7 @@ export const ATHLETE_CHANGES = [
   'editEnrollment',
   'saveExpedition',
   'saveGoal',
+  'editQuest',
   'startAttempt',
   'reportWindow',
   'cancelAttempt',

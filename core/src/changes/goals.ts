@@ -65,7 +65,6 @@ export async function editEnrollment(
 const shapeOf = (quest: Quest): string =>
   JSON.stringify([
     quest.ownerId,
-    quest.title,
     quest.sport,
     quest.routeGeoJson ?? quest.target,
   ]);
@@ -78,7 +77,9 @@ async function saveOwnQuest(
 ): Promise<Expedition> {
   const { store, now } = context;
   const known = findCatalogueQuest(made.id) ?? (await store.quest(made.id));
-  if (known && shapeOf(known) !== shapeOf(made)) throw idTaken('quest');
+  const sameTitle = known?.editedAt?.title || known?.title === made.title;
+  if (known && !(sameTitle && shapeOf(known) === shapeOf(made)))
+    throw idTaken('quest');
   if (!known) await store.putQuests([made]);
   const quest = known ?? made;
   const startedAt = join.startedAt ?? toInstant(now);

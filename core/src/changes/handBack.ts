@@ -11,6 +11,7 @@ import { judgeAttempts, storeAttempt } from './attempts';
 import type { Change } from './change';
 import type { Context } from './context';
 import { joinedTwice, storeTry } from './enrollments';
+import { mergeQuest, retitleTries } from './ownQuests';
 import { storeRevisions, type Revision } from './settle';
 import { recountQuests } from './upkeep';
 
@@ -88,13 +89,14 @@ export async function handBack(
   context: Context,
   change: Change<'handBack'>,
 ): Promise<void> {
-  const { store, userId } = context;
   await mergeActivities(context, change.activities);
-  for (const quest of change.quests) {
-    if (!(await store.quest(quest.id)))
-      await store.putQuests([{ ...quest, ownerId: userId }]);
-  }
+  for (const quest of change.quests) await mergeQuest(context, quest);
   await mergeTries(context, change.enrollments, change.restoredAt);
+  for (const questId of new Set([
+    ...change.quests.map(({ id }) => id),
+    ...change.enrollments.map(row => row.questId),
+  ]))
+    await retitleTries(context, questId);
   await mergeAttempts(context, change.attempts, change.restoredAt);
   if (!change.more) await recountQuests(context);
 }

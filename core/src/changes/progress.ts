@@ -28,7 +28,9 @@ export async function storeMoves(
       before: before ?? { ...after, progress: 0 },
       after,
     });
-    if (after.completedAt === (before?.completedAt ?? null)) continue;
+    const retitled = after.completedAt && after.title !== before?.title;
+    if (after.completedAt === (before?.completedAt ?? null) && !retitled)
+      continue;
     const badge = after.completedAt
       ? badgeFor(after)
       : { ...badgeFor(before!), deletedAt: toInstant(now) };

@@ -4,6 +4,7 @@ import type { Quest } from '../api/quests';
 import { routeLengthM, toPosition } from '../geo/route';
 import { formatAmount } from '../quests/format';
 import { Refusal } from '../refusal';
+import { namedCheckpoints } from './checkpoints';
 
 const { minWaypoints, maxWaypoints, minM, maxM } = EXPEDITION_LIMITS;
 
@@ -51,6 +52,6 @@ export function expeditionQuest(
       type: 'LineString',
       coordinates: waypoints.map(toPosition),
     },
-    checkpoints: [],
+    checkpoints: namedCheckpoints(waypoints),
   };
 }

@@ -2,6 +2,7 @@ import { GOAL_LIMITS } from '../api/goals';
 import type { Checkpoint } from '../api/quests';
 import { EARTH_RADIUS_M } from '../geo/distance';
 import { pointBetween } from '../geo/route';
+import { cleanLine } from '../text';
 import type { GpxWaypoint } from './gpx';
 import { thinned, type Marked } from './line';
 
@@ -85,11 +86,7 @@ function spotsAlong(line: readonly Marked[], places: GpxWaypoint[]): Spot[] {
 }
 
 export const clipped = (text: string, most: number): string =>
-  text
-    .replace(/\s+/g, ' ')
-    .slice(0, most)
-    .replace(/\p{Surrogate}/gu, '')
-    .trim();
+  cleanLine(text.replace(/\s+/g, ' ').slice(0, most));
 
 const finishName = (name: string): string =>
   /^(start)?$/i.test(name) ? 'Finish' : name;

@@ -19,10 +19,15 @@ export const courseOf = (
   checkpoints: quest?.checkpoints ?? enrollment.checkpoints,
 });
 
+/** Between the start and the finish. */
+export const hasCheckpoints = ({
+  checkpoints,
+}: Pick<Course, 'checkpoints'>): boolean => checkpoints.length > 2;
+
 /** The milestones between the start and the finish, in order. */
 export function milestonesOf({ target, checkpoints }: Course): Milestone[] {
   const finish = checkpoints.at(-1);
-  if (!finish)
+  if (!finish || !hasCheckpoints({ checkpoints }))
     return [25, 50, 75].map(percent => ({
       name: `${percent}%`,
       amount: tidyTotal((target * percent) / 100),

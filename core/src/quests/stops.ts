@@ -1,4 +1,4 @@
-import { milestonesOf, type Course } from './milestones';
+import { hasCheckpoints, milestonesOf, type Course } from './milestones';
 import type { Step } from './steps';
 
 /** A place on the way: a checkpoint, or the finish, which has no name where there is no course. */
@@ -14,7 +14,7 @@ export function nextStop(
   course: Course,
   progress: number,
 ): (Stop & { left: number }) | null {
-  const stops = stopsOf(course).slice(course.checkpoints.length ? 0 : -1);
+  const stops = stopsOf(course).slice(hasCheckpoints(course) ? 0 : -1);
   const stop = stops.find(({ amount }) => amount > progress);
   return stop ? { ...stop, left: stop.amount - progress } : null;
 }

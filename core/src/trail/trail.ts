@@ -28,7 +28,7 @@ export interface Trail {
   /** The progress at which each point is reached. */
   marksM: number[];
   relief: Relief | null;
-  /** Empty for an expedition. */
+  /** Empty where no place has a name. */
   places: Place[];
 }
 
@@ -95,7 +95,10 @@ function buildTrail(quest: Quest, target: number): Trail | null {
   const places = checkpoints.map((checkpoint, index) => ({
     ...checkpoint,
     index,
-    amount: stops[index - 1]?.amount ?? 0,
+    amount:
+      index === checkpoints.length - 1
+        ? target
+        : (stops[index - 1]?.amount ?? 0),
   }));
   return {
     quest,

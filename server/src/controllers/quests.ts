@@ -17,6 +17,7 @@ export const questHandlers: Handlers<typeof questCalls> = {
     challengeTemplates,
   }),
 
+  editQuest: changing('editQuest'),
   joinQuest: changing('joinQuest'),
   abandonQuest: changing('abandonQuest'),
   reopenQuest: changing('reopenQuest'),

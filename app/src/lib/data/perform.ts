@@ -24,6 +24,7 @@ const EDITED_KIND: Partial<Record<Queued['type'], SyncedKind>> = {
   deleteActivity: 'activity',
   reopenQuest: 'enrollment',
   editEnrollment: 'enrollment',
+  editQuest: 'quest',
   editProfile: 'profile',
   editNotificationPrefs: 'profile',
 };
@@ -65,7 +66,7 @@ async function stampsBefore(
   const kind = EDITED_KIND[change.type];
   const id = kind === 'profile' ? kind : subjectOf(change);
   const row = kind && (await loadRow(sql, accountId, kind, id));
-  return row && 'editedAt' in row ? row.editedAt : {};
+  return (row && 'editedAt' in row && row.editedAt) || {};
 }
 
 /** Inside a transaction: applies what the athlete did, and queues it. `label` names it if the server refuses it. */

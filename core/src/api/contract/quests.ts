@@ -7,7 +7,9 @@ import {
   enrollmentInputSchema,
   enrollmentSchema,
   planEditSchema,
+  questEditSchema,
   questListSchema,
+  questSchema,
 } from '../quests';
 import { aboutRow } from '../stamps';
 import type { Calls } from './types';
@@ -17,6 +19,12 @@ export const questCalls = {
     route: 'get /quests',
     summary: "The catalogue and the athlete's own quests",
     output: questListSchema,
+  },
+  editQuest: {
+    route: 'patch /quests/:id',
+    summary: "Rename one of the athlete's own quests, or remove it",
+    input: questEditSchema.extend(aboutRow),
+    output: questSchema,
   },
   joinQuest: {
     route: 'put /enrollments/:id',

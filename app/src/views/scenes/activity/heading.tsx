@@ -1,16 +1,18 @@
-import type { Activity } from '@eqt/core/api/activities';
+import { titleSchema, type Activity } from '@eqt/core/api/activities';
 import { titleOf } from '@eqt/core/duplicates/borrow';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { changeActivity } from '~/lib/data/activityWrites';
+import { commit } from '~/lib/data/commit';
 import { formatDay, formatMoment } from '~/util/dates';
 import { SPORT_ICONS, sportName } from '~/util/sports';
 import { ByHandChip } from '~/views/components/activityRow/byHandChip';
 import { IconButton } from '~/views/components/button/iconButton';
 import { Chip } from '~/views/components/chip';
 import { Column, Inline } from '~/views/components/layout';
+import { RenameForm } from '~/views/components/renameForm';
 import { SyncChip } from '~/views/components/sync/chip';
 import { AppText } from '~/views/components/text';
-import { RenameForm } from './renameForm';
 
 export function Heading({ activity }: { activity: Activity }): ReactElement {
   const { t } = useTranslation();
@@ -24,7 +26,14 @@ export function Heading({ activity }: { activity: Activity }): ReactElement {
       : formatMoment(startedAt);
 
   if (isRenaming)
-    return <RenameForm {...{ id, title }} onClose={() => setRenaming(false)} />;
+    return (
+      <RenameForm
+        title={title}
+        schema={titleSchema}
+        onSave={typed => commit(changeActivity, id, { title: typed })}
+        onClose={() => setRenaming(false)}
+      />
+    );
   return (
     <Column gap="s">
       <Inline align="flex-start">

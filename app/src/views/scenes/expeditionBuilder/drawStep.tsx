@@ -1,4 +1,4 @@
-import { EXPEDITION_LIMITS } from '@eqt/core/api/expeditions';
+import { EXPEDITION_LIMITS, type Waypoint } from '@eqt/core/api/expeditions';
 import { routeProblem } from '@eqt/core/expeditions/plan';
 import { routeLengthM } from '@eqt/core/geo/route';
 import { formatDistance } from '@eqt/core/units/format';
@@ -12,7 +12,7 @@ import { Notice } from '~/views/components/notice';
 import { Screen } from '~/views/components/screen';
 import { AppText } from '~/views/components/text';
 import { PlaceSearch } from './placeSearch';
-import { markersOf, type Waypoint } from './waypoints';
+import { markersOf } from './waypoints';
 
 /** Room for a first day's route around a start that was just chosen. */
 const START_SPAN_M = 80_000;

@@ -1,4 +1,7 @@
-import { expeditionInputSchema } from '@eqt/core/api/expeditions';
+import {
+  expeditionInputSchema,
+  type Waypoint,
+} from '@eqt/core/api/expeditions';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, usePreventRemove } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
@@ -8,11 +11,11 @@ import { unguarded, useLeaveGuard } from '~/hooks/useLeaveGuard';
 import { useProfile } from '~/hooks/useProfile';
 import { useSubmit } from '~/hooks/useSubmit';
 import { commit } from '~/lib/data/commit';
-import { storeExpedition } from '~/lib/expeditions/writes';
+import { storeExpedition } from '~/lib/data/questWrites';
 import type { SceneProps } from '~/lib/nav/params';
 import { DrawStep } from './drawStep';
 import { NameStep, type Details } from './nameStep';
-import { suggestedTitle, type Waypoint } from './waypoints';
+import { suggestedTitle } from './waypoints';
 
 const detailsSchema = expeditionInputSchema.pick({ title: true, sport: true });
 

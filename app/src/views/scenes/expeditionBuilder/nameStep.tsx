@@ -1,5 +1,5 @@
 import { distanceSportSchema } from '@eqt/core/api/common';
-import type { ExpeditionInput } from '@eqt/core/api/expeditions';
+import type { ExpeditionInput, Waypoint } from '@eqt/core/api/expeditions';
 import { routeLengthM } from '@eqt/core/geo/route';
 import { formatDistance } from '@eqt/core/units/format';
 import type { ReactElement } from 'react';
@@ -18,7 +18,7 @@ import { Notice } from '~/views/components/notice';
 import { Screen } from '~/views/components/screen';
 import { StatRow } from '~/views/components/stat';
 import { AppText } from '~/views/components/text';
-import { markersOf, type Waypoint } from './waypoints';
+import { markersOf } from './waypoints';
 
 export type Details = Pick<ExpeditionInput, 'title' | 'sport'>;
 

@@ -1,9 +1,6 @@
-import type { Point } from '@eqt/core/api/common';
+import type { Waypoint } from '@eqt/core/api/expeditions';
 import { t } from 'i18next';
 import type { MapMarker } from '~/views/components/map/types';
-
-/** One that came from the search has a name. */
-export type Waypoint = Point & { name?: string };
 
 export const markersOf = (waypoints: Waypoint[]): MapMarker[] =>
   waypoints.map((point, index) => ({

@@ -1,6 +1,6 @@
 import {
   distanceSportSchema,
-  textSchema,
+  nameSchema,
   type DistanceSport,
 } from '@eqt/core/api/common';
 import { GOAL_LIMITS } from '@eqt/core/api/goals';
@@ -58,7 +58,7 @@ export function GoalForm({ id, race, children }: Props): ReactElement {
   );
   const schema = z.object({
     distance: typedTarget(units),
-    name: textSchema(0, GOAL_LIMITS.titleChars),
+    name: nameSchema(0, GOAL_LIMITS.titleChars),
   });
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(schema),

@@ -1,3 +1,4 @@
+import { hasCheckpoints } from '@eqt/core/quests/milestones';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '~/hooks/useAction';
@@ -13,7 +14,7 @@ import { Notice } from '~/views/components/notice';
 const SHOWN = 3;
 
 const isAtPlace = ({ enrollment }: Arrival): boolean =>
-  courseFor(enrollment).checkpoints.length > 0;
+  hasCheckpoints(courseFor(enrollment));
 
 /** One card for all that was reached since the athlete last looked, however much arrived. */
 export function Arrivals({

@@ -1,3 +1,4 @@
+import { hasCheckpoints } from '@eqt/core/quests/milestones';
 import { trailOf } from '@eqt/core/trail/trail';
 import type { ReactElement } from 'react';
 import type { SceneProps } from '~/lib/nav/params';
@@ -12,6 +13,7 @@ import { Screen } from '~/views/components/screen';
 import { Actions } from './actions';
 import { CountedActivities } from './ledger';
 import { Milestones } from './milestones';
+import { OwnQuestActions } from './ownQuest';
 import { Pace } from './pace';
 import { SkippedActivities } from './skipped';
 import { Standing } from './standing';
@@ -30,10 +32,11 @@ function QuestPage(detail: QuestOverview): ReactElement {
           <Album {...{ trail, enrollment }} steps={reaching} />
         )}
         <Pace {...detail} />
-        {!trail?.places.length && <Milestones {...detail} />}
+        {!hasCheckpoints(detail.course) && <Milestones {...detail} />}
         <CountedActivities {...detail} />
         <SkippedActivities enrollmentId={enrollment.id} />
         <Actions {...detail} />
+        {!!quest?.ownerId && <OwnQuestActions quest={quest} />}
         <RouteNote quest={quest} />
       </Column>
     </>

@@ -2,8 +2,8 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useEnrollments } from '~/hooks/useRows';
 import type { TabParams } from '~/lib/nav/params';
+import { useListedEnrollments } from '~/lib/quests/listed';
 import { SPACE } from '~/util/theme';
 import { Choices } from '~/views/components/chip/choices';
 import { Loaded } from '~/views/components/loaded';
@@ -22,7 +22,7 @@ export function QuestsScene({
   navigation,
 }: BottomTabScreenProps<TabParams, 'Quests'>): ReactElement {
   const { t } = useTranslation();
-  const enrollments = useEnrollments();
+  const enrollments = useListedEnrollments();
   const segment = route.params?.segment ?? 'catalogue';
   const Segment = SEGMENTS[segment] ?? Catalogue;
   return (

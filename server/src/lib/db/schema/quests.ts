@@ -3,7 +3,7 @@ import { index, json, pgTable, uuid } from 'drizzle-orm/pg-core';
 import { revised } from '../columns';
 import { owned } from './athletes';
 
-/** The athletes' own quests, which never change once drawn. The catalogue is bundled, not stored. */
+/** The athletes' own quests. The catalogue is bundled, not stored. */
 export const quests = pgTable(
   'quests',
   {

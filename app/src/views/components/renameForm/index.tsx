@@ -1,44 +1,43 @@
-import { titleSchema } from '@eqt/core/api/activities';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useAction } from '~/hooks/useAction';
 import { useLeaveGuard } from '~/hooks/useLeaveGuard';
-import { changeActivity } from '~/lib/data/activityWrites';
-import { commit } from '~/lib/data/commit';
-import { Button } from '~/views/components/button';
-import { FormField } from '~/views/components/field/formField';
-import { Column, Inline } from '~/views/components/layout';
-import { Notice } from '~/views/components/notice';
+import { useSubmit } from '~/hooks/useSubmit';
+import { Button } from '../button';
+import { FormField } from '../field/formField';
+import { Column, Inline } from '../layout';
+import { Notice } from '../notice';
 
 interface Props {
-  id: string;
   title: string;
+  schema: z.ZodString;
+  onSave: (title: string) => Promise<unknown>;
   onClose: () => void;
 }
 
-const resolver = zodResolver(z.object({ title: titleSchema }));
-
-export function RenameForm({ id, title, onClose }: Props): ReactElement {
+export function RenameForm({
+  title,
+  schema,
+  onSave,
+  onClose,
+}: Props): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit, formState } = useForm({
-    resolver,
+  const form = useForm({
+    resolver: zodResolver(z.object({ title: schema })),
     defaultValues: { title },
   });
-  useLeaveGuard(formState.isDirty);
-  const save = useAction(
-    handleSubmit(async edit => {
-      if (edit.title !== title) await commit(changeActivity, id, edit);
-      onClose();
-    }),
-  );
+  useLeaveGuard(form.formState.isDirty);
+  const save = useSubmit(form, async edit => {
+    if (edit.title !== title) await onSave(edit.title);
+    onClose();
+  });
 
   return (
     <Column gap="s">
       <FormField
-        control={control}
+        control={form.control}
         name="title"
         label={t('Title')}
         autoFocus
