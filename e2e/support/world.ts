@@ -79,6 +79,8 @@ export async function livedInAccount(server, olderActivities = 0) {
     course: `${course}?enrollmentId=${enrollmentId}`,
     checkpoint: `${course}/6?enrollmentId=${enrollmentId}`,
     share: `share/${badgeId}`,
+    dates: `quests/${enrollmentId}/dates`,
+    'new-goal': 'new-goal',
     activity: `activities/${activityId}`,
     history: 'history',
     profile: 'profile',

@@ -11,16 +11,36 @@ import { perform } from '../data/perform';
 import { sqliteStore } from '../data/sqliteStore';
 import type { Sql } from '../db/database';
 import { localQuery } from '../query';
+import { totalOfSport } from '../quests/queries';
+
+/** An untimed distance can hold years of activities. One sum nearly always shows that they still reach it. */
+async function plainlyHolds(
+  sql: Sql,
+  accountId: string,
+  { kind, sport, target, startedAt, previousEndAt, deadline, abandonedAt, finish }: Enrollment,
+): Promise<boolean> {
+  if (kind !== 'distance' || deadline || abandonedAt || !finish) return false;
+  const span = {
+    from: Math.max(Date.parse(startedAt), Date.parse(previousEndAt ?? startedAt)),
+    to: Date.parse(finish.lastStartedAt),
+  };
+  return (await totalOfSport(sql, accountId, sport, 'distance_m', [span])) >= target;
+}
 
 /** Of one quest, or of those that one activity helped to finish. */
 export const useShortfalls = localQuery(
   ['activity', 'enrollment'],
-  (sql: Sql, accountId: string, id: string) =>
-    findShortfalls(
-      sqliteStore(sql, accountId),
-      finished => finished.id === id || finishedWith([id])(finished),
-      serverNow(),
-    ),
+  async (sql: Sql, accountId: string, id: string) => {
+    const store = sqliteStore(sql, accountId);
+    const doubted: string[] = [];
+    for (const row of await store.enrollments('all')) {
+      const asked = row.id === id || finishedWith([id])(row);
+      if (asked && !(await plainlyHolds(sql, accountId, row))) doubted.push(row.id);
+    }
+    return doubted.length
+      ? findShortfalls(store, row => doubted.includes(row.id), serverNow())
+      : [];
+  },
 );
 
 export interface Offer {

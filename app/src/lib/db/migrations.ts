@@ -1,6 +1,7 @@
 import { changeTables } from '../data/changeTables';
 import { dataTables } from '../data/tables';
 import { titleTables } from '../history/tables';
+import { monthTotalsTable } from '../quests/monthTotals';
 import { goalTables } from '../quests/tables';
 import { cutTables, recorderTables } from '../recorder/tables';
 import { twinTables } from '../twins/tables';
@@ -19,4 +20,5 @@ export const MIGRATIONS: readonly string[] = [
   twinTables,
   goalTables,
   cutTables,
+  monthTotalsTable,
 ];

@@ -1,5 +1,5 @@
 import type { ActivitySummary } from '@eqt/core/api/activities';
-import type { Enrollment, Quest } from '@eqt/core/api/quests';
+import type { Enrollment, Finish, Quest } from '@eqt/core/api/quests';
 import {
   curveOf,
   LATEST_STEPS,
@@ -20,7 +20,7 @@ import { selectActivities } from '../data/activities';
 import { getEnrollment, getQuest } from '../data/enrollments';
 import type { Sql } from '../db/database';
 import { localQuery } from '../query';
-import { activitiesOfSport, rateHistory } from './queries';
+import { rateHistory, totalOfSport } from './queries';
 
 /** What a quest's page opens with. It costs about the same however many activities the quest holds. */
 export interface QuestOverview {
@@ -38,33 +38,24 @@ export interface QuestOverview {
   ratePerDay: number;
 }
 
-async function read(
+/** In one statement, since each costs a crossing to SQLite. */
+const read = (
   sql: Sql,
   accountId: string,
   { sport }: Enrollment,
   { spans, ids }: Reading,
-): Promise<ActivitySummary[]> {
-  if (ids.length)
-    return selectActivities(
-      sql,
-      accountId,
-      'AND id IN (SELECT value FROM json_each(?))',
-      JSON.stringify(ids),
-    );
-  const lists = spans.map(span =>
-    activitiesOfSport(sql, accountId, sport, span),
+): Promise<ActivitySummary[]> =>
+  selectActivities(
+    sql,
+    accountId,
+    `AND id IN (SELECT value FROM json_each(?))
+     UNION ALL SELECT summary FROM json_each(?) CROSS JOIN activities INDEXED BY activities_counting
+     WHERE account_id = ? AND sport = ? AND duplicate_of IS NULL AND started_at BETWEEN value ->> 0 AND value ->> 1`,
+    JSON.stringify(ids),
+    JSON.stringify(spans.map(({ from, to }) => [from, to].map(toInstant))),
+    accountId,
+    sport,
   );
-  return (await Promise.all(lists)).flat();
-}
-
-async function total(
-  sql: Sql,
-  query: string,
-  ...params: string[]
-): Promise<number> {
-  const row = await sql.getFirstAsync<{ total: number }>(query, ...params);
-  return row?.total ?? 0;
-}
 
 /** The climb of the activities that start between the spans. */
 const climbBetween = (
@@ -73,34 +64,23 @@ const climbBetween = (
   { sport }: Enrollment,
   { spans }: Reading,
 ): Promise<number> =>
-  total(
+  totalOfSport(
     sql,
-    `SELECT total(elev_gain_m) AS total FROM json_each(?) CROSS JOIN activities INDEXED BY activities_counting
-     WHERE account_id = ? AND sport = ? AND duplicate_of IS NULL AND distance_m > 0
-       AND started_at > value ->> 0 AND started_at < value ->> 1`,
-    JSON.stringify(
-      spans
-        .slice(1)
-        .map((next, index) => [spans[index]!.to, next.from].map(toInstant)),
-    ),
     accountId,
     sport,
+    'elev_gain_m',
+    spans.slice(1).map((next, index) => ({ from: spans[index]!.to + 1, to: next.from - 1 })),
   );
 
-/** What the finish's record owes to activities that are still here. */
-const recordedAmount = (
-  sql: Sql,
-  accountId: string,
-  id: string,
-): Promise<number> =>
-  total(
-    sql,
-    `SELECT total(value ->> 'amount') AS total FROM records, json_each(records.json, '$.finish.steps')
-     WHERE account_id = ? AND kind = 'enrollment' AND records.id = ? AND EXISTS
-       (SELECT 1 FROM activities WHERE account_id = records.account_id AND id = value ->> 'activityId')`,
+/** What a finish owes to the activities that have not been deleted. */
+async function tracedOf(sql: Sql, accountId: string, { steps }: Finish): Promise<number> {
+  const rows = await sql.getAllAsync<{ id: string }>(
+    `SELECT id FROM records WHERE account_id = ? AND kind = 'deletion'`,
     accountId,
-    id,
   );
+  const deleted = new Set(rows.map(({ id }) => id));
+  return steps.reduce((sum, { activityId, amount }) => (deleted.has(activityId) ? sum : sum + amount), 0);
+}
 
 export async function questOverview(
   sql: Sql,
@@ -123,7 +103,7 @@ export async function questOverview(
   const traced = isOpen(enrollment)
     ? progress
     : finish
-      ? await recordedAmount(sql, accountId, enrollment.id)
+      ? await tracedOf(sql, accountId, finish)
       : (steps.at(-1)?.after ?? 0);
   const now = serverNow();
   return {

@@ -43,6 +43,25 @@ export const activitiesOfSport = (
     toInstant(to),
   );
 
+/** Adds up the counting runs or rides that start within the spans, from the index alone. */
+export async function totalOfSport(
+  sql: Sql,
+  accountId: string,
+  sport: Sport,
+  figure: 'distance_m' | 'elev_gain_m',
+  spans: Span[],
+): Promise<number> {
+  const row = await sql.getFirstAsync<{ total: number }>(
+    `SELECT total(${figure}) AS total FROM json_each(?) CROSS JOIN activities INDEXED BY activities_counting
+     WHERE account_id = ? AND sport = ? AND duplicate_of IS NULL AND distance_m > 0
+       AND started_at BETWEEN value ->> 0 AND value ->> 1`,
+    JSON.stringify(spans.map(({ from, to }) => [from, to].map(toInstant))),
+    accountId,
+    sport,
+  );
+  return row?.total ?? 0;
+}
+
 /** What `dailyRate` needs: the last eight weeks or more, and one activity from before. */
 export async function rateHistory(
   sql: Sql,
