@@ -1,5 +1,13 @@
 import { HILL_RACE } from '../core/test/goals/gpx';
-import { button, expect, inspect, signIn, tab, test, text } from './support/fixtures';
+import {
+  button,
+  expect,
+  inspect,
+  signIn,
+  tab,
+  test,
+  text,
+} from './support/fixtures';
 import { coveredDaysAgo } from './support/quests';
 
 test("a race's GPX becomes a quest offline, and its checkpoint waits on Home", async ({
@@ -14,7 +22,9 @@ test("a race's GPX becomes a quest offline, and its checkpoint waits on Home", a
   await context.setOffline(true);
   const chooser = page.waitForEvent('filechooser');
   await button(page, /My own race/).click();
-  await (await chooser).setFiles({
+  await (
+    await chooser
+  ).setFiles({
     name: 'hill.gpx',
     mimeType: 'application/gpx+xml',
     buffer: Buffer.from(HILL_RACE),

@@ -42,7 +42,7 @@ test('an arrival waits on Home until it is seen, and a new phone replays none', 
   expect(screen.queryByText(/You reached/)).toBeNull();
 
   await covered(account, 12, 5);
-  await covered(account, 12, 3);
+  const id = await covered(account, 12, 3);
   await sync();
   screen.unmount();
   await openApp();
@@ -53,6 +53,9 @@ test('an arrival waits on Home until it is seen, and a new phone replays none', 
   await lacks('You reached 25%');
   await press('Onward');
   await lacks(/You reached/);
+
+  await act(async () => navigationRef.navigate('Activity', { id }));
+  await shows('You reached Les Contamines');
 });
 
 test('Home leads with the chosen quest, and adds up the week', async () => {

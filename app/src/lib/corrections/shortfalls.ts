@@ -17,14 +17,28 @@ import { totalOfSport } from '../quests/queries';
 async function plainlyHolds(
   sql: Sql,
   accountId: string,
-  { kind, sport, target, startedAt, previousEndAt, deadline, abandonedAt, finish }: Enrollment,
+  {
+    kind,
+    sport,
+    target,
+    startedAt,
+    previousEndAt,
+    deadline,
+    abandonedAt,
+    finish,
+  }: Enrollment,
 ): Promise<boolean> {
   if (kind !== 'distance' || deadline || abandonedAt || !finish) return false;
   const span = {
-    from: Math.max(Date.parse(startedAt), Date.parse(previousEndAt ?? startedAt)),
+    from: Math.max(
+      Date.parse(startedAt),
+      Date.parse(previousEndAt ?? startedAt),
+    ),
     to: Date.parse(finish.lastStartedAt),
   };
-  return (await totalOfSport(sql, accountId, sport, 'distance_m', [span])) >= target;
+  return (
+    (await totalOfSport(sql, accountId, sport, 'distance_m', [span])) >= target
+  );
 }
 
 /** Of one quest, or of those that one activity helped to finish. */
@@ -35,7 +49,8 @@ export const useShortfalls = localQuery(
     const doubted: string[] = [];
     for (const row of await store.enrollments('all')) {
       const asked = row.id === id || finishedWith([id])(row);
-      if (asked && !(await plainlyHolds(sql, accountId, row))) doubted.push(row.id);
+      if (asked && !(await plainlyHolds(sql, accountId, row)))
+        doubted.push(row.id);
     }
     return doubted.length
       ? findShortfalls(store, row => doubted.includes(row.id), serverNow())

@@ -69,17 +69,30 @@ const climbBetween = (
     accountId,
     sport,
     'elev_gain_m',
-    spans.slice(1).map((next, index) => ({ from: spans[index]!.to + 1, to: next.from - 1 })),
+    spans
+      .slice(1)
+      .map((next, index) => ({
+        from: spans[index]!.to + 1,
+        to: next.from - 1,
+      })),
   );
 
 /** What a finish owes to the activities that have not been deleted. */
-async function tracedOf(sql: Sql, accountId: string, { steps }: Finish): Promise<number> {
+async function tracedOf(
+  sql: Sql,
+  accountId: string,
+  { steps }: Finish,
+): Promise<number> {
   const rows = await sql.getAllAsync<{ id: string }>(
     `SELECT id FROM records WHERE account_id = ? AND kind = 'deletion'`,
     accountId,
   );
   const deleted = new Set(rows.map(({ id }) => id));
-  return steps.reduce((sum, { activityId, amount }) => (deleted.has(activityId) ? sum : sum + amount), 0);
+  return steps.reduce(
+    (sum, { activityId, amount }) =>
+      deleted.has(activityId) ? sum : sum + amount,
+    0,
+  );
 }
 
 export async function questOverview(

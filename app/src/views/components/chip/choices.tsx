@@ -39,7 +39,7 @@ export function Choices<Value extends string | number>({
       aria-label={label}
       gap={segmented ? 'none' : 's'}
       align="stretch"
-      wrap={!segmented}
+      wrap
       style={segmented && [styles.bar, { borderColor: colors.fill }]}
     >
       {options.map(option => {

@@ -12,6 +12,9 @@ const COLORS = {
   abandoned: 'muted',
 } as const;
 
+/** More would leave little of the bar. */
+const MOST_NOTCHES = 30;
+
 /** A quest's bar, notched at its milestones. */
 export function QuestBar({
   enrollment,
@@ -22,13 +25,14 @@ export function QuestBar({
 }): ReactElement {
   const { t } = useTranslation();
   const { title, progress, target, state } = enrollment;
+  const notches = milestonesOf(courseFor(enrollment)).map(
+    ({ amount }) => amount / target,
+  );
   return (
     <ProgressBar
       label={t('Progress on {{title}}', { title })}
       share={progress / target}
-      notches={milestonesOf(courseFor(enrollment)).map(
-        ({ amount }) => amount / target,
-      )}
+      notches={notches.length > MOST_NOTCHES ? [] : notches}
       color={COLORS[state]}
       height={height}
     />

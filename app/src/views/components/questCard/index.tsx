@@ -33,7 +33,7 @@ export function QuestCard({
           <AppText bold numberOfLines={2}>
             {title}
           </AppText>
-          <Inline justify="space-between">
+          <Inline gap="xs" justify="space-between" wrap>
             <AppText color="accent" bold>
               {formatProgress(enrollment, units)}
             </AppText>

@@ -15,6 +15,7 @@ import { Files } from './files';
 import { Heading } from './heading';
 import { PassedWindows } from './passedWindows';
 import { Quality } from './quality';
+import { Reached } from './reached';
 import { Route } from './route';
 import { Sets } from './sets';
 import { Source } from './source';
@@ -47,6 +48,7 @@ export function ActivityPage({ activity, justFinished }: Props): ReactElement {
     >
       {justFinished && sport === 'run' && <PassedWindows activity={activity} />}
       {tooFastFrom !== null && <TooFastNotice id={id} from={tooFastFrom} />}
+      <Reached activityId={id} justFinished={justFinished} />
       {sport !== 'strength' && <Route activity={activity} />}
       <Card>
         <Heading activity={activity} />

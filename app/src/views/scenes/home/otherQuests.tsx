@@ -40,11 +40,16 @@ function Row({ enrollment }: { enrollment: Enrollment }): ReactElement {
           )}
         </View>
         <Column gap="xs" grow>
-          <Inline justify="space-between" align="baseline">
-            <AppText variant="small" bold numberOfLines={2}>
+          <Inline gap="none" justify="space-between" wrap>
+            <AppText
+              variant="small"
+              bold
+              numberOfLines={2}
+              style={styles.title}
+            >
               {title}
             </AppText>
-            <AppText variant="small" color="accent" bold style={styles.figure}>
+            <AppText variant="small" color="accent" bold>
               {formatProgress(enrollment, units)}
             </AppText>
           </Inline>
@@ -89,5 +94,5 @@ const styles = StyleSheet.create({
   row: { paddingLeft: SPACE.s, paddingRight: SPACE.l, paddingVertical: 6 },
   picture: { width: 64 },
   centred: { alignItems: 'center' },
-  figure: { flexShrink: 0, maxWidth: '60%' },
+  title: { paddingRight: SPACE.s },
 });

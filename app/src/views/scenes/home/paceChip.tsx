@@ -31,8 +31,8 @@ export function PaceChip({
         enrollment.progress === 0
           ? t('By {{day}}', words)
           : lead > 0
-            ? t('{{amount}} ahead, for {{day}}', words)
-            : t('{{amount}} behind, for {{day}}', words)
+            ? t('{{amount}} ahead of pace for {{day}}', words)
+            : t('{{amount}} behind pace for {{day}}', words)
       }
     />
   );
