@@ -7,7 +7,7 @@ import {
   test,
   text,
 } from './support/fixtures';
-import { deviceNow, feedFixes, installGps } from './support/gps';
+import { deviceNow, feedFixes, installGps, runNorth, setDeviceClock, startRecording } from './support/gps';
 import { coveredDaysAgo, joinedDaysAgo } from './support/quests';
 
 /** Round a hill: 12 km at 4 m/s, a shuttle for 3 km at 15 m/s, and 16 km more. */
@@ -97,4 +97,33 @@ test('a shuttle is cut at Finish, before it can finish a quest, and more is cut 
       ).toFixed(2),
     )
     .toBe(kept);
+});
+
+test('a ride that was started as a run is saved as a ride, and another phone says where its points are', async ({ page, server }) => {
+  const ada = await server.signUp('Ada');
+  await installGps(page);
+  await signIn(page, ada);
+  await startRecording(page);
+  await runNorth(page, 3000, { speed: 8 });
+  await setDeviceClock(page, (await deviceNow(page)) + 125_000);
+  await runNorth(page, 3000, { speed: 8, fromM: 4000 });
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await button(page, 'Hold to finish').click();
+  await expect(button(page, 'Cancel')).toBeInViewport({ ratio: 1 });
+  await inspect(page, 'finish-ride-dark');
+  await button(page, 'It was a ride').click();
+  await expect
+    .poll(async () => (await ada.get('/sync')).body.activities)
+    .toMatchObject([{ sport: 'ride', distanceM: expect.closeTo(7000, -1) }]);
+
+  const [saved] = (await ada.get('/sync')).body.activities;
+  const id = await coveredDaysAgo(ada, 'ride', 7, 2, {
+    source: 'gps',
+    polyline: saved.polyline,
+    detail: { ...saved.detail, recordedOn: 'Pixel 9' },
+  });
+  await page.goto(`/app/activities/${id}`);
+  await button(page, /Cut a stretch/).click();
+  await expect(text(page, 'recorded on “Pixel 9”')).toBeVisible();
+  await inspect(page, 'cut-elsewhere-dark');
 });

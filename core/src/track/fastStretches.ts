@@ -118,8 +118,8 @@ export const lengthM = (stretches: Stretch[]): number =>
 export const impossibleM = (watch: PaceWatch, sport: DistanceSport): number =>
   lengthM(stretchesOf(watch.impossible, LIMITS.impossible[sport]));
 
-/** In m/s: a world record marathon, and an easy ride. */
-const RIDING = { mean: 5.8, slowParts: 4 };
+/** In m/s: beyond all but elite runners, and an easy ride. */
+const RIDING = { mean: 5, slowParts: 4 };
 
 /** Whether a run was at riding speed all along, and not a real run with a drive in it. */
 export function looksLikeRide(

@@ -85,7 +85,7 @@ test.each([
       [50_000, 20],
     ],
   ],
-  ['a fast run', false, [[10_000, 5.5]]],
+  ['a fast run', false, [[10_000, 4.8]]],
 ])('recorded as a run, %s looks like a ride: %s', (_, expected, parts) => {
   const track = replayTrack('run', journey(...parts), []);
   expect(

@@ -15,10 +15,13 @@ export interface Draft {
 /** A new cut takes this share of the stretch that it is made in. */
 const FIRST_SHARE = 0.1;
 
+/** Less than this between cuts is rounding. */
+const SLIVER_M = 1;
+
 export const metresOf = ({ from, to }: Cut): Span => [from.atM, to.atM];
 
 export const keptMetres = (cuts: Cut[], totalM: number): Span[] =>
-  spanWithout([0, totalM], cuts.map(metresOf));
+  spanWithout([0, totalM], cuts.map(metresOf)).filter(([fromM, toM]) => toM - fromM >= SLIVER_M);
 
 /** `added` takes the place of the cuts that it overlaps. */
 export const withCut = (cuts: Cut[], added: Cut): Cut[] =>
