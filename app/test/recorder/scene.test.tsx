@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { AppState, Linking, Platform } from 'react-native';
@@ -6,11 +6,10 @@ import { commit } from '~/lib/data/commit';
 import { navigationRef } from '~/lib/nav/ref';
 import { current } from '~/lib/recorder/current';
 import { discardRecording } from '~/lib/recorder/finish';
-import '~/lib/locationTask';
 import { beginSession } from '~/lib/session/account';
 import { store } from '~/store';
 import { sessionExpired } from '~/store/session';
-import { choose, openApp, press, signUp, sync } from '../support/app';
+import { openApp, press, signUp, sync } from '../support/app';
 import { speaker } from '../support/audio';
 import { clock } from '../support/clock';
 import { gps } from '../support/location';
@@ -18,6 +17,7 @@ import { centre } from '../support/notifications';
 import { disk } from '../support/sqlite';
 import { expectWithin, fixAt, line, START } from './fixes';
 import { join } from './quests';
+import { holdFinish, move, savedActivity, start } from './screen';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
@@ -29,37 +29,6 @@ const appGoes = state =>
     AppState.currentState = state;
     listeners.forEach(listener => listener(state));
   });
-
-function move(fixes) {
-  clock.at = fixes.at(-1).t;
-  return act(() => gps.deliver(fixes));
-}
-
-async function start() {
-  await openApp('Record');
-  await press('Start run');
-  await screen.findByText('Recording');
-}
-
-const holdFinish = () =>
-  act(
-    async () =>
-      void fireEvent(
-        screen.getByRole('button', { name: 'Hold to finish' }),
-        'longPress',
-      ),
-  );
-
-async function savedActivity() {
-  await waitFor(() =>
-    expect(navigationRef.getCurrentRoute()).toMatchObject({
-      name: 'Activity',
-      params: { justFinished: true },
-    }),
-  );
-  await sync();
-  return account.activities[0];
-}
 
 beforeEach(async () => {
   Object.assign(clock, { at: START, errorMs: 0 });
@@ -98,7 +67,7 @@ test('Check 2: start, lock, walk a kilometre, unlock and hold Finish', async () 
   await screen.findByLabelText('Elapsed: 10:25');
 
   await holdFinish();
-  expectWithin((await savedActivity()).distanceM, 1000, 5);
+  expectWithin((await savedActivity(account)).distanceM, 1000, 5);
 });
 
 test('Check 3: the app opens on a recording that an earlier process left, paused', async () => {
@@ -254,7 +223,7 @@ test('a finished recording is shared as GPX, and its log without a position', as
   await start();
   await move(line({ seconds: 400 }));
   await holdFinish();
-  await savedActivity();
+  await savedActivity(account);
   const shared = async label => {
     shareAsync.mockClear();
     await press(label);
@@ -296,94 +265,6 @@ test('a full disk is shown until a retry works', async () => {
   await press('Try again');
   await screen.findByLabelText('Distance: 1.00 km');
   expect(screen.queryByText("Can't save to this phone")).toBeNull();
-});
-
-describe('Finish', () => {
-  test('by a tap asks first', async () => {
-    await start();
-    await move(line({ seconds: 400 }));
-    await press('Hold to finish');
-    await choose('Finish and save');
-    expectWithin((await savedActivity()).distanceM, 1000, 5);
-  });
-
-  test('under 50 m offers to discard', async () => {
-    await start();
-    await move(line({ seconds: 10 }));
-    await holdFinish();
-    await choose('Discard');
-    await screen.findByRole('button', { name: 'Start' });
-    expect(gps.taskOptions()).toBeUndefined();
-  });
-
-  test('discards any recording, after asking twice', async () => {
-    await start();
-    await move(line({ seconds: 400 }));
-    await press('Hold to finish');
-    await choose('Discard');
-    await choose('Discard the recording');
-    await screen.findByRole('button', { name: 'Start' });
-    expect(gps.taskOptions()).toBeUndefined();
-  });
-
-  test('offers to cut the drive home', async () => {
-    await start();
-    await move([
-      ...line({ seconds: 400 }),
-      ...line({ from: 401, fromM: 1015, seconds: 300, speed: 15 }),
-    ]);
-    await holdFinish();
-    await choose('Cut to 1.00 km');
-    expectWithin((await savedActivity()).distanceM, 1000, 5);
-  });
-
-  test('takes a run at riding speed for a ride', async () => {
-    await start();
-    await move([
-      ...line({ seconds: 375, speed: 8 }),
-      ...line({ from: 500, fromM: 4000, seconds: 375, speed: 8 }),
-    ]);
-    await holdFinish();
-    await choose('It was a ride');
-    expect(await savedActivity()).toMatchObject({
-      sport: 'ride',
-      distanceM: expect.closeTo(7000, -1),
-    });
-  });
-
-  test.each([
-    ['asks about a doubtful drive when it would finish a quest', 6000, 2000],
-    ['lets it pass when no quest is at stake', 100_000, 7010],
-  ])('%s', async (_, target, savedM) => {
-    await act(() =>
-      commit((sql, id) =>
-        join(sql, id, 'The First Hundred', { sport: 'ride', target }),
-      ),
-    );
-    await openApp('Record', { sport: 'ride' });
-    await press('Start ride');
-    await screen.findByText('Recording');
-    await move([
-      ...line({ seconds: 250, speed: 8 }),
-      ...line({ from: 251, fromM: 2016.7, seconds: 299, speed: 16.7 }),
-    ]);
-    await holdFinish();
-    if (target < 7000) await choose('Cut to 2.00 km');
-    expectWithin((await savedActivity()).distanceM, savedM, 15);
-  });
-});
-
-test('the second tap of a double tap on Start pauses nothing', async () => {
-  const stillClock = jest.spyOn(performance, 'now').mockReturnValue(0);
-  await start();
-  await press('Pause');
-  await press('Hold to finish');
-  stillClock.mockRestore();
-  await move(line({ seconds: 400 }));
-  await screen.findByLabelText('Distance: 1.00 km');
-  // It would be ignored if the second tap had opened a question.
-  await holdFinish();
-  await savedActivity();
 });
 
 test('an expired session does not stop the recording', async () => {

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '~/hooks/useAction';
 import { useUnits } from '~/hooks/useProfile';
 import { useActivity } from '~/hooks/useRows';
-import { changeActivity } from '~/lib/data/activityWrites';
 import { commit } from '~/lib/data/commit';
+import { changeSport } from '~/lib/recorder/sport';
 import { formatDay } from '~/util/dates';
 import { SPORT_ICONS } from '~/util/sports';
 import { Button } from '~/views/components/button';
@@ -29,7 +29,7 @@ export function SportQuestion({ id, onAnswer }: Props): ReactElement | null {
   const activity = useActivity(id).data;
   const { run: say, error } = useAction((sport: DistanceSport) => {
     onAnswer?.();
-    return commit(changeActivity, id, { sport });
+    return commit(changeSport, id, sport);
   });
   if (!activity) return null;
   const { title, startedAt, distanceM, movingSec } = activity;

@@ -5,15 +5,16 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 import { commit } from '~/lib/data/commit';
-import '~/lib/locationTask';
 import { startRecording } from '~/lib/recorder/controls';
 import { deleteRecording } from '~/lib/recorder/erase';
 import { finishRecording } from '~/lib/recorder/finish';
-import { openApp, press, signUp, sync } from '../support/app';
+import { choose, openApp, press, signUp, sync } from '../support/app';
 import { clock } from '../support/clock';
 import { gps } from '../support/location';
 import { network } from '../support/network';
 import { expectWithin, line, START } from './fixes';
+import { join } from './quests';
+import { holdFinish, move, savedActivity, start } from './screen';
 
 jest.mock('expo-constants', () => ({
   __esModule: true,
@@ -26,12 +27,15 @@ jest.mock('expo-constants', () => ({
 
 let account;
 
-async function record(fixes) {
+beforeEach(async () => {
   clock.at = START;
+  gps.set({ permission: 'always', precise: true, servicesOn: true });
   account = await signUp();
+});
+
+async function record(fixes) {
   await startRecording(account.profile.id, 'run');
-  clock.at = fixes.at(-1).t;
-  await gps.deliver(fixes);
+  await move(fixes);
   return finishRecording();
 }
 
@@ -50,6 +54,94 @@ async function save() {
   await sync();
   return account.activities[0];
 }
+
+describe('Finish', () => {
+  test('by a tap asks first', async () => {
+    await start();
+    await move(line({ seconds: 400 }));
+    await press('Hold to finish');
+    await choose('Finish and save');
+    expectWithin((await savedActivity(account)).distanceM, 1000, 5);
+  });
+
+  test('under 50 m offers to discard', async () => {
+    await start();
+    await move(line({ seconds: 10 }));
+    await holdFinish();
+    await choose('Discard');
+    await screen.findByRole('button', { name: 'Start' });
+    expect(gps.taskOptions()).toBeUndefined();
+  });
+
+  test('discards any recording, after asking twice', async () => {
+    await start();
+    await move(line({ seconds: 400 }));
+    await press('Hold to finish');
+    await choose('Discard');
+    await choose('Discard the recording');
+    await screen.findByRole('button', { name: 'Start' });
+    expect(gps.taskOptions()).toBeUndefined();
+  });
+
+  test('offers to cut the drive home', async () => {
+    await start();
+    await move([
+      ...line({ seconds: 400 }),
+      ...line({ from: 401, fromM: 1015, seconds: 300, speed: 15 }),
+    ]);
+    await holdFinish();
+    await choose('Cut to 1.00 km');
+    expectWithin((await savedActivity(account)).distanceM, 1000, 5);
+  });
+
+  test('takes a run at riding speed for a ride', async () => {
+    await start();
+    await move([
+      ...line({ seconds: 375, speed: 8 }),
+      ...line({ from: 500, fromM: 4000, seconds: 375, speed: 8 }),
+    ]);
+    await holdFinish();
+    await choose('It was a ride');
+    expect(await savedActivity(account)).toMatchObject({
+      sport: 'ride',
+      distanceM: expect.closeTo(7000, -1),
+    });
+  });
+
+  test.each([
+    ['asks about a doubtful drive when it would finish a quest', 6000, 2000],
+    ['lets it pass when no quest is at stake', 100_000, 7010],
+  ])('%s', async (_, target, savedM) => {
+    await act(() =>
+      commit((sql, id) =>
+        join(sql, id, 'The First Hundred', { sport: 'ride', target }),
+      ),
+    );
+    await openApp('Record', { sport: 'ride' });
+    await press('Start ride');
+    await screen.findByText('Recording');
+    await move([
+      ...line({ seconds: 250, speed: 8 }),
+      ...line({ from: 251, fromM: 2016.7, seconds: 299, speed: 16.7 }),
+    ]);
+    await holdFinish();
+    if (target < 7000) await choose('Cut to 2.00 km');
+    expectWithin((await savedActivity(account)).distanceM, savedM, 15);
+  });
+});
+
+test('the second tap of a double tap on Start pauses nothing', async () => {
+  const stillClock = jest.spyOn(performance, 'now').mockReturnValue(0);
+  await start();
+  await press('Pause');
+  await press('Hold to finish');
+  stillClock.mockRestore();
+  await move(line({ seconds: 400 }));
+  await screen.findByLabelText('Distance: 1.00 km');
+  // It would be ignored if the second tap had opened a question.
+  await holdFinish();
+  await savedActivity(account);
+});
 
 test('a shuttle is offered as a cut, which can be moved, saved and undone', async () => {
   const id = await record(withShuttle);
