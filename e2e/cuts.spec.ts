@@ -7,7 +7,14 @@ import {
   test,
   text,
 } from './support/fixtures';
-import { deviceNow, feedFixes, installGps, runNorth, setDeviceClock, startRecording } from './support/gps';
+import {
+  deviceNow,
+  feedFixes,
+  installGps,
+  runNorth,
+  setDeviceClock,
+  startRecording,
+} from './support/gps';
 import { coveredDaysAgo, joinedDaysAgo } from './support/quests';
 
 /** Round a hill: 12 km at 4 m/s, a shuttle for 3 km at 15 m/s, and 16 km more. */
@@ -99,7 +106,10 @@ test('a shuttle is cut at Finish, before it can finish a quest, and more is cut 
     .toBe(kept);
 });
 
-test('a ride that was started as a run is saved as a ride, and another phone says where its points are', async ({ page, server }) => {
+test('a ride that was started as a run is saved as a ride, and another phone says where its points are', async ({
+  page,
+  server,
+}) => {
   const ada = await server.signUp('Ada');
   await installGps(page);
   await signIn(page, ada);

@@ -97,6 +97,21 @@ test('an end that the first release trimmed is a cut, which can be undone', asyn
   );
 });
 
+test("an open recording is measured again, since the first release's filter kept another state", async () => {
+  const version = require('expo-constants').default.expoConfig?.version ?? '';
+  const app = await openSample(
+    'format-1',
+    `INSERT INTO recording_snapshots VALUES (2, 1, 1777616210000, '${version}', '{"track":{}}')`,
+  );
+  const { id } = app.store.getState().session.profile;
+  await require('~/lib/recorder/recovery').reconcileRecording(id);
+  const saved = await require('~/lib/recorder/finish').finishRecording();
+  expect((await app.commit(app.getActivity, saved)).distanceM).toBeCloseTo(
+    100,
+    -1,
+  );
+});
+
 test('a migration keeps the rows, a failed one changes nothing, and a newer format is refused', async () => {
   const open = migrations =>
     createDatabase(() => openDatabaseAsync('steps.db'), migrations);

@@ -21,7 +21,9 @@ const SLIVER_M = 1;
 export const metresOf = ({ from, to }: Cut): Span => [from.atM, to.atM];
 
 export const keptMetres = (cuts: Cut[], totalM: number): Span[] =>
-  spanWithout([0, totalM], cuts.map(metresOf)).filter(([fromM, toM]) => toM - fromM >= SLIVER_M);
+  spanWithout([0, totalM], cuts.map(metresOf)).filter(
+    ([fromM, toM]) => toM - fromM >= SLIVER_M,
+  );
 
 /** `added` takes the place of the cuts that it overlaps. */
 export const withCut = (cuts: Cut[], added: Cut): Cut[] =>
