@@ -1,51 +1,19 @@
 import { fillHistory, loopPolyline } from '@eqt/utils/strava/history';
-import {
-  startStravaStandIn,
-  type StravaStandIn,
-} from '@eqt/utils/strava/standIn';
 import { connect } from '@eqt/utils/strava/drive';
-import type { Page } from '@playwright/test';
 import { join, RUN_100_KM, runAt, save } from '../server/test/support/fixtures';
 import {
   button,
   expect,
   inspect,
-  runningClock,
   signIn,
   tab,
   test as base,
   text,
 } from './support/fixtures';
+import { consent, openImport, test } from './support/strava';
 
 const HOUR = 3_600_000;
 const DAY = 24 * HOUR;
-
-const test = base.extend<{ strava: StravaStandIn }>({
-  clock: ({ browserName: _ }, provide) => provide(runningClock()),
-  async strava({ clock }, provide) {
-    const strava = await startStravaStandIn(clock);
-    await provide(strava);
-    await strava.close();
-  },
-  serverEnv: ({ strava }, provide) => provide(strava.env),
-});
-
-async function openImport(page: Page, athlete) {
-  await signIn(page, athlete);
-  await button(page, 'Import').first().click();
-}
-
-async function consent(page: Page, label: string, untick: string[] = []) {
-  const [popup] = await Promise.all([
-    page.waitForEvent('popup'),
-    button(page, label).click(),
-  ]);
-  for (const name of untick) await popup.getByLabel(name).uncheck();
-  await Promise.all([
-    popup.waitForEvent('close'),
-    button(popup, 'Authorize').click(),
-  ]);
-}
 
 test('Check 9: importing the last 30 days twice skips every activity the second time', async ({
   page,
@@ -78,7 +46,8 @@ test('Check 9: importing the last 30 days twice skips every activity the second 
 
   await button(page, 'Import').click();
   await button(page, 'Duplicates skipped: 5').click();
-  await expect(page.getByText('Already here')).toHaveCount(5);
+  await expect(page.getByText('Already here', { exact: true })).toHaveCount(5);
+  await expect(text(page, '5 already here')).toBeVisible();
   await expect(button(page, /^Imported/)).toHaveCount(0);
   await inspect(page, 'import-again');
   expect((await ada.pull()).activities).toHaveLength(5);

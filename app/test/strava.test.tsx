@@ -159,7 +159,6 @@ test('an import asks for whole local days, and its count goes on to the report',
   await openApp('Import');
   await press('Pick dates', 'radio');
   await press('This year', 'radio');
-  await press('Count walks and hikes as runs', 'switch');
   await press('Import');
   await screen.findByText(/200 activities read/);
   const today = new Date();
@@ -171,7 +170,6 @@ test('an import asks for whole local days, and its count goes on to the report',
         today.getMonth(),
         today.getDate() + 1,
       ).toISOString(),
-      includeWalks: true,
     },
   ]);
 

@@ -2,7 +2,7 @@
 import { startMailbox } from '@eqt/server/testing/mailbox';
 import { startTestServer, testClock } from '@eqt/server/testing/server';
 import { startAppleStandIn } from '@eqt/utils/apple/standIn';
-import { connect } from '@eqt/utils/strava/drive';
+import { approve, connect } from '@eqt/utils/strava/drive';
 import { startStravaStandIn } from '@eqt/utils/strava/standIn';
 import { clientFor } from '@eqt/server/testing/client';
 import { Router } from 'express';
@@ -25,6 +25,15 @@ const calls = {
       strava,
       { athlete: onStrava },
     ),
+  /** Gives the link that Strava's consent page leads back to. */
+  approveOnStrava: async ({ url }) => ({ link: await approve(url, strava) }),
+  /** Fills the stand-in's first athlete with runs, and has them withdraw access during the import. */
+  withdrawMidImport({ runs }) {
+    for (let n = 1; n <= runs; n++)
+      strava.athlete().upload({ start: Date.now() - n * 7_200_000, name: `Run ${n}` });
+    strava.interruptListing(2, () => strava.athlete().withdrawAccess());
+    return {};
+  },
   grants: () => ({ apple: apple.grants.size, strava: onStrava.grants.length }),
 };
 

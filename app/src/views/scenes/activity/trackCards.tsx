@@ -6,6 +6,7 @@ import { useBorrowedDetail } from '~/lib/twins/queries';
 import { sourceName } from '~/lib/twins/wording';
 import { AppText } from '~/views/components/text';
 import { Elevation } from './elevation';
+import { MissingDetail } from './missingDetail';
 import { Splits } from './splits';
 
 interface Props {
@@ -16,7 +17,8 @@ interface Props {
 /** Heights and splits: the activity's own, or those of a copy that has them in full. */
 export function TrackCards({ activity, sport }: Props): ReactElement {
   const { t } = useTranslation();
-  const { heights, splits } = useBorrowedDetail(activity.id).data ?? {};
+  const borrowed = useBorrowedDetail(activity.id).data;
+  const { heights, splits } = borrowed ?? {};
   const detail = (splits ?? activity).detail;
   const credit = (
     lender: Activity | null | undefined,
@@ -32,6 +34,7 @@ export function TrackCards({ activity, sport }: Props): ReactElement {
       <Elevation activity={heights ?? activity} />
       {credit(heights, t('Heights from the other copy'))}
       {detail && <Splits {...{ sport, detail }} whole={activity} />}
+      {!detail && borrowed && <MissingDetail activity={activity} />}
       {credit(splits, t('Splits from the other copy'))}
     </>
   );

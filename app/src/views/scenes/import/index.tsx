@@ -7,7 +7,6 @@ import { serverNow } from '~/lib/clock';
 import { useStravaLink } from '~/lib/strava/useStravaLink';
 import { SPACE } from '~/util/theme';
 import { Card } from '~/views/components/card';
-import { ToggleRow } from '~/views/components/list/toggleRow';
 import { Notice } from '~/views/components/notice';
 import { Screen } from '~/views/components/screen';
 import { Skeleton } from '~/views/components/skeleton';
@@ -17,6 +16,8 @@ import { FileSection } from './fileSection';
 import { Report } from './report';
 import { StravaForm, type Range } from './stravaForm';
 import { isUnfinished, useImports } from './useImports';
+import { useWalks } from './useWalks';
+import { WalksSwitch } from './walksSwitch';
 
 const isCurrent = (report: Import): boolean =>
   isUnfinished(report) || serverNow() - Date.parse(report.createdAt) < DAY_MS;
@@ -29,9 +30,8 @@ export function ImportScene(): ReactElement {
   const [chosenId, setChosenId] = useState<string>();
   const [older, setOlder] = useState<Import>();
   const [range, setRange] = useState<Range>('month');
-  const [walks, setWalks] = useState<boolean>();
+  const walks = useWalks();
 
-  const includeWalks = walks ?? link?.includeWalks ?? false;
   const shown = [...imports, ...(older ? [older] : [])].find(each =>
     chosenId ? each.id === chosenId : isCurrent(each),
   );
@@ -48,13 +48,14 @@ export function ImportScene(): ReactElement {
         tabIndex={0}
         contentContainerStyle={{ padding: SPACE.l, gap: SPACE.m }}
       >
-        {shown && <Report key={shown.id} report={shown} onChanged={reload} />}
+        {shown && <Report key={shown.id} report={shown} walks={walks} onChanged={reload} />}
         {chosenId && !shown && !error && <Skeleton />}
         <Notice
           tone="error"
           message={error}
           action={{ label: t('Try again'), onPress: reload }}
         />
+        <WalksSwitch {...walks} />
         <Card title={t('Import from Strava')}>
           {link === undefined ? (
             <Skeleton />
@@ -62,7 +63,7 @@ export function ImportScene(): ReactElement {
             <StravaForm
               range={range}
               onRange={setRange}
-              includeWalks={includeWalks}
+              scope={link.scope}
               occupied={imports.some(
                 each => each.kind === 'strava' && isUnfinished(each),
               )}
@@ -71,14 +72,6 @@ export function ImportScene(): ReactElement {
           ) : (
             <StravaConnect reconnect={link?.reconnect} />
           )}
-        </Card>
-        <Card flush>
-          <ToggleRow
-            title={t('Count walks and hikes as runs')}
-            subtitle={t('For Strava, archives and files')}
-            value={includeWalks}
-            onChange={setWalks}
-          />
         </Card>
         <FileSection onStarted={show} />
         <EarlierImports

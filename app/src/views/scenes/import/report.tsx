@@ -7,15 +7,16 @@ import { useTranslation } from 'react-i18next';
 import { useUnits } from '~/hooks/useProfile';
 import { Card } from '~/views/components/card';
 import { Icon, type IconName } from '~/views/components/icon';
-import { Column, Inline } from '~/views/components/layout';
+import { Inline } from '~/views/components/layout';
 import { ListRow } from '~/views/components/list/row';
-import { Notice } from '~/views/components/notice';
 import { AppText } from '~/views/components/text';
 import { Came } from './came';
 import { NextStep } from './nextStep';
+import { ReportNotes, useDuplicateKinds } from './reportNotes';
 import { ReportRows } from './reportRows';
 import { Status } from './status';
 import { isUnfinished } from './useImports';
+import type { Walks } from './useWalks';
 
 /** When nothing came in from a file, the reason is all that there is to read. */
 function wholeAnswer(report: Import): Outcome | null {
@@ -27,9 +28,11 @@ function wholeAnswer(report: Import): Outcome | null {
 
 export function Report({
   report,
+  walks,
   onChanged,
 }: {
   report: Import;
+  walks: Walks;
   onChanged: () => void;
 }): ReactElement {
   const { t } = useTranslation();
@@ -47,26 +50,7 @@ export function Report({
     ],
     ['unreadable', 'help-circle-outline', t('Unreadable')],
   ];
-  const notes = [
-    report.walks > 0 &&
-      t(
-        '{{count}} walks or hikes were left out. To count them, tick "Count walks and hikes as runs" and import again.',
-        {
-          count: report.walks,
-          defaultValue_one:
-            '{{count}} walk or hike was left out. To count it, tick "Count walks and hikes as runs" and import again.',
-        },
-      ),
-    report.removed > 0 &&
-      t(
-        '{{count}} earlier imports were removed, since Strava has deleted them or changed their sport.',
-        {
-          count: report.removed,
-          defaultValue_one:
-            '{{count}} earlier import was removed, since Strava has deleted it or changed its sport.',
-        },
-      ),
-  ].filter(Boolean);
+  const duplicateKinds = useDuplicateKinds(report);
 
   return (
     <>
@@ -75,12 +59,15 @@ export function Report({
         {report.came && <Came {...report.came} />}
         {outcomes.map(([outcome, icon, title]) => {
           const count = report[outcome];
+          const kinds = outcome === 'duplicates' ? duplicateKinds : undefined;
           const isOpen = open === outcome;
           return (
             <Fragment key={outcome}>
               <ListRow
                 icon={icon}
                 title={title}
+                subtitle={kinds}
+                accessibilityHint={kinds}
                 aria-label={`${title}: ${formatNumber(count)}`}
                 aria-expanded={isOpen}
                 onPress={
@@ -109,11 +96,7 @@ export function Report({
             </Fragment>
           );
         })}
-        {notes.length > 0 && (
-          <Column padded>
-            <Notice message={notes.join('\n')} />
-          </Column>
-        )}
+        <ReportNotes {...{ report, walks }} />
       </Card>
       {report.quests.length > 0 && (
         <Card title={t('Quests that moved')} flush>

@@ -1,3 +1,4 @@
+import { seesPrivate } from '@eqt/core/strava/scope';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '~/hooks/useAction';
@@ -10,6 +11,7 @@ import { Chip } from '~/views/components/chip';
 import { Choices } from '~/views/components/chip/choices';
 import { Calendar } from '~/views/components/field/calendar';
 import { Notice } from '~/views/components/notice';
+import { PrivateHidden } from '~/views/components/stravaConnect/privateHidden';
 import { AppText } from '~/views/components/text';
 import { daysOf, instantsOf, type Days, type Preset } from './range';
 
@@ -18,7 +20,8 @@ export type Range = Exclude<Preset, 'custom'> | Days;
 interface Props {
   range: Range;
   onRange: (range: Range) => void;
-  includeWalks: boolean;
+  /** What the athlete let Strava show. */
+  scope: string;
   /** An import from Strava is under way. */
   occupied: boolean;
   onStarted: (importId: string) => void;
@@ -27,7 +30,7 @@ interface Props {
 export function StravaForm({
   range,
   onRange,
-  includeWalks,
+  scope,
   occupied,
   onStarted,
 }: Props): ReactElement {
@@ -36,10 +39,7 @@ export function StravaForm({
   const custom = typeof range === 'object';
   const days = custom ? range : daysOf(range, now);
   const start = useAction(async () => {
-    const body = {
-      ...instantsOf(custom ? range : daysOf(range, serverNow())),
-      includeWalks,
-    };
+    const body = instantsOf(custom ? range : daysOf(range, serverNow()));
     // Recordings that are still on the phone must be there first, for the report to be true.
     await syncNow();
     onStarted((await api('importFromStrava', body)).id);
@@ -52,6 +52,7 @@ export function StravaForm({
         color="good"
         label={t('Strava is connected')}
       />
+      {!seesPrivate(scope) && <PrivateHidden />}
       <Choices<Preset>
         segmented
         label={t('Dates to import')}

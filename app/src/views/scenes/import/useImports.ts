@@ -2,6 +2,7 @@ import { type Import } from '@eqt/core/api/imports';
 import { useEffect } from 'react';
 import { api } from '~/lib/api/client';
 import { query, type Loading } from '~/lib/query';
+import { useStravaLink } from '~/lib/strava/useStravaLink';
 import { syncNow } from '~/lib/sync/scheduler';
 
 const RUNNING_POLL_MS = 600;
@@ -24,7 +25,11 @@ const useImportList = query(async () => (await api('getImports', {})).imports, {
 /** The latest imports, read again for as long as one is under way. */
 export function useImports(): Loading<Import[]> {
   const imports = useImportList();
-  const { data = [] } = imports;
+  const { data = [], reload } = imports;
+
+  // A new connection sets a stopped import going again.
+  const mustReconnect = Boolean(useStravaLink()?.reconnect);
+  useEffect(() => (mustReconnect ? reload : undefined), [mustReconnect, reload]);
 
   // What has been fetched is usable at once.
   const progress = data.map(each => `${each.state} ${tallyOf(each)}`).join();
