@@ -2,7 +2,7 @@ import { describe, expect, test, beforeAll } from 'vitest';
 import { manageWebhook } from '../../src/lib/imports/strava/webhook';
 import { ok } from '../support/client';
 import { join, RUN_100_KM, runAt, save } from '../support/fixtures';
-import { DAY, HOUR, useStrava } from './support';
+import { ALL_TIME, DAY, HOUR, useStrava } from './support';
 
 const world = useStrava();
 const { clock, athlete, hoursAgo, idle } = world;
@@ -43,6 +43,14 @@ describe('what is gone from Strava', () => {
     ann.onStrava.remove(watch);
     await ann.runImport();
     expect(await ann.counting()).toEqual([phone]);
+  });
+
+  test('is found at either end of a long history', async () => {
+    const ann = await athlete();
+    const ids = ann.uploadMany(3100);
+    await ann.runImport(ALL_TIME);
+    [ids[0], ids[99], ids.at(-1)].forEach(id => ann.onStrava.remove(id));
+    expect(await ann.runImport(ALL_TIME)).toMatchObject({ known: 3097, removed: 3 });
   });
 
   test('stays while Strava fails on it', async () => {

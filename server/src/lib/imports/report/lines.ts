@@ -15,13 +15,11 @@ type Source = Pick<ImportEntry, 'key' | 'file'>;
 
 const REASON_LENGTH = 500;
 
-const sourceOf = ({ key, file }: Source): Pick<Line, 'key' | 'file'> => ({
-  key,
-  file: file ? tidy(file) : null,
-});
+const fileOf = ({ file }: Source): string | null => (file ? tidy(file) : null);
 
 export const leftOutLine = (entry: Source & LeftOut): Line => ({
-  ...sourceOf(entry),
+  key: entry.key,
+ file: fileOf(entry),
   outcome: entry.outcome,
   activityId: null,
   title: tidy(entry.title),
@@ -48,7 +46,8 @@ export function storedLine(
   const isGone = match === 'deleted' && !row.activity.origin;
   const note = isGone ? 'Deleted by you.' : entry.note;
   return {
-    ...sourceOf(entry),
+    key: entry.key,
+ file: fileOf(entry),
     outcome: match ? 'duplicates' : 'imported',
     activityId: isGone ? null : id,
     title,

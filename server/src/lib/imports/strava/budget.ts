@@ -14,6 +14,7 @@ import {
 } from './allowance';
 import type { Reply } from './client';
 import { StravaFailure } from './failure';
+import type { StoredLink } from './link';
 
 // Makes the row or locks it.
 const lockBudget = prepared(db =>
@@ -27,14 +28,6 @@ const lockBudget = prepared(db =>
       unflushed: sql`set_config('synchronous_commit', 'off', true)`,
     })
     .prepare('lock_strava_budget'),
-);
-
-const readsOf = prepared(db =>
-  db
-    .select({ reads: stravaLinks.reads })
-    .from(stravaLinks)
-    .where(eq(stravaLinks.userId, sql.placeholder('userId')))
-    .prepare('strava_reads'),
 );
 
 async function changeBudget(
@@ -52,13 +45,13 @@ async function changeBudget(
 /** Makes one read from the budget that all athletes and processes share, or says when to come back. */
 export async function spendRead(
   services: Services,
-  { userId, yielding }: { userId: string; yielding?: boolean },
+  // An athlete's tasks take turns, so the link's count of reads is current.
+  { userId, reads: own, yielding }: StoredLink & { yielding?: boolean },
   read: () => Promise<Reply>,
 ): Promise<Reply> {
   const now = services.clock.now();
   const { limits, used } = await changeBudget(services, async (stored, tx) => {
     const budget = budgetAt(stored, now);
-    const own = (await readsOf(tx).execute({ userId }))[0]?.reads ?? null;
     const until = yielding
       ? nextSpareTurn(budget, now)
       : nextTurn(budget, own, now);

@@ -36,10 +36,10 @@ async function readAs(
   path: string,
   refused?: Access,
 ): Promise<Answer<Reply>> {
-  const { services, userId, signal } = reader;
+  const { services, userId, signal, yielding } = reader;
   const client = stravaClient(services.settings);
   const access = await accessFor(services, userId, refused);
-  const reply = await spendRead(services, reader, () =>
+  const reply = await spendRead(services, { ...access.link, yielding }, () =>
     client.read(path, access.token, signal),
   );
   if (reply.status !== 401) return { link: access.link, body: reply };

@@ -1,5 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-import { and, eq } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 import { removeActivities } from '../../changes/imports';
 import { activities } from '../../db/schema/activities';
 import { importedWalks, imports } from '../../db/schema/imports';
@@ -7,6 +6,7 @@ import { stravaLinks, stravaSightings } from '../../db/schema/strava';
 import { takeTurn } from '../../db/withAthlete';
 import type { Services } from '../../services';
 import { saveImportSettings } from '../report/settings';
+import { letOthersIn } from '../tasks/task';
 import { stravaClient } from './client';
 import { failedWith } from './failure';
 import type { StoredLink } from './link';
@@ -15,7 +15,7 @@ import { dropStravaTasks } from './tasks';
 import { openTokens, withTokens } from './tokens';
 
 export const REVOKE_QUEUE = 'strava-revoke';
-const REMOVALS_AT_ONCE = 500;
+const REMOVALS_AT_ONCE = 200;
 
 export type RevokeJob = { athleteId: number; tokens: string };
 
@@ -90,18 +90,18 @@ export async function removeApiImports(
       .delete(importedWalks)
       .where(and(eq(importedWalks.userId, userId), HELD_FROM_API));
   });
-  const rows = await db
-    .select({ id: activities.id })
-    .from(activities)
-    .where(apiImportsOf(userId))
-    .orderBy(activities.startedAt);
-  for (let first = 0; first < rows.length; first += REMOVALS_AT_ONCE) {
-    const ids = rows.slice(first, first + REMOVALS_AT_ONCE).map(({ id }) => id);
-    await takeTurn(services, userId, (tx, turn) =>
-      removeActivities(tx, { ...turn, bulk: true }, ids),
-    );
-    await sleep(0);
-  }
+  const removeSome = (): Promise<number> =>
+    takeTurn(services, userId, async (tx, turn) => {
+      const rows = await tx
+        .select({ id: activities.id })
+        .from(activities)
+        .where(apiImportsOf(userId))
+        .orderBy(desc(activities.startedAt))
+        .limit(REMOVALS_AT_ONCE);
+      await removeActivities(tx, { ...turn, bulk: true }, rows.map(({ id }) => id));
+      return rows.length;
+    });
+  while (await removeSome()) await letOthersIn();
   await db
     .delete(imports)
     .where(and(eq(imports.userId, userId), eq(imports.kind, 'strava')));

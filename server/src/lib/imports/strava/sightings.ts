@@ -1,7 +1,7 @@
 import type { Span } from '@eqt/core/duplicates/spans';
 import { seesPrivate } from '@eqt/core/strava/scope';
 import { toInstant } from '@eqt/core/time';
-import { and, eq, gte, isNull, lt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, gte, isNull, lt, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { activities } from '../../db/schema/activities';
 import { importedWalks as walks } from '../../db/schema/imports';
@@ -12,6 +12,7 @@ import type { Task } from '../tasks/task';
 import type { StoredLink } from './link';
 import type { Listed } from './rows';
 
+const CHECKED_AT_ONCE = 3000;
 const SUSPECTS_AT_ONCE = 20;
 
 export const HELD_FROM_API = sql`${walks.held} ->> 'origin' = 'api'`;
@@ -45,6 +46,22 @@ function isVisible(
     .from(sightings)
     .where(sightingFor(link.userId, externalId));
   return sql`${sighted}`;
+}
+
+/** The first part of `range`, short enough to check without holding up other athletes. */
+export async function firstStretch(
+  db: Db,
+  userId: string,
+  { from, to }: Span,
+): Promise<Span> {
+  const [beyond] = await db
+    .select({ startedAt: activities.startedAt })
+    .from(activities)
+    .where(and(eq(activities.userId, userId), gt(activities.startedAt, toInstant(from))))
+    .orderBy(activities.startedAt)
+    .offset(CHECKED_AT_ONCE)
+    .limit(1);
+  return { from, to: beyond ? Math.min(to, Date.parse(beyond.startedAt)) : to };
 }
 
 /** Strava's ids of the imports in `range` that the task's listing did not show. */

@@ -13,7 +13,7 @@ import { workingLink, type StoredLink } from './link';
 import { placeAfter, placeToResume, stillToList, type Listing } from './paging';
 import { checkAccess, listPage, readActivity, type Reader } from './reads';
 import { readRows, type Listed } from './rows';
-import { markChecked, recordSightings, unlisted, withdrawn } from './sightings';
+import { firstStretch, markChecked, recordSightings, unlisted, withdrawn } from './sightings';
 import { STRAVA_KINDS } from './tasks';
 
 /** A million activities: only a listing that never ends gets this far. */
@@ -97,8 +97,14 @@ const finish: Step = async ({ services }, task) => {
 const checkUnlisted: Step = async (reader, task) => {
   const { db } = reader.services;
   const link = await workingLink(db, task.userId);
-  const ids = await unlisted(db, link, task.id, task.place!);
-  if (ids.length === 0) return finish(reader, task);
+  const listing = task.place!;
+  const stretch = await firstStretch(db, task.userId, listing);
+  const ids = await unlisted(db, link, task.id, stretch);
+  if (ids.length === 0) {
+    if (stretch.to === listing.to) return finish(reader, task);
+    const place = { ...listing, from: stretch.to };
+    return advance(reader.services, task, { place });
+  }
   for (const id of ids) {
     try {
       if (!(await mirror(reader, task, id))) return undefined;

@@ -4,7 +4,7 @@ import { imports, importTasks } from '../../db/schema/imports';
 import type { Services } from '../../services';
 import { handleFailure, ownFaultOf, stop } from './setback';
 import type { Source } from './source';
-import { advance, TASK_SWEEP, wakeTasks, type Task } from './task';
+import { advance, letOthersIn, TASK_SWEEP, wakeTasks, type Task } from './task';
 
 // Every import is a row that says where it stands and when it is due. Any process that gets its lock
 // gives it a turn. Waiting is a later due time, and resuming after a crash is just the next turn.
@@ -50,6 +50,7 @@ async function takeSteps(
     for (let step = 0; task && step < STEPS_A_TURN; step++) {
       stopping.throwIfAborted();
       task = await source.step(services, task, stopping);
+      await letOthersIn();
     }
   } catch (failure) {
     task = await findTask(services, id);
@@ -68,7 +69,7 @@ async function giveTurn(
 ): Promise<boolean> {
   // Another process may have dealt with it just before the lock was free.
   const task = await findTask(services, id, isDue(services));
-  if (!task) return true;
+  if (!task || stopping.aborted) return true;
   if ((await source.canStart?.(services, task)) === false) return false;
   if (task.crashes < MAX_CRASHES)
     await takeSteps(services, source, task, stopping);

@@ -1,4 +1,5 @@
 import type { Import } from '@eqt/core/api/imports';
+import { Refusal } from '@eqt/core/refusal';
 import { MINUTE_MS, SECOND_MS, toInstant } from '@eqt/core/time';
 import { eq } from 'drizzle-orm';
 import { imports, importTasks } from '../../db/schema/imports';
@@ -22,6 +23,12 @@ export const ownFaultOf = ({ ownFault }: Source): Setback => ({
       'The server could not finish this import. What it fetched is kept: import again to get the rest.',
   },
 });
+
+/** A rule that said no would say so again. */
+const refusalIn = (failure: unknown): Setback | undefined =>
+  failure instanceof Refusal
+    ? { error: { code: failure.code, message: failure.message } }
+    : undefined;
 
 export async function stop(
   services: Services,
@@ -51,7 +58,7 @@ export async function handleFailure(
   failure: unknown,
 ): Promise<void> {
   const { clock, logger } = services;
-  const known = source.setbackOf?.(failure);
+  const known = source.setbackOf?.(failure) ?? refusalIn(failure);
   if (!known) logger.error({ err: failure }, 'An import failed');
   const setback = known ?? ownFaultOf(source);
 

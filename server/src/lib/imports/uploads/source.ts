@@ -10,7 +10,7 @@ import { takeIn } from '../report/batch';
 import type { UploadEntry } from '../report/entry';
 import { stop } from '../tasks/setback';
 import type { Source } from '../tasks/source';
-import { advance, complete, type Task } from '../tasks/task';
+import { advance, complete, letOthersIn, type Task } from '../tasks/task';
 import { deleteFile, listFiles, uploadPath } from './folder';
 
 const READERS = 2;
@@ -62,8 +62,7 @@ async function storeEntries(
       continue;
     signal.throwIfAborted();
     if (!(await storeBatch())) return;
-    // The embedded database never yields by itself, and requests must get their turn.
-    await sleep(0);
+    await letOthersIn();
     storedAt = performance.now();
   }
   await storeBatch();
