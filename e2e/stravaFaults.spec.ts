@@ -23,7 +23,8 @@ test('a withdrawn token stops the import aloud, and reconnecting carries on; wal
   clock,
 }) => {
   const watch = strava.athlete();
-  for (let n = 1; n <= 300; n++) watch.upload({ start: clock.now() - 2 * n * HOUR });
+  for (let n = 1; n <= 300; n++)
+    watch.upload({ start: clock.now() - 2 * n * HOUR });
   watch.upload({ start: clock.now() - 2 * HOUR + 4000, distance: 9950 });
   watch.upload({ start: clock.now() - 28 * DAY, sport_type: 'Hike' });
   strava.interruptListing(2, () => watch.withdrawAccess());
@@ -31,10 +32,10 @@ test('a withdrawn token stops the import aloud, and reconnecting carries on; wal
   await connect(ada, strava);
   await openImport(page, ada);
   await button(page, 'Import').click();
-  await expect(text(page, /Reconnect below, and it carries on/)).toBeVisible();
+  await expect(text(page, /Strava stopped sharing/)).toBeVisible();
   await inspect(page, 'import-stopped');
 
-  await consent(page, 'Reconnect Strava', ['private activities']);
+  await consent(page, 'Reconnect and carry on', ['private activities']);
   await expect(text(page, /^Import finished$/)).toBeVisible();
   await expect(button(page, 'Imported: 300')).toBeVisible();
   await expect(text(page, '1 recorded twice')).toBeVisible();
@@ -42,11 +43,16 @@ test('a withdrawn token stops the import aloud, and reconnecting carries on; wal
   await inspect(page, 'import-carried-on');
 
   const stored = () =>
-    expect.poll(async () => (await ada.pull()).activities.filter(row => !row.deletedAt).length);
+    expect.poll(
+      async () =>
+        (await ada.pull()).activities.filter(row => !row.deletedAt).length,
+    );
   await button(page, 'Count walks and hikes').click();
   await stored().toBe(302);
   await page.reload();
-  const walks = page.getByRole('switch', { name: 'Count walks and hikes as runs' });
+  const walks = page.getByRole('switch', {
+    name: 'Count walks and hikes as runs',
+  });
   await expect(walks).toBeChecked();
   await walks.click();
   await stored().toBe(301);
@@ -62,8 +68,13 @@ test('a watch run gets its splits and chart when it is opened, or says why not',
   clock,
 }) => {
   const upload = (name, days, fields = {}) =>
-    strava.athlete().upload({ start: clock.now() - days * DAY, name, ...fields });
-  upload('Ridge loop', 1, { total_elevation_gain: 540, polyline: loopPolyline(10_000, 1) });
+    strava
+      .athlete()
+      .upload({ start: clock.now() - days * DAY, name, ...fields });
+  upload('Ridge loop', 1, {
+    total_elevation_gain: 540,
+    polyline: loopPolyline(10_000, 1),
+  });
   upload('Gym treadmill', 2, { manual: true });
   const ada = await server.signUp('Ada');
   await connect(ada, strava);
@@ -82,12 +93,16 @@ test('a watch run gets its splits and chart when it is opened, or says why not',
   answer();
   await expect(page.getByTestId('split')).toHaveCount(10);
   await page.getByTestId('split').nth(3).scrollIntoViewIfNeeded();
-  await expect(page.getByRole('img', { name: /Elevation chart/ })).toBeVisible();
+  await expect(
+    page.getByRole('img', { name: /Elevation chart/ }),
+  ).toBeVisible();
   await inspect(page, 'streams-fetched');
 
   await page.goBack();
   await text(page, 'Gym treadmill').click();
-  await expect(text(page, /Strava has no track for this activity/)).toBeVisible();
+  await expect(
+    text(page, /Strava has no track for this activity/),
+  ).toBeVisible();
   await page.emulateMedia({ colorScheme: 'dark' });
   await inspect(page, 'streams-none');
 });
@@ -100,14 +115,25 @@ test('the disconnect dialog is true of closed quests, archive rows and a running
 }) => {
   const ada = await server.signUp('Ada');
   const [first] = [20, 19, 18, 5].map(days =>
-    strava.athlete().upload({ start: clock.now() - days * DAY, distance: 40_000 }),
+    strava
+      .athlete()
+      .upload({ start: clock.now() - days * DAY, distance: 40_000 }),
   );
   await join(ada, RUN_100_KM, clock.at(-30 * DAY));
   await connect(ada, strava);
   await importAll(ada, clock);
   const again = await join(ada, RUN_100_KM, clock.at(-10 * DAY));
   await ok(ada.post(`/enrollments/${again.id}/abandon`, {}));
-  const row = { id: first, startMs: clock.now() - 20 * DAY, title: 'Long run', type: 'Run', elapsedSec: 3600, movingSec: 3600, distanceM: 40_000, elevGainM: 85 };
+  const row = {
+    id: first,
+    startMs: clock.now() - 20 * DAY,
+    title: 'Long run',
+    type: 'Run',
+    elapsedSec: 3600,
+    movingSec: 3600,
+    distanceM: 40_000,
+    elevGainM: 85,
+  };
   await importFile(ada, 'export.zip', stravaArchive([row]));
   strava.interruptListing(1, 'limit');
   await importAll(ada, clock, 'waiting');
@@ -131,6 +157,11 @@ test('the disconnect dialog is true of closed quests, archive rows and a running
   await text(page, /^Remove imports$/).click();
   await expect(button(page, /Remove Strava imports/)).toHaveCount(0);
   const { activities, enrollments, badges } = await ada.pull();
-  expect(activities.filter(row => !row.deletedAt)).toMatchObject([{ origin: 'archive' }]);
-  expect([enrollments.find(({ id }) => id === again.id).progress, badges.length]).toEqual([0, 1]);
+  expect(activities.filter(row => !row.deletedAt)).toMatchObject([
+    { origin: 'archive' },
+  ]);
+  expect([
+    enrollments.find(({ id }) => id === again.id).progress,
+    badges.length,
+  ]).toEqual([0, 1]);
 });

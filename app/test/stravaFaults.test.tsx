@@ -10,7 +10,12 @@ jest.mock('expo-web-browser', () => ({
   dismissAuthSession: jest.fn(),
 }));
 
-const LINK = { athleteId: 7001, scope: 'read,activity:read_all', lastImportAt: null, reconnect: null };
+const LINK = {
+  athleteId: 7001,
+  scope: 'read,activity:read_all',
+  lastImportAt: null,
+  reconnect: null,
+};
 const REPORT = {
   id: crypto.randomUUID(),
   kind: 'strava',
@@ -34,9 +39,15 @@ async function signUpWith(stravaLink, report?) {
     const reply = health(context);
     return { ...reply, features: { ...reply.features, strava: true } };
   };
-  const held = { report: report && { ...REPORT, ...report }, includeWalks: false };
+  const held = {
+    report: report && { ...REPORT, ...report },
+    includeWalks: false,
+  };
   Object.assign(routes, {
-    'GET /imports': () => ({ imports: held.report ? [held.report] : [], next: null }),
+    'GET /imports': () => ({
+      imports: held.report ? [held.report] : [],
+      next: null,
+    }),
     'GET /import-settings': () => held,
     'PUT /import-settings': ({ body }) => Object.assign(held, body),
     'POST /strava/connect': () => ({ url: 'http://127.0.0.1/authorize' }),
@@ -75,7 +86,13 @@ function giveWatchRun(account) {
 }
 
 test('the report names both kinds of duplicate, and its walks follow the saved switch', async () => {
-  const { held } = await signUpWith(LINK, { duplicates: 15, known: 12, twice: 3, unsupported: 2, walks: 2 });
+  const { held } = await signUpWith(LINK, {
+    duplicates: 15,
+    known: 12,
+    twice: 3,
+    unsupported: 2,
+    walks: 2,
+  });
   await openApp('Import');
   await screen.findByText('12 already here · 3 recorded twice');
   await press('Count walks and hikes');
@@ -92,9 +109,14 @@ test('a link that cannot see private activities says so', async () => {
   await signUpWith({ ...LINK, scope: 'read,activity:read' });
   await openApp('Import');
   await screen.findByText('Private activities are left out');
-  openAuthSessionAsync.mockResolvedValue({ type: 'success', url: 'endurancequest://strava-return?state=wider&code=abc' });
+  openAuthSessionAsync.mockResolvedValue({
+    type: 'success',
+    url: 'endurancequest://strava-return?state=wider&code=abc',
+  });
   await press('Change this at Strava');
-  await waitFor(() => expect(screen.queryByText(/Private activities/)).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText(/Private activities/)).toBeNull(),
+  );
 });
 
 test('opening a watch run says why it has no splits, until it has', async () => {
@@ -107,22 +129,38 @@ test('opening a watch run says why it has no splits, until it has', async () => 
   await screen.findByText(/imports come first/);
 
   const splits = [{ distanceM: 1000, movingSec: 300, elevGainM: 0 }];
-  const detail = { kmSplits: splits, mileSplits: splits, heights: [], segmentStarts: [], bridgeEnds: [], noGpsSec: 0, bridgedM: 0 };
-  routes['POST /activities/:id/streams'] = () => (put({ detail }), { outcome: 'stored' });
+  const detail = {
+    kmSplits: splits,
+    mileSplits: splits,
+    heights: [],
+    segmentStarts: [],
+    bridgeEnds: [],
+    noGpsSec: 0,
+    bridgedM: 0,
+  };
+  routes['POST /activities/:id/streams'] = () => (
+    put({ detail }),
+    { outcome: 'stored' }
+  );
   await press('Try again');
   await screen.findByText('Splits per km');
-  expect(screen.queryByText(/Splits and elevation|Time without GPS/)).toBeNull();
+  expect(
+    screen.queryByText(/Splits and elevation|Time without GPS/),
+  ).toBeNull();
 });
 
 test('imports that were kept at a disconnection can be removed later', async () => {
   const { account, routes } = await signUpWith(null);
   const { put } = giveWatchRun(account);
   routes['POST /strava/disconnect'] = ({ body }) =>
-    body.removeImports && put({ origin: null, deletedAt: new Date().toISOString() });
+    body.removeImports &&
+    put({ origin: null, deletedAt: new Date().toISOString() });
   await openApp();
   await act(async () => navigationRef.navigate('Settings'));
   await press(/Remove Strava imports/);
   await choose('Remove imports');
   await sync();
-  await waitFor(() => expect(screen.queryByText('Remove Strava imports')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('Remove Strava imports')).toBeNull(),
+  );
 });

@@ -14,7 +14,8 @@ jest.mock('expo-web-browser', () => ({
 
 const server = withRealServer();
 
-const approve = async url => (await server.backstage('approveOnStrava', { url })).link;
+const approve = async url =>
+  (await server.backstage('approveOnStrava', { url })).link;
 
 test('a link that starts the app connects Strava, and a later one sets a stopped import going', async () => {
   const ada = await server.signUp('Ada');
@@ -26,23 +27,29 @@ test('a link that starts the app connects Strava, and a later one sets a stopped
   await screen.findByText('Strava is connected');
 
   await press('Import');
-  await screen.findByText(/Reconnect below, and it carries on/);
+  await screen.findByText(/Strava stopped sharing/);
   expect(screen.getByText('Import stopped')).toBeVisible();
 
   // Strava's own app answers with a link, and the consent sheet gives nothing.
   dismissAuthSession.mockClear();
   openAuthSessionAsync.mockImplementation(async url => {
-    const [, onLink] = Linking.addEventListener.mock.calls.findLast(([type]) => type === 'url');
+    const [, onLink] = Linking.addEventListener.mock.calls.findLast(
+      ([type]) => type === 'url',
+    );
     onLink({ url: await approve(url) });
     return { type: 'dismiss' };
   });
-  await press('Reconnect Strava');
+  await press('Reconnect and carry on');
   await screen.findByText(/210 activities read/);
   await screen.findByText('Import finished');
   expect(screen.queryByText(/Reconnect/)).toBeNull();
-  expect(dismissAuthSession).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
+  expect(dismissAuthSession).toHaveBeenCalledTimes(
+    Platform.OS === 'ios' ? 1 : 0,
+  );
 
   const { activities } = await ada.call('GET /sync');
-  await act(async () => navigationRef.navigate('Activity', { id: activities[0].id }));
+  await act(async () =>
+    navigationRef.navigate('Activity', { id: activities[0].id }),
+  );
   expect(await screen.findAllByTestId('split')).toHaveLength(10);
 });

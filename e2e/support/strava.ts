@@ -1,4 +1,7 @@
-import { startStravaStandIn, type StravaStandIn } from '@eqt/utils/strava/standIn';
+import {
+  startStravaStandIn,
+  type StravaStandIn,
+} from '@eqt/utils/strava/standIn';
 import type { Page } from '@playwright/test';
 import { button, runningClock, signIn, test as base } from './fixtures';
 
@@ -18,7 +21,11 @@ export async function openImport(page: Page, athlete) {
   await button(page, 'Import').first().click();
 }
 
-export async function consent(page: Page, label: string, untick: string[] = []) {
+export async function consent(
+  page: Page,
+  label: string,
+  untick: string[] = [],
+) {
   const [popup] = await Promise.all([
     page.waitForEvent('popup'),
     button(page, label).click(),
@@ -29,4 +36,3 @@ export async function consent(page: Page, label: string, untick: string[] = []) 
     button(popup, 'Authorize').click(),
   ]);
 }
-

@@ -30,7 +30,9 @@ const calls = {
   /** Fills the stand-in's first athlete with runs, and has them withdraw access during the import. */
   withdrawMidImport({ runs }) {
     for (let n = 1; n <= runs; n++)
-      strava.athlete().upload({ start: Date.now() - n * 7_200_000, name: `Run ${n}` });
+      strava
+        .athlete()
+        .upload({ start: Date.now() - n * 7_200_000, name: `Run ${n}` });
     strava.interruptListing(2, () => strava.athlete().withdrawAccess());
     return {};
   },

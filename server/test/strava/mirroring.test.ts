@@ -50,7 +50,10 @@ describe('what is gone from Strava', () => {
     const ids = ann.uploadMany(3100);
     await ann.runImport(ALL_TIME);
     [ids[0], ids[99], ids.at(-1)].forEach(id => ann.onStrava.remove(id));
-    expect(await ann.runImport(ALL_TIME)).toMatchObject({ known: 3097, removed: 3 });
+    expect(await ann.runImport(ALL_TIME)).toMatchObject({
+      known: 3097,
+      removed: 3,
+    });
   });
 
   test('stays while Strava fails on it', async () => {

@@ -36,7 +36,9 @@ export async function stakesOfRemoval(
   const kept = nearby.filter(({ origin }) => origin !== 'api');
   const settled = await settleAll(kept, sqliteStore(sql, accountId).activities);
   const losses = all.flatMap(enrollment => {
-    const open = enrollment.completedAt ? unfinished(enrollment, all) : enrollment;
+    const open = enrollment.completedAt
+      ? unfinished(enrollment, all)
+      : enrollment;
     const before = evaluateEnrollment(open, nearby, now);
     const after = evaluateEnrollment(open, settled, now);
     return !after.completedAt && after.progress < before.progress

@@ -12,15 +12,20 @@ const OUTCOME_OF: Record<string, StreamsOutcome> = {
   strava_limit: 'limit',
 };
 
-/** Has the server fetch an import's splits and heights from Strava. They come with the activity's row. */
-export const useStreams = query(async (id: string): Promise<StreamsOutcome> => {
-  try {
-    const { outcome } = await api('fetchStravaStreams', { id });
-    if (outcome === 'stored') await syncNow();
-    return outcome;
-  } catch (error) {
-    const outcome = error instanceof ApiError && OUTCOME_OF[error.code];
-    if (!outcome) throw error;
-    return outcome;
-  }
-});
+/**
+ * Has the server fetch an import's splits and heights from Strava. They come with the activity's row.
+ * Each attempt is a query of its own, so that it shows as under way.
+ */
+export const useStreams = query(
+  async (id: string, _attempt: number): Promise<StreamsOutcome> => {
+    try {
+      const { outcome } = await api('fetchStravaStreams', { id });
+      if (outcome === 'stored') await syncNow();
+      return outcome;
+    } catch (error) {
+      const outcome = error instanceof ApiError && OUTCOME_OF[error.code];
+      if (!outcome) throw error;
+      return outcome;
+    }
+  },
+);

@@ -1,6 +1,6 @@
 import type { Activity } from '@eqt/core/api/activities';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useTheme } from '~/hooks/useTheme';
@@ -35,21 +35,32 @@ function Reason({ reason, action, busy }: ReasonProps): ReactElement {
 function FromStrava({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: outcome, error, reload } = useStreams(id);
-  const again = { label: t('Try again'), onPress: reload };
+  const [attempt, setAttempt] = useState(0);
+  const { data: outcome, error } = useStreams(id, attempt);
+  const again = {
+    label: t('Try again'),
+    onPress: () => setAttempt(attempt + 1),
+  };
   const connection = {
     label: t('Open Strava import'),
     onPress: () => navigation.navigate('Import'),
   };
   if (error)
     return (
-      <Reason reason={t('They could not be fetched from Strava. {{error}}', { error })} action={again} />
+      <Reason
+        reason={t('They could not be fetched from Strava. {{error}}', {
+          error,
+        })}
+        action={again}
+      />
     );
   if (!outcome) return <Reason busy reason={t('Fetching them from Strava…')} />;
   const reasons: Record<typeof outcome, ReasonProps> = {
     stored: { reason: t('They come with the next sync.'), action: again },
     none: {
-      reason: t('Strava has no track for this activity. It may have been typed in there.'),
+      reason: t(
+        'Strava has no track for this activity. It may have been typed in there.',
+      ),
     },
     hidden: {
       reason: t(
@@ -62,7 +73,9 @@ function FromStrava({ id }: { id: string }): ReactElement {
       action: connection,
     },
     limit: {
-      reason: t('Strava limits how often it can be asked, and imports come first. Try again later.'),
+      reason: t(
+        'Strava limits how often it can be asked, and imports come first. Try again later.',
+      ),
       action: again,
     },
   };
@@ -78,10 +91,16 @@ export function MissingDetail({
   const { t } = useTranslation();
   if (origin === 'api') return <FromStrava id={id} />;
   if (origin === 'archive')
-    return <Reason reason={t('The archive has no readable track for this activity.')} />;
+    return (
+      <Reason
+        reason={t('The archive has no readable track for this activity.')}
+      />
+    );
   if (origin === 'file')
     return <Reason reason={t('The file has totals, but no track.')} />;
   if (source === 'manual')
-    return <Reason reason={t('This activity was typed in, so it has no track.')} />;
+    return (
+      <Reason reason={t('This activity was typed in, so it has no track.')} />
+    );
   return null;
 }

@@ -48,7 +48,14 @@ export function ImportScene(): ReactElement {
         tabIndex={0}
         contentContainerStyle={{ padding: SPACE.l, gap: SPACE.m }}
       >
-        {shown && <Report key={shown.id} report={shown} walks={walks} onChanged={reload} />}
+        {shown && (
+          <Report
+            key={shown.id}
+            report={shown}
+            walks={walks}
+            onChanged={reload}
+          />
+        )}
         {chosenId && !shown && !error && <Skeleton />}
         <Notice
           tone="error"

@@ -7,14 +7,21 @@ import { Notice } from '~/views/components/notice';
 import type { Walks } from './useWalks';
 
 /** The two kinds of duplicate, as "12 already here · 3 recorded twice". */
-export function useDuplicateKinds({ known, twice }: Import): string | undefined {
+export function useDuplicateKinds({
+  known,
+  twice,
+}: Import): string | undefined {
   const { t } = useTranslation();
-  return [
-    known > 0 && t('{{number}} already here', { number: formatNumber(known) }),
-    twice > 0 && t('{{number}} recorded twice', { number: formatNumber(twice) }),
-  ]
-    .filter(Boolean)
-    .join(' · ') || undefined;
+  return (
+    [
+      known > 0 &&
+        t('{{number}} already here', { number: formatNumber(known) }),
+      twice > 0 &&
+        t('{{number}} recorded twice', { number: formatNumber(twice) }),
+    ]
+      .filter(Boolean)
+      .join(' · ') || undefined
+  );
 }
 
 export function ReportNotes({
@@ -31,10 +38,14 @@ export function ReportNotes({
       {count > 0 && walks.counted && (
         <Notice
           tone="good"
-          message={t('{{count}} walks or hikes were left out then, and count now.', {
-            count,
-            defaultValue_one: '{{count}} walk or hike was left out then, and counts now.',
-          })}
+          message={t(
+            '{{count}} walks or hikes were left out then, and count now.',
+            {
+              count,
+              defaultValue_one:
+                '{{count}} walk or hike was left out then, and counts now.',
+            },
+          )}
         />
       )}
       {count > 0 && !walks.counted && (
@@ -43,7 +54,10 @@ export function ReportNotes({
             count,
             defaultValue_one: '{{count}} walk or hike was left out.',
           })}
-          action={{ label: t('Count walks and hikes'), onPress: () => walks.setCounted(true) }}
+          action={{
+            label: t('Count walks and hikes'),
+            onPress: () => walks.setCounted(true),
+          }}
         />
       )}
       {removed > 0 && (

@@ -8,6 +8,7 @@ import { useAction } from '~/hooks/useAction';
 import { useTheme } from '~/hooks/useTheme';
 import { api } from '~/lib/api/client';
 import { serverNow } from '~/lib/clock';
+import { connectStrava } from '~/lib/strava/connect';
 import { useStravaLink } from '~/lib/strava/useStravaLink';
 import { formatClock, formatMoment } from '~/util/dates';
 import { Button } from '~/views/components/button';
@@ -45,20 +46,42 @@ export function useHeadline(report: Import): string {
   return {
     running: t('Importing…'),
     waiting:
- waiting?.cause === 'server' ? t('The server was interrupted. Carrying on soon') : t('Strava is not answering. Trying again soon'),
+      waiting?.cause === 'server'
+        ? t('The server was interrupted. Carrying on soon')
+        : t('Strava is not answering. Trying again soon'),
     done: cancelled ? t('Import cancelled') : t('Import finished'),
     failed: t('Import stopped'),
   }[state];
 }
 
 /** The server's words, unless they ask to reconnect: whether that is still needed, the link says. */
-function useWhyStopped({ error }: Import): string | undefined {
+function WhyStopped({
+  code,
+  message,
+}: NonNullable<Import['error']>): ReactElement {
   const { t } = useTranslation();
   const link = useStravaLink();
-  if (error?.code !== 'strava_reconnect') return error?.message;
-  return link?.reconnect
-    ? t('Strava stopped sharing before the import was done. Reconnect below, and it carries on from there.')
-    : t('Strava stopped sharing before the import was done. Import again to get the rest.');
+  const connect = useAction(connectStrava);
+  if (code !== 'strava_reconnect')
+    return <Notice tone="error" message={message} />;
+  const stopped = t('Strava stopped sharing before the import was done.');
+  if (!link?.reconnect)
+    return (
+      <Notice
+        tone="error"
+        message={`${stopped} ${t('Import again to get the rest.')}`}
+      />
+    );
+  return (
+    <Notice
+      tone="error"
+      message={connect.error ?? stopped}
+      action={{
+        label: t('Reconnect and carry on'),
+        onPress: () => connect.run(),
+      }}
+    />
+  );
 }
 
 /** Where an import stands, with its live count and Cancel. */
@@ -71,8 +94,7 @@ export function Status({
 }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { id, state } = report;
-  const whyStopped = useWhyStopped(report);
+  const { id, state, error } = report;
   const cancel = useAction(() => api('cancelImport', { id }).then(onChanged));
   // An archive's damaged track has a line of its own, beside its activity's.
   const count = tallyOf(report) - report.unreadable;
@@ -112,7 +134,8 @@ export function Status({
             : t('The file holds no activities.')}
         </AppText>
       )}
-      <Notice tone="error" message={cancel.error ?? whyStopped} />
+      {error && <WhyStopped {...error} />}
+      <Notice tone="error" message={cancel.error} />
       {isUnfinished(report) && (
         <>
           <AppText variant="small">

@@ -29,7 +29,10 @@ export function useImports(): Loading<Import[]> {
 
   // A new connection sets a stopped import going again.
   const mustReconnect = Boolean(useStravaLink()?.reconnect);
-  useEffect(() => (mustReconnect ? reload : undefined), [mustReconnect, reload]);
+  useEffect(
+    () => (mustReconnect ? reload : undefined),
+    [mustReconnect, reload],
+  );
 
   // What has been fetched is usable at once.
   const progress = data.map(each => `${each.state} ${tallyOf(each)}`).join();

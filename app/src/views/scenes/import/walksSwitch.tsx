@@ -5,7 +5,11 @@ import { ToggleRow } from '~/views/components/list/toggleRow';
 import { Notice } from '~/views/components/notice';
 import type { Walks } from './useWalks';
 
-export function WalksSwitch({ counted, setCounted, error }: Walks): ReactElement {
+export function WalksSwitch({
+  counted,
+  setCounted,
+  error,
+}: Walks): ReactElement {
   const { t } = useTranslation();
   return (
     <>

@@ -19,7 +19,7 @@ const fileOf = ({ file }: Source): string | null => (file ? tidy(file) : null);
 
 export const leftOutLine = (entry: Source & LeftOut): Line => ({
   key: entry.key,
- file: fileOf(entry),
+  file: fileOf(entry),
   outcome: entry.outcome,
   activityId: null,
   title: tidy(entry.title),
@@ -47,7 +47,7 @@ export function storedLine(
   const note = isGone ? 'Deleted by you.' : entry.note;
   return {
     key: entry.key,
- file: fileOf(entry),
+    file: fileOf(entry),
     outcome: match ? 'duplicates' : 'imported',
     activityId: isGone ? null : id,
     title,

@@ -98,7 +98,11 @@ export async function removeApiImports(
         .where(apiImportsOf(userId))
         .orderBy(desc(activities.startedAt))
         .limit(REMOVALS_AT_ONCE);
-      await removeActivities(tx, { ...turn, bulk: true }, rows.map(({ id }) => id));
+      await removeActivities(
+        tx,
+        { ...turn, bulk: true },
+        rows.map(({ id }) => id),
+      );
       return rows.length;
     });
   while (await removeSome()) await letOthersIn();

@@ -57,7 +57,12 @@ export async function firstStretch(
   const [beyond] = await db
     .select({ startedAt: activities.startedAt })
     .from(activities)
-    .where(and(eq(activities.userId, userId), gt(activities.startedAt, toInstant(from))))
+    .where(
+      and(
+        eq(activities.userId, userId),
+        gt(activities.startedAt, toInstant(from)),
+      ),
+    )
     .orderBy(activities.startedAt)
     .offset(CHECKED_AT_ONCE)
     .limit(1);

@@ -13,7 +13,13 @@ import { workingLink, type StoredLink } from './link';
 import { placeAfter, placeToResume, stillToList, type Listing } from './paging';
 import { checkAccess, listPage, readActivity, type Reader } from './reads';
 import { readRows, type Listed } from './rows';
-import { firstStretch, markChecked, recordSightings, unlisted, withdrawn } from './sightings';
+import {
+  firstStretch,
+  markChecked,
+  recordSightings,
+  unlisted,
+  withdrawn,
+} from './sightings';
 import { STRAVA_KINDS } from './tasks';
 
 /** A million activities: only a listing that never ends gets this far. */

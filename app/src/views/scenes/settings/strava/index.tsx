@@ -22,7 +22,9 @@ export function StravaSettings(): ReactElement {
   const link = useStravaLink();
   const disconnect = useDisconnect();
   const remove = useRemoveImports();
-  const { data: kept = 0 } = useImportedCount(link === null ? 'api' : skipToken);
+  const { data: kept = 0 } = useImportedCount(
+    link === null ? 'api' : skipToken,
+  );
   const error = disconnect.error ?? remove.error;
   const connected = link?.lastImportAt
     ? t('Connected. Last import {{day}}', { day: formatDay(link.lastImportAt) })
@@ -67,7 +69,11 @@ export function StravaSettings(): ReactElement {
             number: formatNumber(kept),
             defaultValue_one: '1 activity was kept',
           })}
-          right={remove.busy ? <ActivityIndicator aria-label={t('Removing')} /> : undefined}
+          right={
+            remove.busy ? (
+              <ActivityIndicator aria-label={t('Removing')} />
+            ) : undefined
+          }
           onPress={() => remove.run()}
         />
       )}

@@ -12,25 +12,31 @@ import { syncNow } from '~/lib/sync/scheduler';
 const QUESTS_NAMED = 4;
 
 /** What removing the imports would take, and what it would leave. */
-function useConsequences(): (stakes: Stakes) => string[] {
+function useConsequences(): (stakes: Stakes) => string {
   const { t } = useTranslation();
   const units = useUnits();
   return ({ archived, losses }) => {
-    const quests = losses.slice(0, QUESTS_NAMED).map(({ enrollment, after }) => {
-      const { title, kind, progress, target, completedAt } = enrollment;
-      const amount = (value: number): string => formatAmount(kind, value, units);
-      return completedAt
-        ? t('{{title}} stays finished, but removing leaves it with {{after}} of {{target}}.', {
-            title,
-            after: amount(after),
-            target: amount(target),
-          })
-        : t('Removing takes {{title}} from {{before}} back to {{after}}.', {
-            title,
-            before: amount(progress),
-            after: amount(after),
-          });
-    });
+    const quests = losses
+      .slice(0, QUESTS_NAMED)
+      .map(({ enrollment, after }) => {
+        const { title, kind, progress, target, completedAt } = enrollment;
+        const amount = (value: number): string =>
+          formatAmount(kind, value, units);
+        return completedAt
+          ? t(
+              '{{title}} stays finished, but removing leaves it with {{after}} of {{target}}.',
+              {
+                title,
+                after: amount(after),
+                target: amount(target),
+              },
+            )
+          : t('Removing takes {{title}} from {{before}} back to {{after}}.', {
+              title,
+              before: amount(progress),
+              after: amount(after),
+            });
+      });
     const others = losses.length - quests.length;
     return [
       ...quests,
@@ -46,7 +52,9 @@ function useConsequences(): (stakes: Stakes) => string[] {
           defaultValue_one: '1 activity from your Strava archive stays.',
         }),
       t('Your badges stay.'),
-    ].filter(line => line !== false);
+    ]
+      .flatMap(line => (line ? `• ${line}` : []))
+      .join('\n');
   };
 }
 
@@ -65,34 +73,44 @@ export function useDisconnect(): Action<[]> {
   return useAction(async () => {
     const { imports } = await api('getImports', {});
     const isImporting = imports.some(
-      ({ kind, state }) => kind === 'strava' && (state === 'running' || state === 'waiting'),
+      ({ kind, state }) =>
+        kind === 'strava' && (state === 'running' || state === 'waiting'),
     );
     const stakes = await currentStakes();
     const count = stakes.imports;
     const lines = [
       isImporting
-        ? t('The import that is under way will stop, and new activities will no longer arrive.')
+        ? t(
+            'The import that is under way will stop, and new activities will no longer arrive.',
+          )
         : t('New activities will no longer arrive.'),
     ];
     if (count > 0) {
       lines.push(
-        t('{{number}} activities have come through this connection. You can keep them, or remove them now or later.', {
-          count,
-          number: formatNumber(count),
-          defaultValue_one:
-            '1 activity has come through this connection. You can keep it, or remove it now or later.',
-        }),
-        ...consequences(stakes),
+        t(
+          '{{number}} activities have come through this connection. You can keep them, or remove them now or later.',
+          {
+            count,
+            number: formatNumber(count),
+            defaultValue_one:
+              '1 activity has come through this connection. You can keep it, or remove it now or later.',
+          },
+        ),
+        consequences(stakes),
       );
     }
     const removeImports = await ask({
       title: t('Disconnect Strava?'),
-      message: lines.join('\n'),
+      message: lines.join('\n\n'),
       options:
         count > 0 || isImporting
           ? [
               { value: false, label: t('Disconnect and keep imports') },
-              { value: true, label: t('Disconnect and remove imports'), destructive: true },
+              {
+                value: true,
+                label: t('Disconnect and remove imports'),
+                destructive: true,
+              },
             ]
           : [{ value: false, label: t('Disconnect'), destructive: true }],
     });
@@ -111,8 +129,8 @@ export function useRemoveImports(): Action<[]> {
       title: t('Remove what came from Strava?'),
       message: [
         t('You can connect again and import it anew.'),
-        ...consequences(await currentStakes()),
-      ].join('\n'),
+        consequences(await currentStakes()),
+      ].join('\n\n'),
       options: [{ value: true, label: t('Remove imports'), destructive: true }],
     });
     if (agreed) await disconnect(true);
