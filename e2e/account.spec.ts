@@ -87,6 +87,14 @@ test('a new phone gets the history with its splits, and the first one exports it
   await second.close();
 
   await page.goto('/app/settings');
+  await page.route('**/sync*', () => {});
+  await button(page, /Export my data/).click();
+  await button(page, 'Cancel export').scrollIntoViewIfNeeded();
+  await inspect(page, 'export-packing');
+  await button(page, 'Cancel export').click();
+  await expect(button(page, 'Cancel export')).toBeHidden();
+  await page.unrouteAll();
+  await page.reload();
   const download = page.waitForEvent('download');
   await button(page, /Export my data/).click();
   const files = unzipSync(await readFile(await (await download).path()));

@@ -1,10 +1,15 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { strFromU8, unzipSync } from 'fflate';
+import { crc32 } from 'node:zlib';
 import { storeActivity } from '~/lib/data/activityWrites';
 import { commit } from '~/lib/data/commit';
+import { transact } from '~/lib/db';
+import { exportAccount } from '~/lib/export';
+import { storeFixes } from '~/lib/recorder/fixes';
 import { signOut } from '~/lib/session/account';
+import { fixAt, line, START } from './recorder/fixes';
 import { choose, openApp, press, signUp } from './support/app';
 import { network } from './support/network';
 
@@ -69,4 +74,59 @@ test('an activity whose points are not on this phone is shared as its route, wit
 
   await act(signOut);
   expect(file.exists).toBe(false);
+});
+
+/** Two stretches, the first of more than a page, with jumps at the page's end. */
+async function recordLongRun(accountId) {
+  const id = crypto.randomUUID();
+  const fixes = line({ seconds: 4999 });
+  for (const second of [1998, 1999, 2000]) fixes[second] = fixAt(second, 0);
+  const pauses = [{ from: START + 4_000_500, to: START + 4_100_500 }];
+  await transact(async sql => {
+    const { lastInsertRowId: key } = await sql.runAsync(
+      `INSERT INTO recordings (id, account_id, sport, started_at, ended_at, pauses) VALUES (?, ?, 'run', ?, ?, ?)`,
+      ...[id, accountId, START, fixes.at(-1).t, JSON.stringify(pauses)],
+    );
+    await storeFixes(sql, key, fixes);
+  });
+  await commit(storeActivity, id, {
+    ...{ sport: 'run', source: 'gps', title: 'Långpass', elevGainM: 0 },
+    startedAt: new Date(START).toISOString(),
+    endedAt: new Date(fixes.at(-1).t).toISOString(),
+    movingSec: 4900,
+    distanceM: 12_250,
+  });
+}
+
+test('a long recording is packed in slices, into one whole GPX with the right checksum', async () => {
+  const { profile } = await signUp();
+  await recordLongRun(profile.id);
+  const progress = [];
+  await exportAccount(profile.id, {
+    signal: new AbortController().signal,
+    onProgress: done => progress.push(done),
+  });
+  expect(progress.length).toBeGreaterThan(4);
+  expect(progress).toEqual([...progress].sort());
+  expect(progress.at(-1)).toBe(1);
+
+  const zip = Buffer.from(await new File(shareAsync.mock.lastCall[0]).bytes());
+  const [, gpx] = Object.values(unzipSync(zip));
+  const segments = strFromU8(gpx).match(/<trkseg>.*?<\/trkseg>/gs);
+  expect(segments.map(text => text.match(/<trkpt/g).length)).toEqual([3998, 899]);
+  const lastListing = zip.lastIndexOf('PK\x01\x02');
+  expect(zip.readUInt32LE(lastListing + 16)).toBe(crc32(gpx));
+});
+
+test('an export that is cancelled half way shares nothing, and leaves no file', async () => {
+  const { profile } = await signUp();
+  await recordLongRun(profile.id);
+  shareAsync.mockClear();
+  const running = new AbortController();
+  await exportAccount(profile.id, {
+    signal: running.signal,
+    onProgress: done => done > 0.3 && running.abort(),
+  });
+  expect(shareAsync).not.toHaveBeenCalled();
+  expect(new File(Paths.cache, 'exports', 'endurance-quest-export.zip').exists).toBe(false);
 });

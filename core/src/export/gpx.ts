@@ -48,16 +48,40 @@ function trackPoint({
   return `<trkpt lat="${decimal(lat)}" lon="${decimal(lon)}">${height}${time}${accuracy}</trkpt>`;
 }
 
-export function toGpx({ title, sport, segments }: GpxTrack): string {
-  return [
-    '<?xml version="1.0" encoding="UTF-8"?>',
-    '<gpx version="1.1" creator="Endurance Quest Tracker" xmlns="http://www.topografix.com/GPX/1/1" xmlns:eqt="urn:endurance-quest-tracker:gpx:1">',
-    `<trk><name>${escapeText(title)}</name><type>${TRACK_TYPES[sport]}</type>`,
-    ...segments
-      .filter(fixes => fixes.length > 0)
-      .map(fixes => `<trkseg>\n${fixes.map(trackPoint).join('\n')}\n</trkseg>`),
-    '</trk>',
-    '</gpx>',
-    '',
-  ].join('\n');
+export interface GpxWriter {
+  /** Some points, which go on from the last ones unless they begin a stretch. */
+  add(points: GpxPoint[], beginsSegment: boolean): void;
+  end(): void;
+}
+
+/** Writes a track piece by piece, so that a long one need not be held whole. */
+export function writeGpx(
+  { title, sport }: Omit<GpxTrack, 'segments'>,
+  write: (text: string) => void,
+): GpxWriter {
+  let closing = '';
+  write(
+    [
+      '<?xml version="1.0" encoding="UTF-8"?>',
+      '<gpx version="1.1" creator="Endurance Quest Tracker" xmlns="http://www.topografix.com/GPX/1/1" xmlns:eqt="urn:endurance-quest-tracker:gpx:1">',
+      `<trk><name>${escapeText(title)}</name><type>${TRACK_TYPES[sport]}</type>\n`,
+    ].join('\n'),
+  );
+  return {
+    add(points, beginsSegment) {
+      if (!points.length) return;
+      const opening = beginsSegment ? `${closing}<trkseg>\n` : '';
+      write(`${opening}${points.map(trackPoint).join('\n')}\n`);
+      closing = '</trkseg>\n';
+    },
+    end: () => write(`${closing}</trk>\n</gpx>\n`),
+  };
+}
+
+export function toGpx(track: GpxTrack): string {
+  const pieces: string[] = [];
+  const gpx = writeGpx(track, text => pieces.push(text));
+  for (const points of track.segments) gpx.add(points, true);
+  gpx.end();
+  return pieces.join('');
 }

@@ -1,13 +1,13 @@
 import type { ActivitySummary } from '@eqt/core/api/activities';
-import { toGpx } from '@eqt/core/export/gpx';
+import { writeGpx, type GpxWriter } from '@eqt/core/export/gpx';
 import { toInstant } from '@eqt/core/time';
-import { strToU8, Zip, ZipDeflate } from 'fflate';
 import { deviceNow } from '../clock';
 import { getActivity } from '../data/activities';
 import { getSingle, listRecords } from '../data/records';
 import { read } from '../db';
 import type { Sql } from '../db/database';
-import { recordedSegments } from '../recorder/segments';
+import { readRecordedSlices } from '../recorder/segments';
+import { writeZip, type ZipWriter } from './zip';
 
 const FORMAT_VERSION = 1;
 
@@ -35,44 +35,74 @@ interface Contents {
   missing: string | null;
 }
 
-/** Streams the zip one activity at a time, so that a long history never has to fit in memory. */
-export async function writeArchive(
+/** An activity's JSON takes about as long to write as this many points. */
+const JSON_WEIGHT = 100;
+
+const mayHavePoints = ({ source, sport }: ActivitySummary): boolean =>
+  source === 'gps' && sport !== 'strength';
+
+/** A phone records about a point a second. */
+const gpxWeight = (activity: ActivitySummary): number =>
+  mayHavePoints(activity) ? activity.movingSec : 0;
+
+async function addJson(
+  zip: ZipWriter,
   { accountId, activities, missing }: Contents,
+  onActivity: () => void,
+): Promise<void> {
+  const file = zip.add('endurance-quest.json');
+  const rows = await read(sql => smallRows(sql, accountId));
+  file.write(`${JSON.stringify({ ...rows, missing }).slice(0, -1)},"activities":[`);
+  for (const [index, summary] of activities.entries()) {
+    const activity = await read(sql => getActivity(sql, accountId, summary.id));
+    file.write(`${index ? ',' : ''}\n${JSON.stringify(activity ?? summary)}`);
+    onActivity();
+  }
+  file.write('\n]}\n');
+  file.close();
+}
+
+/** Adds nothing for an activity that another phone recorded. */
+async function addGpx(
+  zip: ZipWriter,
+  accountId: string,
+  activity: ActivitySummary,
+  onPoints: (count: number) => void,
+): Promise<void> {
+  const { id, title, sport } = activity;
+  if (sport === 'strength') return;
+  let file: ReturnType<ZipWriter['add']> | undefined;
+  let gpx: GpxWriter | undefined;
+  await readRecordedSlices(accountId, id, (fixes, beginsSegment) => {
+    file ??= zip.add(gpxName(activity));
+    gpx ??= writeGpx({ title, sport }, file.write);
+    gpx.add(fixes, beginsSegment);
+    onPoints(fixes.length);
+  });
+  gpx?.end();
+  file?.close();
+}
+
+/** Streams the zip in slices, so that a long history neither fills the memory nor freezes the app. `onProgress` may throw to stop it. */
+export async function writeArchive(
+  contents: Contents,
   write: (bytes: Uint8Array) => void,
   onProgress: (done: number) => void,
 ): Promise<void> {
-  const zip = new Zip((error, bytes) => {
-    if (error) throw error;
-    write(bytes);
-  });
-  function addFile(name: string): (text: string, last: boolean) => void {
-    const file = new ZipDeflate(name);
-    zip.add(file);
-    return (text, last) => file.push(strToU8(text), last);
+  const { accountId, activities } = contents;
+  const total = activities.reduce((sum, each) => sum + JSON_WEIGHT + gpxWeight(each), 0);
+  let done = 0;
+  function advance(weight: number): void {
+    done += weight;
+    onProgress(done / total);
   }
 
-  const writeJson = addFile('endurance-quest.json');
-  const head = JSON.stringify({
-    ...(await read(sql => smallRows(sql, accountId))),
-    missing,
-  });
-  writeJson(`${head.slice(0, -1)},"activities":[`, false);
-  for (const [index, summary] of activities.entries()) {
-    const activity = await read(sql => getActivity(sql, accountId, summary.id));
-    writeJson(
-      `${index ? ',' : ''}\n${JSON.stringify(activity ?? summary)}`,
-      false,
-    );
-  }
-  writeJson('\n]}\n', true);
-
-  for (const [index, activity] of activities.entries()) {
-    onProgress(index / activities.length);
-    const { id, title, sport, source } = activity;
-    if (source !== 'gps' || sport === 'strength') continue;
-    const segments = await recordedSegments(accountId, id);
-    if (segments.length)
-      addFile(gpxName(activity))(toGpx({ title, sport, segments }), true);
+  const zip = writeZip(write);
+  await addJson(zip, contents, () => advance(JSON_WEIGHT));
+  for (const activity of activities.filter(mayHavePoints)) {
+    const end = done + gpxWeight(activity);
+    await addGpx(zip, accountId, activity, count => advance(Math.min(count, end - done)));
+    advance(end - done);
   }
   zip.end();
 }

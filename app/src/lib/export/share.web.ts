@@ -12,7 +12,7 @@ export async function shareFile(
   fill: Fill,
 ): Promise<void> {
   const parts: BlobPart[] = [];
-  await fill(bytes => parts.push(bytes.slice()));
+  await fill(bytes => parts.push(new Blob([bytes.slice()])));
   removeSharedFiles();
   url = URL.createObjectURL(
     new Blob(parts, { type: FILE_TYPES[type].mimeType }),
