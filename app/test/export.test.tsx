@@ -113,7 +113,9 @@ test('a long recording is packed in slices, into one whole GPX with the right ch
   const zip = Buffer.from(await new File(shareAsync.mock.lastCall[0]).bytes());
   const [, gpx] = Object.values(unzipSync(zip));
   const segments = strFromU8(gpx).match(/<trkseg>.*?<\/trkseg>/gs);
-  expect(segments.map(text => text.match(/<trkpt/g).length)).toEqual([3998, 899]);
+  expect(segments.map(text => text.match(/<trkpt/g).length)).toEqual([
+    3998, 899,
+  ]);
   const lastListing = zip.lastIndexOf('PK\x01\x02');
   expect(zip.readUInt32LE(lastListing + 16)).toBe(crc32(gpx));
 });
@@ -128,5 +130,7 @@ test('an export that is cancelled half way shares nothing, and leaves no file', 
     onProgress: done => done > 0.3 && running.abort(),
   });
   expect(shareAsync).not.toHaveBeenCalled();
-  expect(new File(Paths.cache, 'exports', 'endurance-quest-export.zip').exists).toBe(false);
+  expect(
+    new File(Paths.cache, 'exports', 'endurance-quest-export.zip').exists,
+  ).toBe(false);
 });

@@ -52,7 +52,9 @@ async function addJson(
 ): Promise<void> {
   const file = zip.add('endurance-quest.json');
   const rows = await read(sql => smallRows(sql, accountId));
-  file.write(`${JSON.stringify({ ...rows, missing }).slice(0, -1)},"activities":[`);
+  file.write(
+    `${JSON.stringify({ ...rows, missing }).slice(0, -1)},"activities":[`,
+  );
   for (const [index, summary] of activities.entries()) {
     const activity = await read(sql => getActivity(sql, accountId, summary.id));
     file.write(`${index ? ',' : ''}\n${JSON.stringify(activity ?? summary)}`);
@@ -90,7 +92,10 @@ export async function writeArchive(
   onProgress: (done: number) => void,
 ): Promise<void> {
   const { accountId, activities } = contents;
-  const total = activities.reduce((sum, each) => sum + JSON_WEIGHT + gpxWeight(each), 0);
+  const total = activities.reduce(
+    (sum, each) => sum + JSON_WEIGHT + gpxWeight(each),
+    0,
+  );
   let done = 0;
   function advance(weight: number): void {
     done += weight;
@@ -101,7 +106,9 @@ export async function writeArchive(
   await addJson(zip, contents, () => advance(JSON_WEIGHT));
   for (const activity of activities.filter(mayHavePoints)) {
     const end = done + gpxWeight(activity);
-    await addGpx(zip, accountId, activity, count => advance(Math.min(count, end - done)));
+    await addGpx(zip, accountId, activity, count =>
+      advance(Math.min(count, end - done)),
+    );
     advance(end - done);
   }
   zip.end();

@@ -21,7 +21,9 @@ export function writeZip(write: (bytes: Uint8Array) => void): ZipWriter {
     if (error) throw error;
     written += bytes.length;
     if (written > MAX_BYTES)
-      throw new Error(t('Your history is too large for one export, which holds 4 GB.'));
+      throw new Error(
+        t('Your history is too large for one export, which holds 4 GB.'),
+      );
     write(bytes);
   });
 

@@ -22,7 +22,7 @@ async function readSegment(
 ): Promise<void> {
   const gate = startGate();
   let undecided: Fix[] = [];
-  for (let after: number | undefined = from - 1; after !== undefined; ) {
+  for (let after: number | undefined = from - 1; after !== undefined;) {
     const since: number = after;
     const page = await read(sql => loadFixesAfter(sql, key, since, to));
     after = page[FIXES_PER_CALL - 1]?.t;
