@@ -19,12 +19,8 @@ const lookUp = (sportType: string): DistanceSport | 'walk' | undefined =>
 export const isWalk = (sportType: string): boolean =>
   lookUp(sportType) === 'walk';
 
-/** What a Strava sport type counts as here, or null for another sport. */
-export function sportFromStrava(
-  sportType: string,
-  includeWalks: boolean,
-): DistanceSport | null {
+/** What a Strava sport type counts as here, or null for another sport. A walk is a run, if it counts at all. */
+export function sportFromStrava(sportType: string): DistanceSport | null {
   const sport = lookUp(sportType) ?? null;
-  if (sport !== 'walk') return sport;
-  return includeWalks ? 'run' : null;
+  return sport === 'walk' ? 'run' : sport;
 }

@@ -24,8 +24,6 @@ export function Quality({ detail, isFromPhone }: Props): ReactElement | null {
   const units = useUnits();
   const { noGpsSec, bridgedM } = detail;
   if (!bridgedM && noGpsSec < SUSPICIOUS_SEC) return null;
-  // Strava's streams say nothing of lost signal, so an import claims none.
-  if (!isFromPhone && !noGpsSec && !bridgedM) return null;
   const batterySettings = {
     label: t('Battery settings'),
     onPress: () => openSystemSettings('battery'),

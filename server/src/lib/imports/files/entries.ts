@@ -30,7 +30,7 @@ export function kindOf(outing: Outing): Kind {
 
 /** Walks are always read. The athlete's switch decides afterwards whether they count. */
 export const sportOf = ({ type }: Kind): DistanceSport | null =>
-  sportFromStrava(type, true);
+  sportFromStrava(type);
 
 export const otherSport = (
   { name, bySpeed }: Kind,

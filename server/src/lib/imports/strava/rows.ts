@@ -90,7 +90,7 @@ function readRow(row: unknown, keyWithoutId: (row: unknown) => string): Listed {
   });
 
   if (!sportType) return leaveOut('unreadable', 'Strava gave no sport.');
-  const sport = sportFromStrava(sportType, true);
+  const sport = sportFromStrava(sportType);
   if (!sport)
     return leaveOut('unsupported', `${sportType} is not a run or a ride.`);
   if (!id) return leaveOut('unreadable', 'Strava gave no id.');
