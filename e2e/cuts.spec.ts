@@ -121,6 +121,10 @@ test('a ride that was started as a run is saved as a ride, and another phone say
   await button(page, 'Hold to finish').click();
   await expect(button(page, 'Cancel')).toBeInViewport({ ratio: 1 });
   await inspect(page, 'finish-ride-dark');
+  await button(page, 'Discard').click();
+  await expect(button(page, 'Discard the recording')).toBeVisible();
+  await button(page, 'Cancel').click();
+  await button(page, 'Hold to finish').click();
   await button(page, 'It was a ride').click();
   await expect
     .poll(async () => (await ada.get('/sync')).body.activities)

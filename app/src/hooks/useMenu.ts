@@ -2,6 +2,7 @@ import { useActionSheet } from '@expo/react-native-action-sheet';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAfterRender } from './useAfterRender';
 import { useTheme } from './useTheme';
 
 interface Menu<Value> {
@@ -21,6 +22,7 @@ export function useMenu(): <Value>(
   const { colors, dark } = useTheme();
 
   const insets = useSafeAreaInsets();
+  const afterRender = useAfterRender();
 
   return ({ title, message, options, cancel = t('Cancel') }) => {
     // Android's sheet is a view of the app's own, which the keyboard would cover.
@@ -53,8 +55,11 @@ export function useMenu(): <Value>(
           separatorStyle: { backgroundColor: colors.border },
           destructiveColor: colors.bad,
         },
+        // Android's sheet answers before it has closed, and would drop a question that follows at once.
         index =>
-          resolve(index === undefined ? undefined : options[index]?.value),
+          afterRender(() =>
+            resolve(index === undefined ? undefined : options[index]?.value),
+          ),
       ),
     );
   };
