@@ -96,6 +96,7 @@ test('searched places stay as checkpoints, and the expedition is renamed and rem
   await screen.findAllByText('Up the coast');
   await press('Remove');
   await choose('Remove quest');
+  await user.press(await screen.findByText('Quests'));
   await press('Expeditions', 'radio');
   expect(await screen.findByText('No expeditions yet')).toBeVisible();
 

@@ -1,5 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
+import { navigationRef } from '~/lib/nav/ref';
 import { startRecording } from '~/lib/recorder/controls';
 import {
   choose,
@@ -77,4 +78,21 @@ test('deleting the account asks first, then leads to sign-in', async () => {
     await screen.findByRole('button', { name: 'Create account' }),
   ).toBeVisible();
   expect(network.server.accounts).toEqual([]);
+});
+
+test('a name that is too short says so, aloud too, until it is long enough', async () => {
+  const TOO_SHORT = 'Display name must have at least 2 characters.';
+  await signUp();
+  await openApp('Settings');
+  fireEvent.changeText(await screen.findByLabelText('Display name'), 'A');
+  expect(await screen.findByText(TOO_SHORT)).toBeVisible();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    TOO_SHORT,
+  );
+  fireEvent.changeText(screen.getByLabelText('Display name'), 'Al');
+  await waitFor(() => expect(screen.queryByText(TOO_SHORT)).toBeNull());
+
+  await act(async () => navigationRef.navigate('AddFriend'));
+  await user.paste(await screen.findByLabelText('Display name'), 'B');
+  expect(await screen.findByText(/at least 2 characters/)).toBeVisible();
 });

@@ -28,7 +28,7 @@ export function OwnQuestActions({ quest }: { quest: Quest }): ReactElement {
     });
     if (!sure) return;
     await commit(changeQuest, quest, { removed: true });
-    navigation.navigate('Tabs', { screen: 'Quests' }, { pop: true });
+    navigation.goBack();
   });
 
   return renaming ? (
