@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { northward } from '../../../utils/src/files/course';
 import { importFile } from '../../../utils/src/files/drive';
 import { gpxFile } from '../../../utils/src/files/xmlFiles';
@@ -116,4 +116,16 @@ test('a walk from a file follows the switch, and outlasts the removal of Stravaâ
   expect(held.filter(row => row.userId === ann.id)).toHaveLength(1);
   await countWalks(ann, true);
   expect(await ann.stored()).toMatchObject([{ origin: 'file' }]);
+});
+
+test('walks that are held apart cannot grow without limit', async () => {
+  const { settings } = world.server.services;
+  const { STORAGE_LIMIT_MB } = settings;
+  settings.STORAGE_LIMIT_MB = 0.01;
+  onTestFinished(() => void Object.assign(settings, { STORAGE_LIMIT_MB }));
+  const { ann } = await hiker(50);
+  expect(await ann.runImport()).toMatchObject({
+    state: 'failed',
+    error: { code: 'storage_full' },
+  });
 });

@@ -1,6 +1,7 @@
 import { reviseByImport } from '@eqt/core/activities/revise';
 import type { Activity } from '@eqt/core/api/activities';
 import type { Effects } from '@eqt/core/changes/context';
+import { Refusal } from '@eqt/core/refusal';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { removeActivities } from '../../changes/imports';
 import { findImported } from '../../changes/activityRows';
@@ -38,6 +39,20 @@ export async function markWalks(
       target: [walks.userId, walks.externalId],
       set: { held: sql`excluded.held` },
     });
+}
+
+/** Held walks are no activities, so the storage limit doesn't see them. They get as much room again. */
+async function checkRoom(tx: Db, { userId, storageMb }: Turn): Promise<void> {
+  const [held] = await tx
+    .select({ bytes: sql`sum(pg_column_size(${walks.held}))`.mapWith(Number) })
+    .from(walks)
+    .where(eq(walks.userId, userId));
+  if (held!.bytes <= storageMb * 1e6) return;
+  throw new Refusal(
+    413,
+    'storage_full',
+    `This account has reached its ${storageMb} MB of walks that are not counted. Ask whoever runs the server for more.`,
+  );
 }
 
 /** Moves walks that count now out from among the activities, edits and all. */
@@ -99,5 +114,6 @@ export async function sortOutWalks(
     };
   });
   await markWalks(tx, turn, latest, { held: !includeWalks });
+  if (!includeWalks) await checkRoom(tx, turn);
   return { entries: sorted, progress };
 }
