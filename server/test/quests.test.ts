@@ -249,3 +249,17 @@ test('sums that were stored under other rules are counted again', async () => {
     .where(eq(athletes.id, ann.id));
   expect((await ann.pull()).enrollments).toMatchObject([{ progress: 20_000 }]);
 });
+
+test('a join that is backdated by years finishes with the activity that crossed the line', async () => {
+  const ann = await server.signUp();
+  const run = (days, km, minutes = 60) =>
+    save(ann, runAt(clock.at(-days * DAY_MS), { distanceM: km * 1000, minutes }));
+  await run(1400, 30);
+  await run(1136.5, 30, 24 * 60);
+  const { endedAt } = await run(700, 40);
+  await run(3, 50);
+  expect(await join(ann, RUN_100_KM, clock.at(-1500 * DAY_MS))).toMatchObject({
+    progress: 100_000,
+    completedAt: endedAt,
+  });
+});

@@ -1,6 +1,6 @@
 import equal from 'fast-deep-equal';
 import type { Enrollment } from '../api/quests';
-import type { Effort } from '../quests/contribution';
+import { contribution, creditedAt, type Effort } from '../quests/contribution';
 import {
   badgeFor,
   evaluateEnrollment,
@@ -8,9 +8,10 @@ import {
   relevantSpan,
   withTally,
 } from '../quests/progress';
+import { fromGrains, toGrains } from '../quests/steps';
 import { periodOf, spansOfPeriods, tallyOf } from '../quests/tally';
 import { RULES_VERSION } from '../rulesVersion';
-import { toInstant } from '../time';
+import { DAY_MS, toInstant } from '../time';
 import type { Context } from './context';
 
 /** `before` is missing for a new enrolment. */
@@ -39,18 +40,31 @@ export async function storeMoves(
   }
 }
 
-/** From every activity that can count. */
-export const countAfresh = async (
+const YEAR_MS = 365 * DAY_MS;
+
+/** From the activities that can count. They are read a year at a time, and only as far as the finish. */
+export async function countAfresh(
   { store, now }: Context,
   enrollment: Enrollment,
-): Promise<Enrollment> =>
-  isOpen(enrollment)
-    ? evaluateEnrollment(
-        enrollment,
-        await store.outlines(relevantSpan(enrollment)),
-        now,
-      )
-    : enrollment;
+): Promise<Enrollment> {
+  if (!isOpen(enrollment)) return enrollment;
+  const span = relevantSpan(enrollment);
+  const counting = new Map<string, Effort>();
+  let total = 0;
+  for (let from = span.from, to = from; to < span.to; from = to) {
+    to = from + YEAR_MS > now ? span.to : Math.min(from + YEAR_MS, span.to);
+    for (const row of await store.outlines({ from, to })) {
+      const amount = contribution(enrollment, row);
+      if (amount === 0) continue;
+      counting.set(row.id, row);
+      // One that ends later may yet be overtaken by one that has not been read.
+      const ended = creditedAt(enrollment, row);
+      if (ended >= from && ended < to) total += toGrains(amount);
+    }
+    if (fromGrains(total) >= enrollment.target) break;
+  }
+  return evaluateEnrollment(enrollment, [...counting.values()], now);
+}
 
 function mayCountToward(enrollment: Enrollment): (effort: Effort) => boolean {
   const { from, to } = relevantSpan(enrollment);

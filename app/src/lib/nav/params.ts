@@ -18,8 +18,8 @@ export type StackParams = {
   /** With `tooFast`, it opens with the stretches at an impossible pace cut. */
   Cut: { id: string; tooFast?: boolean };
   History: undefined;
-  LogStrength: undefined;
-  ManualActivity: undefined;
+  LogStrength: { id?: string } | undefined;
+  ManualActivity: { id?: string } | undefined;
   Join: { questId: string };
   Quest: { enrollmentId: string };
   Course: { questId: string; enrollmentId?: string };

@@ -28,7 +28,7 @@ export function EditRow({
       title={t('Edit')}
       subtitle={fields}
       onPress={() =>
-        navigation.navigate(...(editRouteOf(activity) as unknown as ['Sync']))
+        navigation.navigate(...editRouteOf(activity))
       }
     />
   );

@@ -18,7 +18,7 @@ export function LogStrengthScene({
   const { t } = useTranslation();
   const usual = loadUnitOf(useUnits());
   const kept = useWorkoutDraft();
-  const id = (route.params as { id?: string } | undefined)?.id;
+  const id = route.params?.id;
   useLayoutEffect(() => {
     if (id) navigation.setOptions({ title: t('Edit workout') });
   }, [id, navigation, t]);

@@ -12,7 +12,7 @@ export function ManualActivityScene({
   navigation,
 }: SceneProps<'ManualActivity'>): ReactElement {
   const { t } = useTranslation();
-  const id = (route.params as { id?: string } | undefined)?.id;
+  const id = route.params?.id;
   useLayoutEffect(() => {
     if (id) navigation.setOptions({ title: t('Edit activity') });
   }, [id, navigation, t]);

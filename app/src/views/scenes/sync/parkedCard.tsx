@@ -43,7 +43,7 @@ export function ParkedCard({ write }: { write: ParkedWrite }): ReactElement {
           label={t('Correct it')}
           onPress={() =>
             navigation.navigate(
-              ...(editRouteOf(activity) as unknown as ['Sync']),
+              ...editRouteOf(activity),
             )
           }
         />

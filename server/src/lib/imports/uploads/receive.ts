@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
 import { PassThrough, type Readable } from 'node:stream';
 import { finished, pipeline } from 'node:stream/promises';
@@ -138,12 +139,15 @@ export async function receiveUpload(
   try {
     await openFolder(settings);
     await checkSize(settings, Number(length), Number(length));
+    // Made first: a stream that fails at once could otherwise create it after the clean-up.
+    const path = uploadPath(settings, received.id);
+    await writeFile(path, '', { mode: 0o600 });
     // The request itself stays out of the pipeline, which would destroy the socket before the athlete hears of a refusal.
     await receive(request, received, file =>
       pipeline(
         file,
         chunks => withinLimits(settings, chunks),
-        createWriteStream(uploadPath(settings, received.id), { mode: 0o600 }),
+        createWriteStream(path, { flags: 'r+' }),
       ),
     );
     return received;
