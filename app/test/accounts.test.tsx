@@ -16,7 +16,7 @@ import { changeProfile } from '~/lib/data/profileWrites';
 import { navigationRef } from '~/lib/nav/ref';
 import { gateway } from '~/lib/notifications/gateway';
 import { beginSession, signOut } from '~/lib/session/account';
-import { readCredentials } from '~/lib/session/credentials';
+import { readCredentials } from '~/lib/credentials';
 import { choose, openApp, PASSWORD, press, sync, user } from './support/app';
 import { runTask } from './support/location';
 import { network } from './support/network';

@@ -12,7 +12,7 @@ import { commit } from '~/lib/data/commit';
 import { storeEnrollment } from '~/lib/data/enrollmentWrites';
 import { setNote } from '~/lib/data/notes';
 import { storeRows } from '~/lib/data/storage';
-import { IS_IN_QUESTION } from '~/lib/twins/tables';
+import { IS_IN_QUESTION } from '~/lib/db/migrations/twins';
 import { choose, openApp, press, signUp, sync } from './support/app';
 import { network } from './support/network';
 

@@ -3,7 +3,7 @@ import { challengeTemplates } from '@eqt/core/catalogue/challenges';
 import { DAY_MS, toInstant } from '@eqt/core/time';
 import { replayTrack, summariseTrack } from '@eqt/core/track/track';
 import { takeInActivities } from '@eqt/server/lib/changes/imports';
-import { takeTurn } from '@eqt/server/lib/db/withAthlete';
+import { takeTurn } from '@eqt/server/lib/turns';
 import { ok } from '@eqt/server/testing/client';
 import { dailyHistory } from '@eqt/utils/bench/support/questHistory';
 import type { Page } from '@playwright/test';

@@ -1,7 +1,7 @@
 import { catalogueQuests } from '@eqt/core/catalogue/quests';
 import { DAY_MS, HOUR_MS } from '@eqt/core/time';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import { withAthlete } from '../src/lib/db/withAthlete';
+import { withAthlete } from '../src/lib/turns';
 import { notify, notifyImportEnded } from '../src/lib/notifications/notify';
 import { ok } from './support/client';
 import { join, RUN_100_KM, runAt, save } from './support/fixtures';

@@ -3,7 +3,7 @@ import { challengeTemplates } from '@eqt/core/catalogue/challenges';
 import { HOUR_MS } from '@eqt/core/time';
 import { afterAll, expect, test } from 'vitest';
 import { routing } from '../src/express/routing';
-import { takeTurn } from '../src/lib/db/withAthlete';
+import { takeTurn } from '../src/lib/turns';
 import { beginImport } from '../src/lib/imports/report/lifecycle';
 import { clientFor, ok } from './support/client';
 import { join, RUN_100_KM, runAt, save } from './support/fixtures';

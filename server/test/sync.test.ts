@@ -4,7 +4,7 @@ import { activityInputSchema } from '@eqt/core/api/activities';
 import { DAY_MS } from '@eqt/core/time';
 import { afterAll, expect, test } from 'vitest';
 import { takeInActivities } from '../src/lib/changes/imports';
-import { takeTurn } from '../src/lib/db/withAthlete';
+import { takeTurn } from '../src/lib/turns';
 import { ok } from './support/client';
 import { join, RUN_100_KM, runAt, save } from './support/fixtures';
 import { startTestServer } from './support/server';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
 import { afterAll, expect, test } from 'vitest';
 import { athletes } from '../src/lib/db/schema/athletes';
-import { withAthlete } from '../src/lib/db/withAthlete';
+import { withAthlete } from '../src/lib/turns';
 import { runAt, save } from './support/fixtures';
 import { startTestServer } from './support/server';
 

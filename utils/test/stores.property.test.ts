@@ -7,7 +7,7 @@ import { evaluateEnrollment } from '@eqt/core/quests/progress';
 import { Refusal } from '@eqt/core/refusal';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant } from '@eqt/core/time';
 import { postgresStore } from '@eqt/server/lib/changes/store';
-import { withAthlete } from '@eqt/server/lib/db/withAthlete';
+import { withAthlete } from '@eqt/server/lib/turns';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 import { listRecords } from '~/lib/data/records';

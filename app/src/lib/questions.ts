@@ -3,7 +3,7 @@ import { relevantSpan } from '@eqt/core/quests/progress';
 import { DAY_MS } from '@eqt/core/time';
 import { serverNow } from './clock';
 import { selectActivities } from './data/activities';
-import { IS_IN_QUESTION } from './twins/tables';
+import { IS_IN_QUESTION } from './db/migrations/twins';
 import { localQuery } from './query';
 import { activeEnrollments } from './quests/queries';
 

@@ -1,5 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { WriteRef } from '~/lib/data/writes';
+
+export interface WriteRef {
+  seq: number;
+  subject: string;
+  refusal: string | null;
+}
 
 export interface QueueEntry extends WriteRef {
   /** How often the server has failed on this very write. */

@@ -6,6 +6,7 @@ import {
   nameSchema,
   pointSchema,
 } from './common';
+import { listOf } from './lists';
 import { enrollmentSchema, questSchema, questTitleSchema } from './quests';
 
 export const EXPEDITION_LIMITS = {
@@ -25,7 +26,7 @@ export type Waypoint = z.infer<typeof waypointSchema>;
 export const expeditionInputSchema = z.object({
   title: questTitleSchema,
   sport: distanceSportSchema,
-  waypoints: z.array(waypointSchema),
+  waypoints: listOf(waypointSchema, 10 * EXPEDITION_LIMITS.maxWaypoints),
   /** Defaults to the quest's id. */
   enrollmentId: idSchema.optional(),
   /** Defaults to now. */

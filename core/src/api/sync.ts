@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { findChallengeTemplate } from '../catalogue/challenges';
 import { profileSchema } from './accounts';
 import { activitySchema } from './activities';
 import { attemptSchema } from './challenges';
@@ -14,18 +13,6 @@ export const syncQuerySchema = z.object({
   /** From the last reply. While it holds, `friendships` is left out. */
   friendsDigest: z.string().max(100).optional(),
 });
-
-/** Each list of rows that a pull brings as they change. */
-export const SYNCED_ROWS = {
-  activities: activitySchema,
-  quests: questSchema,
-  enrollments: enrollmentSchema,
-  attempts: attemptSchema.refine(
-    ({ templateId }) => findChallengeTemplate(templateId),
-    'is of an unknown challenge',
-  ),
-  badges: badgeSchema,
-};
 
 /** `GET /sync`. The five lists hold what changed since the cursor; the rest come whole. */
 export const changesSchema = z.object({
@@ -60,10 +47,10 @@ const offered = <Row extends z.ZodType>(row: Row) =>
 
 /** `POST /sync/hand-back`: rows as earlier pulls gave them. */
 export const handBackSchema = z.object({
-  activities: offered(SYNCED_ROWS.activities),
-  quests: offered(SYNCED_ROWS.quests),
-  enrollments: offered(SYNCED_ROWS.enrollments),
-  attempts: offered(SYNCED_ROWS.attempts),
+  activities: offered(activitySchema),
+  quests: offered(questSchema),
+  enrollments: offered(enrollmentSchema),
+  attempts: offered(attemptSchema),
   /** No quest finishes before the last call, which has `false`. */
   more: z.boolean(),
 });

@@ -3,6 +3,7 @@ import { mergeActivity } from '../activities/merge';
 import type { Activity } from '../api/activities';
 import type { Attempt } from '../api/challenges';
 import type { Enrollment } from '../api/quests';
+import { findChallengeTemplate } from '../catalogue/challenges';
 import { mergeAttempt } from '../challenges/merge';
 import { findTry, sameTry } from '../quests/join';
 import { mergeEnrollment } from '../quests/merge';
@@ -73,7 +74,7 @@ async function mergeAttempts(
   restoredAt: number,
 ): Promise<void> {
   const { userId, now } = context;
-  const byStart = [...offered].sort((a, b) =>
+  const byStart = offered.filter(row => findChallengeTemplate(row.templateId)).sort((a, b) =>
     a.startAt.localeCompare(b.startAt),
   );
   for (const row of byStart) {

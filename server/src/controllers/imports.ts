@@ -1,7 +1,7 @@
 import type { importCalls } from '@eqt/core/api/contract/imports';
 import { uploadFieldsSchema } from '@eqt/core/api/uploads';
 import { InputValidationError } from 'express-zod-api';
-import { takeTurn } from '../lib/db/withAthlete';
+import { takeTurn } from '../lib/turns';
 import { listImports, readImport, readRows } from '../lib/imports/report/read';
 import { readImportSettings } from '../lib/imports/report/settings';
 import { startImport } from '../lib/imports/strava/tasks';

@@ -1,5 +1,5 @@
 import type { notificationCalls } from '@eqt/core/api/contract/notifications';
-import { takeTurn } from '../lib/db/withAthlete';
+import { takeTurn } from '../lib/turns';
 import { markReceived, readOutbox } from '../lib/notifications/outbox';
 import { changePrefs } from '../lib/notifications/prefs';
 import { savePushToken } from '../lib/notifications/tokens';

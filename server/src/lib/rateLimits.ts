@@ -14,13 +14,6 @@ export type RateLimits = {
   prune(): Promise<void>;
 };
 
-/** Unlogged, so that counting a request waits for no disk; in a schema that backups leave out. */
-export const RATE_LIMITS_DDL = `
-  create schema if not exists limits;
-  create unlogged table if not exists limits.counts (
-    key varchar(255) primary key, points integer not null, expire bigint
-  )`;
-
 function tooManyRequests({ msBeforeNext }: RateLimiterRes): Error {
   const seconds = Math.max(1, Math.ceil(msBeforeNext / 1000));
   return createHttpError(

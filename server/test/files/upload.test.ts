@@ -21,7 +21,7 @@ import {
   vi,
 } from 'vitest';
 import { imports, importTasks } from '../../src/lib/db/schema/imports';
-import { takeTurn } from '../../src/lib/db/withAthlete';
+import { takeTurn } from '../../src/lib/turns';
 import { beginImport } from '../../src/lib/imports/report/lifecycle';
 import { checkRoom } from '../../src/lib/imports/uploads/folder';
 import { athleteOf, ok } from '../support/client';

@@ -3,7 +3,7 @@ import { create } from 'axios';
 import { t } from 'i18next';
 import { store } from '~/store';
 import { accountDeleted, sessionExpired } from '~/store/session';
-import { readCredentials, type Credentials } from '../session/credentials';
+import { readCredentials, type Credentials } from '../credentials';
 import { ApiError } from './call';
 import { createSend, type Send } from './send';
 import { BUILT_IN_SERVER, chosenServer } from './server';

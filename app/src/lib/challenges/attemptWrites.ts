@@ -9,7 +9,7 @@ import type { Queued } from '../data/queued';
 import { dropMisdated } from '../data/writes';
 import type { Sql } from '../db/database';
 import { listStandings, NOTHING } from './attempts';
-import { addNotes } from './notes';
+import { addNotes } from '../data/attemptNotes';
 
 const change = (sql: Sql, attempt: Attempt, made: Queued): Promise<void> =>
   perform(sql, attempt.userId, made, templateOf(attempt).title);

@@ -12,7 +12,7 @@ import { serverNow } from '../clock';
 import { listRecords } from '../data/records';
 import type { Sql } from '../db/database';
 import { distanceInWindow } from './distance';
-import { readNotes, type AttemptNotes } from './notes';
+import { readNotes, type AttemptNotes } from '../data/attemptNotes';
 
 export const NOTHING = { doneM: 0, measuredAt: null, loopMarkedAt: null };
 

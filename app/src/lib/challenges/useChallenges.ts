@@ -14,7 +14,7 @@ import type { Sql } from '../db/database';
 import { localQuery } from '../query';
 import { listStandings } from './attempts';
 import { distanceInWindow } from './distance';
-import { readNotes } from './notes';
+import { readNotes } from '../data/attemptNotes';
 
 export interface OpenAttempt {
   attempt: Attempt;

@@ -1,5 +1,5 @@
 import type { Sql } from '../db/database';
-import { idOf, type SyncedKind, type SyncedRows } from './kinds';
+import { idOf, type SyncedKind, type SyncedRows } from '../db/kinds';
 import { loadRow, removeRows, storeRows } from './storage';
 
 // Rows show the server's word with the unconfirmed changes on top. Whatever those changed has its

@@ -8,7 +8,7 @@ import { serverNow } from '../clock';
 import type { Sql } from '../db/database';
 import { applyAccountChange } from './accountChanges';
 import { writeQueued } from './events';
-import type { SyncedKind } from './kinds';
+import type { SyncedKind } from '../db/kinds';
 import { getNote, setNote } from './notes';
 import { restoreOriginals } from './originals';
 import { subjectOf, type Queued } from './queued';

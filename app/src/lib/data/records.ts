@@ -1,5 +1,5 @@
 import type { Sql } from '../db/database';
-import type { Kind, Rows, SingleKind } from './kinds';
+import type { Kind, Rows, SingleKind } from '../db/kinds';
 
 type RecordKind = Exclude<Kind, 'activity'>;
 

@@ -2,7 +2,7 @@ import type { Activity } from '@eqt/core/api/activities';
 import { markChanged } from '../db/changes';
 import type { Sql } from '../db/database';
 import { getActivity } from './activities';
-import { idOf, type Kind, type Rows } from './kinds';
+import { idOf, type Kind, type Rows } from '../db/kinds';
 import { getRecord } from './records';
 
 async function storeActivities(

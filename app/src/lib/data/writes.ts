@@ -1,3 +1,4 @@
+import type { WriteRef } from '~/store/queue';
 import { markChanged } from '../db/changes';
 import type { Sql, SqlValue } from '../db/database';
 import { writeQueued } from './events';
@@ -49,12 +50,6 @@ export const listUnconfirmed = (
   sql: Sql,
   accountId: string,
 ): Promise<Stored[]> => selectChanges(sql, accountId, '');
-
-export interface WriteRef {
-  seq: number;
-  subject: string;
-  refusal: string | null;
-}
 
 /** Those that the server has not taken. */
 export const listWriteRefs = (

@@ -1,4 +1,4 @@
-import type { Topic } from '../data/kinds';
+import type { Topic } from './kinds';
 
 /** By connection. */
 const marked = new WeakMap<object, Set<Topic>>();

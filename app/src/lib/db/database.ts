@@ -1,4 +1,4 @@
-import type { Topic } from '../data/kinds';
+import type { Topic } from './kinds';
 import { takeChanges } from './changes';
 
 export type SqlValue = string | number | null | Uint8Array;

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import { store, useAppState } from '~/store';
-import type { Rows } from '../data/kinds';
+import type { Rows } from '../db/kinds';
 import { getSingle } from '../data/records';
 import { read } from '../db';
 import { localQuery } from '../query';

@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 import { ProfileContext } from '~/hooks/useProfile';
 import { rereadAll } from '~/store/queries';
 import { messageOf } from '~/util/errors';
-import type { Topic } from '../data/kinds';
+import type { Topic } from '../db/kinds';
 import type { Database, Sql } from '../db/database';
 
 /** Holds the account, so that no athlete is served another's answers. */

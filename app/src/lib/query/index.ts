@@ -1,6 +1,6 @@
 import type { SkipToken } from '@reduxjs/toolkit/query/react';
 import { queries, tagsOf } from '~/store/queries';
-import type { Topic } from '../data/kinds';
+import type { Topic } from '../db/kinds';
 import {
   localSource,
   outsideSource,

@@ -5,7 +5,7 @@ import { useDispatch } from 'react-redux';
 import { useAction, type Action } from '~/hooks/useAction';
 import { queries, tagsOf } from '~/store/queries';
 import type { Loading } from '.';
-import type { Topic } from '../data/kinds';
+import type { Topic } from '../db/kinds';
 import {
   localSource,
   outsideSource,

@@ -2,7 +2,7 @@ import type { Sport } from '@eqt/core/api/common';
 import { toInstant } from '@eqt/core/time';
 import type { Sql } from '../db/database';
 import { localQuery } from '../query';
-import { sumsByMonth } from './monthTotals';
+import { sumsByMonth } from '../db/migrations/monthTotals';
 
 export interface Totals {
   activities: number;

@@ -23,7 +23,7 @@ import {
   clearCredentials,
   readCredentials,
   saveCredentials,
-} from './credentials';
+} from '../credentials';
 import { listResidents } from './erase';
 import { finishErasing } from './tidyUp';
 

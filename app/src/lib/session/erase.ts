@@ -6,7 +6,7 @@ import { read, transact } from '../db';
 import type { Sql } from '../db/database';
 import { removeSharedFiles } from '../export/share';
 import { eraseRecordings } from '../recorder/erase';
-import { clearCredentials, readCredentials } from './credentials';
+import { clearCredentials, readCredentials } from '../credentials';
 
 /** Leaves nothing of the account on this phone, unless its athlete has signed in again meanwhile. */
 export async function eraseAccount(accountId: string): Promise<void> {

@@ -1,4 +1,4 @@
-import type { SyncedKind, SyncedRows } from '../data/kinds';
+import type { SyncedKind, SyncedRows } from '../db/kinds';
 import { acceptRows, knownIds } from '../data/originals';
 import { reapplyQueue } from '../data/perform';
 import { dropSent } from '../data/writes';

@@ -1,7 +1,8 @@
 import { profileSchema } from '@eqt/core/api/accounts';
 import { byIdSchema, readableRows, sportSchema } from '@eqt/core/api/common';
 import { friendshipSchema } from '@eqt/core/api/friends';
-import { changesSchema, SYNCED_ROWS } from '@eqt/core/api/sync';
+import { changesSchema } from '@eqt/core/api/sync';
+import { findChallengeTemplate } from '@eqt/core/catalogue/challenges';
 import { z } from 'zod';
 
 /** A newer server may send a sport, a state or a template that this app doesn't know. */
@@ -21,11 +22,11 @@ const { shape } = changesSchema;
 
 /** A reply of `GET /sync`, as far as this app can read it. */
 export const pageSchema = changesSchema.extend({
-  activities: sifted(SYNCED_ROWS.activities),
-  quests: sifted(SYNCED_ROWS.quests),
-  enrollments: sifted(SYNCED_ROWS.enrollments),
-  attempts: sifted(SYNCED_ROWS.attempts),
-  badges: sifted(SYNCED_ROWS.badges),
+  activities: sifted(shape.activities.element),
+  quests: sifted(shape.quests.element),
+  enrollments: sifted(shape.enrollments.element),
+  attempts: sifted(shape.attempts.element.refine(row => findChallengeTemplate(row.templateId))),
+  badges: sifted(shape.badges.element),
   profile: profileSchema.extend({ sports: readableRows(sportSchema) }),
   stravaLink: shape.stravaLink.catch(null),
   friendships: readableRows(friendshipSchema).optional(),

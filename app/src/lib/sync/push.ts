@@ -8,7 +8,7 @@ import {
 } from '~/store/queue';
 import { ApiError } from '../api/call';
 import { toCall } from '../api/typed';
-import { noteLate } from '../challenges/notes';
+import { noteLate } from '../data/attemptNotes';
 import { getChange, listWriteRefs, markSent, parkWrite } from '../data/writes';
 import type { SyncContext } from './context';
 

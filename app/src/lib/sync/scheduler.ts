@@ -5,7 +5,7 @@ import { messageOf } from '~/util/errors';
 import { ApiError } from '../api/call';
 import { requestAs } from '../api/client';
 import { database } from '../db';
-import { readCredentials } from '../session/credentials';
+import { readCredentials } from '../credentials';
 import { syncRound } from './round';
 
 const FIRST_RETRY_MS = 1000;

@@ -5,7 +5,7 @@ import { messageOf } from '~/util/errors';
 import { serverOf } from '../api/client';
 import { errorFrom } from '../api/send';
 import { toCall } from '../api/typed';
-import { readCredentials } from '../session/credentials';
+import { readCredentials } from '../credentials';
 import type { Transfer } from './transfer';
 
 /** The system's own words, without those that Expo wraps them in. */

@@ -3,7 +3,7 @@ import { Refusal } from '@eqt/core/refusal';
 import { eq } from 'drizzle-orm';
 import { athletes } from '../db/schema/athletes';
 import { resetCodes } from '../db/schema/resetCodes';
-import { withAthlete } from '../db/withAthlete';
+import { withAthlete } from '../turns';
 import type { Services } from '../services';
 import { emailTaken, findByEmail } from './email';
 import { askForCode, spendCode } from './mailedCodes';

@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { athletes } from '../db/schema/athletes';
 import { deletedSessions, sessions } from '../db/schema/sessions';
 import type { Db } from '../db/types';
-import { withAthlete } from '../db/withAthlete';
+import { withAthlete } from '../turns';
 import { listFriendships } from '../friends/list';
 import { digest } from '../secrets';
 import type { Services } from '../services';

@@ -3,7 +3,7 @@ import { Refusal } from '@eqt/core/refusal';
 import { eq } from 'drizzle-orm';
 import { athletes } from '../db/schema/athletes';
 import type { Db } from '../db/types';
-import { withAthlete } from '../db/withAthlete';
+import { withAthlete } from '../turns';
 import type { Services } from '../services';
 import { hashPassword, isPassword, passwordHashOf } from './passwords';
 import { newAthlete } from './profile';

@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 import { athletes } from '../db/schema/athletes';
 import { resetCodes } from '../db/schema/resetCodes';
 import type { Db } from '../db/types';
-import { withAthlete } from '../db/withAthlete';
+import { withAthlete } from '../turns';
 import type { Services } from '../services';
 import { endSessionsOf } from './sessions';
 

@@ -4,9 +4,9 @@ import { searchKey } from '@eqt/core/friends/search';
 import { RULES_VERSION } from '@eqt/core/rulesVersion';
 import { toInstant } from '@eqt/core/time';
 import { eq } from 'drizzle-orm';
-import { withLaterSettings } from '../db/laterSettings';
+import { withLaterSettings } from '../laterSettings';
 import { athletes } from '../db/schema/athletes';
-import { takeTurn } from '../db/withAthlete';
+import { takeTurn } from '../turns';
 import { randomLetters } from '../secrets';
 import type { Services } from '../services';
 

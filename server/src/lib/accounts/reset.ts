@@ -3,11 +3,10 @@ import { Refusal } from '@eqt/core/refusal';
 import { and, eq, exists, or } from 'drizzle-orm';
 import { activities } from '../db/schema/activities';
 import { athletes } from '../db/schema/athletes';
-import { friendships } from '../db/schema/friendships';
+import { friendships, involves } from '../db/schema/friendships';
 import { quests } from '../db/schema/quests';
 import { stravaLinks } from '../db/schema/strava';
 import type { Db } from '../db/types';
-import { involves } from '../friends/list';
 import type { Services } from '../services';
 import { findByEmail } from './email';
 import {

@@ -5,7 +5,7 @@ import {
 } from '@eqt/core/changes/apply';
 import type { Change, Changes } from '@eqt/core/changes/change';
 import type { Db } from '../db/types';
-import { takeTurn, type Turn } from '../db/withAthlete';
+import { takeTurn, type Turn } from '../turns';
 import { notify } from '../notifications/notify';
 import type { Services } from '../services';
 import { withinLimit } from './storageLimit';

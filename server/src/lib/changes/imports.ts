@@ -2,7 +2,7 @@ import type { Activity } from '@eqt/core/api/activities';
 import type { Applied } from '@eqt/core/changes/apply';
 import type { Effects } from '@eqt/core/changes/context';
 import type { Db } from '../db/types';
-import type { Turn } from '../db/withAthlete';
+import type { Turn } from '../turns';
 import { applyInTurn } from './apply';
 
 export type Intake = Effects & {

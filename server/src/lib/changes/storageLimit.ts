@@ -6,7 +6,7 @@ import { prepared } from '../db/prepared';
 import { activities } from '../db/schema/activities';
 import { athletes } from '../db/schema/athletes';
 import type { Db } from '../db/types';
-import type { Turn } from '../db/withAthlete';
+import type { Turn } from '../turns';
 
 const addWritten = prepared(db =>
   db

@@ -3,7 +3,7 @@ import { toInstant } from '@eqt/core/time';
 import { and, eq, lt, sql } from 'drizzle-orm';
 import { prepared } from '../db/prepared';
 import { athletes } from '../db/schema/athletes';
-import { takeTurn } from '../db/withAthlete';
+import { takeTurn } from '../turns';
 import type { Services } from '../services';
 import { applyInTurn, commitChange } from './apply';
 

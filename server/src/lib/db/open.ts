@@ -2,7 +2,6 @@ import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { PgDialect } from 'drizzle-orm/pg-core';
 import type { Logger } from '../logger';
 import { MIGRATIONS_DIR } from '../paths';
-import { RATE_LIMITS_DDL } from '../rateLimits';
 import type { Settings } from '../settings';
 import { openEmbedded } from './embedded';
 import { openPostgres } from './postgres';
@@ -15,6 +14,13 @@ export const openDatabase = async (
   DATABASE_URL
     ? openPostgres(DATABASE_URL, DATABASE_POOL_SIZE, logger)
     : openEmbedded(DATA_DIR, logger);
+
+/** Unlogged, so that counting a request waits for no disk; in a schema that backups leave out. */
+const RATE_LIMITS_DDL = `
+  create schema if not exists limits;
+  create unlogged table if not exists limits.counts (
+    key varchar(255) primary key, points integer not null, expire bigint
+  )`;
 
 const config = { migrationsFolder: MIGRATIONS_DIR };
 

@@ -9,9 +9,9 @@ import { z } from 'zod';
 import { activities } from '../db/schema/activities';
 import { athletes } from '../db/schema/athletes';
 import { badges } from '../db/schema/badges';
-import { friendships } from '../db/schema/friendships';
+import { friendships, involves, otherThan } from '../db/schema/friendships';
 import type { Db } from '../db/types';
-import { athleteColumns, involves, otherThan } from './list';
+import { athleteColumns } from './list';
 
 export const FEED_PAGE = 30;
 

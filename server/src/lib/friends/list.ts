@@ -1,8 +1,8 @@
 import type { Friendship } from '@eqt/core/api/friends';
-import { eq, or, type Placeholder, type SQL, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { prepared } from '../db/prepared';
 import { athletes } from '../db/schema/athletes';
-import { friendships } from '../db/schema/friendships';
+import { friendships, involves, otherThan } from '../db/schema/friendships';
 import type { Db } from '../db/types';
 
 /** All that one athlete may know of another's account. */
@@ -18,15 +18,6 @@ export const tieColumns = {
   addresseeId: friendships.addresseeId,
   state: friendships.state,
 };
-
-export const involves = (athleteId: string | Placeholder): SQL | undefined =>
-  or(
-    eq(friendships.requesterId, athleteId),
-    eq(friendships.addresseeId, athleteId),
-  );
-
-export const otherThan = (athleteId: string | Placeholder): SQL =>
-  sql`case when ${friendships.requesterId} = ${athleteId} then ${friendships.addresseeId} else ${friendships.requesterId} end`;
 
 const selectFriendships = prepared(db =>
   db

@@ -7,12 +7,12 @@ import {
 import { Refusal } from '@eqt/core/refusal';
 import { and, eq, ne, or, type SQL } from 'drizzle-orm';
 import { notYours } from '../db/ownership';
-import { friendships } from '../db/schema/friendships';
+import { friendships, involves } from '../db/schema/friendships';
 import type { Db } from '../db/types';
-import { withAthlete } from '../db/withAthlete';
+import { withAthlete } from '../turns';
 import { notifyFriendship } from '../notifications/friendship';
 import type { Services } from '../services';
-import { involves, tieColumns } from './list';
+import { tieColumns } from './list';
 
 /** Open requests count too. The list travels whole with each pull. */
 export const MAX_FRIENDS = 1000;

@@ -3,10 +3,9 @@ import { and, eq, sql } from 'drizzle-orm';
 import { prepared } from '../db/prepared';
 import { athletes } from '../db/schema/athletes';
 import { friendNews } from '../db/schema/friendNews';
-import { friendships } from '../db/schema/friendships';
+import { friendships, involves, otherThan } from '../db/schema/friendships';
 import { notificationPrefs } from '../db/schema/notificationPrefs';
 import type { Db } from '../db/types';
-import { involves, otherThan } from '../friends/list';
 import { addToOutbox, type Entry } from './outbox';
 import { readPrefs } from './prefs';
 

@@ -1,10 +1,10 @@
 import { ALL_OFF, type NotificationPrefs } from '@eqt/core/api/notifications';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
-import { withLaterSettings } from '../db/laterSettings';
+import { withLaterSettings } from '../laterSettings';
 import { prepared } from '../db/prepared';
 import { notificationPrefs } from '../db/schema/notificationPrefs';
 import type { Db } from '../db/types';
-import type { Turn } from '../db/withAthlete';
+import type { Turn } from '../turns';
 
 const { userId, ...toggles } = getTableColumns(notificationPrefs);
 

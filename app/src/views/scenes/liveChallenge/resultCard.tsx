@@ -3,7 +3,7 @@ import { templateOf } from '@eqt/core/catalogue/challenges';
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useEffect, type ReactElement } from 'react';
-import { addNotes } from '~/lib/challenges/notes';
+import { addNotes } from '~/lib/data/attemptNotes';
 import { resultKey, useChallenges } from '~/lib/challenges/useChallenges';
 import { outcomeOf, tallyOf } from '~/lib/challenges/wording';
 import { commit } from '~/lib/data/commit';

@@ -1,5 +1,5 @@
 import type { Friendship } from '@eqt/core/api/friends';
-import { sql } from 'drizzle-orm';
+import { eq, or, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { athletes } from './athletes';
 
@@ -26,3 +26,13 @@ export const friendships = pgTable(
     ),
   ],
 );
+
+export const involves = (athleteId: string | Placeholder): SQL | undefined =>
+  or(
+    eq(friendships.requesterId, athleteId),
+    eq(friendships.addresseeId, athleteId),
+  );
+
+export const otherThan = (athleteId: string | Placeholder): SQL =>
+  sql`case when ${friendships.requesterId} = ${athleteId} then ${friendships.addresseeId} else ${friendships.requesterId} end`;
+

@@ -3,7 +3,7 @@ import { startsTooFarAhead } from '@eqt/core/activities/create';
 import { activityInputSchema, type Activity } from '@eqt/core/api/activities';
 import { cleanLine } from '@eqt/core/text';
 import { z } from 'zod';
-import type { Turn } from '../../db/withAthlete';
+import type { Turn } from '../../turns';
 import {
   type ImportedActivity,
   type ImportEntry,

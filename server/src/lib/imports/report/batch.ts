@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 import { removeActivities, takeInActivities } from '../../changes/imports';
 import { imports } from '../../db/schema/imports';
 import type { Db } from '../../db/types';
-import type { Turn } from '../../db/withAthlete';
+import type { Turn } from '../../turns';
 import type { Admitted } from './admit';
 import { admitAll, type Known } from './copies';
 import type { UploadEntry } from './entry';

@@ -4,7 +4,7 @@ import type { Activity } from '@eqt/core/api/activities';
 import { Refusal } from '@eqt/core/refusal';
 import { findActivities, findImported } from '../../changes/activityRows';
 import type { Db } from '../../db/types';
-import type { Turn } from '../../db/withAthlete';
+import type { Turn } from '../../turns';
 import { admit, type Admitted, tidy } from './admit';
 import type { CopyEntry, UploadEntry } from './entry';
 

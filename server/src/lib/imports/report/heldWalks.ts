@@ -7,7 +7,7 @@ import { removeActivities } from '../../changes/imports';
 import { findImported } from '../../changes/activityRows';
 import { importedWalks as walks } from '../../db/schema/imports';
 import type { Db } from '../../db/types';
-import type { Turn } from '../../db/withAthlete';
+import type { Turn } from '../../turns';
 import type { Admitted } from './admit';
 import { readImportSettings } from './settings';
 

@@ -4,7 +4,7 @@ import { and, eq, isNull, lt, notExists, sql } from 'drizzle-orm';
 import { prepared } from '../../db/prepared';
 import { imports, importTasks } from '../../db/schema/imports';
 import type { Db } from '../../db/types';
-import type { Turn } from '../../db/withAthlete';
+import type { Turn } from '../../turns';
 import { notifyImportEnded } from '../../notifications/notify';
 import type { Services } from '../../services';
 

@@ -5,7 +5,7 @@ import { seesActivities } from '@eqt/core/strava/scope';
 import { DAY_MS, SECOND_MS, toInstant } from '@eqt/core/time';
 import { and, eq, gte, lt } from 'drizzle-orm';
 import { stravaLinks, stravaStates } from '../../db/schema/strava';
-import { takeTurn } from '../../db/withAthlete';
+import { takeTurn } from '../../turns';
 import { digest, randomToken } from '../../secrets';
 import type { Services } from '../../services';
 import { resumeStopped, wakeTasks } from '../tasks/task';

@@ -4,7 +4,7 @@ import { findActivities } from '../../changes/activityRows';
 import { takeInActivities } from '../../changes/imports';
 import { ownRow } from '../../db/ownership';
 import type { Db } from '../../db/types';
-import { takeTurn } from '../../db/withAthlete';
+import { takeTurn } from '../../turns';
 import type { Services } from '../../services';
 import { workingLink } from './link';
 import { readStreams } from './reads';

@@ -3,7 +3,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { prepared } from '../../db/prepared';
 import { stravaLinks } from '../../db/schema/strava';
 import type { Db } from '../../db/types';
-import { withAthlete } from '../../db/withAthlete';
+import { withAthlete } from '../../turns';
 import type { Services } from '../../services';
 import { readImportSettings } from '../report/settings';
 import { StravaFailure } from './failure';

@@ -3,7 +3,7 @@ import { removeActivities } from '../../changes/imports';
 import { activities } from '../../db/schema/activities';
 import { importedWalks, imports } from '../../db/schema/imports';
 import { stravaLinks, stravaSightings } from '../../db/schema/strava';
-import { takeTurn } from '../../db/withAthlete';
+import { takeTurn } from '../../turns';
 import type { Services } from '../../services';
 import { saveImportSettings } from '../report/settings';
 import { letOthersIn } from '../tasks/task';

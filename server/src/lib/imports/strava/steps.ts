@@ -1,7 +1,7 @@
 import type { Span } from '@eqt/core/duplicates/spans';
 import { toInstant } from '@eqt/core/time';
 import type { Db } from '../../db/types';
-import type { Turn } from '../../db/withAthlete';
+import type { Turn } from '../../turns';
 import type { Services } from '../../services';
 import { takeBack, takeIn } from '../report/batch';
 import { saveImportSettings } from '../report/settings';

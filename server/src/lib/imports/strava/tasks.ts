@@ -3,7 +3,7 @@ import { DAY_MS, MINUTE_MS, toInstant } from '@eqt/core/time';
 import { inArray } from 'drizzle-orm';
 import { importTasks } from '../../db/schema/imports';
 import type { Db } from '../../db/types';
-import { takeTurn, type Turn } from '../../db/withAthlete';
+import { takeTurn, type Turn } from '../../turns';
 import type { Services } from '../../services';
 import { beginImport } from '../report/lifecycle';
 import { readImportSettings, saveImportSettings } from '../report/settings';

@@ -5,7 +5,7 @@ import { toInstant } from '@eqt/core/time';
 import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import { imports, importTasks } from '../../db/schema/imports';
 import type { Db } from '../../db/types';
-import { ATHLETE_GONE, takeTurn, type Turn } from '../../db/withAthlete';
+import { ATHLETE_GONE, takeTurn, type Turn } from '../../turns';
 import type { Services } from '../../services';
 import { endImport } from '../report/lifecycle';
 

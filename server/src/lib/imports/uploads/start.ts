@@ -1,4 +1,4 @@
-import { takeTurn } from '../../db/withAthlete';
+import { takeTurn } from '../../turns';
 import type { Services } from '../../services';
 import { tidy } from '../report/admit';
 import { beginImport } from '../report/lifecycle';

@@ -5,7 +5,7 @@ import { findImported } from '../../changes/activityRows';
 import { activities } from '../../db/schema/activities';
 import { importedWalks as walks, imports } from '../../db/schema/imports';
 import type { Db } from '../../db/types';
-import type { Turn } from '../../db/withAthlete';
+import type { Turn } from '../../turns';
 import { holdApart, markWalks } from '../report/heldWalks';
 import { readImportSettings, saveImportSettings } from '../report/settings';
 import type { Source } from '../tasks/source';

@@ -1,3 +1,24 @@
+DROP INDEX "activities_by_start";--> statement-breakpoint
+ALTER TABLE "enrollments" ALTER COLUMN "tally" DROP NOT NULL;--> statement-breakpoint
+ALTER TABLE "activities" ADD COLUMN "edited_at" json DEFAULT '{}'::json NOT NULL;--> statement-breakpoint
+ALTER TABLE "activities" ADD COLUMN "bytes" integer GENERATED ALWAYS AS (700 + coalesce(octet_length(polyline), 0) + coalesce(octet_length(detail::text), 0) + octet_length(pauses::text) + octet_length(sets::text)) STORED;--> statement-breakpoint
+ALTER TABLE "athletes" ADD COLUMN "rules_version" integer DEFAULT 1 NOT NULL;--> statement-breakpoint
+ALTER TABLE "athletes" ADD COLUMN "edited_at" json DEFAULT '{}'::json NOT NULL;--> statement-breakpoint
+ALTER TABLE "badges" ADD COLUMN "deleted_at" timestamp with time zone;--> statement-breakpoint
+ALTER TABLE "enrollments" ADD COLUMN "joined_at" timestamp with time zone;--> statement-breakpoint
+ALTER TABLE "enrollments" ADD COLUMN "abandoned_at" timestamp with time zone;--> statement-breakpoint
+ALTER TABLE "enrollments" ADD COLUMN "aliases" json DEFAULT '[]'::json NOT NULL;--> statement-breakpoint
+ALTER TABLE "enrollments" ADD COLUMN "finish" json;--> statement-breakpoint
+ALTER TABLE "enrollments" ADD COLUMN "edited_at" json DEFAULT '{}'::json NOT NULL;--> statement-breakpoint
+CREATE INDEX "activities_by_start" ON "activities" USING btree ("user_id","started_at","id");--> statement-breakpoint
+-- Edits from before their times were kept are older than any later one.
+UPDATE "activities" SET "revision" = nextval('revisions'), "edited_at" = json_strip_nulls(json_build_object(
+	'title', CASE WHEN "before_edits" -> 'title' IS NOT NULL THEN '1970-01-01T00:00:00.000Z' END,
+	'sport', CASE WHEN "before_edits" -> 'sport' IS NOT NULL THEN '1970-01-01T00:00:00.000Z' END,
+	'choice', CASE WHEN "choice" IS NOT NULL THEN '1970-01-01T00:00:00.000Z' END))
+WHERE "before_edits"::text <> '{}' OR "choice" IS NOT NULL;--> statement-breakpoint
+UPDATE "enrollments" SET "tally" = NULL;--> statement-breakpoint
+ALTER TABLE "activities" DROP COLUMN "before_edits";--> statement-breakpoint
 CREATE TABLE "import_settings" (
 	"user_id" uuid NOT NULL,
 	"include_walks" boolean DEFAULT false NOT NULL,
@@ -78,4 +99,29 @@ ALTER TABLE "strava_links" DROP COLUMN "held_until";--> statement-breakpoint
 ALTER TABLE "strava_links" DROP COLUMN "include_walks";--> statement-breakpoint
 ALTER TABLE "strava_links" DROP COLUMN "last_import_at";--> statement-breakpoint
 ALTER TABLE "strava_links" DROP COLUMN "looked_at";--> statement-breakpoint
-ALTER TABLE "strava_sightings" DROP COLUMN "walk";
+ALTER TABLE "strava_sightings" DROP COLUMN "walk";--> statement-breakpoint
+ALTER TABLE "activities" ADD COLUMN "sport_guessed" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "activities" ADD COLUMN "same_as" uuid;--> statement-breakpoint
+ALTER TABLE "activities" ADD COLUMN "twins" json;--> statement-breakpoint
+ALTER TABLE "enrollments" ADD COLUMN "finish_by" timestamp with time zone;--> statement-breakpoint
+ALTER TABLE "enrollments" ADD COLUMN "checkpoints" json DEFAULT '[]'::json NOT NULL;--> statement-breakpoint
+CREATE TABLE "deleted_sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+DROP INDEX "activities_feed";--> statement-breakpoint
+ALTER TABLE "athletes" ADD COLUMN "email_confirmed" boolean;--> statement-breakpoint
+CREATE INDEX "athletes_tag" ON "athletes" USING btree ("tag");--> statement-breakpoint
+CREATE INDEX "activities_feed" ON "activities" USING btree ("user_id","started_at","id") WHERE deleted_at is null and duplicate_of is null and source <> 'strava';--> statement-breakpoint
+CREATE TABLE "friend_news" (
+	"user_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"news" json NOT NULL,
+	"activity_id" uuid,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "friend_news_user_id_key_pk" PRIMARY KEY("user_id","key")
+);
+--> statement-breakpoint
+ALTER TABLE "athletes" ADD COLUMN "written_bytes" bigint DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "friend_news" ADD CONSTRAINT "friend_news_user_id_athletes_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."athletes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+UPDATE "athletes" SET "written_bytes" = (SELECT coalesce(sum("bytes"), 0) FROM "activities" WHERE "user_id" = "athletes"."id");

@@ -12,7 +12,7 @@ const firstSight = (event: 'INSERT' | 'UPDATE'): string => `
     WHERE NOT EXISTS (SELECT 1 FROM records WHERE account_id = new.account_id AND kind = 'note' AND id = note);
   END`;
 
-/** A released migration: enrolments gain a finish-by date and their own race's checkpoints, and arrivals a baseline. */
+/** Enrolments gain a finish-by date and their own race's checkpoints, and arrivals a baseline. */
 export const goalTables = `
   ${firstSight('INSERT')};
   ${firstSight('UPDATE')};

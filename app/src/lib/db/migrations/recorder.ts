@@ -67,3 +67,11 @@ export const cutTables = `
   UPDATE recordings SET cuts = json_array(json_array(ended_at, ${Number.MAX_SAFE_INTEGER}))
   WHERE ended_at + 30000 < (SELECT max(t) FROM recording_fixes WHERE recording = key)
 `;
+
+/** What the location task must remember across restarts, and the recording's log. */
+export const logTables = `ALTER TABLE recordings ADD COLUMN memory TEXT;
+   CREATE TABLE recording_log (
+     recording INTEGER NOT NULL REFERENCES recordings (key) ON DELETE CASCADE,
+     entry TEXT NOT NULL
+   );
+   CREATE INDEX recording_log_by_recording ON recording_log (recording)`;

@@ -1,4 +1,4 @@
-import { getNote, setNote } from '../data/notes';
+import { getNote, setNote } from './notes';
 import type { Sql } from '../db/database';
 
 /** What only this phone knows of its attempts. */

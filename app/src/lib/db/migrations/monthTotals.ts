@@ -17,7 +17,7 @@ function recount(row: 'old' | 'new'): string {
     INSERT INTO month_totals ${sumsByMonth(`${same} AND started_at BETWEEN ${month} AND ${month} || '~'`)};`;
 }
 
-/** A released migration: totals by UTC month, so that Profile never reads a whole history. */
+/** Totals by UTC month, so that Profile never reads a whole history. */
 export const monthTotalsTable = `
   CREATE TABLE month_totals (
     account_id TEXT NOT NULL,

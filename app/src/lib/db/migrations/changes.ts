@@ -15,7 +15,7 @@ const withNewFields = (table: string): string => `
     ELSE json END
   WHERE json IS NOT NULL`;
 
-/** A released migration: the queue holds changes in place of calls, and rows say when they were edited. */
+/** The queue holds changes in place of calls, and rows say when they were edited. */
 export const changeTables = `
   UPDATE activities SET summary = ${withStamps('summary')};
   ${withNewFields('records')};

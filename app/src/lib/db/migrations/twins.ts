@@ -4,7 +4,7 @@ const withTwins = (activity: string): string =>
 /** A query must have these very words to use the index. */
 export const IS_IN_QUESTION = `(summary ->> '$.twins.question' IS NOT NULL OR summary ->> '$.sportGuessed')`;
 
-/** A released migration: activities hold what the duplicate rule found, and what there is to ask. */
+/** Activities hold what the duplicate rule found, and what there is to ask. */
 export const twinTables = `
   UPDATE activities SET summary = ${withTwins('summary')};
   UPDATE originals SET json = ${withTwins('json')} WHERE kind = 'activity' AND json IS NOT NULL;

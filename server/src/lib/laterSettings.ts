@@ -1,8 +1,8 @@
 import { editMade, stampAfter, takeLater } from '@eqt/core/edits';
 import { eq } from 'drizzle-orm';
-import { athletes } from './schema/athletes';
-import type { Db } from './types';
-import type { Turn } from './withAthlete';
+import { athletes } from './db/schema/athletes';
+import type { Db } from './db/types';
+import type { Turn } from './turns';
 
 /** `current`, with those fields of the edit that nothing later has set. Their times are stored. */
 export async function withLaterSettings<Fields extends object>(

@@ -1,9 +1,9 @@
 import { Refusal } from '@eqt/core/refusal';
 import { eq, sql } from 'drizzle-orm';
-import type { Services } from '../services';
-import { prepared } from './prepared';
-import { athletes } from './schema/athletes';
-import type { Db } from './types';
+import type { Services } from './services';
+import { prepared } from './db/prepared';
+import { athletes } from './db/schema/athletes';
+import type { Db } from './db/types';
 
 export const ATHLETE_GONE = 'athlete_not_found';
 

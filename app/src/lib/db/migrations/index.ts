@@ -1,0 +1,13 @@
+import { changeTables } from './changes';
+import { dataTables } from './data';
+import { goalTables } from './goals';
+import { monthTotalsTable } from './monthTotals';
+import { cutTables, logTables, recorderTables } from './recorder';
+import { titleTables } from './titles';
+import { twinTables } from './twins';
+
+/** One entry per released format, in order. Add an entry; never change one. */
+export const MIGRATIONS: readonly string[] = [
+  [dataTables, recorderTables],
+  [logTables, changeTables, titleTables, twinTables, goalTables, cutTables, monthTotalsTable],
+].map(parts => parts.join('; '));
