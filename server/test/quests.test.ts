@@ -253,7 +253,10 @@ test('sums that were stored under other rules are counted again', async () => {
 test('a join that is backdated by years finishes with the activity that crossed the line', async () => {
   const ann = await server.signUp();
   const run = (days, km, minutes = 60) =>
-    save(ann, runAt(clock.at(-days * DAY_MS), { distanceM: km * 1000, minutes }));
+    save(
+      ann,
+      runAt(clock.at(-days * DAY_MS), { distanceM: km * 1000, minutes }),
+    );
   await run(1400, 30);
   await run(1136.5, 30, 24 * 60);
   const { endedAt } = await run(700, 40);

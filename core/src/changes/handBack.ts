@@ -74,9 +74,9 @@ async function mergeAttempts(
   restoredAt: number,
 ): Promise<void> {
   const { userId, now } = context;
-  const byStart = offered.filter(row => findChallengeTemplate(row.templateId)).sort((a, b) =>
-    a.startAt.localeCompare(b.startAt),
-  );
+  const byStart = offered
+    .filter(row => findChallengeTemplate(row.templateId))
+    .sort((a, b) => a.startAt.localeCompare(b.startAt));
   for (const row of byStart) {
     const all = await judgeAttempts(context);
     const after = mergeAttempt({ ...row, userId }, all, { restoredAt, now });

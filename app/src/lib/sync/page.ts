@@ -25,7 +25,9 @@ export const pageSchema = changesSchema.extend({
   activities: sifted(shape.activities.element),
   quests: sifted(shape.quests.element),
   enrollments: sifted(shape.enrollments.element),
-  attempts: sifted(shape.attempts.element.refine(row => findChallengeTemplate(row.templateId))),
+  attempts: sifted(
+    shape.attempts.element.refine(row => findChallengeTemplate(row.templateId)),
+  ),
   badges: sifted(shape.badges.element),
   profile: profileSchema.extend({ sports: readableRows(sportSchema) }),
   stravaLink: shape.stravaLink.catch(null),

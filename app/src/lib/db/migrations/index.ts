@@ -9,5 +9,13 @@ import { twinTables } from './twins';
 /** One entry per released format, in order. Add an entry; never change one. */
 export const MIGRATIONS: readonly string[] = [
   [dataTables, recorderTables],
-  [logTables, changeTables, titleTables, twinTables, goalTables, cutTables, monthTotalsTable],
+  [
+    logTables,
+    changeTables,
+    titleTables,
+    twinTables,
+    goalTables,
+    cutTables,
+    monthTotalsTable,
+  ],
 ].map(parts => parts.join('; '));

@@ -27,9 +27,7 @@ export function EditRow({
       icon="create-outline"
       title={t('Edit')}
       subtitle={fields}
-      onPress={() =>
-        navigation.navigate(...editRouteOf(activity))
-      }
+      onPress={() => navigation.navigate(...editRouteOf(activity))}
     />
   );
 }

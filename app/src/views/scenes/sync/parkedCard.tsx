@@ -41,11 +41,7 @@ export function ParkedCard({ write }: { write: ParkedWrite }): ReactElement {
       {activity && !activity.origin && (
         <Button
           label={t('Correct it')}
-          onPress={() =>
-            navigation.navigate(
-              ...editRouteOf(activity),
-            )
-          }
+          onPress={() => navigation.navigate(...editRouteOf(activity))}
         />
       )}
       <Inline>

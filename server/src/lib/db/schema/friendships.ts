@@ -35,4 +35,3 @@ export const involves = (athleteId: string | Placeholder): SQL | undefined =>
 
 export const otherThan = (athleteId: string | Placeholder): SQL =>
   sql`case when ${friendships.requesterId} = ${athleteId} then ${friendships.addresseeId} else ${friendships.requesterId} end`;
-
