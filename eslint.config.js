@@ -1,6 +1,7 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
+import { folderZones } from './scripts/folderOrder.mjs';
 
 const forbidImports = (...group) => ({
   'no-restricted-imports': ['error', { patterns: [{ group }] }],
@@ -44,6 +45,14 @@ export default defineConfig(
   {
     files: ['*/src/**'],
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
+  },
+  {
+    files: ['{app,core,server}/src/**'],
+    plugins: { import: expo.find(part => part.plugins?.import).plugins.import },
+    settings: {
+      'import/resolver': { typescript: { project: 'app/tsconfig.json' } },
+    },
+    rules: { 'import/no-restricted-paths': ['error', { zones: folderZones }] },
   },
   { files: ['core/src/**'], rules: forbidImports('@eqt/*', 'node:*') },
   {

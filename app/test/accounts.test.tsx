@@ -13,7 +13,7 @@ import { api } from '~/lib/api/client';
 import { storeActivity } from '~/lib/data/activityWrites';
 import { commit } from '~/lib/data/commit';
 import { changeProfile } from '~/lib/data/profileWrites';
-import { navigationRef } from '~/lib/nav/ref';
+import { navigationRef } from '~/lib/routes/ref';
 import { gateway } from '~/lib/notifications/gateway';
 import { beginSession, signOut } from '~/lib/session/account';
 import { readCredentials } from '~/lib/credentials';

@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant } from '@eqt/core/time';
 import { createMemoryServer } from '@eqt/utils/memoryServer/index';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { getAllScheduledNotificationsAsync } from 'expo-notifications';
-import { navigationRef } from '~/lib/nav/ref';
+import { navigationRef } from '~/lib/routes/ref';
 import { discardRecording, finishRecording } from '~/lib/recorder/finish';
 import { startRecording } from '~/lib/recorder/controls';
 import '~/lib/locationTask';

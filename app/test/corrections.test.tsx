@@ -8,7 +8,7 @@ import { commit } from '~/lib/data/commit';
 import { listEnrollments } from '~/lib/data/enrollments';
 import { storeEnrollment } from '~/lib/data/enrollmentWrites';
 import { listRecords } from '~/lib/data/records';
-import { navigationRef } from '~/lib/nav/ref';
+import { navigationRef } from '~/lib/routes/ref';
 import { choose, openApp, press, signUp, sync, user } from './support/app';
 import { network } from './support/network';
 

@@ -3,7 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { strFromU8, unzipSync } from 'fflate';
 import { Platform } from 'react-native';
-import { navigationRef } from '~/lib/nav/ref';
+import { navigationRef } from '~/lib/routes/ref';
 import FileSystem from '../../node_modules/expo-file-system/src/ExpoFileSystem';
 import { covered, questNamed } from './quests/history';
 import { choose, openApp, press, signUp, sync } from './support/app';

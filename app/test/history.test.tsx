@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { eraseRows, removeRows, storeRows } from '~/lib/data/storage';
 import { read, transact } from '~/lib/db';
 import { searchTitles, wordsIn } from '~/lib/history/search';
-import { navigationRef } from '~/lib/nav/ref';
+import { navigationRef } from '~/lib/routes/ref';
 import { activity, putElsewhere } from './quests/history';
 import { openApp, press, signUp, user } from './support/app';
 

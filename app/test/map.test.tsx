@@ -5,7 +5,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { camera } from 'react-native-maps';
-import { ProfileContext } from '~/hooks/useProfile';
+import { ProfileContext } from '~/util/hooks/useProfile';
 import { RouteMap } from '~/views/components/map';
 import { projectContent, viewOfAll } from '~/views/components/map/content';
 import { placeLabels } from '~/views/components/map/plain/labels';

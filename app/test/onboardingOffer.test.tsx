@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { navigationRef } from '~/lib/nav/ref';
+import { navigationRef } from '~/lib/routes/ref';
 import { openApp, press, signUp, user } from './support/app';
 
 test.each([

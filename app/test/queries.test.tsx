@@ -6,13 +6,13 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
-import { ProfileContext } from '~/hooks/useProfile';
+import { ProfileContext } from '~/util/hooks/useProfile';
 import { isHeader, useHistory } from '~/lib/history/list';
 import { storeActivity } from '~/lib/data/activityWrites';
 import { commit } from '~/lib/data/commit';
 import { getNote, setNote } from '~/lib/data/notes';
 import { database, transact } from '~/lib/db';
-import { navigationRef } from '~/lib/nav/ref';
+import { navigationRef } from '~/lib/routes/ref';
 import { localQuery, query } from '~/lib/query';
 import { persistor, store } from '~/store';
 import { openApp, signUp, sync, user } from './support/app';

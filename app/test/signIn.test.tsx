@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
-import { navigationRef } from '~/lib/nav/ref';
+import { navigationRef } from '~/lib/routes/ref';
 import { startRecording } from '~/lib/recorder/controls';
 import {
   choose,

@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { storeActivity } from '~/lib/data/activityWrites';
 import { commit } from '~/lib/data/commit';
-import { navigationRef } from '~/lib/nav/ref';
+import { navigationRef } from '~/lib/routes/ref';
 import { choose, openApp, press, signUp, sync } from './support/app';
 import { network } from './support/network';
 

@@ -1,7 +1,7 @@
 import { Refusal } from '@eqt/core/refusal';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
-import { navigationRef } from '~/lib/nav/ref';
+import { navigationRef } from '~/lib/routes/ref';
 import { choose, openApp, press, signUp, sync } from './support/app';
 import { network } from './support/network';
 

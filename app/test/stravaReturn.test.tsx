@@ -2,7 +2,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { dismissAuthSession, openAuthSessionAsync } from 'expo-web-browser';
 import { Linking, Platform } from 'react-native';
-import { navigationRef } from '~/lib/nav/ref';
+import { navigationRef } from '~/lib/routes/ref';
 import { beginSession } from '~/lib/session/account';
 import { openApp, press } from './support/app';
 import { withRealServer } from './support/realServer';

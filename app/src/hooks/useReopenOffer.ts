@@ -7,9 +7,9 @@ import {
 } from '~/lib/corrections/shortfalls';
 import { shortfallText } from '~/lib/corrections/wording';
 import { commit } from '~/lib/data/commit';
-import { useAction } from './useAction';
+import { useAction } from '../util/hooks/useAction';
 import { useMenu } from './useMenu';
-import { useUnits } from './useProfile';
+import { useUnits } from '../util/hooks/useProfile';
 
 /** Asks once, on whichever screen is open, when a correction or a deletion leaves a finished quest short. */
 export function useReopenOffer(): void {

@@ -17,7 +17,7 @@ import { foresee } from '~/lib/data/foresee';
 import type { Sql } from '~/lib/db/database';
 import { useConfirm } from './useConfirm';
 import { unguarded, useLeaveGuard } from './useLeaveGuard';
-import { useUnits } from './useProfile';
+import { useUnits } from '../util/hooks/useProfile';
 
 type Typed = Omit<z.input<typeof activityInputSchema>, 'source'>;
 

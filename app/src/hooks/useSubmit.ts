@@ -4,7 +4,7 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
-import { useAction, type Action } from './useAction';
+import { useAction, type Action } from '../util/hooks/useAction';
 
 /** As `useAction`, for a form's checked values. A failure goes away once the form is changed. */
 export function useSubmit<Values extends FieldValues, Output>(

@@ -7,7 +7,7 @@ import { File, Paths } from 'expo-file-system';
 import { strToU8 } from 'fflate';
 import { deleteActivity } from '~/lib/data/activityWrites';
 import { commit, readOnce } from '~/lib/data/commit';
-import { navigationRef } from '~/lib/nav/ref';
+import { navigationRef } from '~/lib/routes/ref';
 import { changePlan } from '~/lib/quests/goals';
 import { questOverview } from '~/lib/quests/overview';
 import { HILL_RACE } from '../../../core/test/goals/gpx';

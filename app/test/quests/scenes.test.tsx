@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { deleteActivity, storeActivity } from '~/lib/data/activityWrites';
 import { commit } from '~/lib/data/commit';
-import { navigationRef } from '~/lib/nav/ref';
+import { navigationRef } from '~/lib/routes/ref';
 import { choose, openApp, press, signUp, sync, user } from '../support/app';
 import { clock } from '../support/clock';
 import { network } from '../support/network';

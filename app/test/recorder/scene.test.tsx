@@ -3,7 +3,7 @@ import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { AppState, Linking, Platform } from 'react-native';
 import { commit } from '~/lib/data/commit';
-import { navigationRef } from '~/lib/nav/ref';
+import { navigationRef } from '~/lib/routes/ref';
 import { current } from '~/lib/recorder/current';
 import { discardRecording } from '~/lib/recorder/finish';
 import { beginSession } from '~/lib/session/account';

@@ -1,7 +1,7 @@
 // Drives Record in the whole app.
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import '~/lib/locationTask';
-import { navigationRef } from '~/lib/nav/ref';
+import { navigationRef } from '~/lib/routes/ref';
 import { openApp, press, sync } from '../support/app';
 import { clock } from '../support/clock';
 import { gps } from '../support/location';

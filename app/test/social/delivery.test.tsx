@@ -5,7 +5,7 @@ import { DAY_MS, MINUTE_MS, toInstant } from '@eqt/core/time';
 import { put } from '@eqt/utils/memoryServer/tables';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { navigationRef } from '~/lib/nav/ref';
+import { navigationRef } from '~/lib/routes/ref';
 import { noteAnnounced } from '~/lib/notifications/announced';
 import { gateway } from '~/lib/notifications/gateway';
 import { signOut } from '~/lib/session/account';

@@ -1,6 +1,6 @@
 import { Refusal } from '@eqt/core/refusal';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { navigationRef } from '~/lib/nav/ref';
+import { navigationRef } from '~/lib/routes/ref';
 import { wordNews } from '~/lib/notifications/wording';
 import { choose, openApp, press, signUp, sync, user } from '../support/app';
 import { network } from '../support/network';

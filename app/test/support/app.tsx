@@ -9,7 +9,7 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import { ActionSheetIOS, Platform } from 'react-native';
-import { navigationRef } from '~/lib/nav/ref';
+import { navigationRef } from '~/lib/routes/ref';
 import { beginSession, signOut } from '~/lib/session/account';
 import { stopRetrying, syncNow } from '~/lib/sync/scheduler';
 import { Root } from '~/root';

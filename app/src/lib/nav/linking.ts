@@ -1,6 +1,6 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { Platform } from 'react-native';
-import type { StackParams } from './params';
+import type { StackParams } from '../routes/params';
 
 export const linking: LinkingOptions<StackParams> = {
   prefixes: ['endurancequest://'],

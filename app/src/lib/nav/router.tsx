@@ -6,7 +6,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ProfileContext } from '~/hooks/useProfile';
+import { ProfileContext } from '~/util/hooks/useProfile';
 import { useTheme } from '~/hooks/useTheme';
 import { useAppState } from '~/store';
 import { ActivityScene } from '~/views/scenes/activity';
@@ -38,8 +38,8 @@ import { StravaReturnScene } from '~/views/scenes/stravaReturn';
 import { SyncScene } from '~/views/scenes/sync';
 import { Header } from './header';
 import { linking } from './linking';
-import type { StackParams } from './params';
-import { navigationRef } from './ref';
+import type { StackParams } from '../routes/params';
+import { navigationRef } from '../routes/ref';
 import { Shell } from './shell';
 import { Tabs } from './tabs';
 

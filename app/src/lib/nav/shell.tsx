@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { useProfile } from '~/hooks/useProfile';
+import { useProfile } from '~/util/hooks/useProfile';
 import { useReopenOffer } from '~/hooks/useReopenOffer';
 import { FinishMoment } from '~/views/components/finishMoment';
 import { NotificationBanner } from '~/views/components/notificationBanner';

@@ -14,7 +14,7 @@ import { ProfileScene } from '~/views/scenes/profile';
 import { QuestsScene } from '~/views/scenes/quests';
 import { useFriendRequests } from '../friends/friendships';
 import { Header } from './header';
-import type { SceneProps, TabParams } from './params';
+import type { SceneProps, TabParams } from '../routes/params';
 
 const Tab = createBottomTabNavigator<TabParams>();
 

@@ -1,6 +1,6 @@
 import { useOnForeground } from '~/hooks/useOnForeground';
-import { useProfile } from '~/hooks/useProfile';
-import { navigationRef } from './ref';
+import { useProfile } from '~/util/hooks/useProfile';
+import { navigationRef } from '../routes/ref';
 import { reconcileRecording } from '../recorder/recovery';
 
 /** Opens the app on a recording that an earlier process left open. */

@@ -1,4 +1,4 @@
-import { navigationRef } from '../nav/ref';
+import { navigationRef } from '../routes/ref';
 import type { Push } from './push';
 
 export function openPush({ destination }: Push): void {

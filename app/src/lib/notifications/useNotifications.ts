@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@eqt/core/time';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
-import { useProfile } from '~/hooks/useProfile';
+import { useProfile } from '~/util/hooks/useProfile';
 import { useAppState } from '~/store';
 import { database } from '../db';
 import { gateway } from './gateway';

@@ -1,7 +1,7 @@
 import { skipToken, type SkipToken } from '@reduxjs/toolkit/query/react';
 import { useCallback, useContext } from 'react';
 import { useDispatch } from 'react-redux';
-import { ProfileContext } from '~/hooks/useProfile';
+import { ProfileContext } from '~/util/hooks/useProfile';
 import { rereadAll } from '~/store/queries';
 import { messageOf } from '~/util/errors';
 import type { Topic } from '../db/kinds';

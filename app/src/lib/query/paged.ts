@@ -2,7 +2,7 @@ import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 import { skipToken, type SkipToken } from '@reduxjs/toolkit/query/react';
 import { useMemo } from 'react';
 import { useDispatch } from 'react-redux';
-import { useAction, type Action } from '~/hooks/useAction';
+import { useAction, type Action } from '~/util/hooks/useAction';
 import { queries, tagsOf } from '~/store/queries';
 import type { Loading } from '.';
 import type { Topic } from '../db/kinds';

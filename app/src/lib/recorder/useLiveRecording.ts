@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { useProfile } from '~/hooks/useProfile';
+import { useProfile } from '~/util/hooks/useProfile';
 import { getLive, subscribeToLive, type LiveRecording } from './live';
 
 /** Screens stay mounted in a pocket, where drawing each fix would only drain the battery. */

@@ -1,7 +1,7 @@
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { t } from 'i18next';
 import { api } from '~/lib/api/client';
-import type { StackParams } from '~/lib/nav/params';
+import type { StackParams } from '~/lib/routes/params';
 import { syncNow } from '~/lib/sync/scheduler';
 import { returnPlace } from './returnPlace';
 

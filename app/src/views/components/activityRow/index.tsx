@@ -11,7 +11,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { useTheme } from '~/hooks/useTheme';
 import { formatClock } from '~/util/dates';
 import { SPORT_ICONS } from '~/util/sports';

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { useTrail } from '~/hooks/useTrail';
 import { commit } from '~/lib/data/commit';
 import { markSeen, type Arrival } from '~/lib/quests/arrivals';

@@ -2,7 +2,7 @@ import type { Athlete, Friendship } from '@eqt/core/api/friends';
 import { standingOf } from '@eqt/core/friends/friendship';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '~/hooks/useAction';
+import { useAction } from '~/util/hooks/useAction';
 import { useConfirm } from '~/hooks/useConfirm';
 import { commit } from '~/lib/data/commit';
 import {

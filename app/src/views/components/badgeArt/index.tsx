@@ -2,7 +2,7 @@ import type { Quest } from '@eqt/core/api/quests';
 import { findCatalogueQuest } from '@eqt/core/catalogue/quests';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { useQuest } from '~/hooks/useRows';
 import { designOf, type BadgeIdentity } from './design';
 import { Medal } from './medal';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Action } from '~/hooks/useAction';
+import type { Action } from '~/util/hooks/useAction';
 import { Button } from '.';
 import { Notice } from '../notice';
 

@@ -5,7 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { useTheme } from '~/hooks/useTheme';
 import {
   useChallenges,

@@ -1,7 +1,7 @@
 import { templateOf } from '@eqt/core/catalogue/challenges';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '~/hooks/useAction';
+import { useAction } from '~/util/hooks/useAction';
 import { markLoop, undoLoop } from '~/lib/challenges/attemptWrites';
 import type { OpenAttempt } from '~/lib/challenges/useChallenges';
 import { commit } from '~/lib/data/commit';

@@ -4,7 +4,7 @@ import type { Trail } from '@eqt/core/trail/trail';
 import { formatHeight } from '@eqt/core/units/format';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { QuestArt } from '../badgeArt';
 import { Column, Inline } from '../layout';
 import { AppText } from '../text';

@@ -1,7 +1,7 @@
 import type { Place, Trail } from '@eqt/core/trail/trail';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { placeHeightText } from '~/util/trailWords';
 import { Column, Inline } from '../layout';
 import { AppText } from '../text';

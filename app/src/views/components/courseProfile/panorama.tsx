@@ -6,7 +6,7 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { useSize } from '~/hooks/useSize';
 import { SVG_FONT } from '~/util/svgFont';
 import { SPACE } from '~/util/theme';

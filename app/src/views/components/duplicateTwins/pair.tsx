@@ -2,8 +2,8 @@ import type { Activity } from '@eqt/core/api/activities';
 import { formatDistance } from '@eqt/core/units/format';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '~/hooks/useAction';
-import { useUnits } from '~/hooks/useProfile';
+import { useAction } from '~/util/hooks/useAction';
+import { useUnits } from '~/util/hooks/useProfile';
 import { commit } from '~/lib/data/commit';
 import {
   answerPair,

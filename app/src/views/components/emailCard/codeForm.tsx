@@ -3,7 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '~/hooks/useAction';
+import { useAction } from '~/util/hooks/useAction';
 import { useSubmit } from '~/hooks/useSubmit';
 import { confirmEmail, mailEmailCode } from '~/lib/session/address';
 import { useAppState } from '~/store';

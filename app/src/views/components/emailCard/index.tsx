@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeatures } from '~/hooks/useFeatures';
-import { useProfile } from '~/hooks/useProfile';
+import { useProfile } from '~/util/hooks/useProfile';
 import { Button } from '../button';
 import { Card } from '../card';
 import { Column, Inline } from '../layout';

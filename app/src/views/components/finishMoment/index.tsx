@@ -6,7 +6,7 @@ import {
   type ReactElement,
 } from 'react';
 import { commit } from '~/lib/data/commit';
-import { navigationRef } from '~/lib/nav/ref';
+import { navigationRef } from '~/lib/routes/ref';
 import {
   awaitBadges,
   markShown,

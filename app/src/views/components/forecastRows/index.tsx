@@ -3,7 +3,7 @@ import type { Forecast } from '@eqt/core/quests/forecast';
 import { formatAmount } from '@eqt/core/quests/format';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { formatDay } from '~/util/dates';
 import { StatRow } from '../stat';
 import { AppText } from '../text';

@@ -5,7 +5,7 @@ import { MINUTE_MS } from '@eqt/core/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '~/hooks/useNow';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { deviceNow } from '~/lib/clock';
 import { useActiveEnrollments } from '~/lib/quests/queries';
 import { courseFor, nextStopText } from '~/util/questWords';

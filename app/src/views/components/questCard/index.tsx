@@ -3,7 +3,7 @@ import { formatProgress, percentDone } from '@eqt/core/quests/format';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { useTrail } from '~/hooks/useTrail';
 import { formatDay } from '~/util/dates';
 import { nextStopText } from '~/util/questWords';

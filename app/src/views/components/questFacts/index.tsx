@@ -2,7 +2,7 @@ import type { Quest } from '@eqt/core/api/quests';
 import { formatAmount } from '@eqt/core/quests/format';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { daysText } from '~/util/questWords';
 import { SPORT_ICONS, sportName } from '~/util/sports';
 import { QuestArt } from '../badgeArt';

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import type { Journey } from '~/lib/quests/journey';
 import { SPACE } from '~/util/theme';
 import { Card } from '../card';

@@ -11,7 +11,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { useQuest } from '~/hooks/useRows';
 import { useTheme } from '~/hooks/useTheme';
 import type { Moves } from '~/lib/quests/moves';

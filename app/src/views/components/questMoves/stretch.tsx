@@ -2,7 +2,7 @@ import { climbAlong, legAt, type Stretch } from '@eqt/core/trail/along';
 import type { Trail } from '@eqt/core/trail/trail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { climbText } from '~/util/trailWords';
 import { LegProfile } from '../courseProfile/leg';
 import { ProfileStrip } from '../courseProfile/strip';

@@ -3,7 +3,7 @@ import { previewJoin, type JoinPreview } from '@eqt/core/quests/preview';
 import { toInstant } from '@eqt/core/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useProfile, useUnits } from '~/hooks/useProfile';
+import { useProfile, useUnits } from '~/util/hooks/useProfile';
 import { usePreviewHistory, type Offer } from '~/lib/quests/offer';
 import { formatMoment } from '~/util/dates';
 import { activitiesText } from '~/util/questWords';

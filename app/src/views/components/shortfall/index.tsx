@@ -1,9 +1,9 @@
 import type { Shortfall } from '@eqt/core/changes/shortfalls';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '~/hooks/useAction';
+import { useAction } from '~/util/hooks/useAction';
 import { useConfirm } from '~/hooks/useConfirm';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { reopenQuests, useShortfalls } from '~/lib/corrections/shortfalls';
 import { shortfallText } from '~/lib/corrections/wording';
 import { commit } from '~/lib/data/commit';

@@ -1,7 +1,7 @@
 import type { ReconnectReason } from '@eqt/core/api/strava';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '~/hooks/useAction';
+import { useAction } from '~/util/hooks/useAction';
 import { useFeatures } from '~/hooks/useFeatures';
 import { connectStrava } from '~/lib/strava/connect';
 import { Button } from '~/views/components/button';

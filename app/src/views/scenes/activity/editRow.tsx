@@ -3,7 +3,7 @@ import type { Activity } from '@eqt/core/api/activities';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { editRouteOf } from '~/lib/nav/editRoute';
+import { editRouteOf } from '~/lib/routes/editRoute';
 import { ListRow } from '~/views/components/list/row';
 
 /** An import with a route has nothing to type: its source has the word on it. */

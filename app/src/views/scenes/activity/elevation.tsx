@@ -4,7 +4,7 @@ import { formatHeight } from '@eqt/core/units/format';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { Card } from '~/views/components/card';
 import { StatRow } from '~/views/components/stat';
 import { ElevationChart } from './elevationChart';

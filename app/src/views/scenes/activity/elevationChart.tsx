@@ -6,7 +6,7 @@ import { area } from 'd3-shape';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import Svg, { G, Line, Path, Text } from 'react-native-svg';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { useTheme } from '~/hooks/useTheme';
 
 interface Props extends Pick<TrackDetail, 'heights'> {

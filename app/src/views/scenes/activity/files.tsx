@@ -1,8 +1,8 @@
 import type { Activity } from '@eqt/core/api/activities';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '~/hooks/useAction';
-import { useProfile } from '~/hooks/useProfile';
+import { useAction } from '~/util/hooks/useAction';
+import { useProfile } from '~/util/hooks/useProfile';
 import { shareGpx, shareRecordingLog } from '~/lib/export/activityFiles';
 import { localQuery } from '~/lib/query';
 import { hasLog } from '~/lib/recorder/log';

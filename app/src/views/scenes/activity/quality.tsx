@@ -3,7 +3,7 @@ import { formatDistance, formatDuration } from '@eqt/core/units/format';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { openSystemSettings } from '~/lib/location/systemSettings';
 import { Card } from '~/views/components/card';
 import { Notice } from '~/views/components/notice';

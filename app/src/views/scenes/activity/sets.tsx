@@ -3,7 +3,7 @@ import { exerciseName } from '@eqt/core/strength/exercises';
 import { formatLoad } from '@eqt/core/strength/format';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { Card } from '~/views/components/card';
 import { ListRow } from '~/views/components/list/row';
 import { NumberCircle } from '~/views/components/stat/numberCircle';

@@ -7,7 +7,7 @@ import { METRES_PER } from '@eqt/core/units/measures';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { useTheme } from '~/hooks/useTheme';
 import { SPACE } from '~/util/theme';
 import { Button } from '~/views/components/button';

@@ -12,7 +12,7 @@ import {
 } from '@eqt/core/units/format';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { StatRow } from '~/views/components/stat';
 import { AppText } from '~/views/components/text';
 

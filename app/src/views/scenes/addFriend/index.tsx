@@ -2,7 +2,7 @@ import { SEARCH_LIMITS } from '@eqt/core/api/friends';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
-import { useProfile } from '~/hooks/useProfile';
+import { useProfile } from '~/util/hooks/useProfile';
 import { api } from '~/lib/api/client';
 import { useFriendships } from '~/lib/friends/friendships';
 import { query, skipToken } from '~/lib/query';

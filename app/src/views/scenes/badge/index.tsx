@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { SceneProps } from '~/lib/nav/params';
+import type { SceneProps } from '~/lib/routes/params';
 import { repeatsOf, useBadges } from '~/lib/quests/badges';
 import { formatDay } from '~/util/dates';
 import { Button } from '~/views/components/button';

@@ -9,7 +9,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { useQuestDetail } from '~/lib/quests/detail';
 import { affiliationNote, daysTakenText } from '~/util/questWords';
 import { SPORT_ICONS } from '~/util/sports';

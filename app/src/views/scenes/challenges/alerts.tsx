@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useProfile } from '~/hooks/useProfile';
+import { useProfile } from '~/util/hooks/useProfile';
 import { commit } from '~/lib/data/commit';
 import { gateway } from '~/lib/notifications/gateway';
 import { setPref, usePrefs } from '~/lib/notifications/prefs';

@@ -3,7 +3,7 @@ import { climbAlong } from '@eqt/core/trail/along';
 import type { Place, Trail } from '@eqt/core/trail/trail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { climbText } from '~/util/trailWords';
 import { Card } from '~/views/components/card';
 import { LegProfile } from '~/views/components/courseProfile/leg';

@@ -5,7 +5,7 @@ import { METRES_PER } from '@eqt/core/units/measures';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import type { Cut } from '~/lib/recorder/cuts';
 import { formatClock } from '~/util/dates';
 import { SPACE } from '~/util/theme';

@@ -4,9 +4,9 @@ import { SECOND_MS } from '@eqt/core/time';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '~/hooks/useAction';
+import { useAction } from '~/util/hooks/useAction';
 import { unguarded, useLeaveGuard } from '~/hooks/useLeaveGuard';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { commit } from '~/lib/data/commit';
 import { localQuery, skipToken } from '~/lib/query';
 import {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getActivity } from '~/lib/data/activities';
 import { commit, readOnce } from '~/lib/data/commit';
-import type { SceneProps } from '~/lib/nav/params';
+import type { SceneProps } from '~/lib/routes/params';
 import { query } from '~/lib/query';
 import { openForCutting } from '~/lib/recorder/cuts';
 import { EmptyState } from '~/views/components/emptyState';

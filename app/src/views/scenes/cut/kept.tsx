@@ -7,7 +7,7 @@ import {
 } from '@eqt/core/units/format';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { Column, Inline } from '~/views/components/layout';
 import { AppText } from '~/views/components/text';
 

@@ -4,7 +4,7 @@ import { routeLengthM } from '@eqt/core/geo/route';
 import { formatDistance } from '@eqt/core/units/format';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { Button } from '~/views/components/button';
 import { Inline } from '~/views/components/layout';
 import { RouteMap } from '~/views/components/map';

@@ -4,7 +4,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRefresh } from '~/hooks/useRefresh';
-import type { SceneProps } from '~/lib/nav/params';
+import type { SceneProps } from '~/lib/routes/params';
 import { formatDay } from '~/util/dates';
 import { Button } from '~/views/components/button';
 import { EmptyState } from '~/views/components/emptyState';

@@ -8,7 +8,7 @@ import {
 } from '@eqt/core/units/format';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { SPORT_ICONS } from '~/util/sports';
 import { BadgeArt } from '~/views/components/badgeArt';
 import { ListRow } from '~/views/components/list/row';

@@ -2,7 +2,7 @@ import type { FoundCourse } from '@eqt/core/goals/course';
 import { formatDistance, formatHeight } from '@eqt/core/units/format';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { Card } from '~/views/components/card';
 import { Choices } from '~/views/components/chip/choices';
 import { StatRow } from '~/views/components/stat';

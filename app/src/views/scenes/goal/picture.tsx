@@ -2,7 +2,7 @@ import type { Quest } from '@eqt/core/api/quests';
 import { trailOf } from '@eqt/core/trail/trail';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { designOf } from '~/views/components/badgeArt/design';
 import { Medal } from '~/views/components/badgeArt/medal';
 import { Panorama } from '~/views/components/courseProfile/panorama';

@@ -5,7 +5,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useDebounce } from 'use-debounce';
-import { useProfile } from '~/hooks/useProfile';
+import { useProfile } from '~/util/hooks/useProfile';
 import { useTheme } from '~/hooks/useTheme';
 import { useHistory, type HistoryItem } from '~/lib/history/list';
 import { prepareSearch, wordsIn } from '~/lib/history/search';

@@ -3,7 +3,7 @@ import { formatTimeSpent } from '@eqt/core/units/timeSpent';
 import { format } from 'date-fns/format';
 import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { useRefresh } from '~/hooks/useRefresh';
 import { useTheme } from '~/hooks/useTheme';
 import {

@@ -1,7 +1,7 @@
 import { hasCheckpoints } from '@eqt/core/quests/milestones';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '~/hooks/useAction';
+import { useAction } from '~/util/hooks/useAction';
 import { useTheme } from '~/hooks/useTheme';
 import { commit } from '~/lib/data/commit';
 import { markSeen, type Arrival } from '~/lib/quests/arrivals';

@@ -3,7 +3,7 @@ import { trailOf } from '@eqt/core/trail/trail';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useProfile } from '~/hooks/useProfile';
+import { useProfile } from '~/util/hooks/useProfile';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
 import { Panorama } from '~/views/components/courseProfile/panorama';

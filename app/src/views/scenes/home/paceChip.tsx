@@ -6,7 +6,7 @@ import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '~/hooks/useNow';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { Chip } from '~/views/components/chip';
 
 /** How the athlete stands against an even pace to their date. */

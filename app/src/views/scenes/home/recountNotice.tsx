@@ -1,8 +1,8 @@
 import { formatDistance } from '@eqt/core/units/format';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '~/hooks/useAction';
-import { useUnits } from '~/hooks/useProfile';
+import { useAction } from '~/util/hooks/useAction';
+import { useUnits } from '~/util/hooks/useProfile';
 import { commit } from '~/lib/data/commit';
 import { dismissRecount, type Recounted } from '~/lib/data/recount';
 import { useRecounted } from '~/lib/twins/recounted';

@@ -2,7 +2,7 @@ import { formatDistance } from '@eqt/core/units/format';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { useLiveRecording } from '~/lib/recorder/useLiveRecording';
 import { Button } from '~/views/components/button';
 import { Notice } from '~/views/components/notice';

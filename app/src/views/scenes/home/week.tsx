@@ -8,7 +8,7 @@ import { getISODay } from 'date-fns/getISODay';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { useTheme } from '~/hooks/useTheme';
 import { SPACE } from '~/util/theme';
 import { Card } from '~/views/components/card';

@@ -4,7 +4,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { useTheme } from '~/hooks/useTheme';
 import { formatDay } from '~/util/dates';
 import { Column } from '~/views/components/layout';

@@ -4,7 +4,7 @@ import { formatNumber } from '@eqt/core/units/format';
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { Card } from '~/views/components/card';
 import { Icon, type IconName } from '~/views/components/icon';
 import { Inline } from '~/views/components/layout';

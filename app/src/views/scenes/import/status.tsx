@@ -4,7 +4,7 @@ import { isSameDay } from 'date-fns';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { useAction } from '~/hooks/useAction';
+import { useAction } from '~/util/hooks/useAction';
 import { useTheme } from '~/hooks/useTheme';
 import { api } from '~/lib/api/client';
 import { serverNow } from '~/lib/clock';

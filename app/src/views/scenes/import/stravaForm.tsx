@@ -1,7 +1,7 @@
 import { seesPrivate } from '@eqt/core/strava/scope';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '~/hooks/useAction';
+import { useAction } from '~/util/hooks/useAction';
 import { api } from '~/lib/api/client';
 import { serverNow } from '~/lib/clock';
 import { syncNow } from '~/lib/sync/scheduler';

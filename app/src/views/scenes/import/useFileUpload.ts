@@ -3,7 +3,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { DocumentPickerAsset } from 'expo-document-picker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '~/hooks/useAction';
+import { useAction } from '~/util/hooks/useAction';
 import { useConfirm } from '~/hooks/useConfirm';
 import { syncNow } from '~/lib/sync/scheduler';
 import { releaseFile } from '~/lib/upload/copies';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useAction } from '~/hooks/useAction';
+import { useAction } from '~/util/hooks/useAction';
 import { api } from '~/lib/api/client';
 import { query } from '~/lib/query';
 import { syncNow } from '~/lib/sync/scheduler';

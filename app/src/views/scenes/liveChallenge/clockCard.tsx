@@ -2,7 +2,7 @@ import { templateOf } from '@eqt/core/catalogue/challenges';
 import { formatDistance } from '@eqt/core/units/format';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import type { OpenAttempt } from '~/lib/challenges/useChallenges';
 import { countdownOf, doneOf, tallyOf } from '~/lib/challenges/wording';
 import { Card } from '~/views/components/card';

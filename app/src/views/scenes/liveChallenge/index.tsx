@@ -2,7 +2,7 @@ import type { Attempt } from '@eqt/core/api/challenges';
 import { templateOf } from '@eqt/core/catalogue/challenges';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '~/hooks/useAction';
+import { useAction } from '~/util/hooks/useAction';
 import { useConfirm } from '~/hooks/useConfirm';
 import { stopAttempt } from '~/lib/challenges/attemptWrites';
 import {
@@ -10,7 +10,7 @@ import {
   type OpenAttempt,
 } from '~/lib/challenges/useChallenges';
 import { commit } from '~/lib/data/commit';
-import type { SceneProps } from '~/lib/nav/params';
+import type { SceneProps } from '~/lib/routes/params';
 import { Button } from '~/views/components/button';
 import { CountdownBar } from '~/views/components/challengeBar/countdown';
 import { LoopButton } from '~/views/components/challengeBar/loopButton';

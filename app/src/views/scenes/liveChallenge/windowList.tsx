@@ -4,7 +4,7 @@ import { templateOf } from '@eqt/core/catalogue/challenges';
 import { hasPassed, windowOf } from '@eqt/core/challenges/windows';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import type { OpenAttempt } from '~/lib/challenges/useChallenges';
 import { doneOf, hoursOf } from '~/lib/challenges/wording';
 import { formatClock } from '~/util/dates';

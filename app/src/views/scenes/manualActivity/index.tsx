@@ -1,7 +1,7 @@
 import { hasTypedFigures } from '@eqt/core/activities/correction';
 import { useLayoutEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { SceneProps } from '~/lib/nav/params';
+import type { SceneProps } from '~/lib/routes/params';
 import { WithActivity } from '~/views/components/withActivity';
 import { EntryForm } from './form';
 import { RedateForm } from './redateForm';

@@ -11,7 +11,7 @@ import {
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { StatRow } from '~/views/components/stat';
 
 const orZero = (parsed: Parsed): number =>

@@ -11,7 +11,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '~/hooks/useAction';
+import { useAction } from '~/util/hooks/useAction';
 import { useCalendar } from '~/hooks/useCalendar';
 import { useSaveTyped } from '~/hooks/useSaveTyped';
 import { SaveButton } from '~/views/components/button/saveButton';

@@ -2,7 +2,7 @@ import type { ManualActivity } from '@eqt/core/activities/manualEntry';
 import { formatDistance } from '@eqt/core/units/format';
 import { useTranslation } from 'react-i18next';
 import { useMenu } from '~/hooks/useMenu';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { findOverlap } from '~/lib/activities/overlap';
 import { readOnce } from '~/lib/data/commit';
 import type { Answer } from '~/lib/twins/pairs';

@@ -7,7 +7,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform } from 'react-native';
-import { useAction } from '~/hooks/useAction';
+import { useAction } from '~/util/hooks/useAction';
 import { signOut } from '~/lib/session/account';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';

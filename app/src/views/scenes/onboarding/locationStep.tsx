@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '~/hooks/useAction';
+import { useAction } from '~/util/hooks/useAction';
 import { requestLocationAccess } from '~/lib/location/permissions';
 import { askLabel, mayDeclineFirst } from '~/lib/location/prompt';
 import { Button } from '~/views/components/button';

@@ -1,11 +1,11 @@
 import type { ProfileFields } from '@eqt/core/api/accounts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '~/hooks/useAction';
+import { useAction } from '~/util/hooks/useAction';
 import { useFeatures } from '~/hooks/useFeatures';
 import { commit } from '~/lib/data/commit';
 import { changeProfile } from '~/lib/data/profileWrites';
-import { navigationRef } from '~/lib/nav/ref';
+import { navigationRef } from '~/lib/routes/ref';
 import { store } from '~/store';
 import { profileChanged } from '~/store/session';
 import { Button } from '~/views/components/button';

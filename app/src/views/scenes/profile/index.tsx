@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useProfile } from '~/hooks/useProfile';
+import { useProfile } from '~/util/hooks/useProfile';
 import { Card } from '~/views/components/card';
 import { ChallengeRecord } from '~/views/components/challengeRecord';
 import { Column } from '~/views/components/layout';

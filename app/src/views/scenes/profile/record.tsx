@@ -2,7 +2,7 @@ import { formatAmount } from '@eqt/core/quests/format';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { useEnrollments } from '~/hooks/useRows';
 import { formatDay } from '~/util/dates';
 import { daysTakenText } from '~/util/questWords';

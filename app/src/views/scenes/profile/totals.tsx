@@ -6,7 +6,7 @@ import { startOfYear } from 'date-fns/startOfYear';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '~/hooks/useNow';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { useTotalsSince } from '~/lib/quests/totals';
 import { SPORT_ICONS } from '~/util/sports';
 import { Card } from '~/views/components/card';

@@ -7,7 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, G, Line, Path, Text } from 'react-native-svg';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { useTheme } from '~/hooks/useTheme';
 import { SVG_FONT } from '~/util/svgFont';
 import { Column, Inline } from '~/views/components/layout';

@@ -1,7 +1,7 @@
 import { hasCheckpoints } from '@eqt/core/quests/milestones';
 import { trailOf } from '@eqt/core/trail/trail';
 import type { ReactElement } from 'react';
-import type { SceneProps } from '~/lib/nav/params';
+import type { SceneProps } from '~/lib/routes/params';
 import { useQuestOverview, type QuestOverview } from '~/lib/quests/overview';
 import { QuestHero } from '~/views/components/courseProfile/hero';
 import { Column } from '~/views/components/layout';

@@ -1,7 +1,7 @@
 import { fullAmount } from '@eqt/core/quests/contribution';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { skipToken } from '~/lib/query';
 import { useQuestDetail } from '~/lib/quests/detail';
 import type { QuestOverview } from '~/lib/quests/overview';

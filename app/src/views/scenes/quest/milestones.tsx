@@ -3,7 +3,7 @@ import { stepReaching, stopsOf } from '@eqt/core/quests/stops';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import type { QuestOverview } from '~/lib/quests/overview';
 import { formatDay } from '~/util/dates';
 import { Card } from '~/views/components/card';

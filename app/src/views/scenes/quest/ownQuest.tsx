@@ -2,7 +2,7 @@ import { questTitleSchema, type Quest } from '@eqt/core/api/quests';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '~/hooks/useAction';
+import { useAction } from '~/util/hooks/useAction';
 import { useConfirm } from '~/hooks/useConfirm';
 import { commit } from '~/lib/data/commit';
 import { changeQuest } from '~/lib/data/questWrites';

@@ -5,7 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '~/hooks/useNow';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import type { QuestOverview } from '~/lib/quests/overview';
 import { formatDay, formatMoment } from '~/util/dates';
 import { daysTakenText } from '~/util/questWords';

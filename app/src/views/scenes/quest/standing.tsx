@@ -5,7 +5,7 @@ import { formatHeight } from '@eqt/core/units/format';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import type { QuestOverview } from '~/lib/quests/overview';
 import { formatDay } from '~/util/dates';
 import { nextStopText } from '~/util/questWords';

@@ -3,7 +3,7 @@ import { searchCatalogue, searchChallenges } from '@eqt/core/catalogue/search';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useProfile } from '~/hooks/useProfile';
+import { useProfile } from '~/util/hooks/useProfile';
 import { ruleOf } from '~/lib/challenges/wording';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';

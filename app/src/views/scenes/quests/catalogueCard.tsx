@@ -7,7 +7,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { affiliationNote, daysText } from '~/util/questWords';
 import { SPORT_ICONS, sportName } from '~/util/sports';
 import { SPACE } from '~/util/theme';

@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { TabParams } from '~/lib/nav/params';
+import type { TabParams } from '~/lib/routes/params';
 import { useListedEnrollments } from '~/lib/quests/listed';
 import { SPACE } from '~/util/theme';
 import { Choices } from '~/views/components/chip/choices';

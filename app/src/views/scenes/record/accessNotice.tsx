@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { useAction } from '~/hooks/useAction';
+import { useAction } from '~/util/hooks/useAction';
 import type { LocationAccess } from '~/lib/location/access';
 import { requestLocationAccess } from '~/lib/location/permissions';
 import { askLabel } from '~/lib/location/prompt';

@@ -3,8 +3,8 @@ import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAction } from '~/hooks/useAction';
-import { useUnits } from '~/hooks/useProfile';
+import { useAction } from '~/util/hooks/useAction';
+import { useUnits } from '~/util/hooks/useProfile';
 import {
   changeCueSettings,
   type CueSettings,

@@ -10,7 +10,7 @@ import { METRES_PER } from '@eqt/core/units/measures';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '~/hooks/useNow';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { deviceNow } from '~/lib/clock';
 import type { LiveRecording } from '~/lib/recorder/live';
 import { Card } from '~/views/components/card';

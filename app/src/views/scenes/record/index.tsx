@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { SceneProps } from '~/lib/nav/params';
+import type { SceneProps } from '~/lib/routes/params';
 import { useLiveRecording } from '~/lib/recorder/useLiveRecording';
 import { Screen } from '~/views/components/screen';
 import { Skeleton } from '~/views/components/skeleton';

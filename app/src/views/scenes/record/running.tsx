@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction, type Action } from '~/hooks/useAction';
+import { useAction, type Action } from '~/util/hooks/useAction';
 import { pauseRecording, resumeRecording } from '~/lib/recorder/controls';
 import type { LiveRecording } from '~/lib/recorder/live';
 import { Button } from '~/views/components/button';

@@ -2,7 +2,7 @@ import { formatDistance, formatDuration } from '@eqt/core/units/format';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { openSystemSettings } from '~/lib/location/systemSettings';
 import { retrySaving } from '~/lib/recorder/controls';
 import type { LiveRecording } from '~/lib/recorder/live';

@@ -6,10 +6,10 @@ import {
 import { formatDistance } from '@eqt/core/units/format';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useAction, type Action } from '~/hooks/useAction';
+import { useAction, type Action } from '~/util/hooks/useAction';
 import { useConfirm } from '~/hooks/useConfirm';
 import { useMenu } from '~/hooks/useMenu';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { readOnce } from '~/lib/data/commit';
 import {
   discardRecording,

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@eqt/core/time';
 import { useEffect, useRef } from 'react';
-import { useProfile } from '~/hooks/useProfile';
+import { useProfile } from '~/util/hooks/useProfile';
 import { canRecord, type LocationAccess } from '~/lib/location/access';
 import { getLocationAccess } from '~/lib/location/permissions';
 import { query } from '~/lib/query';

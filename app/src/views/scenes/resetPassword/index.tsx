@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeatures } from '~/hooks/useFeatures';
-import type { SceneProps } from '~/lib/nav/params';
+import type { SceneProps } from '~/lib/routes/params';
 import { Button } from '~/views/components/button';
 import { EmptyState } from '~/views/components/emptyState';
 import { Screen } from '~/views/components/screen';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '~/hooks/useConfirm';
-import { useProfile } from '~/hooks/useProfile';
+import { useProfile } from '~/util/hooks/useProfile';
 import { useGap } from '~/lib/export/gap';
 import { getLive } from '~/lib/recorder/live';
 import { deleteAccount, signOut, signOutAndErase } from '~/lib/session/account';

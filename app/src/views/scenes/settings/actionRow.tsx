@@ -1,5 +1,5 @@
 import { useEffect, type ComponentProps, type ReactElement } from 'react';
-import { useAction } from '~/hooks/useAction';
+import { useAction } from '~/util/hooks/useAction';
 import { useAppState } from '~/store';
 import { Column } from '~/views/components/layout';
 import { ListRow } from '~/views/components/list/row';

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '~/hooks/useConfirm';
-import { useProfile } from '~/hooks/useProfile';
+import { useProfile } from '~/util/hooks/useProfile';
 import { exportAccount } from '~/lib/export';
 import { Button } from '~/views/components/button';
 import { Column } from '~/views/components/layout';

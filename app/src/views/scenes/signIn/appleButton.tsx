@@ -7,7 +7,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { useAction } from '~/hooks/useAction';
+import { useAction } from '~/util/hooks/useAction';
 import { useFeatures } from '~/hooks/useFeatures';
 import { useTheme } from '~/hooks/useTheme';
 import { api } from '~/lib/api/client';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '~/hooks/useAction';
+import { useAction } from '~/util/hooks/useAction';
 import { useMenu } from '~/hooks/useMenu';
 import { localQuery } from '~/lib/query';
 import { eraseFromPhone } from '~/lib/session/account';

@@ -7,7 +7,7 @@ import { Platform } from 'react-native';
 import { useSubmit } from '~/hooks/useSubmit';
 import { api } from '~/lib/api/client';
 import { BUILT_IN_SERVER } from '~/lib/api/server';
-import type { SceneProps } from '~/lib/nav/params';
+import type { SceneProps } from '~/lib/routes/params';
 import { beginSession } from '~/lib/session/account';
 import { offerEmailCode } from '~/lib/session/address';
 import { useAppState } from '~/store';

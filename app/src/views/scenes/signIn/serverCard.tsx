@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '~/hooks/useAction';
+import { useAction } from '~/util/hooks/useAction';
 import { BUILT_IN_SERVER } from '~/lib/api/server';
 import { chooseServer } from '~/lib/session/chooseServer';
 import { Button } from '~/views/components/button';

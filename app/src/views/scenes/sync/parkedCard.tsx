@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '~/hooks/useAction';
+import { useAction } from '~/util/hooks/useAction';
 import { useConfirm } from '~/hooks/useConfirm';
 import { useActivity } from '~/hooks/useRows';
 import { commit } from '~/lib/data/commit';
 import { discardParked } from '~/lib/data/perform';
 import { retryParked, type ParkedWrite } from '~/lib/data/writes';
-import { editRouteOf } from '~/lib/nav/editRoute';
+import { editRouteOf } from '~/lib/routes/editRoute';
 import { Button } from '~/views/components/button';
 import { Card } from '~/views/components/card';
 import { Inline } from '~/views/components/layout';

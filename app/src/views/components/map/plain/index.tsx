@@ -10,7 +10,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { projectContent, viewOfAll } from '../content';
 import type { SurfaceProps } from '../types';
 import { Controls, controlsBox } from './controls';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
-import { useAction } from '~/hooks/useAction';
+import { useAction } from '~/util/hooks/useAction';
 import { gateway } from '~/lib/notifications/gateway';
 import { KINDS } from '~/lib/notifications/kinds';
 import { usePrefs } from '~/lib/notifications/prefs';

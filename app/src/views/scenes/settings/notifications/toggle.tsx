@@ -1,6 +1,6 @@
 import type { NotificationKind } from '@eqt/core/api/notifications';
 import type { ReactElement } from 'react';
-import { useAction } from '~/hooks/useAction';
+import { useAction } from '~/util/hooks/useAction';
 import { commit } from '~/lib/data/commit';
 import { describeKind } from '~/lib/notifications/kinds';
 import { setPref } from '~/lib/notifications/prefs';

@@ -1,9 +1,9 @@
 import { formatAmount } from '@eqt/core/quests/format';
 import { formatNumber } from '@eqt/core/units/format';
 import { useTranslation } from 'react-i18next';
-import { useAction, type Action } from '~/hooks/useAction';
+import { useAction, type Action } from '~/util/hooks/useAction';
 import { useMenu } from '~/hooks/useMenu';
-import { useUnits } from '~/hooks/useProfile';
+import { useUnits } from '~/util/hooks/useProfile';
 import { api } from '~/lib/api/client';
 import { readOnce } from '~/lib/data/commit';
 import { stakesOfRemoval, type Stakes } from '~/lib/strava/stakes';
