@@ -1,6 +1,6 @@
 import { deleteActivity } from '../activities/delete';
 import type { Activity } from '../api/activities';
-import { SAME_AS_REACH_MS, spanOf } from '../duplicates/copy';
+import { bearingOf, SAME_AS_REACH_MS, spanOf } from '../duplicates/copy';
 import { isCopyOfDeleted } from '../duplicates/deleted';
 import { resettle } from '../duplicates/settle';
 import { spansMeet, widen } from '../duplicates/spans';
@@ -29,7 +29,7 @@ export async function withDeletedCopies(
   for (const file of deleted.length ? files : []) {
     if (!isCopyOfDeleted(file, deleted)) continue;
     const history = withPending(store, new Map([[file.id, file]]));
-    const verdicts = await resettle(spanOf(file), history);
+    const verdicts = await resettle(bearingOf(file), history);
     if (!verdicts.some(row => row.id === file.id && row.duplicateOf))
       gone.add(file);
   }

@@ -1,5 +1,6 @@
 import equal from 'fast-deep-equal';
 import type { Activity } from '../api/activities';
+import { bearingOf } from '../duplicates/copy';
 import { resettle, type History } from '../duplicates/settle';
 import { groupByOverlap, type Span } from '../duplicates/spans';
 import { DAY_MS } from '../time';
@@ -15,10 +16,7 @@ export type Revision = { before?: Activity; after: Activity };
 
 const stretchesOf = (rows: Outline[]): Span[] =>
   groupByOverlap(
-    rows.map(row => ({
-      from: Date.parse(row.startedAt),
-      to: Date.parse(row.endedAt) + NEARBY_MS,
-    })),
+    rows.map(bearingOf).map(({ from, to }) => ({ from, to: to + NEARBY_MS })),
   ).map(({ from, to }) => ({ from, to: to - NEARBY_MS }));
 
 /** The stored rows, with `pending` in their place. */

@@ -1,5 +1,5 @@
 import type { Activity } from '../api/activities';
-import { spanOf } from './copy';
+import { bearingOf } from './copy';
 import {
   loadAround,
   settleAll,
@@ -62,7 +62,7 @@ async function rowsAround<Row extends Settleable>(
   pair: Row[],
   history: History<Row>,
 ): Promise<Row[]> {
-  const spans = pair.map(spanOf);
+  const spans = pair.map(bearingOf);
   const { rows, groups } = await loadAround(
     {
       from: Math.min(...spans.map(span => span.from)),
@@ -174,7 +174,7 @@ export async function partnersOf<Row extends Settleable>(
   own: Row,
   history: History<Row>,
 ): Promise<string[]> {
-  const { rows } = await loadAround(spanOf(own), history);
+  const { rows } = await loadAround(bearingOf(own), history);
   const settleWith = trials(rows, history);
   const versions = [rows];
   for (const { id, choice } of rows) {

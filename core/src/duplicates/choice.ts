@@ -1,4 +1,4 @@
-import { spanOf } from './copy';
+import { bearingOf } from './copy';
 import { loadAround, settleAll, type History, type Settleable } from './settle';
 
 /** The newest "instead" wins: these are the earlier ones that stand against `chosen`, to be withdrawn. */
@@ -6,7 +6,7 @@ export async function overruledBy(
   chosen: Settleable,
   history: History<Settleable>,
 ): Promise<string[]> {
-  const { rows } = await loadAround(spanOf(chosen), history);
+  const { rows } = await loadAround(bearingOf(chosen), history);
   const others = rows.filter(({ id }) => id !== chosen.id);
   const earlier = new Set(
     others.flatMap(({ id, choice }) => (choice === 'instead' ? id : [])),

@@ -53,6 +53,8 @@ const SLOWEST_M_PER_SEC = 0.5;
 /** No tour rests more than this for each hour moved. Past it, the watch was just left on. */
 const LONGEST_PER_MOVING = 20;
 const LEFT_ON_MS = 36 * HOUR_MS;
+/** Twice the longest race. It also bounds the history that one activity makes us read. */
+const LONGEST_MS = 120 * DAY_MS;
 
 /** A recording holds its own against a slightly longer import, and a hand entry gives way sooner. */
 const WEIGHT = { gps: 1.08, strava: 1, file: 1, manual: 0.8 } as const;
@@ -89,7 +91,7 @@ export function toCopy(activity: Matchable): Copy {
   const loose = 3 * movingMs < 2 * spanMs;
   const timed = firstMs(
     whole,
-    Math.max(LEFT_ON_MS, LONGEST_PER_MOVING * movingMs),
+    Math.min(LONGEST_MS, Math.max(LEFT_ON_MS, LONGEST_PER_MOVING * movingMs)),
   );
   const pieces = activity.hiddenStart ? [] : timed;
   const lastsTo = timed.at(-1)?.to ?? start + 1;
@@ -110,6 +112,12 @@ export function toCopy(activity: Matchable): Copy {
     loose,
     underWay: firstMs(pieces, Math.min(movingMs, loose ? TOGETHER_MS : spanMs)),
   };
+}
+
+/** The times at which it can be the same outing as another, which may end long before its stated end. */
+export function bearingOf(activity: Matchable): Span {
+  const { start, latestEnd } = toCopy(activity);
+  return { from: start, to: latestEnd };
 }
 
 export const toCopies = (activities: Matchable[]): Copy[] =>

@@ -240,3 +240,18 @@ test('each duplicate has its reason', async () => {
     await reasonOf({ ...phone, choice: 'instead' }, watch),
   ]).toEqual(['time', 'guess', 'rawFile', 'named', 'chosen']);
 });
+
+test.each([60, 500_000])(
+  'an entry that spans ten years, moving for %d minutes, reads only its first months',
+  async moving => {
+    const DAY = 1440;
+    const table = history(
+      Array.from({ length: 3650 }, (_, day) =>
+        imported(`day ${day}`, day * DAY + 360, day * DAY + 420, 10),
+      ),
+    );
+    await table.write(typed('years', 0, 3650 * DAY, 10, { moving }));
+    expect(Math.max(...table.loads)).toBeLessThan(150);
+    expect([...table.rows.values()]).toEqual(await table.settleAll());
+  },
+);

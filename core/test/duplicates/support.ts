@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 import { overruledBy } from '../../src/duplicates/choice';
-import { spanOf } from '../../src/duplicates/copy';
+import { bearingOf, spanOf } from '../../src/duplicates/copy';
 import { resettle, settleAll } from '../../src/duplicates/settle';
 
 const MINUTE = 60_000;
@@ -78,7 +78,7 @@ export function history(initial = []) {
       const before = rows.get(row.id) ?? row;
       const { duplicateOf = null, twins = null } = row.deletedAt ? {} : before;
       rows.set(row.id, { ...row, duplicateOf, twins });
-      const spans = [row, before].map(spanOf);
+      const spans = [row, before].map(bearingOf);
       const changed = {
         from: Math.min(...spans.map(span => span.from)),
         to: Math.max(...spans.map(span => span.to)),
