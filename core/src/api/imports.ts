@@ -23,7 +23,6 @@ export type ImportRequest = z.infer<typeof importRequestSchema>;
 
 /** `GET` and `PUT /import-settings`. */
 export const importSettingsSchema = z.object({ includeWalks: z.boolean() });
-export type ImportSettings = z.infer<typeof importSettingsSchema>;
 
 const outcomeSchema = z.enum([
   'imported',

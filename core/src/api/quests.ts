@@ -80,7 +80,6 @@ export const enrollmentInputSchema = z.object({
   questId: idSchema,
   startedAt: instantSchema,
 });
-export type EnrollmentInput = z.infer<typeof enrollmentInputSchema>;
 
 /** `POST /enrollments/:id/abandon`. A phone that was offline says when the athlete gave up. */
 export const abandonmentSchema = z.object({

@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useUnits } from '~/util/hooks/useProfile';
 import { daysText } from '~/util/questWords';
 import { SPORT_ICONS, sportName } from '~/util/sports';
-import { QuestArt } from '../badgeArt';
 import { Chip } from '../chip';
-import { Column, Inline } from '../layout';
+import { Inline } from '../layout';
 import { AppText } from '../text';
 
 interface Props {
@@ -15,40 +14,34 @@ interface Props {
   joined?: boolean;
 }
 
+export function TermChips({ quest, joined }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { sport, timeLimitDays } = quest;
+  return (
+    <>
+      <Chip color="muted" icon={SPORT_ICONS[sport]} label={sportName(sport)} />
+      {timeLimitDays ? (
+        <Chip icon="time-outline" label={daysText(timeLimitDays)} />
+      ) : (
+        <Chip color="muted" label={t('No time limit')} />
+      )}
+      {joined && <Chip color="good" icon="checkmark" label={t('Joined')} />}
+    </>
+  );
+}
+
 /** A quest's target, sport and time limit. */
 export function QuestTerms({ quest, joined }: Props): ReactElement {
-  const { t } = useTranslation();
   const units = useUnits();
-  const { kind, target, sport, timeLimitDays } = quest;
+  const { kind, target } = quest;
   return (
     <Inline justify="space-between" wrap>
       <AppText variant="large" color="accent">
         {formatAmount(kind, target, units)}
       </AppText>
       <Inline gap="xs" wrap style={{ flexShrink: 1 }}>
-        <Chip
-          color="muted"
-          icon={SPORT_ICONS[sport]}
-          label={sportName(sport)}
-        />
-        {timeLimitDays ? (
-          <Chip icon="time-outline" label={daysText(timeLimitDays)} />
-        ) : (
-          <Chip color="muted" label={t('No time limit')} />
-        )}
-        {joined && <Chip color="good" icon="checkmark" label={t('Joined')} />}
+        <TermChips quest={quest} joined={joined} />
       </Inline>
     </Inline>
   );
 }
-
-/** A quest as it is offered: its badge, name and terms. */
-export const QuestFacts = (props: Props): ReactElement => (
-  <Inline gap="m">
-    <QuestArt id={props.quest.id} title={props.quest.title} size={88} />
-    <Column gap="xs" grow>
-      <AppText bold>{props.quest.title}</AppText>
-      <QuestTerms {...props} />
-    </Column>
-  </Inline>
-);

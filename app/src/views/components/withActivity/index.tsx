@@ -11,22 +11,24 @@ interface Props {
   children: (activity: Activity) => ReactElement;
 }
 
+export function ActivityGone(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="trash-outline"
+      title={t('This activity is gone')}
+      message={t('It was deleted, here or on another phone.')}
+    />
+  );
+}
+
 /** A screen about one activity, which may be loading or gone. */
 export function WithActivity({ id, children }: Props): ReactElement {
-  const { t } = useTranslation();
   const activity = useActivity(id);
   if (activity.data) return children(activity.data);
   return (
     <Screen>
-      <Loaded from={activity}>
-        {() => (
-          <EmptyState
-            icon="trash-outline"
-            title={t('This activity is gone')}
-            message={t('It was deleted, here or on another phone.')}
-          />
-        )}
-      </Loaded>
+      <Loaded from={activity}>{() => <ActivityGone />}</Loaded>
     </Screen>
   );
 }

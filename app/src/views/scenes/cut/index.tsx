@@ -8,6 +8,7 @@ import { openForCutting } from '~/lib/recorder/cuts';
 import { EmptyState } from '~/views/components/emptyState';
 import { Loaded } from '~/views/components/loaded';
 import { Screen } from '~/views/components/screen';
+import { ActivityGone } from '~/views/components/withActivity';
 import { Editor } from './editor';
 
 const useOpened = query(async (id: string) => ({
@@ -51,11 +52,7 @@ export function CutScene({ route }: SceneProps<'Cut'>): ReactElement {
               }
             />
           ) : (
-            <EmptyState
-              icon="trash-outline"
-              title={t('This activity is gone')}
-              message={t('It was deleted, here or on another phone.')}
-            />
+            <ActivityGone />
           )
         }
       </Loaded>

@@ -1,5 +1,4 @@
 import type { Enrollment } from '@eqt/core/api/quests';
-import { percentDone, progressParts } from '@eqt/core/quests/format';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +19,7 @@ import { Panorama } from '~/views/components/courseProfile/panorama';
 import { Column, Inline } from '~/views/components/layout';
 import { Notice } from '~/views/components/notice';
 import { QuestBar } from '~/views/components/questCard/bar';
+import { QuestFigure } from '~/views/components/questCard/figure';
 import { StateChip } from '~/views/components/questCard/stateChip';
 import { AppText } from '~/views/components/text';
 import { PaceChip } from './paceChip';
@@ -39,7 +39,6 @@ export function LeadQuest({ enrollment, others }: Props): ReactElement {
   const menu = useMenu();
   const { id, questId, title, progress } = enrollment;
   const trail = useTrail(enrollment);
-  const { value, target, unit } = progressParts(enrollment, units);
   const swap = useAction(async () => {
     const chosen = await menu({
       title: t('Which quest should lead Home?'),
@@ -74,18 +73,7 @@ export function LeadQuest({ enrollment, others }: Props): ReactElement {
           </View>
         )}
         <Column gap="s" style={styles.words}>
-          <Inline justify="space-between" align="baseline">
-            <AppText variant="large" color="muted">
-              <AppText variant="figure" color="accent">
-                {value}
-              </AppText>
-              {`/${target} ${unit}`}
-            </AppText>
-            <AppText
-              variant="large"
-              color="accent"
-            >{`${percentDone(enrollment)}%`}</AppText>
-          </Inline>
+          <QuestFigure enrollment={enrollment} />
           <QuestBar enrollment={enrollment} height={8} />
           <Inline justify="space-between" gap="xs" wrap>
             <AppText variant="small">

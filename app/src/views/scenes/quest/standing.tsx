@@ -1,4 +1,3 @@
-import { percentDone, progressParts } from '@eqt/core/quests/format';
 import { climbAlong, legAt } from '@eqt/core/trail/along';
 import type { Trail } from '@eqt/core/trail/trail';
 import { formatHeight } from '@eqt/core/units/format';
@@ -16,6 +15,7 @@ import { LegProfile } from '~/views/components/courseProfile/leg';
 import { Icon } from '~/views/components/icon';
 import { Column, Inline } from '~/views/components/layout';
 import { QuestBar } from '~/views/components/questCard/bar';
+import { QuestFigure } from '~/views/components/questCard/figure';
 import { StateChip } from '~/views/components/questCard/stateChip';
 import { Shortfalls } from '~/views/components/shortfall';
 import { StatRow } from '~/views/components/stat';
@@ -75,25 +75,12 @@ function Whereabouts({ enrollment, climbM, trail }: Props): ReactElement {
 export function Standing(props: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const units = useUnits();
   const { enrollment } = props;
   const { id, state, startedAt } = enrollment;
-  const { value, target, unit } = progressParts(enrollment, units);
   return (
     <Card>
       <Column gap="s">
-        <Inline justify="space-between" align="baseline">
-          <AppText variant="large" color="muted">
-            <AppText variant="figure" color="accent">
-              {value}
-            </AppText>
-            {`/${target} ${unit}`}
-          </AppText>
-          <AppText
-            variant="large"
-            color="accent"
-          >{`${percentDone(enrollment)}%`}</AppText>
-        </Inline>
+        <QuestFigure enrollment={enrollment} />
         <QuestBar enrollment={enrollment} height={10} />
         <Inline wrap>
           <AppText variant="small" color="muted" italic>

@@ -8,12 +8,12 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useUnits } from '~/util/hooks/useProfile';
-import { affiliationNote, daysText } from '~/util/questWords';
-import { SPORT_ICONS, sportName } from '~/util/sports';
+import { affiliationNote } from '~/util/questWords';
 import { SPACE } from '~/util/theme';
 import { QuestArt } from '~/views/components/badgeArt';
 import { Card } from '~/views/components/card';
 import { Chip } from '~/views/components/chip';
+import { TermChips } from '~/views/components/questFacts';
 import { Panorama } from '~/views/components/courseProfile/panorama';
 import { Column, Inline } from '~/views/components/layout';
 import { AppText } from '~/views/components/text';
@@ -33,7 +33,7 @@ export const CatalogueCard = memo(function CatalogueCard({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const units = useUnits();
-  const { id, title, kind, sport, target, timeLimitDays } = quest;
+  const { id, title, kind, target } = quest;
   const race = raceFactsOf(id);
   return (
     <Card
@@ -79,19 +79,7 @@ export const CatalogueCard = memo(function CatalogueCard({
         </Inline>
         <AppText variant="small">{quest.description}</AppText>
         <Inline gap="xs" wrap>
-          <Chip
-            color="muted"
-            icon={SPORT_ICONS[sport]}
-            label={sportName(sport)}
-          />
-          {timeLimitDays ? (
-            <Chip icon="time-outline" label={daysText(timeLimitDays)} />
-          ) : (
-            <Chip color="muted" label={t('No time limit')} />
-          )}
-          {!!enrollmentId && (
-            <Chip color="good" icon="checkmark" label={t('Joined')} />
-          )}
+          <TermChips quest={quest} joined={!!enrollmentId} />
           {finished && (
             <Chip color="good" icon="ribbon" label={t('Finished')} />
           )}
