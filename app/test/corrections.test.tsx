@@ -129,6 +129,7 @@ test('a workout outlasts its screen, says what it counts toward, and one set is 
   await sheetSays(/Squat has a load of 1,350 lb/);
   await choose('Yes, save it');
   await screen.findByText('5 × 1,350 lb');
+  expect(screen.getByText(/\d:\d\d/)).toBeOnTheScreen();
 
   await press(/^Edit/);
   await type('Load (lb), set 1', '135');

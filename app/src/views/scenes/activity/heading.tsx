@@ -19,11 +19,7 @@ export function Heading({ activity }: { activity: Activity }): ReactElement {
   const [isRenaming, setRenaming] = useState(false);
   const { id, sport, startedAt, hiddenStart } = activity;
   const title = titleOf(activity);
-  // Neither Strava's hidden start nor a strength log has a true time of day.
-  const when =
-    hiddenStart || sport === 'strength'
-      ? formatDay(startedAt)
-      : formatMoment(startedAt);
+  const when = hiddenStart ? formatDay(startedAt) : formatMoment(startedAt);
 
   if (isRenaming)
     return (
