@@ -99,7 +99,12 @@ const anyChange = fc.oneof(
     4,
   ),
   change('abandonQuest', 'quest', some({ abandonedAt: time })),
-  change('editEnrollment', 'quest', some({ startedAt: time, finishBy: fc.option(time) }), 3),
+  change(
+    'editEnrollment',
+    'quest',
+    some({ startedAt: time, finishBy: fc.option(time) }),
+    3,
+  ),
   change('reopenQuest', 'quest', undefined, 2),
   change(
     'startAttempt',
