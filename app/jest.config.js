@@ -42,6 +42,4 @@ const project = platform => ({
 module.exports = {
   projects: [project('ios'), project('android')],
   testTimeout: 120_000,
-  // A timer can outlast its test, which would hang a run with a single worker.
-  forceExit: true,
 };

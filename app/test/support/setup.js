@@ -45,4 +45,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// redux-persist writes one slice at each tick of an interval, and clears that only once it is done.
+afterAll(async () => {
+  for (let tick = 0; tick < 10; tick++)
+    await require('node:timers/promises').setTimeout(1);
+});
+
 require('~/lib/i18n');
