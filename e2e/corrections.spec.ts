@@ -50,6 +50,7 @@ test('a slip that finished a quest is questioned, corrected offline, and the que
   await expect(button(page, 'Cancel')).toBeInViewport({ ratio: 1 });
   await inBothThemes(page, 'reopen-offer');
   await button(page, 'Keep the badge').click();
+  await expect(button(page, 'Keep the badge')).toHaveCount(0);
 
   await openScreen(page, `quests/${enrollmentId}`);
   await button(page, 'Reopen the quest').scrollIntoViewIfNeeded();

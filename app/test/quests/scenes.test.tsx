@@ -123,7 +123,10 @@ test('a badge earned offline is celebrated once, with haptics, and outlasts a de
   await sync();
   screen.unmount();
   await openApp('Quest', { enrollmentId });
+  await choose('Keep the badge');
   await shows('94.00 km stays on your record');
+  expect(screen.getAllByText(/ · 6 km outing$/)).toHaveLength(1);
+  expect(screen.queryByText('Show earlier activities')).toBeNull();
   expect(screen.queryByText('Quest complete')).toBeNull();
   expect(account.badges).toHaveLength(1);
 });

@@ -19,8 +19,9 @@ export function nextStop(
   return stop ? { ...stop, left: stop.amount - progress } : null;
 }
 
-/** The step that carried the athlete to or past an amount. */
+/** The step that carried the athlete to or past an amount, unless it has been deleted. */
 export const stepReaching = <A>(
   steps: readonly Step<A>[],
   amount: number,
-): Step<A> | undefined => steps.find(step => step.after >= amount);
+): Step<A> | undefined =>
+  steps.find(({ before, after }) => before < amount && amount <= after);

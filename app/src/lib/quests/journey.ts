@@ -1,6 +1,7 @@
 import type { ActivitySummary } from '@eqt/core/api/activities';
 import type { Enrollment, Quest } from '@eqt/core/api/quests';
 import type { Step } from '@eqt/core/quests/steps';
+import { stepReaching } from '@eqt/core/quests/stops';
 import type { Place } from '@eqt/core/trail/trail';
 import { getQuest } from '../data/enrollments';
 import type { Sql } from '../db/database';
@@ -48,8 +49,6 @@ export function visitTo(
 ): Visit | null {
   if (!enrollment || enrollment.progress < amount) return null;
   if (amount === 0) return { at: Date.parse(enrollment.startedAt) };
-  const step = steps.find(
-    ({ before, after }) => before < amount && amount <= after,
-  );
+  const step = stepReaching(steps, amount);
   return { at: step?.at, activity: step?.activity };
 }

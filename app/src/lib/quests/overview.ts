@@ -12,7 +12,7 @@ import { dailyRate } from '@eqt/core/quests/forecast';
 import { courseOf, type Course } from '@eqt/core/quests/milestones';
 import { isOpen } from '@eqt/core/quests/progress';
 import { tidyTotal, type Step } from '@eqt/core/quests/steps';
-import { stopsOf } from '@eqt/core/quests/stops';
+import { stepReaching, stopsOf } from '@eqt/core/quests/stops';
 import { toInstant } from '@eqt/core/time';
 import { ownClimbM } from '@eqt/core/trail/ownClimb';
 import { serverNow } from '../clock';
@@ -29,6 +29,8 @@ export interface QuestOverview {
   course: Course;
   /** The last few steps, in order. */
   latest: Step<ActivitySummary>[];
+  /** Whether any step comes before those. */
+  hasEarlier: boolean;
   /** Each step that reached a checkpoint or milestone, in order. */
   reaching: Step<ActivitySummary>[];
   curve: Level[];
@@ -69,12 +71,10 @@ const climbBetween = (
     accountId,
     sport,
     'elev_gain_m',
-    spans
-      .slice(1)
-      .map((next, index) => ({
-        from: spans[index]!.to + 1,
-        to: next.from - 1,
-      })),
+    spans.slice(1).map((next, index) => ({
+      from: spans[index]!.to + 1,
+      to: next.from - 1,
+    })),
   );
 
 /** What a finish owes to the activities that have not been deleted. */
@@ -114,24 +114,21 @@ export async function questOverview(
   const progress = Math.min(enrollment.progress, target);
 
   const traced = isOpen(enrollment)
-    ? progress
+    ? enrollment.progress
     : finish
       ? await tracedOf(sql, accountId, finish)
       : (steps.at(-1)?.after ?? 0);
+  const latest = steps.slice(-LATEST_STEPS);
+  const inLatest = latest.reduce((sum, { amount }) => sum + amount, 0);
   const now = serverNow();
   return {
     enrollment,
     quest,
     course,
-    latest: steps.slice(-LATEST_STEPS),
+    latest,
+    hasEarlier: tidyTotal(traced - inLatest) > 0,
     reaching: [
-      ...new Set(
-        marks.flatMap(
-          mark =>
-            steps.find(({ before, after }) => before < mark && mark <= after) ??
-            [],
-        ),
-      ),
+      ...new Set(marks.flatMap(mark => stepReaching(steps, mark) ?? [])),
     ],
     curve: curveOf(enrollment, steps),
     climbM:

@@ -19,6 +19,7 @@ const PAGE = 30;
 export function CountedActivities({
   enrollment,
   latest,
+  hasEarlier,
   untraced,
 }: QuestOverview): ReactElement {
   const { t } = useTranslation();
@@ -30,7 +31,7 @@ export function CountedActivities({
   const shown = steps.slice(-count).reverse();
   const more = whole.data
     ? steps.length > count
-    : steps.length > FIRST || (shown.at(-1)?.before ?? 0) > untraced;
+    : steps.length > FIRST || hasEarlier;
   const exact = (amount: number): string => exactAmount(kind, amount, units);
   return (
     <Card flush title={t('Activities that count')}>
