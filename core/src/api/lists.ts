@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** Up to this length, finding every fault costs nothing worth saving. */
-const SHORT = 500;
+const SHORT = 1000;
 
 /** A list that is refused at once when it is too long, and at its first bad entry when it is long. */
 export const listOf = <Item extends z.ZodType>(

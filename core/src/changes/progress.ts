@@ -40,9 +40,10 @@ export async function storeMoves(
   }
 }
 
-const YEAR_MS = 365 * DAY_MS;
+/** Short, since a server answers other athletes only between two reads. */
+const READ_MS = 60 * DAY_MS;
 
-/** From the activities that can count. They are read a year at a time, and only as far as the finish. */
+/** From the activities that can count. They are read a stretch at a time, and only as far as the finish. */
 export async function countAfresh(
   { store, now }: Context,
   enrollment: Enrollment,
@@ -52,7 +53,7 @@ export async function countAfresh(
   const counting = new Map<string, Effort>();
   let total = 0;
   for (let from = span.from, to = from; to < span.to; from = to) {
-    to = from + YEAR_MS > now ? span.to : Math.min(from + YEAR_MS, span.to);
+    to = from + READ_MS > now ? span.to : Math.min(from + READ_MS, span.to);
     for (const row of await store.outlines({ from, to })) {
       const amount = contribution(enrollment, row);
       if (amount === 0) continue;
