@@ -252,7 +252,7 @@ CREATE TABLE writes (
     refusal TEXT,
     change TEXT NOT NULL
   , sent INTEGER NOT NULL DEFAULT 0);
-INSERT INTO "writes" VALUES(4,'11111111-1111-4111-8111-111111111111','6e7d4493-c641-429b-afab-29187eaa7d25','Morning run',NULL,'{"sport":"run","source":"gps","externalId":null,"title":"Morning run","startedAt":"2026-05-01T06:00:00.000Z","endedAt":"2026-05-01T06:01:20.000Z","movingSec":80,"distanceM":199.99999396502398,"elevGainM":0,"polyline":"_kwwG_evi@gJ?","detail":{"segmentStarts":[],"bridgeEnds":[],"kmSplits":[{"distanceM":200,"movingSec":80,"elevGainM":0}],"mileSplits":[{"distanceM":200,"movingSec":80,"elevGainM":0}],"heights":[[0,500],[14,500],[24,500],[34,500],[44,500],[54,500],[64,500],[74,500],[84,500],[94,500],[104,500],[114,500],[124,500],[134,500],[144,500],[154,500],[164,500],[174,500],[184,500],[194,500],[200,500]],"noGpsSec":0,"bridgedM":0},"pauses":[],"sets":[],"type":"saveActivity","at":"2027-01-06T11:33:17.468Z","id":"6e7d4493-c641-429b-afab-29187eaa7d25"}',0);
+INSERT INTO "writes" VALUES(4,'11111111-1111-4111-8111-111111111111','6e7d4493-c641-429b-afab-29187eaa7d25','Morning run',NULL,'{"sport":"run","source":"gps","externalId":null,"title":"Morning run","startedAt":"2026-05-01T06:00:00.000Z","endedAt":"2026-05-01T06:01:20.000Z","movingSec":80,"distanceM":199.99999396502398,"elevGainM":0,"polyline":"_kwwG_evi@gJ?","detail":{"segmentStarts":[],"bridgeEnds":[],"kmSplits":[{"distanceM":200,"movingSec":80,"elevGainM":0}],"mileSplits":[{"distanceM":200,"movingSec":80,"elevGainM":0}],"heights":[[0,500],[14,500],[24,500],[34,500],[44,500],[54,500],[64,500],[74,500],[84,500],[94,500],[104,500],[114,500],[124,500],[134,500],[144,500],[154,500],[164,500],[174,500],[184,500],[194,500],[200,500]],"noGpsSec":0,"bridgedM":0},"pauses":[],"sets":[],"type":"saveActivity","at":"2027-01-06T12:18:13.943Z","id":"6e7d4493-c641-429b-afab-29187eaa7d25"}',0);
 CREATE INDEX activities_by_start ON activities (account_id, started_at, id);
 CREATE INDEX activities_by_twin ON activities (account_id, duplicate_of) WHERE duplicate_of IS NOT NULL;
 CREATE INDEX activities_counting
@@ -329,6 +329,7 @@ CREATE TRIGGER month_lost AFTER DELETE ON activities BEGIN
     total(iif(sport = 'strength', (SELECT total(value ->> 'reps') FROM json_each(summary, '$.sets')), 0)), total(iif(sport = 'strength', (SELECT total((value ->> 'reps') * (value ->> 'loadKg')) FROM json_each(summary, '$.sets')), 0))
   FROM activities INDEXED BY activities_counting WHERE duplicate_of IS NULL AND account_id = old.account_id AND sport = old.sport AND started_at BETWEEN substr(old.started_at, 1, 7) AND substr(old.started_at, 1, 7) || '~'
   GROUP BY account_id, sport, month; END;
+CREATE INDEX activities_by_origin ON activities (account_id, (summary ->> '$.origin')) WHERE (summary ->> '$.origin') IS NOT NULL;
 DELETE FROM "sqlite_sequence";
 INSERT INTO "sqlite_sequence" VALUES('writes',4);
 INSERT INTO "sqlite_sequence" VALUES('recordings',2);

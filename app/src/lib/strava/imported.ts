@@ -1,5 +1,6 @@
 import type { Activity } from '@eqt/core/api/activities';
 import type { Sql } from '~/lib/db/database';
+import { ORIGIN } from '~/lib/db/migrations/origins';
 import { localQuery } from '~/lib/query';
 
 export async function countImported(
@@ -8,7 +9,7 @@ export async function countImported(
   origin: NonNullable<Activity['origin']>,
 ): Promise<number> {
   const counted = await sql.getFirstAsync<{ count: number }>(
-    "SELECT count(*) AS count FROM activities WHERE account_id = ? AND json_extract(summary, '$.origin') = ?",
+    `SELECT count(*) AS count FROM activities INDEXED BY activities_by_origin WHERE account_id = ? AND ${ORIGIN} = ?`,
     accountId,
     origin,
   );

@@ -2,6 +2,7 @@ import { changeTables } from './changes';
 import { dataTables } from './data';
 import { goalTables } from './goals';
 import { monthTotalsTable } from './monthTotals';
+import { originIndex } from './origins';
 import { cutTables, logTables, recorderTables } from './recorder';
 import { titleTables } from './titles';
 import { twinTables } from './twins';
@@ -17,5 +18,6 @@ export const MIGRATIONS: readonly string[] = [
     goalTables,
     cutTables,
     monthTotalsTable,
+    originIndex,
   ],
 ].map(parts => parts.join('; '));
