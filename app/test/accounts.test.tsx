@@ -1,6 +1,7 @@
 // The whole app against the real server, among stand-ins for Apple, Strava, mail and the phone's services.
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { challengeTemplates } from '@eqt/core/catalogue/challenges';
 import { HOUR_MS, toInstant } from '@eqt/core/time';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { signInAsync } from 'expo-apple-authentication';
@@ -254,6 +255,32 @@ test('Check 11: the background task raises a friend’s run once, and not one th
   await runTask('collect-notifications');
   await runTask('collect-notifications');
   expect(centre.shown).toMatchObject([{ content: { body: 'Hill repeats' } }]);
+});
+
+test('the background task sets the window alerts of an attempt from another phone, and drops them at its end', async () => {
+  centre.wipe();
+  const ada = await server.signUp('Ada');
+  await ada.call('PATCH /notification-prefs', { windows: true });
+  await beginSession(ada);
+  await gateway.register();
+  const attempt = `/attempts/${crypto.randomUUID()}`;
+  async function alertsAfter(route, body) {
+    await ada.call(route, body);
+    await runTask('collect-notifications');
+    return [...centre.pending.values()].map(({ content }) => content.title);
+  }
+
+  const startAt = toInstant(Date.now());
+  const templateId = challengeTemplates.find(each => each.requireLoop).id;
+  expect(await alertsAfter(`PUT ${attempt}`, { templateId, startAt })).toEqual([
+    'Window 1 closes soon',
+  ]);
+  const proof = { index: 1, loopMarkedAt: toInstant(Date.now()) };
+  expect(await alertsAfter(`POST ${attempt}/results`, proof)).toEqual([
+    'Window 2 is open',
+    'Window 2 closes soon',
+  ]);
+  expect(await alertsAfter(`POST ${attempt}/cancel`, {})).toEqual([]);
 });
 
 test('a request that is accepted after it was withdrawn makes no friend', async () => {
