@@ -14,7 +14,7 @@ import { gps } from '../support/location';
 import { network } from '../support/network';
 import { expectWithin, line, START } from './fixes';
 import { join } from './quests';
-import { holdFinish, move, savedActivity, start } from './screen';
+import { holdFinish, move, savedActivity, start, tapFinish } from './screen';
 
 jest.mock('expo-constants', () => ({
   __esModule: true,
@@ -59,7 +59,7 @@ describe('Finish', () => {
   test('by a tap asks first', async () => {
     await start();
     await move(line({ seconds: 400 }));
-    await press('Hold to finish');
+    await tapFinish();
     await choose('Finish and save');
     expectWithin((await savedActivity(account)).distanceM, 1000, 5);
   });
@@ -76,7 +76,7 @@ describe('Finish', () => {
   test('discards any recording, after asking twice', async () => {
     await start();
     await move(line({ seconds: 400 }));
-    await press('Hold to finish');
+    await tapFinish();
     await choose('Discard');
     await choose('Discard the recording');
     await screen.findByRole('button', { name: 'Start' });
@@ -134,7 +134,7 @@ test('the second tap of a double tap on Start pauses nothing', async () => {
   const stillClock = jest.spyOn(performance, 'now').mockReturnValue(0);
   await start();
   await press('Pause');
-  await press('Hold to finish');
+  await tapFinish();
   stillClock.mockRestore();
   await move(line({ seconds: 400 }));
   await screen.findByLabelText('Distance: 1.00 km');

@@ -17,14 +17,18 @@ export async function start() {
   await screen.findByText('Recording');
 }
 
-export const holdFinish = () =>
+// A timed press would turn into a hold on a busy machine.
+const finishBy = gesture => () =>
   act(
     async () =>
       void fireEvent(
         screen.getByRole('button', { name: 'Hold to finish' }),
-        'longPress',
+        gesture,
       ),
   );
+
+export const holdFinish = finishBy('longPress');
+export const tapFinish = finishBy('press');
 
 export async function savedActivity(account) {
   await waitFor(() =>
