@@ -18,6 +18,9 @@ const NOT_FOR_PHONES =
 const TEST_HOOKS = /\bsimulator\b|globalThis\b|\bjest\b|NODE_ENV/;
 const TEST_PACKAGES =
   /node_modules\/(jest[^/]*|@jest|@testing-library|better-sqlite3|fast-check|react-native-web)\//;
+/** The date picker's Jalali plugin reads dayjs's Persian as it loads. */
+const UNUSED_LANGUAGES =
+  /\/(zod\/.*locales\/(?!en\.)|dayjs\/locale\/(?!(en|fa)\.))/;
 const REQUIRED = [
   '/app/src/lib/locationTask.ts',
   '/app/src/lib/notifications/task.ts',
@@ -56,9 +59,7 @@ async function check(platform: string, path: string): Promise<void> {
     `${platform}: lacks a background part`,
   );
   assert.deepEqual(
-    sources.filter(source =>
-      /\/(zod\/.*locales|dayjs\/locale)\/(?!en\.)/.test(source),
-    ),
+    sources.filter(source => UNUSED_LANGUAGES.test(source)),
     [],
     `${platform}: holds unused languages`,
   );
