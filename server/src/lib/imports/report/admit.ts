@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { startsTooFarAhead } from '@eqt/core/activities/create';
-import { activityInputSchema, type Activity } from '@eqt/core/api/activities';
+import { newActivity, startsTooFarAhead } from '@eqt/core/activities/create';
+import {
+  activityInputSchema,
+  type Activity,
+  type ActivityInput,
+} from '@eqt/core/api/activities';
 import { cleanLine } from '@eqt/core/text';
 import { z } from 'zod';
 import type { Turn } from '../../turns';
@@ -51,31 +55,25 @@ function check(
     const { path, message } = error.issues[0]!;
     return `Its ${path.join('.')} ${message}.`;
   }
-  return (
-    faultInTimes(imported, now) ?? {
-      id: randomUUID(),
-      userId,
-      sport: imported.sport,
-      source: imported.origin === 'file' ? 'file' : 'strava',
-      origin: imported.origin,
-      status: 'finished',
-      externalId: imported.externalId,
-      title: tidy(imported.title) || 'Untitled',
-      deviceName: tidy(imported.deviceName ?? '') || null,
-      startedAt: imported.startedAt,
-      endedAt: imported.endedAt,
-      hiddenStart: imported.hiddenStart ?? false,
-      sets: [],
-      sportGuessed: imported.sportGuessed ?? false,
-      duplicateOf: null,
-      twins: null,
-      choice: null,
-      sameAs: null,
-      deletedAt: null,
-      editedAt: {},
-      ...figures,
-    }
-  );
+  const fault = faultInTimes(imported, now);
+  if (fault) return fault;
+  const input: ActivityInput = {
+    sport: imported.sport,
+    source: imported.origin === 'file' ? 'file' : 'strava',
+    externalId: imported.externalId,
+    title: tidy(imported.title) || 'Untitled',
+    startedAt: imported.startedAt,
+    endedAt: imported.endedAt,
+    sets: [],
+    ...figures,
+  };
+  return {
+    ...newActivity({ id: randomUUID(), userId, input }),
+    origin: imported.origin,
+    deviceName: tidy(imported.deviceName ?? '') || null,
+    hiddenStart: imported.hiddenStart ?? false,
+    sportGuessed: imported.sportGuessed ?? false,
+  };
 }
 
 /** Makes an activity of what a source stated, or says why it can't be one. */
