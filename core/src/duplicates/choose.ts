@@ -1,4 +1,11 @@
-import { byRank, isBeside, isChosen, looksCropped, type Copy } from './copy';
+import {
+  byRank,
+  isBeside,
+  isChosen,
+  isStill,
+  looksCropped,
+  type Copy,
+} from './copy';
 import type { Evidence } from './evidence';
 import { SpanSet } from './spanSet';
 import { sharedMs, spansMeet } from './spans';
@@ -16,6 +23,8 @@ const WITH_SHORT_STOPS = 1.1;
 const MOST_CLAIMED = 1.3;
 
 const tierOf = (copy: Copy): number => TIER[copy.activity.source];
+
+const wasLeftLying = (copy: Copy): boolean => isStill(copy) && copy.loose;
 
 export function counterOf(standIns: StandIns, copy: Copy): Copy {
   let counter = copy;
@@ -93,7 +102,9 @@ function byRankThenTime(ranked: Copy[], evidence: Evidence): StandIns {
 
 /** Only a copy that counts can cover another, so this repeats without those that turn out not to. */
 function byTierThenRank(ranked: Copy[], evidence: Evidence): StandIns {
-  let able = ranked.filter(copy => copy.activity.distanceM > 0);
+  let able = ranked.filter(
+    copy => copy.activity.distanceM > 0 && !wasLeftLying(copy),
+  );
   for (;;) {
     const aboveTier = [0, 1, 2].map(tier =>
       SpanSet.of(able.filter(copy => tierOf(copy) > tier)),

@@ -46,6 +46,9 @@ export const TOGETHER_MS = 10 * MINUTE_MS;
 /** How far one device can lag behind another on the same outing, for a wait or a short stop. */
 export const LAG_MS = 30 * MINUTE_MS;
 
+/** Two speeds that differ by more than this are not those of one outing. */
+export const LIKE_PACE = 0.25;
+
 /** A phone on a treadmill's shelf gathers less drift than this, and a scribble for a route. */
 const STILL_M = 500;
 const SLOWEST_M_PER_SEC = 0.5;
@@ -144,6 +147,9 @@ const weightOf = ({ activity }: Copy): number =>
 export const byRank = (a: Copy, b: Copy): number =>
   weightOf(b) - weightOf(a) || (a.activity.id < b.activity.id ? -1 : 1);
 
+export const sum = (copies: Copy[], amount: (copy: Copy) => number): number =>
+  copies.reduce((total, copy) => total + amount(copy), 0);
+
 /** How far apart two amounts are, as a share of the larger. */
 export const gap = (a: number, b: number): number =>
   Math.abs(a - b) / (Math.max(a, b) || 1);
@@ -151,8 +157,23 @@ export const gap = (a: number, b: number): number =>
 export const distanceGap = (a: Copy, b: Copy): number =>
   gap(a.activity.distanceM, b.activity.distanceM);
 
+const speedOf = ({ activity, movingMs }: Copy): number =>
+  activity.distanceM / movingMs;
+
+export const speedGap = (a: Copy, b: Copy): number =>
+  gap(speedOf(a), speedOf(b));
+
+export const timeGap = (a: Copy, b: Copy): number =>
+  gap(a.movingMs, b.movingMs);
+
 export const sameSport = (a: Copy, b: Copy): boolean =>
   a.activity.sport === b.activity.sport;
+
+/** By its figures alone, `part` could be what a device saw of `whole`. */
+export const mayBePartOf = (part: Copy, whole: Copy): boolean =>
+  sameSport(part, whole) &&
+  part.activity.distanceM < whole.activity.distanceM &&
+  speedGap(part, whole) <= 0.08;
 
 /** Cropping leaves one end of a recording where it was, to the second. */
 export const looksCropped = (file: Copy, row: Copy): boolean =>

@@ -1,4 +1,4 @@
-import { gap, LAG_MS, sameSport, type Copy } from './copy';
+import { gap, LAG_MS, sameSport, sum, timeGap, type Copy } from './copy';
 import { align } from './ground';
 import { linkHidden } from './hidden';
 import { LOOKALIKE, sharing, type GroundOf, type Link } from './link';
@@ -11,9 +11,6 @@ const ADDS_UP = 0.15;
 
 /** More than any tour has days, or any challenge has windows. */
 const MOST_PARTS = 200;
-
-const sum = (copies: Copy[], amount: (copy: Copy) => number): number =>
-  copies.reduce((total, copy) => total + amount(copy), 0);
 
 /** What is known about each pair among some copies, worked out when first asked. */
 export class Evidence {
@@ -30,7 +27,7 @@ export class Evidence {
     const [first, next] = inOrder(a, b);
     const link = this.direct(first, next);
     if (link?.basis !== 'unknown') return link;
-    if (!isInside(next, first)) return null;
+    if (!isInside(next, first)) return isInside(first, next) ? LOOKALIKE : null;
     if (!this.totals.has(first)) this.totals.set(first, this.addUp(first));
     const basis = this.totals.get(first);
     if (basis === 'guess') return sharing(basis, first, next, 1);
@@ -42,18 +39,17 @@ export class Evidence {
     return this.link(own, other)?.held.get(own) ?? 0;
   }
 
-  /** How good a twin `other` makes. A sure one beats a guess that holds as much. */
+  /** How good a twin `other` makes. A sure one beats a guess that holds as much, and then the closer moving time. */
   fit(own: Copy, other: Copy): number {
     const isGuess = this.link(own, other)?.basis === 'guess';
-    return this.held(own, other) * (isGuess ? 0.75 : 1);
+    return this.held(own, other) * (isGuess ? 0.75 : 1) - timeGap(own, other);
   }
 
   /** The most distance of `own` that `other` can hold too. */
   commonM(own: Copy, other: Copy): number {
     const { distanceM } = own.activity;
-    const held = this.held(own, other);
-    if (held > 0.9 || this.link(own, other)?.basis !== 'time')
-      return held * distanceM;
+    if (this.link(own, other)?.basis !== 'time')
+      return this.held(own, other) * distanceM;
     // It ran on outside the other's time. Only the routes tell whether it moved then.
     const byTime = Math.min(
       1,
@@ -114,7 +110,8 @@ export class Evidence {
     const parts: Copy[] = [];
     for (const copy of inside) {
       const isNew = parts.every(
-        part => 2 * sharedMs(copy.pieces, part.pieces) <= copy.movingMs,
+        part =>
+          (this.direct(...inOrder(part, copy))?.held.get(copy) ?? 0) <= 0.5,
       );
       if (isNew && this.direct(...inOrder(whole, copy))) parts.push(copy);
     }

@@ -1,5 +1,13 @@
 import { DAY_MS, HOUR_MS } from '../time';
-import { distanceGap, gap, sameSport, type Copy } from './copy';
+import {
+  distanceGap,
+  LIKE_PACE,
+  mayBePartOf,
+  sameSport,
+  speedGap,
+  timeGap,
+  type Copy,
+} from './copy';
 import { align, setOutAlike } from './ground';
 import { LOOKALIKE, sharing, type GroundOf, type Link } from './link';
 import { sharedMs } from './spans';
@@ -9,24 +17,14 @@ const IDENTICAL = 0.002;
 
 /** Two devices agree on a pace this well. Two runs of one loop often don't. */
 const SAME_PACE = 0.04;
-const LIKE_PACE = 0.25;
 
 /** Few go the same way twice in a day, but for a short run. */
 const mayBeRepeated = ({ activity, movingMs }: Copy): boolean =>
-  activity.sport === 'run' && movingMs < 1.5 * HOUR_MS;
+  activity.sport === 'run' && movingMs < 2 * HOUR_MS;
 
-const speedOf = ({ activity, movingMs }: Copy): number =>
-  activity.distanceM / movingMs;
-
-const timeGap = (a: Copy, b: Copy): number => gap(a.movingMs, b.movingMs);
-
-function paceGap(a: Copy, b: Copy): number {
-  const speedGap = gap(speedOf(a), speedOf(b));
-  // Devices that disagree on the distance of one outing still agree on its time.
-  return distanceGap(a, b) <= 0.15
-    ? Math.min(speedGap, timeGap(a, b))
-    : speedGap;
-}
+/** Devices that disagree on the distance of one outing still agree on its time. */
+const paceGap = (a: Copy, b: Copy): number =>
+  Math.min(speedGap(a, b), distanceGap(a, b) <= 0.15 ? timeGap(a, b) : 1);
 
 const areIdentical = (a: Copy, b: Copy): boolean =>
   Math.max(timeGap(a, b), distanceGap(a, b)) <= IDENTICAL;
@@ -34,14 +32,15 @@ const areIdentical = (a: Copy, b: Copy): boolean =>
 const mayBeCropOf = (row: Copy, file: Copy): boolean =>
   file.activity.source === 'file' && file.movingMs > row.movingMs;
 
-function byFigures(a: Copy, b: Copy): Link | null {
-  const [time, distance] = [timeGap(a, b), distanceGap(a, b)];
-  if (!sameSport(a, b) || distance > 0.1) return null;
-  if (areIdentical(a, b) && b.activity.source !== 'manual')
-    return sharing('time', a, b, 1);
-  if (time <= (distance <= 0.05 ? 0.1 : SAME_PACE))
-    return sharing('guess', a, b, 1);
-  return distance <= 0.05 ? LOOKALIKE : null;
+function byFigures(hidden: Copy, other: Copy): Link | null {
+  if (!sameSport(hidden, other)) return null;
+  const [time, distance] = [timeGap(hidden, other), distanceGap(hidden, other)];
+  if (areIdentical(hidden, other) && other.activity.source !== 'manual')
+    return sharing('time', hidden, other, 1);
+  if (distance <= 0.1 && time <= (distance <= 0.05 ? 0.1 : SAME_PACE))
+    return sharing('guess', hidden, other, 1);
+  const mayBePart = !other.activity.hiddenStart && mayBePartOf(hidden, other);
+  return distance <= 0.05 || mayBePart ? LOOKALIKE : null;
 }
 
 function onOneDay(hidden: Copy, other: Copy, groundOf: GroundOf): Link | null {

@@ -4,7 +4,9 @@ import {
   isStill,
   isTyped,
   LAG_MS,
+  LIKE_PACE,
   sameSport,
+  speedGap,
   TOGETHER_MS,
   type Copy,
 } from './copy';
@@ -52,6 +54,7 @@ const endTogether = (a: Copy, b: Copy): boolean =>
 
 /** Whether `first` could have been on their common ground when `next` was. */
 function byRoute(first: Copy, next: Copy, a: Ground, b: Ground): Link | null {
+  if (!sameSport(first, next) && speedGap(first, next) > LIKE_PACE) return null;
   const alignments = align(a, b);
   const msFor = (metres: number): number =>
     (first.movingMs * metres) / a.lengthM;

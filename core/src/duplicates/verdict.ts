@@ -10,7 +10,10 @@ import {
   isChosen,
   isTyped,
   looksCropped,
+  mayBePartOf,
   sameSport,
+  sum,
+  timeGap,
   type Copy,
 } from './copy';
 import { Evidence } from './evidence';
@@ -23,15 +26,23 @@ export type Verdict = Pick<Activity, 'duplicateOf' | 'twins'>;
 type Question = Twins['question'];
 
 /** Less than this is not worth the athlete's time. */
-const WORTH_ASKING_M = 1000;
+const WORTH_ASKING_M = 500;
+/** A recording is meant to win, so it takes more to question one. */
+const AGAINST_RECORDING_M = 1000;
 
 /** A typed start may be the form's default, or the wrong half of the day. */
 const TYPED_WITHIN_MS = 13 * HOUR_MS;
 
+/** How far the form's default is from most of that day's outings. */
+const FROM_NOON_MS = 8 * HOUR_MS;
+
 const metresOf = ({ activity }: Copy): number => activity.distanceM;
 
-const matters = (metres: number, besideM: number): boolean =>
-  metres > WORTH_ASKING_M && metres > besideM / 10;
+const matters = (
+  metres: number,
+  besideM: number,
+  leastM = WORTH_ASKING_M,
+): boolean => metres > leastM && metres > besideM / 10;
 
 const isAnswered = ({ activity }: Copy): boolean =>
   activity.choice !== null || activity.sameAs !== null;
@@ -54,30 +65,49 @@ function reasonFor(
   return link?.basis === 'route' ? 'route' : 'time';
 }
 
+/** Either hidden start may be the copy of a run, but they may also be one loop run twice. */
+const mayBeTwo = (own: Copy, other: Copy, evidence: Evidence): boolean =>
+  own !== other &&
+  own.activity.hiddenStart &&
+  other.activity.hiddenStart &&
+  evidence.link(own, other)?.basis === 'guess';
+
+/** `fellows` are all the copies that are set aside with it. */
 function askAboutDuplicate(
   own: Copy,
   standIn: Copy,
-  counting: Copy[],
+  { counting, fellows }: Record<'counting' | 'fellows', Copy[]>,
   evidence: Evidence,
 ): NonNullable<Question>['kind'] | null {
   if (isRawFileOf(own, standIn) && looksCropped(own, standIn)) return null;
-  const related = counting.filter(other => evidence.held(own, other) > 0);
-  const countedM = related.reduce((sum, other) => sum + metresOf(other), 0);
-  if (countedM > 0 && matters(metresOf(own) - countedM, countedM))
-    return 'longer';
-  if (metresOf(own) <= WORTH_ASKING_M) return null;
+  const related = counting.filter(
+    other =>
+      evidence.held(own, other) > 0 &&
+      (sameSport(other, own) || sameSport(other, standIn)),
+  );
+  const countedM = sum(related, metresOf);
+  const leastM =
+    standIn.activity.source === 'gps' ? AGAINST_RECORDING_M : WORTH_ASKING_M;
+  const leavesMuch = (commonM: (other: Copy) => number): boolean =>
+    matters(metresOf(own) - sum(related, commonM), countedM, leastM);
+  if (countedM > 0 && leavesMuch(metresOf)) return 'longer';
+  if (metresOf(own) <= leastM) return null;
   if (isTyped(own) || isTyped(standIn)) {
     // A typed start is rough, and may be no more than the form's default.
     const agrees =
       sameSport(own, standIn) && gap(metresOf(own), countedM) <= 0.25;
     return agrees && sharedMs(own.pieces, standIn.pieces) > 0 ? null : 'guess';
   }
-  if (evidence.link(own, standIn)?.basis === 'guess') return 'guess';
-  const heldM = related.reduce(
-    (sum, other) => sum + evidence.commonM(own, other),
-    0,
-  );
-  return matters(metresOf(own) - heldM, countedM) ? 'close' : null;
+  if (
+    evidence.link(own, standIn)?.basis === 'guess' ||
+    fellows.some(other => mayBeTwo(own, other, evidence))
+  )
+    return 'guess';
+  // Only the second test reads routes.
+  return leavesMuch(other => evidence.held(own, other) * metresOf(own)) &&
+    leavesMuch(other => evidence.commonM(own, other))
+    ? 'close'
+    : null;
 }
 
 /** Two that both count, though they look alike or have much in common. The lesser one asks. */
@@ -97,19 +127,33 @@ function closeTo(
   );
 }
 
+function mayStandFor(typed: Copy, other: Copy): boolean {
+  const apartMs = Math.abs(other.start - typed.start);
+  const overlapMs = sharedMs(typed.pieces, other.pieces);
+  const isAlike =
+    sameSport(typed, other) &&
+    distanceGap(typed, other) <= 0.05 &&
+    timeGap(typed, other) <= 0.1;
+  return isAlike
+    ? apartMs < TYPED_WITHIN_MS && overlapMs < typed.spanMs / 2
+    : apartMs < FROM_NOON_MS && overlapMs === 0 && mayBePartOf(other, typed);
+}
+
 /** A measured outing that a hand entry may stand for, at another hour. */
-const typedAgain = (own: Copy, measured: SpanSet<Copy>): Copy | undefined =>
+const typedAgain = (
+  own: Copy,
+  copies: Copy[],
+  measured: SpanSet<Copy>,
+): Copy | undefined =>
   measured
     .meeting(widen({ from: own.start, to: own.start }, TYPED_WITHIN_MS))
     .filter(
       other =>
-        Math.abs(other.start - own.start) < TYPED_WITHIN_MS &&
+        metresOf(other) > WORTH_ASKING_M &&
         !other.activity.hiddenStart &&
         other.activity.sameAs === null &&
-        sharedMs(own.pieces, other.pieces) < own.spanMs / 2 &&
-        sameSport(own, other) &&
-        distanceGap(own, other) <= 0.05 &&
-        gap(own.movingMs, other.movingMs) <= 0.1,
+        !copies.includes(other) &&
+        mayStandFor(own, other),
     )
     .sort(byRank)[0];
 
@@ -149,7 +193,12 @@ export function judge(
       reason !== 'chosen' &&
       ![own, standIn, counter].some(({ activity }) => activity.sameAs) &&
       reason !== 'named' &&
-      askAboutDuplicate(own, standIn, counting.meeting(own), evidence);
+      askAboutDuplicate(
+        own,
+        standIn,
+        { counting: counting.meeting(own), fellows: duplicates.get(counter)! },
+        evidence,
+      );
     const question = kind ? { kind, about } : null;
     return {
       duplicateOf: about,
@@ -162,7 +211,7 @@ export function judge(
     const other = isAnswered(own)
       ? undefined
       : (closeTo(own, counting.meeting(own), evidence) ??
-        (isTyped(own) ? typedAgain(own, measured()) : undefined));
+        (isTyped(own) ? typedAgain(own, copies, measured()) : undefined));
     if (copies.length === 0 && !other) return null;
     const named = isNamed(own.activity.title)
       ? undefined

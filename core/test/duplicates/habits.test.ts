@@ -8,6 +8,7 @@ import {
   outcome,
   recorded,
   settled,
+  twinsOf,
   typed,
 } from './support';
 
@@ -72,6 +73,18 @@ describe('a watch that was saved late', () => {
     expect(await outcome(ride, recorded('run', '09:05', '09:45', 8))).toEqual({
       km: 68,
     });
+  });
+
+  test('hides no run that follows the ride home', async () => {
+    const ride = imported(
+      'ride',
+      '05:00',
+      '22:00',
+      60,
+      on(A, 0, 60, { sport: 'ride', moving: 140 }),
+    );
+    const run = recorded('run', '07:25', '07:45', 4, on(A, 6, 10));
+    expect(await outcome(ride, run)).toEqual({ km: 64 });
   });
 
   test('H8: hides no run on the same route the next morning', async () => {
@@ -170,6 +183,42 @@ describe('a hidden start', () => {
     expect(await outcome(watch, slower)).toEqual({ km: 19.9, slower: 'close' });
   });
 
+  test('twice on a loop that the phone saw once asks, and one tap settles it', async () => {
+    const again = hidden('again', 10.1, on(A, 0, 10, { moving: 61 }));
+    const seen = phone(10, on(A, 0, 10));
+    expect(await outcome(watch, again, seen)).toEqual({
+      km: 10,
+      watch: 'guess',
+      again: 'guess',
+    });
+    expect(await outcome(watch, { ...again, choice: 'both' }, seen)).toEqual({
+      km: 20.1,
+    });
+    expect(await outcome(watch, { ...watch, id: 'resent' }, seen)).toEqual({
+      km: 10,
+    });
+  });
+
+  test('twice on a loop is the copy of each recording with its time', async () => {
+    expect(
+      await twinsOf(
+        hidden('quick', 10.1, on(A, 0, 10, { moving: 57 })),
+        hidden('slow', 10, on(A, 0, 10, { moving: 60 })),
+        recorded('evening', '18:00', '19:00', 10.2, on(A, 0, 10)),
+        recorded('morning', '07:00', '07:57', 10, on(A, 0, 10)),
+      ),
+    ).toEqual({ quick: 'morning', slow: 'evening' });
+  });
+
+  test('with no route asks if it may be a part of another', async () => {
+    const part = hidden('part', 4, { moving: 24 });
+    expect(await outcome(part, typed('entry', '18:00', '19:00', 10))).toEqual({
+      km: 14,
+      part: 'close',
+    });
+    expect(await outcome(part, hidden('rest', 10))).toEqual({ km: 14 });
+  });
+
   test('with no route is matched by its figures, as a guess', async () => {
     expect(await outcome(hidden('watch', 10.4), phone(10))).toEqual({
       km: 10,
@@ -242,6 +291,21 @@ describe('long pauses', () => {
     expect([km, day2]).toEqual([177, 'guess']);
   });
 
+  test('H11: so do they when the tour and one of its days were saved late', async () => {
+    const [whole, day1, day2, day3] = tour;
+    const savedAt = (row, time) => ({
+      ...row,
+      endedAt: imported('', time, time, 0).endedAt,
+    });
+    const { km } = await outcome(
+      savedAt(whole, '72:00'),
+      day1,
+      savedAt(day2, '70:00'),
+      day3,
+    );
+    expect(km).toBe(177);
+  });
+
   test('one loop every four hours, kept as one activity, counts once', async () => {
     const whole = imported(
       'whole',
@@ -268,6 +332,16 @@ describe('which copy counts', () => {
       const phone = recorded('phone', from, '08:00', 0.05, { moving });
       expect(await outcome(watch, phone)).toEqual({ km: 12 });
     }
+  });
+
+  test('H9: nor a warm-up that is as short as its drift', async () => {
+    expect(
+      await outcome(
+        recorded('phone', '07:00', '07:40', 0.2, { moving: 5 }),
+        imported('warmUp', '07:00', '07:08', 1.25),
+        imported('main', '07:09', '07:40', 6),
+      ),
+    ).toEqual({ km: 7.25 });
   });
 
   test('H10: a measured copy, over a hand entry', async () => {
@@ -301,6 +375,47 @@ describe('which copy counts', () => {
     expect(await outcome(watch, typed('entry', '12:00', '13:00', 8))).toEqual({
       km: 20.05,
     });
+  });
+
+  test('a hand entry at noon asks about a recording at its pace that stopped early', async () => {
+    const entry = typed('entry', '12:00', '13:00', 12);
+    expect(
+      await outcome(entry, recorded('phone', '07:00', '07:30', 6)),
+    ).toEqual({ km: 18, entry: 'close' });
+    expect(
+      await outcome(entry, recorded('phone', '07:00', '07:40', 6)),
+    ).toEqual({ km: 18 });
+  });
+
+  test('a short outing asks about a tenth of itself', async () => {
+    expect(
+      await outcome(
+        typed('entry', '07:00', '07:30', 6),
+        imported('watch', '07:04', '07:30', 5.1),
+      ),
+    ).toEqual({ km: 5.1, entry: 'longer' });
+  });
+
+  test('a ride before it hides no question about a run', async () => {
+    expect(
+      await outcome(
+        imported('ride', '07:00', '09:20', 60, { sport: 'ride' }),
+        recorded('phone', '09:25', '09:55', 5),
+        imported('watch', '09:15', '10:10', 8),
+      ),
+    ).toEqual({ km: 65, watch: 'longer' });
+  });
+
+  test('a pause that only the phone shows raises no question', async () => {
+    expect(
+      await outcome(
+        recorded('phone', '07:00', '09:40', 23.5, {
+          moving: 140,
+          pauses: [['08:00', '08:15:40']],
+        }),
+        imported('watch', '07:00', '09:40', 24.4, { moving: 140 }),
+      ),
+    ).toEqual({ km: 23.5 });
   });
 
   test("H12: Strava's cropped row, over its raw file", async () => {
