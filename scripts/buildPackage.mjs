@@ -28,6 +28,7 @@ await build({
   entryPoints: {
     index: 'server/src/index.ts',
     worker: 'server/src/lib/imports/files/worker.ts',
+    finder: 'server/src/lib/places/finder.ts',
   },
   outdir,
   bundle: true,

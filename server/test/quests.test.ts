@@ -3,6 +3,7 @@ import { challengeTemplates } from '@eqt/core/catalogue/challenges';
 import { DAY_MS, HOUR_MS } from '@eqt/core/time';
 import { eq } from 'drizzle-orm';
 import { afterAll, expect, test } from 'vitest';
+import { commitChange } from '../src/lib/changes/apply';
 import { athletes } from '../src/lib/db/schema/athletes';
 import { enrollments } from '../src/lib/db/schema/enrollments';
 import { ok } from './support/client';
@@ -94,6 +95,30 @@ test('racing writes award exactly one badge, and lose no kilometre', async () =>
   expect(changes.enrollments.find(each => each.sport === 'ride').progress).toBe(
     150_000,
   );
+});
+
+test('a run that is saved while a backdated quest is being counted counts too', async () => {
+  const ann = await server.signUp();
+  await save(ann, runAt(clock.at(-300 * DAY_MS), { distanceM: 60_000 }));
+  const { services } = server;
+  const overtaken = {
+    ...services,
+    async transaction(work) {
+      await save(ann, runAt(clock.at(-200 * DAY_MS), { distanceM: 45_000 }));
+      return services.transaction(work);
+    },
+  };
+  await commitChange(overtaken, ann.id, {
+    type: 'joinQuest',
+    id: randomUUID(),
+    questId: RUN_100_KM.id,
+    startedAt: clock.at(-400 * DAY_MS),
+  });
+  const { enrollments, badges } = await ann.pull();
+  expect(enrollments).toMatchObject([
+    { progress: 105_000, state: 'completed' },
+  ]);
+  expect(badges).toHaveLength(1);
 });
 
 test('joining can be repeated, but not twice at once under two ids', async () => {

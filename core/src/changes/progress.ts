@@ -1,14 +1,14 @@
 import equal from 'fast-deep-equal';
 import type { Enrollment } from '../api/quests';
-import { contribution, creditedAt, type Effort } from '../quests/contribution';
+import type { Effort } from '../quests/contribution';
 import {
   badgeFor,
-  evaluateEnrollment,
   isOpen,
   relevantSpan,
+  withCredits,
   withTally,
 } from '../quests/progress';
-import { fromGrains, toGrains } from '../quests/steps';
+import { creditsOf, fromGrains, grainsOf, type Credit } from '../quests/steps';
 import { periodOf, spansOfPeriods, tallyOf } from '../quests/tally';
 import { RULES_VERSION } from '../rulesVersion';
 import { DAY_MS, toInstant } from '../time';
@@ -43,28 +43,34 @@ export async function storeMoves(
 /** Short, since a server answers other athletes only between two reads. */
 const READ_MS = 60 * DAY_MS;
 
-/** From the activities that can count. They are read a stretch at a time, and only as far as the finish. */
-export async function countAfresh(
+/** Reads a stretch at a time, and only as far as `enough`. */
+async function readCredits(
   { store, now }: Context,
   enrollment: Enrollment,
-): Promise<Enrollment> {
-  if (!isOpen(enrollment)) return enrollment;
+  enough: number,
+): Promise<Credit[]> {
   const span = relevantSpan(enrollment);
-  const counting = new Map<string, Effort>();
+  const credits = new Map<string, Credit>();
   let total = 0;
   for (let from = span.from, to = from; to < span.to; from = to) {
     to = from + READ_MS > now ? span.to : Math.min(from + READ_MS, span.to);
-    for (const row of await store.outlines({ from, to })) {
-      const amount = contribution(enrollment, row);
-      if (amount === 0) continue;
-      counting.set(row.id, row);
-      // One that ends later may yet be overtaken by one that has not been read.
-      const ended = creditedAt(enrollment, row);
-      if (ended >= from && ended < to) total += toGrains(amount);
-    }
-    if (fromGrains(total) >= enrollment.target) break;
+    const read = creditsOf(enrollment, await store.outlines({ from, to }));
+    for (const credit of read) credits.set(credit.activity.id, credit);
+    // One that ends later may yet be overtaken by one that has not been read.
+    total += grainsOf(read.filter(({ at }) => at >= from && at < to));
+    if (fromGrains(total) >= enough) break;
   }
-  return evaluateEnrollment(enrollment, [...counting.values()], now);
+  return [...credits.values()];
+}
+
+/** From the activities that can count, as far as the finish. */
+export async function countAfresh(
+  context: Context,
+  enrollment: Enrollment,
+): Promise<Enrollment> {
+  if (!isOpen(enrollment)) return enrollment;
+  const credits = await readCredits(context, enrollment, enrollment.target);
+  return withCredits(enrollment, credits, context.now);
 }
 
 function mayCountToward(enrollment: Enrollment): (effort: Effort) => boolean {
@@ -103,10 +109,10 @@ export async function moveQuests(
     const usable = before.tally?.rulesVersion === RULES_VERSION;
     const kept = usable ? { ...before.tally?.periods } : {};
     for (const period of periods) delete kept[period];
-    const counted = usable
-      ? [...efforts.values()]
-      : await store.outlines(relevantSpan(before));
-    const after = withTally(before, tallyOf(before, counted, kept), now);
+    const credits = usable
+      ? creditsOf(before, [...efforts.values()])
+      : await readCredits(context, before, Infinity);
+    const after = withTally(before, tallyOf(credits, kept), now);
     const finishes = mayFinish && after.progress >= after.target;
     moves.push({
       before,

@@ -30,10 +30,6 @@ function chaptersOf({ tally }: Enrollment): Chapter[] | null {
     }));
 }
 
-/** From the first millisecond of each run of periods to its last. */
-const exactSpans = (periods: number[]): Span[] =>
-  spansOfPeriods(periods).map(({ from, to }) => ({ from, to: to - 2 }));
-
 /** The activities to read: those that start within `spans`, which are in order, and those named. */
 export type Reading = { spans: Span[]; ids: string[] };
 
@@ -60,7 +56,7 @@ export function readingFor(enrollment: Enrollment, marks: number[]): Reading {
   );
   return {
     spans: chapters
-      ? exactSpans(chapters.map(({ period }) => period))
+      ? spansOfPeriods(chapters.map(({ period }) => period))
       : [relevantSpan(enrollment)],
     ids: [],
   };
@@ -73,7 +69,7 @@ export function spanAround(
 ): Span | null {
   if (enrollment.finish) return null;
   return chaptersOf(enrollment)
-    ? exactSpans([periodOf(effort)])[0]!
+    ? spansOfPeriods([periodOf(effort)])[0]!
     : relevantSpan(enrollment);
 }
 
@@ -135,7 +131,7 @@ export function curveOf(
   const reached = fromGrains(early.at(-1)?.after ?? 0);
   return [
     ...early.flatMap(({ period, before, after }): Level[] => {
-      const { from, to } = exactSpans([period])[0]!;
+      const { from, to } = spansOfPeriods([period])[0]!;
       return [
         [Math.max(start, from), fromGrains(before)],
         [Math.max(start, to), fromGrains(after)],

@@ -6,13 +6,7 @@ import {
   type Exclusion,
 } from './contribution';
 import { isOpen } from './progress';
-import {
-  fromGrains,
-  stepsToward,
-  tidyTotal,
-  toGrains,
-  type Step,
-} from './steps';
+import { fromGrains, stepsToward, toGrains, type Step } from './steps';
 
 export type Reason = Exclusion | 'afterFinish' | 'arrivedAfterFinish';
 
@@ -20,8 +14,6 @@ export type Ledger<A> = {
   steps: Step<A>[];
   /** Every other activity that was given, with why it adds nothing. */
   skipped: { activity: A; reason: Reason }[];
-  /** Progress that a closed quest keeps although its activities have since been deleted. */
-  untraced: number;
 };
 
 function recordedSteps<A extends Effort>(
@@ -74,16 +66,10 @@ export function ledgerOf<A extends Effort>(
 ): Ledger<A> {
   const steps = stepsOf(enrollment, activities);
   const counted = new Set(steps.map(step => step.activity));
-  const traced = fromGrains(
-    steps.reduce((sum, step) => sum + toGrains(step.amount), 0),
-  );
   return {
     steps,
     skipped: activities
       .filter(activity => !counted.has(activity))
       .map(activity => ({ activity, reason: reasonFor(enrollment, activity) })),
-    untraced: tidyTotal(
-      Math.max(0, Math.min(enrollment.progress, enrollment.target) - traced),
-    ),
   };
 }

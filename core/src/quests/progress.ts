@@ -1,7 +1,15 @@
 import type { Badge, Enrollment, Finish, Tally } from '../api/quests';
 import { DAY_MS, toInstant } from '../time';
 import { closesAt, fullAmount, type Effort, type Scope } from './contribution';
-import { stepsToward, tidyTotal, type Step } from './steps';
+import {
+  creditsOf,
+  fromGrains,
+  grainsOf,
+  inSteps,
+  tidyTotal,
+  type Credit,
+  type Step,
+} from './steps';
 import { tallyOf, totalOf } from './tally';
 
 export { contribution, type Effort } from './contribution';
@@ -64,15 +72,24 @@ export function finishOf(enrollment: Enrollment, steps: Step[]): Finish {
 }
 
 /** Progress and state from the stored activities: any superset of those that count, in any order. */
-export function evaluateEnrollment(
+export const evaluateEnrollment = (
   enrollment: Enrollment,
   activities: readonly Effort[],
   now: number,
+): Enrollment =>
+  isOpen(enrollment)
+    ? withCredits(enrollment, creditsOf(enrollment, activities), now)
+    : enrollment;
+
+/** An open enrolment, as these credits leave it. */
+export function withCredits(
+  enrollment: Enrollment,
+  credits: readonly Credit[],
+  now: number,
 ): Enrollment {
-  if (!isOpen(enrollment)) return enrollment;
-  const counted = withTally(enrollment, tallyOf(enrollment, activities), now);
-  if (counted.progress < counted.target) return counted;
-  const steps = stepsToward(enrollment, activities);
+  if (fromGrains(grainsOf(credits)) < enrollment.target)
+    return withTally(enrollment, tallyOf(credits), now);
+  const steps = inSteps(credits, enrollment.target);
   const last = steps.at(-1)!;
   return {
     ...enrollment,

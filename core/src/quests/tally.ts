@@ -2,8 +2,8 @@ import type { Tally } from '../api/quests';
 import { groupByOverlap, type Span } from '../duplicates/spans';
 import { RULES_VERSION } from '../rulesVersion';
 import { DAY_MS } from '../time';
-import { contribution, type Effort, type Scope } from './contribution';
-import { fromGrains, toGrains } from './steps';
+import type { Effort } from './contribution';
+import { fromGrains, toGrains, type Credit } from './steps';
 
 // A change recounts its own period from the stored activities, so a save costs the same however long
 // the history, and no error can build up. To change this length, raise the rules' version.
@@ -12,26 +12,26 @@ const PERIOD_MS = 28 * DAY_MS;
 export const periodOf = ({ startedAt }: Pick<Effort, 'startedAt'>): number =>
   Math.floor(Date.parse(startedAt) / PERIOD_MS);
 
-/** The periods as stretches of time, with neighbours joined. */
+/** From the first millisecond of each run of periods to its last. */
 export const spansOfPeriods = (periods: Iterable<number>): Span[] =>
   groupByOverlap(
-    [...periods].map(period => ({
-      from: period * PERIOD_MS,
-      to: (period + 1) * PERIOD_MS + 1,
-    })),
-  );
+    // Half a period more, so that neighbours overlap.
+    [...periods].map(period => ({ from: period, to: period + 1.5 })),
+  ).map(({ from, to }) => ({
+    from: from * PERIOD_MS,
+    to: Math.floor(to) * PERIOD_MS - 1,
+  }));
 
-/** Adds up `efforts` by period. They replace what `kept` holds for their periods. */
+/** Adds up `credits` by period. They replace what `kept` holds for their periods. */
 export function tallyOf(
-  scope: Scope,
-  efforts: readonly Effort[],
+  credits: readonly Credit[],
   kept: Tally['periods'] = {},
 ): Tally {
   const periods: Tally['periods'] = {};
-  for (const effort of efforts) {
-    const grains = toGrains(contribution(scope, effort));
+  for (const { activity, amount } of credits) {
+    const grains = toGrains(amount);
     if (grains === 0) continue;
-    const period = periodOf(effort);
+    const period = periodOf(activity);
     periods[period] = (periods[period] ?? 0) + grains;
   }
   return { rulesVersion: RULES_VERSION, periods: { ...kept, ...periods } };

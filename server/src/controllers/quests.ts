@@ -3,8 +3,7 @@ import { challengeTemplates } from '@eqt/core/catalogue/challenges';
 import { withCourse } from '@eqt/core/catalogue/courses';
 import { catalogueQuests } from '@eqt/core/catalogue/quests';
 import { ownQuests } from '../lib/changes/store';
-import { ATTRIBUTION } from '../lib/places/gazetteer';
-import { searchPlaces } from '../lib/places/search';
+import { ATTRIBUTION, searchPlaces } from '../lib/places/search';
 import { changing } from './changes';
 import type { Handlers } from './types';
 

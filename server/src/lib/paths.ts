@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { basename } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 // Every file that the server reads beside its own code. The bundle, in server/dist/bin, lies as deep as this file.
@@ -6,11 +7,13 @@ const fromRoot = (path: string): string =>
   fileURLToPath(new URL(`../../../${path}`, import.meta.url));
 
 export const MIGRATIONS_DIR = fromRoot('server/drizzle');
-export const FILE_READER_PATH = fromRoot(
-  import.meta.url.endsWith('.js')
-    ? 'server/dist/bin/worker.js'
-    : 'server/src/lib/imports/files/workerFromSource.mjs',
-);
+/** A worker thread doesn't inherit the TypeScript loader, so a checkout starts it through a file that brings one. */
+export const workerPath = (entry: string): string =>
+  fromRoot(
+    import.meta.url.endsWith('.js')
+      ? `server/dist/bin/${basename(entry)}.js`
+      : `server/src/lib/${entry}FromSource.mjs`,
+  );
 export const WEB_DIR = fromRoot('app/dist');
 
 export const { version: VERSION } = JSON.parse(

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { Refusal } from '@eqt/core/refusal';
 import { eq, sql } from 'drizzle-orm';
 import type { Services } from './services';
@@ -17,11 +18,26 @@ const lockAthlete = prepared(db =>
     .prepare('lock_athlete'),
 );
 
+const gone = (): Refusal =>
+  new Refusal(404, ATHLETE_GONE, 'There is no such athlete.');
+
 async function lock(tx: Db, id: string): Promise<void> {
   const [locked] = await lockAthlete(tx).execute({ id });
-  if (!locked)
-    throw new Refusal(404, ATHLETE_GONE, 'There is no such athlete.');
+  if (!locked) throw gone();
 }
+
+/** Within a turn, that turn is counted too. */
+export async function turnsTaken(db: Db, id: string): Promise<number> {
+  const [row] = await db
+    .select({ changes: athletes.changes })
+    .from(athletes)
+    .where(eq(athletes.id, id));
+  if (!row) throw gone();
+  return row.changes;
+}
+
+/** The embedded database never yields by itself, and requests must get their turn. */
+export const letOthersIn = (): Promise<void> => setImmediate();
 
 /**
  * One athlete's writes take turns. Revisions are drawn only under this lock, so they commit

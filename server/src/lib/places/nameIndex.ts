@@ -1,17 +1,10 @@
-import { setImmediate } from 'node:timers/promises';
-
-/** Values by folded key. Keys are filed under their first two letters, so that no sort is a long one. */
+/** Values by folded key. */
 export interface NameIndex<Value> {
-  add(key: string, value: Value): void;
-  /** Call it once all are added. It stops for breath, so that other requests are answered meanwhile. */
-  sort(): Promise<void>;
   /** Those whose key is `text`. */
   named(text: string): Value[];
-  /** Those whose key begins with `text`, in several lists. */
-  begun(text: string): Value[][];
+  /** Those whose key begins with `text`. */
+  begun(text: string): Value[];
 }
-
-type Drawer<Value> = { keys: string[]; values: Value[] };
 
 function firstNotBefore(keys: string[], key: string): number {
   let [low, high] = [0, keys.length];
@@ -23,46 +16,17 @@ function firstNotBefore(keys: string[], key: string): number {
   return low;
 }
 
-const between = <Value>(
-  { keys, values }: Drawer<Value>,
-  from: string,
-  to: string,
-): Value[] =>
-  values.slice(firstNotBefore(keys, from), firstNotBefore(keys, to));
-
-export function createNameIndex<Value>(): NameIndex<Value> {
-  const drawers = new Map<string, Drawer<Value>>();
+export function indexOf<Value>(
+  pairs: [key: string, Value][],
+): NameIndex<Value> {
+  pairs.sort(([a], [b]) => (a < b ? -1 : a > b ? 1 : 0));
+  const keys = pairs.map(([key]) => key);
+  const values = pairs.map(([, value]) => value);
+  const between = (from: string, to: string): Value[] =>
+    values.slice(firstNotBefore(keys, from), firstNotBefore(keys, to));
+  // Folded keys hold only spaces, digits and letters, which sort between "\x01" and "~".
   return {
-    add(key, value) {
-      const letters = key.slice(0, 2);
-      if (!drawers.has(letters)) drawers.set(letters, { keys: [], values: [] });
-      const { keys, values } = drawers.get(letters)!;
-      keys.push(key);
-      values.push(value);
-    },
-
-    async sort() {
-      for (const [letters, { keys, values }] of drawers) {
-        await setImmediate();
-        const order = [...keys.keys()].sort((a, b) =>
-          keys[a]! < keys[b]! ? -1 : keys[a]! > keys[b]! ? 1 : 0,
-        );
-        drawers.set(letters, {
-          keys: order.map(at => keys[at]!),
-          values: order.map(at => values[at]!),
-        });
-      }
-    },
-
-    // Folded keys hold only spaces, digits and letters, which sort between "\x01" and "~".
-    named(text) {
-      const drawer = drawers.get(text.slice(0, 2));
-      return drawer ? between(drawer, text, `${text}\x01`) : [];
-    },
-
-    begun: text =>
-      [...drawers]
-        .filter(([letters]) => letters.startsWith(text.slice(0, 2)))
-        .map(([, drawer]) => between(drawer, text, `${text}~`)),
+    named: text => between(text, `${text}\x01`),
+    begun: text => between(text, `${text}~`),
   };
 }

@@ -2,9 +2,10 @@ import { SECOND_MS, toInstant } from '@eqt/core/time';
 import { and, eq, inArray, lte, type SQL } from 'drizzle-orm';
 import { imports, importTasks } from '../../db/schema/imports';
 import type { Services } from '../../services';
+import { letOthersIn } from '../../turns';
 import { handleFailure, ownFaultOf, stop } from './setback';
 import type { Source } from './source';
-import { advance, letOthersIn, TASK_SWEEP, wakeTasks, type Task } from './task';
+import { advance, TASK_SWEEP, wakeTasks, type Task } from './task';
 
 // Every import is a row that says where it stands and when it is due. Any process that gets its lock
 // gives it a turn. Waiting is a later due time, and resuming after a crash is just the next turn.

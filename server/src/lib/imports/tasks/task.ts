@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { Import } from '@eqt/core/api/imports';
 import { Refusal } from '@eqt/core/refusal';
 import { toInstant } from '@eqt/core/time';
@@ -20,9 +19,6 @@ type NewTask = Pick<Row, 'kind'> &
 
 /** Call it after the commit that made a task due. Without it, the task starts within a second. */
 export const wakeTasks = ({ jobs }: Services): void => jobs.hasten(TASK_SWEEP);
-
-/** The embedded database never yields by itself, and requests must get their turn. */
-export const letOthersIn = (): Promise<void> => sleep(0);
 
 export async function addTask(
   db: Db,

@@ -4,13 +4,14 @@ import { MINUTE_MS, SECOND_MS } from '@eqt/core/time';
 import { eq } from 'drizzle-orm';
 import { importTasks } from '../../db/schema/imports';
 import type { Services } from '../../services';
+import { letOthersIn } from '../../turns';
 import { UploadRefused } from '../files/problems';
 import { readInWorker } from '../files/readInWorker';
 import { takeIn } from '../report/batch';
 import type { UploadEntry } from '../report/entry';
 import { stop } from '../tasks/setback';
 import type { Source } from '../tasks/source';
-import { advance, complete, letOthersIn, type Task } from '../tasks/task';
+import { advance, complete, type Task } from '../tasks/task';
 import { deleteFile, listFiles, uploadPath } from './folder';
 
 const READERS = 2;

@@ -1,0 +1,3 @@
+import { tsImport } from 'tsx/esm/api';
+
+export default (await tsImport('./finder.ts', import.meta.url)).default;
