@@ -7,7 +7,7 @@ const ORDER = {
     xml goals rulesVersion strava export activities strength quests trail expeditions changes
     notifications`,
   'server/src': 'lib jobs middleware controllers express commands index',
-  'server/src/lib': `settings secrets paths logger locks db rateLimits live jobs clock services turns
+  'server/src/lib': `settings secrets paths pacing logger locks db rateLimits live jobs clock services turns
     laterSettings notifications friends changes imports installation sync accounts places backup`,
   'app/src': `lib/i18n lib/network util lib/systemClock lib/clock lib/routes lib/location lib/device
     lib/db store lib/query lib/history lib/credentials lib/data lib/friends lib/api lib/upload

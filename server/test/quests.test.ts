@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { contract } from '@eqt/core/api/contract/index';
 import { challengeTemplates } from '@eqt/core/catalogue/challenges';
 import { DAY_MS, HOUR_MS } from '@eqt/core/time';
 import { eq } from 'drizzle-orm';
@@ -119,6 +120,36 @@ test('a run that is saved while a backdated quest is being counted counts too', 
     { progress: 105_000, state: 'completed' },
   ]);
   expect(badges).toHaveLength(1);
+});
+
+test('the replies that go unchecked are just what their schemas describe', async () => {
+  const ann = await server.signUp();
+  await save(ann, runAt(clock.at(-3 * DAY_MS), { distanceM: 101_000 }));
+  const [id, startedAt] = [randomUUID(), clock.at(-DAY_MS)];
+  const own = { title: 'Mine', sport: 'run', startedAt };
+  const waypoints = [
+    { lat: 46, lon: 7 },
+    { lat: 47, lon: 7 },
+  ];
+  const calls = {
+    joinQuest: () =>
+      ann.put(`/enrollments/${id}`, { questId: RUN_100_KM.id, startedAt }),
+    editEnrollment: () =>
+      ann.patch(`/enrollments/${id}`, { startedAt: clock.at(-9 * DAY_MS) }),
+    saveGoal: () =>
+      ann.put(`/goals/${randomUUID()}`, {
+        ...own,
+        targetM: 50_000,
+        finishBy: clock.at(DAY_MS),
+      }),
+    saveExpedition: () =>
+      ann.put(`/expeditions/${randomUUID()}`, { ...own, waypoints }),
+    getQuests: () => ann.get('/quests'),
+  };
+  for (const [name, call] of Object.entries(calls)) {
+    const reply = await ok(call());
+    expect(contract[name].output.parse(reply), name).toEqual(reply);
+  }
 });
 
 test('joining can be repeated, but not twice at once under two ids', async () => {

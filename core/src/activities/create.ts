@@ -55,11 +55,22 @@ export function newActivity({
 }): Activity {
   const origin = ORIGIN_OF_SOURCE[input.source];
   return {
-    ...input,
     id,
     userId,
     origin,
+    sport: input.sport,
+    source: input.source,
     externalId: origin ? input.externalId : null,
+    title: input.title,
+    startedAt: input.startedAt,
+    endedAt: input.endedAt,
+    movingSec: input.movingSec,
+    distanceM: input.distanceM,
+    elevGainM: input.elevGainM,
+    polyline: input.polyline,
+    detail: input.detail,
+    pauses: input.pauses,
+    sets: input.sets,
     status: 'finished',
     deviceName: null,
     hiddenStart: false,

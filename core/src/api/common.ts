@@ -4,14 +4,18 @@ import { cleanLine, visibleLength } from '../text';
 export const idSchema = z.guid('must be a UUID').toLowerCase();
 
 /** An ISO time with any offset, normalised to UTC so that times sort as text. */
+const AS_STORED = /^.{19}\.\d{3}Z$/;
+
 export const instantSchema = z.iso
   .datetime({ offset: true, error: 'must be an ISO time with a zone' })
-  .refine(
-    text => Date.parse(text) >= 0 && Date.parse(text) < Date.UTC(9999, 0),
-    'must lie between the years 1970 and 9998',
-  )
   .overwrite(text =>
-    Number.isNaN(Date.parse(text)) ? text : new Date(text).toISOString(),
+    AS_STORED.test(text) || Number.isNaN(Date.parse(text))
+      ? text
+      : new Date(text).toISOString(),
+  )
+  .refine(
+    text => text >= '1970' && text < '9999',
+    'must lie between the years 1970 and 9998',
   );
 
 const tooShort = (min: number): string =>

@@ -12,7 +12,7 @@ import { requireJsonBody } from '../middleware/json';
 import { BODY_LIMIT_MB, sendError } from './errors';
 import { plainJson } from './factories';
 import { securityHeaders } from './headers';
-import { routing } from './routing';
+import { describedRouting, routing } from './routing';
 import { webApp } from './web';
 
 /** A reply that fits TCP's first flight arrives no sooner for being compressed. */
@@ -80,7 +80,7 @@ export function createApp(
   let openApi: string | undefined;
   app.get('/openapi.json', (_request, response) => {
     openApi ??= new Documentation({
-      routing,
+      routing: describedRouting(),
       config,
       title: 'Endurance Quest Tracker',
       version: VERSION,

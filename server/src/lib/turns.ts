@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { Refusal } from '@eqt/core/refusal';
 import { eq, sql } from 'drizzle-orm';
 import type { Services } from './services';
@@ -35,9 +34,6 @@ export async function turnsTaken(db: Db, id: string): Promise<number> {
   if (!row) throw gone();
   return row.changes;
 }
-
-/** The embedded database never yields by itself, and requests must get their turn. */
-export const letOthersIn = (): Promise<void> => setImmediate();
 
 /**
  * One athlete's writes take turns. Revisions are drawn only under this lock, so they commit

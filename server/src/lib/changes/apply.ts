@@ -6,7 +6,8 @@ import {
 import type { Change, Changes } from '@eqt/core/changes/change';
 import type { Effects } from '@eqt/core/changes/context';
 import type { Db } from '../db/types';
-import { letOthersIn, takeTurn, turnsTaken, type Turn } from '../turns';
+import { withRest } from '../pacing';
+import { takeTurn, turnsTaken, type Turn } from '../turns';
 import { notify } from '../notifications/notify';
 import type { Services } from '../services';
 import { draftOver } from './draft';
@@ -58,11 +59,13 @@ async function commitDrafted<Type extends keyof Changes>(
   const { db, clock } = services;
   const turnsBefore = await turnsTaken(db, userId);
   const draft = draftOver(postgresStore(db, userId));
-  const drafted = await applyChange<Type>(
-    { store: draft.store, userId, now: clock.now(), checksDates: true },
-    change,
-  );
-  await letOthersIn();
+  const setting = {
+    store: draft.store,
+    userId,
+    now: clock.now(),
+    checksDates: true,
+  };
+  const drafted = await withRest(() => applyChange<Type>(setting, change));
   return takeTurn(services, userId, async (tx, turn) => {
     if ((await turnsTaken(tx, userId)) !== turnsBefore + 1)
       return applyInTurn<Type>(tx, turn, change);

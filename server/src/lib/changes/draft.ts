@@ -1,6 +1,6 @@
 import type { Badge, Enrollment, Quest } from '@eqt/core/api/quests';
 import type { Store } from '@eqt/core/changes/store';
-import { letOthersIn } from '../turns';
+import { withRest } from '../pacing';
 
 export interface Draft {
   /** Reads the stored rows, and keeps what is written to itself. */
@@ -26,11 +26,7 @@ export function draftOver(stored: Store): Draft {
   return {
     store: {
       ...stored,
-      async outlines(span) {
-        const rows = await stored.outlines(span);
-        await letOthersIn();
-        return rows;
-      },
+      outlines: span => withRest(() => stored.outlines(span)),
       quest: async id => quests.get(id) ?? stored.quest(id),
       enrollments: async which => [
         ...(await stored.enrollments(which)).filter(

@@ -36,6 +36,14 @@ const unfinished = prepared(db =>
     .prepare('unfinished_enrollments'),
 );
 
+const attemptsOf = prepared(db =>
+  db
+    .select(attempt)
+    .from(attempts)
+    .where(eq(attempts.userId, sql.placeholder('userId')))
+    .prepare('attempts_of_athlete'),
+);
+
 const writeQuests = rowWriter(quests);
 const writeEnrollments = rowWriter(enrollments);
 const writeAttempts = rowWriter(attempts);
@@ -75,8 +83,7 @@ export const postgresStore = (tx: Db, userId: string): Store => ({
           .select(enrollment)
           .from(enrollments)
           .where(eq(enrollments.userId, userId)),
-  attempts: () =>
-    tx.select(attempt).from(attempts).where(eq(attempts.userId, userId)),
+  attempts: () => attemptsOf(tx).execute({ userId }),
 
   putActivities: rows => writeActivities(tx, rows),
   putQuests: rows =>

@@ -1,6 +1,7 @@
 import { instantSchema } from '@eqt/core/api/common';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Intake } from '../../changes/imports';
+import { prepared } from '../../db/prepared';
 import { importRows } from '../../db/schema/imports';
 import type { Db } from '../../db/types';
 import { tidy } from './admit';
@@ -70,7 +71,19 @@ export async function seenKeys(
   return new Set(rows.map(({ key }) => key));
 }
 
-/** One JSON parameter costs far less than a parameter for each cell. */
+// One JSON parameter costs far less than a parameter for each cell.
+const insertLines = prepared(db =>
+  db
+    .insert(importRows)
+    .select(
+      sql`
+      select ${sql.placeholder('importId')}::uuid, * from json_to_recordset(${sql.placeholder('rows')}::text::json)
+      as given(key text, position int, outcome text, "activityId" uuid, title text, file text,
+        "startedAt" timestamptz, "distanceM" float8, "elevGainM" float8, match text, reason text)`,
+    )
+    .prepare('write_import_rows'),
+);
+
 export async function writeLines(
   tx: Db,
   importId: string,
@@ -78,13 +91,10 @@ export async function writeLines(
   lines: Line[],
 ): Promise<void> {
   const rows = lines.map((line, index) => ({
-    ...line,
     position: before + index + 1,
+    ...line,
   }));
-  await tx.insert(importRows).select(sql`
-    select ${importId}::uuid, * from json_to_recordset(${JSON.stringify(rows)}::text::json)
-    as given(key text, position int, outcome text, "activityId" uuid, title text, file text,
-      "startedAt" timestamptz, "distanceM" float8, "elevGainM" float8, match text, reason text)`);
+  await insertLines(tx).execute({ importId, rows: JSON.stringify(rows) });
 }
 
 /** A later batch can cover what an earlier one brought, or free it. Gives the lines that moved. */

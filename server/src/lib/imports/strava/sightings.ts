@@ -3,6 +3,7 @@ import { seesPrivate } from '@eqt/core/strava/scope';
 import { toInstant } from '@eqt/core/time';
 import { and, eq, gt, gte, isNull, lt, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
+import { prepared } from '../../db/prepared';
 import { activities } from '../../db/schema/activities';
 import { importedWalks as walks } from '../../db/schema/imports';
 import { stravaSightings as sightings } from '../../db/schema/strava';
@@ -141,22 +142,16 @@ export async function withdrawn(
   return rows.map(row => row.id);
 }
 
-export async function recordSightings(
-  tx: Db,
-  link: StoredLink,
-  taskId: number,
-  listed: Listed[],
-): Promise<void> {
-  const manualById = new Map(
-    listed.flatMap(({ id, manual }) => (id ? [[id, manual]] : [])),
-  );
-  await tx
+const { placeholder } = sql;
+
+const upsertSightings = prepared(db =>
+  db
     .insert(sightings)
     .select(
       sql`
-      select ${link.userId}::uuid, key, ${link.athleteId}::bigint, ${seesPrivate(link.scope)}::boolean,
-        ${taskId}::bigint, value::boolean
-      from json_each_text(${JSON.stringify(Object.fromEntries(manualById))}::text::json)`,
+      select ${placeholder('userId')}::uuid, id, ${placeholder('athleteId')}::bigint,
+        ${placeholder('seesPrivate')}::boolean, ${placeholder('taskId')}::bigint, manual
+      from unnest(${placeholder('ids')}::text[], ${placeholder('manual')}::boolean[]) as listed(id, manual)`,
     )
     .onConflictDoUpdate({
       target: [sightings.userId, sightings.externalId],
@@ -165,7 +160,27 @@ export async function recordSightings(
         trackless: sql`${sightings.trackless} or excluded.trackless`,
         taskId: sql`greatest(${sightings.taskId}, excluded.task_id)`,
       },
-    });
+    })
+    .prepare('record_sightings'),
+);
+
+export async function recordSightings(
+  tx: Db,
+  { userId, athleteId, scope }: StoredLink,
+  taskId: number,
+  listed: Listed[],
+): Promise<void> {
+  const manualById = new Map(
+    listed.flatMap(({ id, manual }) => (id ? [[id, manual]] : [])),
+  );
+  await upsertSightings(tx).execute({
+    userId,
+    athleteId,
+    taskId,
+    seesPrivate: seesPrivate(scope),
+    ids: [...manualById.keys()],
+    manual: [...manualById.values()],
+  });
 }
 
 export const sightingOf = async (

@@ -1,6 +1,7 @@
 import type { Span } from '@eqt/core/duplicates/spans';
 import { toInstant } from '@eqt/core/time';
 import type { Db } from '../../db/types';
+import { partsByTime } from '../../pacing';
 import type { Turn } from '../../turns';
 import type { Services } from '../../services';
 import { takeBack, takeIn } from '../report/batch';
@@ -59,6 +60,8 @@ async function store(
   );
 }
 
+const inParts = partsByTime(50);
+
 const list: Step = async (reader, task) => {
   const listing = task.place!;
   const page = listing.page!;
@@ -67,9 +70,18 @@ const list: Step = async (reader, task) => {
   const listed = readRows(body);
   const wanted = listed.filter(row => mayLieIn(row, listing));
   const place = placeAfter(listing, listed);
-  return advance(reader.services, task, { place }, (tx, turn) =>
-    store(tx, turn, task, link, wanted),
-  );
+  let moved: StravaTask | undefined;
+  // A part that is stored again after a restart changes nothing.
+  for await (const { part, isLast } of inParts(wanted)) {
+    moved = await advance(
+      reader.services,
+      task,
+      isLast ? { place } : {},
+      (tx, turn) => store(tx, turn, task, link, part),
+    );
+    if (!moved) break;
+  }
+  return moved;
 };
 
 async function mirror(

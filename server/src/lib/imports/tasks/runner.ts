@@ -2,7 +2,7 @@ import { SECOND_MS, toInstant } from '@eqt/core/time';
 import { and, eq, inArray, lte, type SQL } from 'drizzle-orm';
 import { imports, importTasks } from '../../db/schema/imports';
 import type { Services } from '../../services';
-import { letOthersIn } from '../../turns';
+import { letOthersIn } from '../../pacing';
 import { handleFailure, ownFaultOf, stop } from './setback';
 import type { Source } from './source';
 import { advance, TASK_SWEEP, wakeTasks, type Task } from './task';

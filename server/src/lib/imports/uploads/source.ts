@@ -4,7 +4,7 @@ import { MINUTE_MS, SECOND_MS } from '@eqt/core/time';
 import { eq } from 'drizzle-orm';
 import { importTasks } from '../../db/schema/imports';
 import type { Services } from '../../services';
-import { letOthersIn } from '../../turns';
+import { letOthersIn } from '../../pacing';
 import { UploadRefused } from '../files/problems';
 import { readInWorker } from '../files/readInWorker';
 import { takeIn } from '../report/batch';

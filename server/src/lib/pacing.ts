@@ -1,0 +1,46 @@
+// How long work leaves room for other athletes' calls.
+import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
+
+/** Enough for a call to be answered. */
+const LONGEST_REST_MS = 20;
+
+/** The embedded database serves nobody else during a transaction. */
+const LONGEST_PART_MS = 80;
+
+/** The embedded database never yields by itself, and requests must get their turn. */
+export const letOthersIn = (): Promise<void> => setImmediate();
+
+/** Rests for as long as the work took, so that no call waits for two such steps. */
+export async function withRest<Result>(
+  work: () => Promise<Result>,
+): Promise<Result> {
+  const began = performance.now();
+  const result = await work();
+  await sleep(Math.min(LONGEST_REST_MS, performance.now() - began));
+  return result;
+}
+
+/** Gives a way to cut lists into parts that are each soon done, going by how long the last part took. */
+export function partsByTime(
+  firstSize: number,
+): <Item>(items: Item[]) => AsyncGenerator<{ part: Item[]; isLast: boolean }> {
+  let size = firstSize;
+  return async function* (items) {
+    for (let from = 0; ; await letOthersIn()) {
+      const left = items.length - from;
+      const count = Math.ceil(left / Math.ceil(left / size || 1));
+      const began = performance.now();
+      yield {
+        part: items.slice(from, (from += count)),
+        isLast: count === left,
+      };
+      // A short part says more of a transaction's fixed cost than of its items'.
+      if (count >= firstSize)
+        size = Math.max(
+          firstSize,
+          (count * LONGEST_PART_MS) / (performance.now() - began),
+        );
+      if (count === left) return;
+    }
+  };
+}
