@@ -13,8 +13,14 @@ const UNTRANSPILED = [
   'internmap',
 ].join('|');
 
-// These reach no adapter and draw nothing, so a second platform would only repeat them.
-const SAME_ON_BOTH = ['restart', 'storedSamples'];
+// These draw nothing, and reach no adapter but as other tests do, so Android would only repeat them.
+const SAME_ON_BOTH = [
+  'restart',
+  'storedSamples',
+  'quests/totals',
+  'recorder/cuts',
+  'recorder/timeline',
+];
 
 const project = platform => ({
   preset: `jest-expo/${platform}`,
@@ -26,8 +32,8 @@ const project = platform => ({
   ],
   testPathIgnorePatterns:
     platform === 'android' ? SAME_ON_BOTH.map(name => `/${name}.test`) : [],
-  // Reading a global through jest's sandbox is slow, which would skew the benchmarks.
-  sandboxInjectedGlobals: process.env.BENCH ? ['Math', 'String'] : [],
+  // Reading a global through jest's sandbox is slow.
+  sandboxInjectedGlobals: ['Math', 'String'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
   moduleNameMapper: { '^~/(.*)$': '<rootDir>/src/$1' },
   transform: {

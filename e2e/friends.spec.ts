@@ -2,6 +2,7 @@ import { HOUR_MS } from '@eqt/core/time';
 import type { Page } from '@playwright/test';
 import { join, RUN_100_KM, runAt, save } from '../server/test/support/fixtures';
 import { ask, befriend } from '../server/test/support/friends';
+import { WHOLE_BROWSER } from './support/chromium.mjs';
 import {
   test as base,
   button,
@@ -20,7 +21,7 @@ const test = base.extend<{ otherPage: Page }>({
     await context.close();
   },
 });
-test.use({ permissions: ['notifications'] });
+test.use({ launchOptions: WHOLE_BROWSER, permissions: ['notifications'] });
 
 const banner = (page: Page) =>
   page.getByRole('alert', { name: 'Notification' });

@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './support/chromium.mjs';
+import { LIGHT_BROWSER } from './support/chromium.mjs';
 
 export default defineConfig({
   testMatch: process.env.BENCH ? 'bench/*.bench.ts' : '*.spec.ts',
@@ -16,6 +16,6 @@ export default defineConfig({
     timezoneId: 'Europe/Paris',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: LIGHT_BROWSER,
   },
 });

@@ -1,32 +1,75 @@
-// Every check. `npm test -- lint unit` runs only the steps named.
-import { runSideBySide } from './lanes.mjs';
-import { prepareTestTools } from './testTools.mjs';
+// Every check. `npm test -- lint unit` runs only the steps named, and `npm test -- ci` adds those of CI.
+import { availableParallelism } from 'node:os';
+import { runJobs } from './jobs.mjs';
+import { chromium, sqlite, webBuild } from './tools.mjs';
+
+const names = process.argv.slice(2);
+const inCi = names.includes('ci');
+
+/** A test runner's share of the cores. */
+const cores = Math.ceil(
+  availableParallelism() / (inCi || !names.length ? 4 : 2),
+);
 
 const CYCLES =
   'npx dpdm --no-tree --no-warning --no-progress --exit-code circular:1';
+const ON_POSTGRES = 'npx tsx utils/src/postgres/run.ts';
 
+// The longest come first, so that the cores stay busy to the end.
 const STEPS = {
+  browser: [
+    {
+      // PostgreSQL gives each test its empty database sooner than the embedded one does.
+      run: `${inCi ? `${ON_POSTGRES} ` : ''}npx playwright test -c e2e --workers ${cores + 1}`,
+      needs: [webBuild, chromium],
+      cores: cores + 1,
+    },
+  ],
+  unit: [
+    { run: `npx vitest run --maxWorkers ${cores}`, needs: [sqlite], cores },
+  ],
+  // Apart, so that no two workers compile the same files.
+  phone: ['ios', 'android'].map(platform => ({
+    run: `npm exec -w app -- jest --selectProjects ${platform} --maxWorkers ${cores}`,
+    needs: [sqlite],
+    cores,
+  })),
+  bundles: [{ run: 'npx tsx utils/src/checkBundles.ts' }],
+  postgres: [
+    {
+      run: `${ON_POSTGRES} npx vitest run --mode postgres --maxWorkers ${cores}`,
+      needs: [sqlite],
+      cores,
+    },
+  ],
+  install: [{ run: 'node .ci/package.mjs', needs: [webBuild] }],
+  real: [
+    { run: 'node .ci/accuracy.mjs "$SHARED_DIR"' },
+    { run: 'npx tsx .ci/files.mjs "$SHARED_DIR"' },
+  ],
   lint: [
-    'npx eslint --max-warnings 0 .',
-    'npx prettier --check --log-level warn .',
-    'node scripts/strings.mjs --check',
+    { run: 'npx eslint --max-warnings 0 .' },
+    { run: 'npx prettier --check --log-level warn .' },
+    { run: 'node scripts/strings.mjs --check' },
   ],
-  types: ['npx tsc', 'npx tsc -p app'],
+  types: [{ run: 'npx tsc -p app' }, { run: 'npx tsc' }],
   cycles: [
-    `${CYCLES} "{core,server,utils}/src/**/*.ts"`,
-    `${CYCLES} --tsconfig app/tsconfig.json "app/src/**/*.{ts,tsx}"`,
+    { run: `${CYCLES} "{core,server,utils}/src/**/*.ts"` },
+    { run: `${CYCLES} --tsconfig app/tsconfig.json "app/src/**/*.{ts,tsx}"` },
   ],
-  unit: ['npx vitest run'],
-  phone: ['npm exec -w app -- jest'],
-  bundles: ['npx tsx utils/src/checkBundles.ts'],
-  browser: ['npx playwright test -c e2e'],
 };
 
-const TESTS = ['unit', 'phone', 'browser'];
+/** Whether a step runs without being named. */
+const isUsual = name =>
+  ({
+    postgres: inCi,
+    install: inCi,
+    real: inCi && 'SHARED_DIR' in process.env,
+  })[name] ?? true;
 
-const chosen =
-  process.argv.length > 2 ? process.argv.slice(2) : Object.keys(STEPS);
-const unknown = chosen.find(name => !Object.hasOwn(STEPS, name));
+const unknown = names.find(
+  name => name !== 'ci' && !Object.hasOwn(STEPS, name),
+);
 if (unknown) {
   console.error(
     `There is no step "${unknown}". The steps are: ${Object.keys(STEPS).join(', ')}.`,
@@ -34,14 +77,13 @@ if (unknown) {
   process.exit(2);
 }
 
-if (chosen.some(name => TESTS.includes(name))) prepareTestTools();
-
-const commandsOf = names => names.flatMap(name => STEPS[name]);
-const failed = await runSideBySide({
-  front: commandsOf(chosen.filter(name => TESTS.includes(name))),
-  behind: commandsOf(chosen.filter(name => !TESTS.includes(name))),
-});
+const chosen = Object.keys(STEPS).filter(name =>
+  inCi || !names.length ? isUsual(name) : names.includes(name),
+);
+const failed = await runJobs(chosen.flatMap(name => STEPS[name]));
 console.log(
-  failed.length ? `\nFailed:\n${failed.join('\n')}` : '\nEvery step passed.',
+  failed.length
+    ? `Failed, or not run:\n${failed.map(job => job.run).join('\n')}`
+    : 'Every step passed.',
 );
 process.exit(failed.length ? 1 : 0);

@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import axe from 'axe-core';
 
 const SHOTS = fileURLToPath(new URL('../shots/', import.meta.url));
 const ROLES = [
@@ -30,17 +30,25 @@ async function smallTargets(page: Page): Promise<string[]> {
   );
 }
 
+async function accessFaults(page: Page): Promise<string[]> {
+  // Loading axe takes longer than running it, so each page does that once.
+  if (await page.evaluate('!window.axe')) await page.evaluate(axe.source);
+  return page.evaluate(async () => {
+    const { violations } = await window.axe.run({
+      runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'],
+      resultTypes: ['violations'],
+    });
+    return violations.flatMap(({ id, nodes }) =>
+      nodes.map(node => `${id}: ${node.html.slice(0, 200)}`),
+    );
+  });
+}
+
 /** Saves a picture of the screen in e2e/shots, and checks its access rules and the size of its controls. */
 export async function inspect(page: Page, name: string): Promise<void> {
   await page.evaluate(() => document.fonts.ready);
   await page.screenshot({ path: `${SHOTS}${name}.png` });
-  const { violations } = await new AxeBuilder({ page })
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
-    .analyze();
-  const faults = violations.flatMap(({ id, nodes }) =>
-    nodes.map(node => `${id}: ${node.html.slice(0, 200)}`),
-  );
-  expect.soft(faults, `access rules on ${name}`).toEqual([]);
+  expect.soft(await accessFaults(page), `access rules on ${name}`).toEqual([]);
   expect
     .soft(await smallTargets(page), `controls under 44 pt on ${name}`)
     .toEqual([]);

@@ -33,6 +33,8 @@ test.each(samples)(
   'a database stored as %s migrates, reads the same and goes on counting',
   async sample => {
     const held = JSON.parse(readFileSync(`${folder}${sample}.json`, 'utf8'));
+    // Its sums are worked out again under later rules.
+    for (const { tally } of held.enrollments) delete tally?.rulesVersion;
     const storage = await blankStorage();
     onTestFinished(storage.remove);
     await operate(readSettings(storage.env), [

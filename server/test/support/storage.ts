@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
-import { cp, mkdtemp, rename, rm } from 'node:fs/promises';
+import { cpSync, existsSync } from 'node:fs';
+import { mkdtemp, rename, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
@@ -43,7 +43,7 @@ async function embeddedTemplate(): Promise<string> {
 
 export async function embeddedStorage(): Promise<Storage> {
   const DATA_DIR = await tempFolder();
-  await cp(await embeddedTemplate(), join(DATA_DIR, 'database'), {
+  cpSync(await embeddedTemplate(), join(DATA_DIR, 'database'), {
     recursive: true,
   });
   return { env: { DATA_DIR }, remove: () => removeFolder(DATA_DIR) };

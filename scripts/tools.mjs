@@ -1,0 +1,11 @@
+// Jobs that get ready what the tests and benchmarks need beyond the packages.
+
+export const sqlite = {
+  run: `node -e "try { require('better-sqlite3')(':memory:') } catch { process.exit(1) }" || npm rebuild better-sqlite3`,
+  // Where it has to be compiled, this takes half as long as the default, and runs nearly as fast.
+  env: { CFLAGS: '-O1' },
+};
+
+export const chromium = { run: 'node scripts/installChromium.mjs', cores: 0 };
+
+export const webBuild = { run: 'node scripts/buildWeb.mjs' };
