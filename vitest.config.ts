@@ -44,6 +44,7 @@ export default defineConfig(({ mode }) => ({
   },
   test: {
     projects: [project('shared', false, mode), project('alone', true, mode)],
+    globalSetup: 'server/test/support/buildFirst.ts',
     setupFiles: ['core/test/seed.ts'],
     testTimeout: 120_000,
     hookTimeout: 120_000,

@@ -19,6 +19,7 @@ const SAME_ON_BOTH = [
   'storedSamples',
   'quests/totals',
   'recorder/cuts',
+  'recorder/kills',
   'recorder/timeline',
 ];
 

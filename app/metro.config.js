@@ -1,6 +1,7 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
+config.transformer.minifierPath = require.resolve('./minifier');
 // expo-sqlite runs as WebAssembly in the browser.
 config.resolver.assetExts.push('wasm');
 

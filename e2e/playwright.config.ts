@@ -3,6 +3,7 @@ import { LIGHT_BROWSER } from './support/chromium.mjs';
 
 export default defineConfig({
   testMatch: process.env.BENCH ? 'bench/*.bench.ts' : '*.spec.ts',
+  globalSetup: '../server/test/support/buildFirst.ts',
   outputDir: 'test-results',
   timeout: 240_000,
   expect: { timeout: 30_000 },

@@ -1,4 +1,5 @@
 import { chromium } from '@playwright/test';
+import { WHOLE_BROWSER } from './support/chromium.mjs';
 import {
   button,
   expect,
@@ -114,14 +115,13 @@ test("the browser's own location is explained while refused, and recorded once a
 
 test('Check 3: a killed browser reopens on the paused recording, with its points', async ({
   server,
-  launchOptions,
   viewport,
 }, testInfo) => {
   const athlete = await server.signUp('Ada');
   async function launch() {
     const context = await chromium.launchPersistentContext(
       testInfo.outputPath('profile'),
-      { ...launchOptions, viewport, baseURL: server.url },
+      { ...WHOLE_BROWSER, viewport, baseURL: server.url },
     );
     await installGps(context);
     return { context, page: context.pages()[0] };

@@ -38,7 +38,8 @@ export async function runJobs(wanted) {
   const coresOf = job => job.cores ?? 1;
 
   for (;;) {
-    let free = availableParallelism();
+    // One more, since every job spends some of its time waiting.
+    let free = availableParallelism() + 1;
     for (const job of running.keys()) free -= coresOf(job);
     for (const job of waiting) {
       if (free <= 0 || job.needs?.some(need => !passed.has(need))) continue;

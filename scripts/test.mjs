@@ -1,7 +1,7 @@
 // Every check. `npm test -- lint unit` runs only the steps named, and `npm test -- ci` adds those of CI.
 import { availableParallelism } from 'node:os';
 import { runJobs } from './jobs.mjs';
-import { chromium, sqlite, webBuild } from './tools.mjs';
+import { chromium, serverBuild, sqlite, webBuild } from './tools.mjs';
 
 const names = process.argv.slice(2);
 const inCi = names.includes('ci');
@@ -17,35 +17,39 @@ const ON_POSTGRES = 'npx tsx utils/src/postgres/run.ts';
 
 // The longest come first, so that the cores stay busy to the end.
 const STEPS = {
+  // Apart, so that no two workers compile the same files.
+  phone: ['ios', 'android'].map(platform => ({
+    run: `npm exec -w app -- jest --selectProjects ${platform} --maxWorkers ${cores}`,
+    needs: [sqlite, serverBuild],
+    cores,
+  })),
   browser: [
     {
       // PostgreSQL gives each test its empty database sooner than the embedded one does.
       run: `${inCi ? `${ON_POSTGRES} ` : ''}npx playwright test -c e2e --workers ${cores + 1}`,
-      needs: [webBuild, chromium],
+      needs: [webBuild, serverBuild, chromium],
       cores: cores + 1,
     },
   ],
   unit: [
-    { run: `npx vitest run --maxWorkers ${cores}`, needs: [sqlite], cores },
+    {
+      run: `npx vitest run --maxWorkers ${cores}`,
+      needs: [sqlite, serverBuild],
+      cores,
+    },
   ],
-  // Apart, so that no two workers compile the same files.
-  phone: ['ios', 'android'].map(platform => ({
-    run: `npm exec -w app -- jest --selectProjects ${platform} --maxWorkers ${cores}`,
-    needs: [sqlite],
-    cores,
-  })),
   bundles: [{ run: 'npx tsx utils/src/checkBundles.ts' }],
   postgres: [
     {
       run: `${ON_POSTGRES} npx vitest run --mode postgres --maxWorkers ${cores}`,
-      needs: [sqlite],
+      needs: [sqlite, serverBuild],
       cores,
     },
   ],
-  install: [{ run: 'node .ci/package.mjs', needs: [webBuild] }],
+  install: [{ run: 'node .ci/package.mjs', needs: [webBuild, serverBuild] }],
   real: [
     { run: 'node .ci/accuracy.mjs "$SHARED_DIR"' },
-    { run: 'npx tsx .ci/files.mjs "$SHARED_DIR"' },
+    { run: 'npx tsx .ci/files.mjs "$SHARED_DIR"', needs: [serverBuild] },
   ],
   lint: [
     { run: 'npx eslint --max-warnings 0 .' },
@@ -86,4 +90,4 @@ console.log(
     ? `Failed, or not run:\n${failed.map(job => job.run).join('\n')}`
     : 'Every step passed.',
 );
-process.exit(failed.length ? 1 : 0);
+process.exitCode = failed.length ? 1 : 0;

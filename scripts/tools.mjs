@@ -9,3 +9,5 @@ export const sqlite = {
 export const chromium = { run: 'node scripts/installChromium.mjs', cores: 0 };
 
 export const webBuild = { run: 'node scripts/buildWeb.mjs' };
+
+export const serverBuild = { run: 'node scripts/buildServer.mjs' };

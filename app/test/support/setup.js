@@ -45,6 +45,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// Android's ripple looks for a native view, and the test renderer has none.
+const { warn } = console;
+console.warn = (message, ...rest) =>
+  /^Touchable: Unable to find/.test(message) || warn(message, ...rest);
+
+// React takes a stack for each element that it makes, which is slow at jest's depth of 100.
+Error.stackTraceLimit = 20;
+
 // redux-persist writes one slice at each tick of an interval, and clears that only once it is done.
 afterAll(async () => {
   for (let tick = 0; tick < 10; tick++)

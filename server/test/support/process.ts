@@ -1,8 +1,8 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { fileURLToPath } from 'node:url';
+import { bundled } from '../../src/lib/paths';
 
-const COMMAND = fileURLToPath(new URL('../../src/index.ts', import.meta.url));
+const COMMAND = await bundled('index');
 
 type Env = Record<string, string | undefined>;
 
@@ -18,8 +18,9 @@ function launch(
   args: string[],
   env: Env,
 ): { child: ChildProcess; ended: Promise<Ending> } {
-  // Only the given settings reach it, whatever the shell has set.
-  const child = spawn(process.execPath, ['--import=tsx', script, ...args], {
+  const loader = script.endsWith('.ts') ? ['--import=tsx'] : [];
+  const child = spawn(process.execPath, [...loader, script, ...args], {
+    // Only the given settings reach it, whatever the shell has set.
     env: { PATH: process.env.PATH, PORT: '0', ...env },
   });
   let output = '';

@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { operate } from '../../../server/src/commands/operate';
+import { bundled } from '@eqt/server/lib/paths';
 import { readSettings } from '../../../server/src/lib/settings';
 import { freshStorage } from '../../../server/test/support/storage';
 
@@ -18,11 +19,10 @@ export async function startMortalServer() {
       RATE_LIMIT_FACTOR: '1000',
       LOG_LEVEL: 'error',
     };
-    child = spawn(
-      process.execPath,
-      ['--import', 'tsx', 'server/src/index.ts', '--api-only'],
-      { env, stdio: ['ignore', 'pipe', 'inherit'] },
-    );
+    child = spawn(process.execPath, [await bundled('index'), '--api-only'], {
+      env,
+      stdio: ['ignore', 'pipe', 'inherit'],
+    });
     const [output] = await once(child.stdout, 'data');
     child.stdout.pipe(process.stdout);
     return /http:\S+/.exec(String(output))[0];

@@ -1,6 +1,6 @@
 import { on } from 'node:events';
 import { Worker } from 'node:worker_threads';
-import { workerPath } from '../../paths';
+import { bundled } from '../../paths';
 import { FILE_LIMITS } from './limits';
 import { UploadRefused } from './problems';
 import type { ReaderMessage, ReaderTask, Step, Upload } from './upload';
@@ -14,7 +14,7 @@ async function* stepsFromWorker(
   heapMb: number,
   signal?: AbortSignal,
 ): AsyncGenerator<Step> {
-  const worker = new Worker(workerPath('imports/files/worker'), {
+  const worker = new Worker(await bundled('worker'), {
     workerData: task,
     execArgv: [],
     resourceLimits: { maxOldGenerationSizeMb: heapMb },

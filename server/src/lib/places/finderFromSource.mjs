@@ -1,3 +1,0 @@
-import { tsImport } from 'tsx/esm/api';
-
-export default (await tsImport('./finder.ts', import.meta.url)).default;
