@@ -14,13 +14,13 @@ const needsOwnProcess = file =>
     readFileSync(new URL(file, import.meta.url), 'utf8'),
   );
 
-// These run no statement that the others don't, and nothing side by side, so PostgreSQL would only repeat them.
+// These run no statement that the others don't, so PostgreSQL would only repeat them.
 const SAME_ON_POSTGRES = [
   /^core\//,
   /^utils\/test\/(?!(goals|stores\.property|twins|twoPhones)\.)/,
   /\/(command|embedded|expeditions|folderLock|gazetteer|pacing|routing|secrets)\.test/,
   /\/files\/(?!(databaseRestart|revisions|upload)\.)/,
-  /\/strava\/(outings|paging|rows)\./,
+  /\/strava\/(following|outings|paging|rows|setbacks)\./,
 ];
 
 const project = (name, isolate, mode) => ({

@@ -13,11 +13,12 @@ const UNTRANSPILED = [
   'internmap',
 ].join('|');
 
-// These draw nothing, and reach no adapter but as other tests do, so Android would only repeat them.
+// Others draw and reach all that these do, so Android would only repeat them.
 const SAME_ON_BOTH = [
+  'queries',
   'restart',
   'storedSamples',
-  'quests/totals',
+  'totals',
   'recorder/cuts',
   'recorder/kills',
   'recorder/timeline',

@@ -27,31 +27,31 @@ const withNeeds = jobs =>
   jobs.flatMap(job => [...withNeeds(job.needs ?? []), job]);
 
 /**
- * Runs the jobs and those that they need, side by side, as cores come free and in the order given.
- * Gives those that failed, or could not start since another did.
+ * Runs the jobs and those that they need, side by side. A job waits for cores only behind those that
+ * come before it. Gives those that failed, or could not start since another did.
  */
 export async function runJobs(wanted) {
-  const waiting = new Set(withNeeds(wanted));
+  const jobs = [...new Set(withNeeds(wanted))];
   const running = new Map();
-  const passed = new Set();
-  const failed = [];
-  const coresOf = job => job.cores ?? 1;
+  const passed = new Map();
+
+  function start(job) {
+    const ended = succeeds(job, wanted.length === 1).then(ok => {
+      running.delete(job);
+      passed.set(job, ok);
+    });
+    running.set(job, ended);
+  }
 
   for (;;) {
     // One more, since every job spends some of its time waiting.
     let free = availableParallelism() + 1;
-    for (const job of running.keys()) free -= coresOf(job);
-    for (const job of waiting) {
-      if (free <= 0 || job.needs?.some(need => !passed.has(need))) continue;
-      waiting.delete(job);
-      free -= coresOf(job);
-      const ended = succeeds(job, wanted.length === 1).then(ok => {
-        running.delete(job);
-        return ok ? passed.add(job) : failed.push(job);
-      });
-      running.set(job, ended);
+    for (const job of jobs.filter(job => !passed.has(job))) {
+      const isReady = (job.needs ?? []).every(need => passed.get(need));
+      if (isReady && free > 0 && !running.has(job)) start(job);
+      if (running.has(job)) free -= job.cores ?? 1;
     }
-    if (running.size === 0) return [...failed, ...waiting];
+    if (running.size === 0) return jobs.filter(job => !passed.get(job));
     await Promise.race(running.values());
   }
 }

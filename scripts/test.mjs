@@ -1,7 +1,7 @@
 // Every check. `npm test -- lint unit` runs only the steps named, and `npm test -- ci` adds those of CI.
 import { availableParallelism } from 'node:os';
 import { runJobs } from './jobs.mjs';
-import { chromium, serverBuild, sqlite, webBuild } from './tools.mjs';
+import { chromium, ROOMY, serverBuild, sqlite, webBuild } from './tools.mjs';
 
 const names = process.argv.slice(2);
 const inCi = names.includes('ci');
@@ -20,6 +20,7 @@ const STEPS = {
   // Apart, so that no two workers compile the same files.
   phone: ['ios', 'android'].map(platform => ({
     run: `npm exec -w app -- jest --selectProjects ${platform} --maxWorkers ${cores}`,
+    env: ROOMY,
     needs: [sqlite, serverBuild],
     cores,
   })),
@@ -38,7 +39,7 @@ const STEPS = {
       cores,
     },
   ],
-  bundles: [{ run: 'npx tsx utils/src/checkBundles.ts' }],
+  bundles: [{ run: 'npx tsx utils/src/checkBundles.ts', env: ROOMY }],
   postgres: [
     {
       run: `${ON_POSTGRES} npx vitest run --mode postgres --maxWorkers ${cores}`,
@@ -52,11 +53,14 @@ const STEPS = {
     { run: 'npx tsx .ci/files.mjs "$SHARED_DIR"', needs: [serverBuild] },
   ],
   lint: [
-    { run: 'npx eslint --max-warnings 0 .' },
-    { run: 'npx prettier --check --log-level warn .' },
+    { run: 'npx eslint --max-warnings 0 .', env: ROOMY },
+    { run: 'npx prettier --check --log-level warn .', env: ROOMY },
     { run: 'node scripts/strings.mjs --check' },
   ],
-  types: [{ run: 'npx tsc -p app' }, { run: 'npx tsc' }],
+  types: [
+    { run: 'npx tsc -p app', env: ROOMY },
+    { run: 'npx tsc', env: ROOMY },
+  ],
   cycles: [
     { run: `${CYCLES} "{core,server,utils}/src/**/*.ts"` },
     { run: `${CYCLES} --tsconfig app/tsconfig.json "app/src/**/*.{ts,tsx}"` },

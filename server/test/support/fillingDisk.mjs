@@ -11,4 +11,4 @@ fs.writeSync = (fd, ...rest) => {
   return writeSync(fd, ...rest);
 };
 syncBuiltinESMExports();
-await import('../../src/index.ts');
+await import('../../dist/bin/index.js');
