@@ -5,7 +5,7 @@ import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
 const LONGEST_REST_MS = 20;
 
 /** The embedded database serves nobody else during a transaction. */
-const LONGEST_PART_MS = 80;
+const LONGEST_PART_MS = 60;
 
 /** The embedded database never yields by itself, and requests must get their turn. */
 export const letOthersIn = (): Promise<void> => setImmediate();

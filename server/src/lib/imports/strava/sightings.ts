@@ -1,7 +1,7 @@
 import type { Span } from '@eqt/core/duplicates/spans';
 import { seesPrivate } from '@eqt/core/strava/scope';
-import { toInstant } from '@eqt/core/time';
-import { and, eq, gt, gte, isNull, lt, sql, type SQL } from 'drizzle-orm';
+import { DAY_MS, toInstant } from '@eqt/core/time';
+import { and, eq, gte, isNull, lt, min, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { prepared } from '../../db/prepared';
 import { activities } from '../../db/schema/activities';
@@ -13,7 +13,7 @@ import type { Task } from '../tasks/task';
 import type { StoredLink } from './link';
 import type { Listed } from './rows';
 
-const CHECKED_AT_ONCE = 3000;
+const CHECKED_AT_ONCE_MS = 365 * DAY_MS;
 const SUSPECTS_AT_ONCE = 20;
 
 export const HELD_FROM_API = sql`${walks.held} ->> 'origin' = 'api'`;
@@ -55,19 +55,19 @@ export async function firstStretch(
   userId: string,
   { from, to }: Span,
 ): Promise<Span> {
-  const [beyond] = await db
-    .select({ startedAt: activities.startedAt })
+  const [next] = await db
+    .select({ at: min(activities.startedAt) })
     .from(activities)
     .where(
       and(
         eq(activities.userId, userId),
-        gt(activities.startedAt, toInstant(from)),
+        gte(activities.startedAt, toInstant(from)),
       ),
-    )
-    .orderBy(activities.startedAt)
-    .offset(CHECKED_AT_ONCE)
-    .limit(1);
-  return { from, to: beyond ? Math.min(to, Date.parse(beyond.startedAt)) : to };
+    );
+  return {
+    from,
+    to: next?.at ? Math.min(to, Date.parse(next.at) + CHECKED_AT_ONCE_MS) : to,
+  };
 }
 
 /** Strava's ids of the imports in `range` that the task's listing did not show. */
