@@ -36,6 +36,9 @@ const TYPED_WITHIN_MS = 13 * HOUR_MS;
 /** How far the form's default is from most of that day's outings. */
 const FROM_NOON_MS = 8 * HOUR_MS;
 
+/** No outing has more copies, and comparing all of a crowd would cost the square of its size. */
+const MOST_FELLOWS = 10;
+
 const metresOf = ({ activity }: Copy): number => activity.distanceM;
 
 const matters = (
@@ -100,7 +103,7 @@ function askAboutDuplicate(
   }
   if (
     evidence.link(own, standIn)?.basis === 'guess' ||
-    fellows.some(other => mayBeTwo(own, other, evidence))
+    fellows.slice(0, MOST_FELLOWS).some(other => mayBeTwo(own, other, evidence))
   )
     return 'guess';
   // Only the second test reads routes.

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { SAME_AS_REACH_MS } from '../../src/duplicates/copy';
 import { answersFor, partnersOf } from '../../src/duplicates/answers';
 import { A, along, B } from './routes';
-import { filed, history, imported, recorded, typed } from './support';
+import { filed, hidden, history, imported, recorded, typed } from './support';
 
 const MAKERS = {
   phone: recorded,
@@ -191,4 +191,10 @@ test('20,000 rows settle, even when they all overlap', async () => {
     row => !row.duplicateOf,
   );
   expect(counting.map(row => row.id)).toEqual(['id19999']);
+});
+
+test('so do 5,000 uploads of one hidden start', async () => {
+  const rows = Array.from({ length: 5000 }, (_, n) => hidden(`id${n}`, 10));
+  const settled = await history(rows).settleAll();
+  expect(settled.filter(row => !row.duplicateOf)).toHaveLength(1);
 });

@@ -7,7 +7,13 @@ import type { Services } from '../../services';
 import { takeBack, takeIn } from '../report/batch';
 import { saveImportSettings } from '../report/settings';
 import type { Setback, Source } from '../tasks/source';
-import { advance, complete, resumeStopped, type Task } from '../tasks/task';
+import {
+  advance,
+  complete,
+  midStep,
+  resumeStopped,
+  type Task,
+} from '../tasks/task';
 import { limitLiftsAt } from './allowance';
 import { failedWith, StravaFailure } from './failure';
 import { workingLink, type StoredLink } from './link';
@@ -76,7 +82,7 @@ const list: Step = async (reader, task) => {
     moved = await advance(
       reader.services,
       task,
-      isLast ? { place } : {},
+      isLast ? { place } : midStep(task),
       (tx, turn) => store(tx, turn, task, link, part),
     );
     if (!moved) break;

@@ -63,6 +63,12 @@ export const advance = <Place>(
     throw error;
   });
 
+/** The change for a step that has not got to its end, so that its setbacks and crashes still count. */
+export const midStep = ({ failures }: Task): Partial<Omit<Task, 'place'>> => ({
+  failures,
+  crashes: undefined,
+});
+
 /** Ends a task that has done its work. One that was asked for again meanwhile stays, to run once more. */
 export async function complete(
   tx: Db,
