@@ -44,12 +44,15 @@ const saysSomething = ({ choice, sameAs }: Ruling): number =>
 function merged(rows: Settleable[], ...rulings: Ruling[]): Ruling[] {
   return rows
     .flatMap(row => {
-      const { choice, sameAs }: Settleable = Object.assign(
-        { ...row },
+      const ruled: Partial<Ruling> = Object.assign(
+        {},
         ...rulings.filter(({ id }) => id === row.id),
       );
+      const { choice, sameAs } = { ...row, ...ruled };
+      // A choice that another has overruled is made again, since the newest wins.
+      const isRenewed = ruled.choice === 'instead' && row.duplicateOf !== null;
       const edit = {
-        ...(choice !== row.choice && { choice }),
+        ...((choice !== row.choice || isRenewed) && { choice }),
         ...(sameAs !== row.sameAs && { sameAs }),
       };
       return Object.keys(edit).length ? { id: row.id, ...edit } : [];

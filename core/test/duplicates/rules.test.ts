@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { answersFor } from '../../src/duplicates/answers';
 import { overruledBy } from '../../src/duplicates/choice';
 import {
   filed,
@@ -253,5 +254,23 @@ test.each([60, 500_000])(
     await table.write(typed('years', 0, 3650 * DAY, 10, { moving }));
     expect(Math.max(...table.loads)).toBeLessThan(150);
     expect([...table.rows.values()]).toEqual(await table.settleAll());
+  },
+);
+
+test.each([null, 'instead'])(
+  'choosing a copy whose choice is %s withdraws all that would hide it',
+  async choice => {
+    const table = history();
+    await table.write(imported('longest', '09:00', '20:00', 90));
+    await table.write(
+      imported('first', '07:00', '08:30', 70, { choice: 'instead' }),
+    );
+    await table.write(
+      imported('second', '07:00', '20:00', 60, { choice: 'instead' }),
+    );
+    await table.write(imported('own', '07:00', '08:00', 10, { choice }));
+    const pair = ['own', 'first'].map(id => table.rows.get(id));
+    await table.rule((await answersFor(pair, table)).only[0]);
+    expect(table.rows.get('own').duplicateOf).toBeNull();
   },
 );
