@@ -28,12 +28,15 @@ async function choose(page, server, title) {
   return athlete;
 }
 
-/** Time passes for both. A sync between the two jumps would measure a false offset, so the phone is offline. */
+/**
+ * Time passes for both. A sync between the two jumps would measure a false offset, so the phone is
+ * offline. It jumps first, which a sync that is already under way takes for a slow reply.
+ */
 async function wait(page, clock, ms, phoneMeanwhile?) {
   await page.context().setOffline(true);
-  clock.advance(ms);
   if (phoneMeanwhile) await phoneMeanwhile();
   else await setDeviceClock(page, (await deviceNow(page)) + ms);
+  clock.advance(ms);
   await page.context().setOffline(false);
 }
 
