@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import { RULES_VERSION } from '@eqt/core/rulesVersion';
 import { HOUR_MS } from '@eqt/core/time';
 import { expect, onTestFinished, test } from 'vitest';
 import { operate } from '../src/commands/operate';
@@ -34,7 +35,8 @@ test.each(samples)(
   async sample => {
     const held = JSON.parse(readFileSync(`${folder}${sample}.json`, 'utf8'));
     // Its sums are worked out again under later rules.
-    for (const { tally } of held.enrollments) delete tally?.rulesVersion;
+    for (const { tally } of held.enrollments)
+      if (tally) tally.rulesVersion = RULES_VERSION;
     const storage = await blankStorage();
     onTestFinished(storage.remove);
     await operate(readSettings(storage.env), [

@@ -3,9 +3,10 @@ import { cleanLine, visibleLength } from '../text';
 
 export const idSchema = z.guid('must be a UUID').toLowerCase();
 
-/** An ISO time with any offset, normalised to UTC so that times sort as text. */
+/** Most times come in this form already, and parsing thousands of them is slow. */
 const AS_STORED = /^.{19}\.\d{3}Z$/;
 
+/** An ISO time with any offset, normalised to UTC so that times sort as text. */
 export const instantSchema = z.iso
   .datetime({ offset: true, error: 'must be an ISO time with a zone' })
   .overwrite(text =>

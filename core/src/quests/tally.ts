@@ -1,5 +1,5 @@
 import type { Tally } from '../api/quests';
-import { groupByOverlap, type Span } from '../duplicates/spans';
+import type { Span } from '../duplicates/spans';
 import { RULES_VERSION } from '../rulesVersion';
 import { DAY_MS } from '../time';
 import type { Effort } from './contribution';
@@ -13,14 +13,17 @@ export const periodOf = ({ startedAt }: Pick<Effort, 'startedAt'>): number =>
   Math.floor(Date.parse(startedAt) / PERIOD_MS);
 
 /** From the first millisecond of each run of periods to its last. */
-export const spansOfPeriods = (periods: Iterable<number>): Span[] =>
-  groupByOverlap(
-    // Half a period more, so that neighbours overlap.
-    [...periods].map(period => ({ from: period, to: period + 1.5 })),
-  ).map(({ from, to }) => ({
-    from: from * PERIOD_MS,
-    to: Math.floor(to) * PERIOD_MS - 1,
-  }));
+export function spansOfPeriods(periods: Iterable<number>): Span[] {
+  const spans: Span[] = [];
+  for (const period of [...new Set(periods)].sort((a, b) => a - b)) {
+    const from = period * PERIOD_MS;
+    const to = from + PERIOD_MS - 1;
+    const last = spans.at(-1);
+    if (last?.to === from - 1) last.to = to;
+    else spans.push({ from, to });
+  }
+  return spans;
+}
 
 /** Adds up `credits` by period. They replace what `kept` holds for their periods. */
 export function tallyOf(

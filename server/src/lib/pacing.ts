@@ -26,21 +26,19 @@ export function partsByTime(
 ): <Item>(items: Item[]) => AsyncGenerator<{ part: Item[]; isLast: boolean }> {
   let size = firstSize;
   return async function* (items) {
-    for (let from = 0; ; await letOthersIn()) {
-      const left = items.length - from;
-      const count = Math.ceil(left / Math.ceil(left / size || 1));
+    let left = items;
+    for (;;) {
+      const partsLeft = Math.max(1, Math.ceil(left.length / size));
+      const part = left.slice(0, Math.ceil(left.length / partsLeft));
+      left = left.slice(part.length);
       const began = performance.now();
-      yield {
-        part: items.slice(from, (from += count)),
-        isLast: count === left,
-      };
+      yield { part, isLast: left.length === 0 };
+      const tookMs = performance.now() - began;
       // A short part says more of a transaction's fixed cost than of its items'.
-      if (count >= firstSize)
-        size = Math.max(
-          firstSize,
-          (count * LONGEST_PART_MS) / (performance.now() - began),
-        );
-      if (count === left) return;
+      if (part.length >= firstSize)
+        size = Math.max(firstSize, (part.length * LONGEST_PART_MS) / tookMs);
+      if (left.length === 0) return;
+      await letOthersIn();
     }
   };
 }
