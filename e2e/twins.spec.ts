@@ -55,3 +55,27 @@ test('H14: a double tap on the likely answer gives 40 km, and the buttons stay w
   await button(page, 'Undo my choice').scrollIntoViewIfNeeded();
   await inspect(page, 'activity-pair');
 });
+
+test('a hand entry that the phone saw part of is asked about, and one tap counts it once', async ({
+  page,
+  server,
+  clock,
+}) => {
+  const ada = await server.signUp('Ada');
+  await join(ada, RUN_100_KM, clock.at(-100 * HOUR));
+  await save(
+    ada,
+    runAt(clock.at(-12 * HOUR), { distanceM: 6000, minutes: 30 }),
+  );
+  await save(
+    ada,
+    runAt(clock.at(-7 * HOUR), { distanceM: 12_000, source: 'manual' }),
+  );
+  await signIn(page, ada);
+  await expect(text(page, /one may repeat the other/)).toBeVisible();
+  await inspect(page, 'home-question-part');
+  await button(page, /^Count the typed/).click();
+  await expect
+    .poll(async () => (await ada.pull()).enrollments[0].progress)
+    .toBe(12_000);
+});

@@ -73,7 +73,7 @@ function Copies({
   const likely = likelyOf(copies);
   const bothCount = isAnswered
     ? t('You chose to count both.')
-    : t('Both count for now, but they are much alike.');
+    : t('Both count for now, but one may repeat the other.');
 
   // No answer changes the height of what is above the buttons, so a second tap lands where the first did.
   return (
