@@ -283,6 +283,23 @@ test('a loop is marked on the summary of its run, and can be undone', async () =
   await shows('Your challenge has ended: 1 of 6 loops');
 });
 
+test('"Later" offers the next full hour, though the screen opened days before by the clock', async () => {
+  await signUp();
+  await openApp('Challenges');
+  await press(/4x4x48/);
+  now = new Date(START + 3 * DAY_MS).setHours(16, 20);
+  await shows('At 17:00');
+  await press('Later', 'radio');
+  expect(screen.getByLabelText('Start time')).toHaveDisplayValue('17:00');
+  expect(screen.getByRole('button', { name: 'Start challenge' })).toBeEnabled();
+
+  await user.clear(screen.getByLabelText('Start time'));
+  await user.paste(screen.getByLabelText('Start time'), '21:30');
+  await press('Now', 'radio');
+  await press('Later', 'radio');
+  expect(screen.getByLabelText('Start time')).toHaveDisplayValue('21:30');
+});
+
 test('a 4x4x48 is planned for later, with alerts that pass Sleep Focus and stop with the attempt', async () => {
   const account = await signUp();
   await openApp('Challenges');

@@ -23,7 +23,7 @@ import { Screen } from '~/views/components/screen';
 import { NumberCircle } from '~/views/components/stat/numberCircle';
 import { AppText } from '~/views/components/text';
 import { useAlertOffer } from './alerts';
-import { firstPlan, startOf, StartChoice } from './startChoice';
+import { startOf, StartChoice, type Plan } from './startChoice';
 
 const OPEN_ENDED_ROWS = 6;
 
@@ -42,7 +42,7 @@ export function Confirmation({
   const units = useUnits();
   const now = useNow();
   const taken = !!useChallenges().data?.open.length;
-  const [plan, setPlan] = useState(() => firstPlan(now));
+  const [plan, setPlan] = useState<Plan>({ when: 'now' });
   const alerts = useAlertOffer();
   const planned = startOf(plan, now);
   const inputAt = (time: number): AttemptInput => ({

@@ -8,11 +8,15 @@ import { Choices } from '~/views/components/chip/choices';
 import { Field } from '~/views/components/field';
 import { DateField } from '~/views/components/field/dateField';
 
-export interface Plan {
-  when: 'now' | 'hour' | 'later';
+interface DayAndTime {
   day: Date;
   time: string;
 }
+
+/** What was typed for "Later" is kept while another start is tried. */
+export type Plan =
+  | { when: 'now' | 'hour'; later?: DayAndTime }
+  | { when: 'later'; later: DayAndTime };
 
 /** By the local clock, whose hours begin at half past in some zones. */
 function nextFullHour(now: number): number {
@@ -20,20 +24,22 @@ function nextFullHour(now: number): number {
   return now + HOUR_MS - (local % HOUR_MS);
 }
 
-export function firstPlan(now: number): Plan {
+/** The fields are filled when they first show, since by then an hour may have passed, or the clock been corrected. */
+function choose(when: Plan['when'], { later }: Plan, now: number): Plan {
+  if (when !== 'later') return { when, later };
   const hour = nextFullHour(now);
-  return { when: 'now', day: new Date(hour), time: formatClock(hour) };
+  return {
+    when,
+    later: later ?? { day: new Date(hour), time: formatClock(hour) },
+  };
 }
 
 /** The start, or what is wrong with the typed one. */
-export function startOf(
-  { when, day, time }: Plan,
-  now: number,
-): number | string {
+export function startOf({ when, later }: Plan, now: number): number | string {
   if (when !== 'later') return when === 'now' ? now : nextFullHour(now);
-  const typed = parseTimeOfDay(time);
+  const typed = parseTimeOfDay(later.time);
   if (!('value' in typed)) return t('Start time must look like 20:00.');
-  const start = new Date(day).setHours(0, typed.value, 0, 0);
+  const start = new Date(later.day).setHours(0, typed.value, 0, 0);
   if (start <= now) return t('That time has passed.');
   return start <= now + MAX_DAYS_AHEAD * DAY_MS
     ? start
@@ -54,7 +60,7 @@ export function StartChoice({ plan, now, onChange }: Props): ReactElement {
         segmented
         label={t('Start')}
         value={plan.when}
-        onSelect={when => onChange({ ...plan, when })}
+        onSelect={when => onChange(choose(when, plan, now))}
         options={[
           { value: 'now', label: t('Now') },
           {
@@ -68,15 +74,19 @@ export function StartChoice({ plan, now, onChange }: Props): ReactElement {
         <>
           <DateField
             label={t('Day')}
-            value={plan.day}
-            onChange={day => onChange({ ...plan, day })}
+            value={plan.later.day}
+            onChange={day =>
+              onChange({ ...plan, later: { ...plan.later, day } })
+            }
             minDate={new Date(now)}
             maxDate={new Date(now + MAX_DAYS_AHEAD * DAY_MS)}
           />
           <Field
             label={t('Start time')}
-            value={plan.time}
-            onChangeText={time => onChange({ ...plan, time })}
+            value={plan.later.time}
+            onChangeText={time =>
+              onChange({ ...plan, later: { ...plan.later, time } })
+            }
             keyboardType="numbers-and-punctuation"
             error={typeof start === 'string' ? start : undefined}
           />
