@@ -1,6 +1,6 @@
 import { challengeTemplates } from '@eqt/core/catalogue/challenges';
 import { catalogueQuests } from '@eqt/core/catalogue/quests';
-import { joinQuest } from '@eqt/core/quests/join';
+import { newEnrollment } from '@eqt/core/quests/join';
 import { DAY_MS, MINUTE_MS, toInstant } from '@eqt/core/time';
 import { put } from '@eqt/utils/memoryServer/tables';
 import { act, screen, waitFor } from '@testing-library/react-native';
@@ -222,7 +222,7 @@ describe('the schedule', () => {
     put(
       account,
       'enrollments',
-      joinQuest({
+      newEnrollment({
         id: crypto.randomUUID(),
         userId: account.profile.id,
         quest,

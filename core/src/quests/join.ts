@@ -139,12 +139,6 @@ export function newEnrollment(request: JoinRequest): Enrollment {
   return startingAt(enrollment, startedAt, existing);
 }
 
-/** The same, if the rules allow it. */
-export function joinQuest(request: JoinRequest): Enrollment {
-  checkStart(request);
-  return newEnrollment(request);
-}
-
 const endOf = (enrollment: Enrollment): number =>
   enrollment.completedAt
     ? Date.parse(enrollment.completedAt) + 1

@@ -1,7 +1,7 @@
 import type { Enrollment } from '../api/quests';
 import type { Effort } from './contribution';
 import { dailyRate, forecast, type Forecast } from './forecast';
-import { closeEarlierTries, joinQuest, type JoinRequest } from './join';
+import { closeEarlierTries, newEnrollment, type JoinRequest } from './join';
 import { evaluateEnrollment } from './progress';
 import { stepsToward } from './steps';
 
@@ -14,12 +14,15 @@ export type JoinPreview = {
   replacesEarlierTry: boolean;
 };
 
-/** What joining would give, by the rules that joining itself follows. Refuses as it does. */
+/** What joining would give, by the rules that joining itself follows. It refuses nothing, since it runs while a screen is drawn. */
 export function previewJoin(
   request: JoinRequest & { finishBy?: string | null },
   activities: readonly Effort[],
 ): JoinPreview {
-  const joined = { ...joinQuest(request), finishBy: request.finishBy ?? null };
+  const joined = {
+    ...newEnrollment(request),
+    finishBy: request.finishBy ?? null,
+  };
   const enrollment = evaluateEnrollment(joined, activities, request.now);
   const ratePerDay = dailyRate(joined, activities, request.now);
   return {

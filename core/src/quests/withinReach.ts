@@ -1,7 +1,7 @@
 import type { Enrollment, Quest } from '../api/quests';
 import { toInstant } from '../time';
 import type { Effort } from './contribution';
-import { earliestStart, joinQuest } from './join';
+import { earliestStart, newEnrollment } from './join';
 import { evaluateEnrollment } from './progress';
 
 const SHOWN = { covered: 3, inAll: 5 };
@@ -27,7 +27,7 @@ export function racesWithinReach(
     const isTaken = existing.some(({ state }) => state === 'active');
     if (!quest.inspiredBy || quest.kind !== 'distance' || isTaken) return [];
     if ((earliestStart(quest.id, existing) ?? 0) > from) return [];
-    const joined = joinQuest({
+    const joined = newEnrollment({
       id: 'preview',
       userId: '',
       quest,

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { catalogueQuests } from '../../src/catalogue/quests';
-import { joinQuest } from '../../src/quests/join';
+import { checkStart, newEnrollment } from '../../src/quests/join';
 import { DAY_MS, HOUR_MS, toInstant } from '../../src/time';
 
 export const T0 = Date.UTC(2026, 4, 1, 12);
@@ -17,7 +17,10 @@ export const request = (title, start = T0, existing = [], now = start) => ({
   now,
 });
 
-export const join = (...args) => joinQuest(request(...args));
+export function join(...args) {
+  checkStart(request(...args));
+  return newEnrollment(request(...args));
+}
 
 let made = 0;
 

@@ -116,6 +116,11 @@ test('the preview says what already counts and when the rest would be done', () 
   });
 });
 
+test('the preview holds for a start that is days ahead of a wrong clock', () => {
+  const preview = previewJoin(request(HUNDRED, day(9), [], T0), []);
+  expect(preview.enrollment).toMatchObject({ state: 'active', progress: 0 });
+});
+
 test('the preview shows a start so early that time has already run out', () => {
   const preview = previewJoin(request(TIMED, T0, [], day(9)), [ride(T0, 50)]);
   expect(preview.enrollment.state).toBe('failed');
