@@ -21,6 +21,8 @@ const TEST_PACKAGES =
 /** The date picker's Jalali plugin reads dayjs's Persian as it loads. */
 const UNUSED_LANGUAGES =
   /\/(zod\/.*locales\/(?!en\.)|dayjs\/locale\/(?!(en|fa)\.))/;
+/** Metro leaves nothing out, so this index would bring every function of the library along. */
+const WHOLE_LIBRARY = /\/date-fns\/index\./;
 const REQUIRED = [
   '/app/src/lib/locationTask.ts',
   '/app/src/lib/notifications/task.ts',
@@ -64,6 +66,10 @@ async function check(platform: string, path: string): Promise<void> {
     `${platform}: holds unused languages`,
   );
   assert.ok(
+    !sources.some(source => WHOLE_LIBRARY.test(source)),
+    `${platform}: holds all of date-fns`,
+  );
+  assert.ok(
     bundle.includes(SERVER_URL),
     `${platform}: ignores EXPO_PUBLIC_SERVER_URL`,
   );
@@ -87,6 +93,8 @@ try {
     [
       'export',
       '--source-maps',
+      // Each further worker has to warm Babel up again, on cores that the other checks need.
+      '--max-workers=1',
       '--output-dir',
       folder,
       ...platforms.flatMap(platform => ['--platform', platform]),

@@ -1,6 +1,9 @@
 import type { ImportRequest } from '@eqt/core/api/imports';
 import { toInstant } from '@eqt/core/time';
-import { addDays, startOfDay, startOfYear, subDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { startOfDay } from 'date-fns/startOfDay';
+import { startOfYear } from 'date-fns/startOfYear';
+import { subDays } from 'date-fns/subDays';
 
 export type Preset = 'month' | 'year' | 'all' | 'custom';
 

@@ -1,6 +1,6 @@
 import { type Import } from '@eqt/core/api/imports';
 import { formatNumber } from '@eqt/core/units/format';
-import { isSameDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
