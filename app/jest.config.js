@@ -13,15 +13,28 @@ const UNTRANSPILED = [
   'internmap',
 ].join('|');
 
-// Others draw and reach all that these do, so Android would only repeat them.
+// These reach no native adapter and no branch on the platform that the others miss, so Android would only repeat them.
 const SAME_ON_BOTH = [
+  'challenges',
+  'expeditions',
+  'history',
+  'onboardingOffer',
   'queries',
   'restart',
   'storedSamples',
+  'strava',
+  'stravaFaults',
   'totals',
+  'twins',
+  'quests/badgeArt',
+  'quests/scenes',
+  'recorder/afterwards',
   'recorder/cuts',
+  'recorder/finishAndCut',
   'recorder/kills',
+  'recorder/log',
   'recorder/timeline',
+  'social/screens',
 ];
 
 const project = platform => ({
@@ -39,9 +52,12 @@ const project = platform => ({
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
   moduleNameMapper: { '^~/(.*)$': '<rootDir>/src/$1' },
   transform: {
-    '\\.mjs$': [
+    // As for the phones' engine, which needs far less rewriting than the preset's default.
+    '\\.m?[jt]sx?$': [
       'babel-jest',
-      { caller: { name: 'metro', bundler: 'metro', platform } },
+      {
+        caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
+      },
     ],
   },
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED})`],

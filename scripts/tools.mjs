@@ -6,7 +6,7 @@ export const ROOMY = { NODE_OPTIONS: '--max-semi-space-size=128' };
 export const sqlite = {
   run: `node -e "try { require('better-sqlite3')(':memory:') } catch { process.exit(1) }" || npm rebuild better-sqlite3`,
   // Where it has to be compiled, this takes half as long as the default, and runs nearly as fast.
-  env: { CFLAGS: '-O1' },
+  env: { CFLAGS: process.env.CFLAGS ?? '-O1' },
 };
 
 export const chromium = { run: 'node scripts/installChromium.mjs', cores: 0 };
