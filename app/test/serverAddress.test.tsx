@@ -1,5 +1,5 @@
 import { createMemoryServer } from '@eqt/utils/memoryServer/index';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 import { AppState, Platform } from 'react-native';
 import { api } from '~/lib/api/client';
@@ -123,15 +123,16 @@ test('the network is not polled, and a change of it in the pocket starts no sync
   await signUp();
   await openApp();
   expect(network.settings.reachabilityShouldRun()).toBe(false);
-  const syncsAfterChange = async state => {
+  const changeWhile = async state => {
     AppState.currentState = state;
     network.calls = [];
     await act(async () => {
       network.setOnline(true);
       await new Promise(resolve => setTimeout(resolve, 300));
     });
-    return network.calls.includes('GET /sync');
   };
-  expect(await syncsAfterChange('background')).toBe(false);
-  expect(await syncsAfterChange('active')).toBe(true);
+  await changeWhile('background');
+  expect(network.calls).not.toContain('GET /sync');
+  await changeWhile('active');
+  await waitFor(() => expect(network.calls).toContain('GET /sync'));
 });

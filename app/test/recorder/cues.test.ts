@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Vibration } from 'react-native';
 import { speaker } from '../support/audio';
 import { centre } from '../support/notifications';
@@ -15,8 +16,10 @@ const choose = settings =>
 const run = (from, to, every = 1) =>
   phone.carry(line({ from, fromM: 2.5 * from, seconds: to - from, every }));
 
+/** What was said, once the app has let go of the speaker. */
 const heard = async () => {
-  await new Promise(resolve => setTimeout(resolve, 100));
+  do await sleep(5);
+  while (speaker.active);
   return speaker.words();
 };
 
