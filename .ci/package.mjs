@@ -78,6 +78,7 @@ async function check(name, source) {
       prefix,
       '--no-audit',
       '--no-fund',
+      '--prefer-offline',
       source,
     ],
     prefix,

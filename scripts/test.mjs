@@ -34,7 +34,7 @@ const STEPS = {
   ],
   unit: [
     {
-      run: `npx vitest run --maxWorkers ${cores}`,
+      run: `npx vitest run${inCi ? ' --mode embedded' : ''} --maxWorkers ${cores}`,
       needs: [sqlite, serverBuild],
       cores,
     },
