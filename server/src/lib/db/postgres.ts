@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@eqt/core/time';
+import { MINUTE_MS, SECOND_MS } from '@eqt/core/time';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Logger } from '../logger';
@@ -56,8 +56,10 @@ export function openPostgres(
     connectionString,
     connectionTimeoutMillis: 10 * SECOND_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: MINUTE_MS,
   };
-  const pool = new pg.Pool({ ...config, max: poolSize })
+  // Connections stay open, since a call that has to make one takes several times as long.
+  const pool = new pg.Pool({ ...config, max: poolSize, idleTimeoutMillis: 0 })
     .on('error', err => logger.warn({ err }, 'Lost a database connection'))
     // The query under way rejects too; without a listener the process would end.
     .on('connect', client => client.on('error', () => {}));
