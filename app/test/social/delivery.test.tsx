@@ -112,6 +112,15 @@ describe('permission', () => {
     expect(await gateway.register()).toBeNull();
   });
 
+  test('once refused, a challenge warns that nothing will wake the athlete', async () => {
+    centre.permission = 'denied';
+    await openApp('Challenges');
+    await press(/4x4x48/);
+    // Inside a disabled control it would be too faint to read.
+    expect(await screen.findByText(/set an alarm of your own/)).toBeEnabled();
+    expect(screen.queryByRole('switch')).toBeNull();
+  });
+
   test('is offered on a second phone, whose toggles are already on', async () => {
     account.notificationPrefs.friends = true;
     await openApp('Settings');

@@ -8,6 +8,7 @@ import { query } from '~/lib/query';
 import { Card } from '~/views/components/card';
 import { ExactAlarmRow } from '~/views/components/exactAlarmRow';
 import { ToggleRow } from '~/views/components/list/toggleRow';
+import { Notice } from '~/views/components/notice';
 
 const usePermission = query(() => gateway.permission());
 
@@ -24,19 +25,19 @@ export function useAlertOffer(): {
   const on = !refused && (chosen ?? (stored || !chosenBefore));
 
   return {
-    card: (
+    card: refused ? (
+      <Notice
+        tone="warning"
+        message={t(
+          'Notifications are blocked for this app, so set an alarm of your own.',
+        )}
+      />
+    ) : (
       <Card flush>
         <ToggleRow
           title={t('Wake me for each window')}
-          subtitle={
-            refused
-              ? t(
-                  'Notifications are blocked for this app, so set an alarm of your own.',
-                )
-              : t('An alert as it opens, and before you would miss it')
-          }
+          subtitle={t('An alert as it opens, and before you would miss it')}
           value={on}
-          disabled={refused}
           onChange={choose}
         />
         {on && <ExactAlarmRow />}
