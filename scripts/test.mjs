@@ -39,7 +39,6 @@ const STEPS = {
       cores,
     },
   ],
-  bundles: [{ run: 'npx tsx utils/src/checkBundles.ts', env: ROOMY }],
   postgres: [
     {
       run: `${ON_POSTGRES} npx vitest run --mode postgres --maxWorkers ${cores}`,
@@ -47,6 +46,7 @@ const STEPS = {
       cores,
     },
   ],
+  bundles: [{ run: 'npx tsx utils/src/checkBundles.ts', env: ROOMY }],
   install: [{ run: 'node .ci/package.mjs', needs: [webBuild, serverBuild] }],
   real: [
     { run: 'node .ci/accuracy.mjs "$SHARED_DIR"' },
