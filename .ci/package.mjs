@@ -1,4 +1,4 @@
-// Installs the command outside the checkout, from a pack and from a git URL, and uses it.
+// Packs the checkout and a git URL, installs the command from each elsewhere, and uses it.
 import assert from 'node:assert/strict';
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
@@ -65,24 +65,19 @@ async function useServer(url) {
   assert.equal((await call(`/imports/${id}`)).imported, 1);
 }
 
-async function check(name, source) {
+async function check(name, ...source) {
   const prefix = join(temp, name);
   mkdirSync(prefix);
-  output(
-    'npm',
-    [
-      'install',
-      '--global',
-      '--install-links',
-      '--prefix',
-      prefix,
-      '--no-audit',
-      '--no-fund',
-      '--prefer-offline',
-      source,
-    ],
-    prefix,
+  const npm = (...args) =>
+    output(
+      'npm',
+      [...args, '--prefer-offline', '--no-audit', '--no-fund'],
+      ROOT,
+    );
+  const [{ filename }] = JSON.parse(
+    npm('pack', '--json', '--pack-destination', prefix, ...source),
   );
+  npm('install', '--global', '--prefix', prefix, join(prefix, filename));
   const command = join(prefix, 'bin/endurance-quest-tracker');
   assert.equal(output(command, ['--version'], prefix).trim(), version);
   assert.match(output(command, ['--help'], prefix), /DATA_DIR/);
@@ -113,10 +108,7 @@ async function check(name, source) {
 }
 
 try {
-  const [{ filename }] = JSON.parse(
-    output('npm', ['pack', '--json', '--pack-destination', temp], ROOT),
-  );
-  await check('pack', join(temp, filename));
+  await check('checkout');
   await check(
     'git',
     `git+${pathToFileURL(ROOT)}#${output('git', ['rev-parse', 'HEAD'], ROOT).trim()}`,

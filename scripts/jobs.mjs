@@ -44,8 +44,8 @@ export async function runJobs(wanted) {
   }
 
   for (;;) {
-    // Half as many again, since every job spends some of its time waiting, and a long one must not start late.
-    let free = availableParallelism() * 1.5;
+    // More than there are, since every job spends some of its time waiting, and a long one must not start late.
+    let free = availableParallelism() * 1.75;
     for (const job of jobs.filter(job => !passed.has(job))) {
       const isReady = (job.needs ?? []).every(need => passed.get(need));
       if (isReady && free > 0 && !running.has(job)) start(job);
