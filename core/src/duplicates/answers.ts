@@ -1,4 +1,5 @@
 import type { Activity } from '../api/activities';
+import { overruledBy } from './choice';
 import { bearingOf } from './copy';
 import {
   loadAround,
@@ -100,6 +101,19 @@ function trials<Row extends Settleable>(
     );
 }
 
+/** The earlier choices that will be withdrawn as `edits` are made. */
+async function withdrawals(
+  edits: Ruling[],
+  rows: Settleable[],
+  { activities }: History<Settleable>,
+): Promise<Ruling[]> {
+  const edit = edits.find(({ choice }) => choice === 'instead');
+  if (!edit) return [];
+  const chosen = { ...rows.find(({ id }) => id === edit.id)!, ...edit };
+  const around = { outlines: async () => rows, activities };
+  return (await overruledBy(chosen, around)).map(id => ({ id, choice: null }));
+}
+
 export async function answersFor<Row extends Settleable>(
   [a, b]: [Row, Row],
   history: History<Row>,
@@ -114,7 +128,10 @@ export async function answersFor<Row extends Settleable>(
   ): Promise<{ edits: Ruling[]; after: Row[] }> {
     const [way = [], ...rest] = ways;
     const edits = merged(rows, ...way);
-    const after = await settleWith(edits);
+    const after = await settleWith([
+      ...edits,
+      ...(await withdrawals(edits, rows, history)),
+    ]);
     const find = ({ id }: Row): Row => after.find(row => row.id === id)!;
     return works(find(a), find(b), after) || rest.length === 0
       ? { edits, after }
@@ -127,12 +144,18 @@ export async function answersFor<Row extends Settleable>(
 
   const unchosen = [choose(a, null), choose(b, null)];
   const [namer, named] = a.sameAs && !b.sameAs ? [b, a] : [a, b];
-  const asOne = async (...choices: Ruling[]): Promise<Ruling[]> => {
-    const way = [...unchosen, ...choices];
+  const othersUnchosen = rows
+    .filter(({ choice }) => choice === 'instead')
+    .map(row => choose(row, null));
+  const asOne = async (kept?: Row): Promise<Ruling[]> => {
+    const way = kept ? [...unchosen, choose(kept, 'instead')] : unchosen;
+    const naming = [...way, { id: namer.id, sameAs: named.id }];
     const { edits } = await gentlest(
-      (a, b) => counterId(a) === counterId(b),
+      (a, b) =>
+        [a, b].every(row => counterId(row) === (kept?.id ?? counterId(a))),
       way,
-      [...way, { id: namer.id, sameAs: named.id }],
+      naming,
+      [...othersUnchosen, ...naming],
     );
     return edits;
   };
@@ -157,10 +180,7 @@ export async function answersFor<Row extends Settleable>(
     [...unnamed, choose(lesser, 'both'), choose(other, 'both')],
   );
   return {
-    only: [
-      await asOne(choose(a, 'instead')),
-      await asOne(choose(b, 'instead')),
-    ],
+    only: [await asOne(a), await asOne(b)],
     both: both.edits,
     same: await asOne(),
     undo: merged(rows, ...unnamed, ...unchosen),

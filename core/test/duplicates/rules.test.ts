@@ -274,3 +274,33 @@ test.each([null, 'instead'])(
     expect(table.rows.get('own').duplicateOf).toBeNull();
   },
 );
+
+test('choosing a copy sets the other aside, though it also withdraws a third one’s choice', async () => {
+  const table = history();
+  for (const row of [
+    typed('weeks', '00:00', '1153:00', 10, { choice: 'instead' }),
+    typed('own', '216:00', '217:00', 6),
+    imported('other', '216:00:01', '266:00:01', 6, {
+      moving: 60,
+      hiddenStart: true,
+    }),
+    imported('days', '216:00', '266:00', 10.2),
+  ])
+    await table.write(row);
+  const pair = () => ['own', 'other'].map(id => table.rows.get(id));
+  await table.rule((await answersFor(pair(), table)).only[0]);
+  expect(pair().map(row => row.duplicateOf)).toEqual([null, 'own']);
+});
+
+test('a chosen copy counts, though the other lies within an earlier choice', async () => {
+  const table = history();
+  for (const row of [
+    imported('other', '00:00', '02:00', 10.2, { moving: 10, choice: 'both' }),
+    imported('days', '00:00', '50:00', 30, { moving: 60, choice: 'instead' }),
+    typed('own', '01:30', '1154:30', 10.2, { moving: 10 }),
+  ])
+    await table.write(row);
+  const pair = () => ['own', 'other'].map(id => table.rows.get(id));
+  await table.rule((await answersFor(pair(), table)).only[0]);
+  expect(pair().map(row => row.duplicateOf)).toEqual([null, 'own']);
+});
