@@ -144,20 +144,20 @@ export async function answersFor<Row extends Settleable>(
 
   const unchosen = [choose(a, null), choose(b, null)];
   const [namer, named] = a.sameAs && !b.sameAs ? [b, a] : [a, b];
-  const othersUnchosen = rows
-    .filter(({ choice }) => choice === 'instead')
-    .map(row => choose(row, null));
-  const asOne = async (kept?: Row): Promise<Ruling[]> => {
-    const way = kept ? [...unchosen, choose(kept, 'instead')] : unchosen;
-    const naming = [...way, { id: namer.id, sameAs: named.id }];
-    const { edits } = await gentlest(
+  const asOne = async (kept?: Row, cleared = unchosen): Promise<Ruling[]> => {
+    const way = kept ? [...cleared, choose(kept, 'instead')] : cleared;
+    const { edits, after } = await gentlest(
       (a, b) =>
         [a, b].every(row => counterId(row) === (kept?.id ?? counterId(a))),
       way,
-      naming,
-      [...othersUnchosen, ...naming],
+      [...way, { id: namer.id, sameAs: named.id }],
     );
-    return edits;
+    // Joining the two can bring the kept one under a third copy that was chosen earlier.
+    const counter = after.find(({ id }) => id === kept?.id)?.duplicateOf;
+    const rival = after.find(({ id }) => id === counter);
+    return rival?.choice === 'instead'
+      ? asOne(kept, [...cleared, choose(rival, null)])
+      : edits;
   };
 
   const [lesser, other] =

@@ -275,9 +275,18 @@ test.each([null, 'instead'])(
   },
 );
 
-test('choosing a copy sets the other aside, though it also withdraws a third one’s choice', async () => {
+/** Answers that of 'own' and 'other' only the first counts, which must come about. */
+async function afterChoosingOwn(...rows) {
   const table = history();
-  for (const row of [
+  for (const row of rows) await table.write(row);
+  const pair = () => ['own', 'other'].map(id => table.rows.get(id));
+  await table.rule((await answersFor(pair(), table)).only[0]);
+  expect(pair().map(row => row.duplicateOf)).toEqual([null, 'own']);
+  return Object.fromEntries(table.rows);
+}
+
+test('choosing a copy sets the other aside, though it also withdraws a third one’s choice', async () => {
+  await afterChoosingOwn(
     typed('weeks', '00:00', '1153:00', 10, { choice: 'instead' }),
     typed('own', '216:00', '217:00', 6),
     imported('other', '216:00:01', '266:00:01', 6, {
@@ -285,22 +294,19 @@ test('choosing a copy sets the other aside, though it also withdraws a third one
       hiddenStart: true,
     }),
     imported('days', '216:00', '266:00', 10.2),
-  ])
-    await table.write(row);
-  const pair = () => ['own', 'other'].map(id => table.rows.get(id));
-  await table.rule((await answersFor(pair(), table)).only[0]);
-  expect(pair().map(row => row.duplicateOf)).toEqual([null, 'own']);
+  );
 });
 
-test('a chosen copy counts, though the other lies within an earlier choice', async () => {
-  const table = history();
-  for (const row of [
-    imported('other', '00:00', '02:00', 10.2, { moving: 10, choice: 'both' }),
-    imported('days', '00:00', '50:00', 30, { moving: 60, choice: 'instead' }),
-    typed('own', '01:30', '1154:30', 10.2, { moving: 10 }),
-  ])
-    await table.write(row);
-  const pair = () => ['own', 'other'].map(id => table.rows.get(id));
-  await table.rule((await answersFor(pair(), table)).only[0]);
-  expect(pair().map(row => row.duplicateOf)).toEqual([null, 'own']);
+test('a chosen copy counts, though the other lies within an earlier choice, and no other choice is withdrawn', async () => {
+  const { watch } = await afterChoosingOwn(
+    imported('other', '24:00', '26:00', 10.2, { moving: 10, choice: 'both' }),
+    imported('days', '24:00', '74:00', 30, { moving: 60, choice: 'instead' }),
+    typed('own', '25:30', '1178:30', 10.2, { moving: 10 }),
+    recorded('phone', '08:00', '10:01', 21),
+    imported('watch', '08:00', '12:00', 40, {
+      choice: 'instead',
+      sameAs: 'phone',
+    }),
+  );
+  expect(watch).toMatchObject({ choice: 'instead', duplicateOf: null });
 });
