@@ -22,7 +22,7 @@ export function useAlertOffer(): {
   const stored = usePrefs().data?.windows ?? false;
   const refused = usePermission().data === 'refused';
   const [chosen, choose] = useState<boolean>();
-  const on = !refused && (chosen ?? (stored || !chosenBefore));
+  const on = chosen ?? (stored || !chosenBefore);
 
   return {
     card: refused ? (
